@@ -1,0 +1,4 @@
+export type EntryStackParams = {
+  ChooseRace: undefined;
+  EditBet: { betId: string };
+};
