@@ -29,6 +29,8 @@ export const colors = {
   text: '#FFFFFF',
   secondaryText: 'rgba(255,255,255,0.72)',
   placeholderText: 'rgba(255,255,255,0.6)',
+  /** Lighter than `loss`, to reach 4.5:1 on the bare gradient. */
+  errorText: '#FFC4BD',
   /** Text on the accent, selected and loss backgrounds. */
   inverseText: '#161638',
 } as const;
@@ -45,7 +47,7 @@ export const spacing = { xs: 4, sm: 8, gap: 12, card: 16, screen: 20, lg: 24, xl
 
 export const radii = { tile: 14, field: 16, card: 20, sheet: 28, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, field: 56, badge: 40, tabBar: 64 } as const;
+export const sizes = { touchTarget: 44, button: 52, field: 56, badge: 40, tabBar: 60 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.4, tint: 0.14 } as const;
 

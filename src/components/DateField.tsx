@@ -1,0 +1,77 @@
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import type { IsoDate } from '@/domain/dates';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+interface DateFieldProps {
+  label: string;
+  date: IsoDate;
+  onChange: (date: IsoDate) => void;
+  trailing?: ReactNode;
+}
+
+/** Shows date, and opens the platform's date picker, which offers no future date. */
+export function DateField({ label, date, onChange, trailing }: DateFieldProps) {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const dateText = useFormatters().formatDate(date, 'full');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectDate(selectedDate: IsoDate) {
+    setIsPickerOpen(false);
+    onChange(selectedDate);
+  }
+
+  return (
+    <Card style={styles.frame}>
+      <Touchable
+        label={`${label}: ${dateText}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.button}
+      >
+        <IconCalendar size={20} color={colors.text} />
+        <AppText variant="heading" style={styles.date}>
+          {dateText}
+        </AppText>
+      </Touchable>
+      {trailing}
+      {isPickerOpen && (
+        <DatePicker
+          title={label}
+          date={date}
+          maximumDate={today}
+          onSelect={selectDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingRight: 6,
+    borderColor: colors.strongBorder,
+    borderRadius: radii.field,
+  },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.field,
+    paddingLeft: spacing.card,
+  },
+  date: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { Icon } from '@tabler/icons-react-native';
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { OptionList } from '@/components/ui/OptionList';
+import { Sheet } from '@/components/ui/Sheet';
+import { PERIOD_KINDS, type PeriodKind } from '@/domain/period';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePeriod } from '@/hooks/usePeriod';
+
+import { CustomRangeForm } from './CustomRangeForm';
+
+/** A chip that shows the shared period and opens a sheet to change it. */
+export function PeriodSelector({ icon }: { icon?: Icon }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const { period, setPeriod } = usePeriod();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isEditingRange, setIsEditingRange] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const label =
+    period.kind === 'custom'
+      ? formatDateRange(period.dateRange)
+      : t(`common.period.${period.kind}`);
+
+  function openSheet() {
+    setIsEditingRange(false);
+    setIsSheetOpen(true);
+  }
+
+  function selectKind(kind: PeriodKind) {
+    if (kind === 'custom') {
+      setIsEditingRange(true);
+      return;
+    }
+    setPeriod({ kind });
+    closeSheet();
+  }
+
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibilityLabel={`${t('common.period.title')}: ${label}`}
+        leadingIcon={icon}
+        trailingIcon={IconChevronDown}
+        maxLineCount={2}
+        onPress={openSheet}
+        style={styles.chip}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t(isEditingRange ? 'common.period.customRange' : 'common.period.title')}
+        onClose={closeSheet}
+      >
+        {isEditingRange ? (
+          <CustomRangeForm onApplied={closeSheet} />
+        ) : (
+          <OptionList
+            values={PERIOD_KINDS}
+            selectedValue={period.kind}
+            getLabel={(kind) => t(`common.period.${kind === 'custom' ? 'customRange' : kind}`)}
+            onSelect={selectKind}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexShrink: 1 },
+});

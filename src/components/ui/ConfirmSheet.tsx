@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
+  message: string;
+  confirmButton: ButtonProps;
+  cancelLabel?: string;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmButton,
+  cancelLabel,
+  ...sheetProps
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet {...sheetProps}>
+      <AppText color={colors.secondaryText} style={styles.message}>
+        {message}
+      </AppText>
+      <Button {...confirmButton} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.actions.cancel')}
+        onPress={sheetProps.onClose}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,55 @@
+import type { Icon } from '@tabler/icons-react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Card } from './Card';
+
+const MAX_EMBLEM_SIZE = 132;
+const EMBLEM_TO_WINDOW_HEIGHT_RATIO = 0.155;
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: Icon;
+  color?: string;
+  title: string;
+  message: string;
+}
+
+/** A card for an empty, finished or failed state. Its children are the next actions. */
+export function EmptyState({
+  icon: StateIcon,
+  color = colors.accent,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  const { height } = useWindowDimensions();
+  const emblemSize = Math.min(MAX_EMBLEM_SIZE, height * EMBLEM_TO_WINDOW_HEIGHT_RATIO);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Badge color={color} size={emblemSize} tintOpacity={0.06}>
+          <Badge color={color} size={emblemSize * 0.79} tintOpacity={0.1}>
+            <StateIcon size={emblemSize * 0.36} color={color} />
+          </Badge>
+        </Badge>
+        <AppText role="heading" variant="subtitle" align="center">
+          {title}
+        </AppText>
+        <AppText color={colors.secondaryText} align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: spacing.lg },
+  summary: { alignItems: 'center', gap: 6, marginBottom: spacing.gap },
+});

@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+export function playSelectionHaptic(): void {
+  void selectionAsync();
+}
+
+export function playSaveHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Light);
+}
