@@ -120,7 +120,8 @@ module.exports = defineConfig([
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
         },
       ],
-      // These rules parse every dependency to repeat checks that TypeScript performs.
+      // These rules repeat checks that TypeScript performs.
+      'import/no-unresolved': 'off',
       'import/namespace': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',
