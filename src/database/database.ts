@@ -13,7 +13,7 @@ export interface DatabaseDependencies {
   getTimeMs: () => number;
 }
 
-type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
+export type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /** One account's database. All operations run one at a time, in call order. */
 export interface Database extends DatabaseDependencies {

@@ -1,0 +1,96 @@
+import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
+import type { IsoDate } from '@/domain/dates';
+
+import { buildFilterSql } from './betFilterSql';
+import type { Database } from './database';
+import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
+import { selectRows } from './selectRows';
+
+/** The sort key of the last bet of a page. */
+export interface BetCursor {
+  date: IsoDate;
+  createdAtMs: number;
+  betKey: number;
+}
+
+export interface BetPage {
+  bets: Bet[];
+  /** Null on the last page. */
+  nextCursor: BetCursor | null;
+}
+
+interface BetRow extends BetDetails, BetCursor, RaceRow {
+  id: string;
+}
+
+// CROSS JOIN keeps bets as the outer loop, so that a page is read in index order.
+const SELECT_BETS_SQL = `
+  SELECT bets.id, bets.bet_type AS betType, bets.stake_yen AS stakeYen,
+    bets.payout_yen AS payoutYen, bets.note, bets.created_at AS createdAtMs,
+    bets.bet_key AS betKey, ${RACE_COLUMNS_SQL}
+  FROM bets CROSS JOIN races USING (race_key)`;
+
+function toBet(row: BetRow): Bet {
+  const { id, betType, stakeYen, payoutYen, note } = row;
+  return { id, betType, stakeYen, payoutYen, note, race: toRace(row) };
+}
+
+function toCursor({ date, createdAtMs, betKey }: BetRow): BetCursor {
+  return { date, createdAtMs, betKey };
+}
+
+/** Returns null when the bet does not exist or is deleted. */
+export async function getBet(database: Database, betId: string): Promise<Bet | null> {
+  const [row] = await selectRows<BetRow>(
+    database,
+    `${SELECT_BETS_SQL} WHERE bets.id = ? AND bets.deleted_at IS NULL`,
+    [betId],
+  );
+  return row ? toBet(row) : null;
+}
+
+export async function hasBets(database: Database): Promise<boolean> {
+  const rows = await selectRows(
+    database,
+    'SELECT 1 FROM bets WHERE deleted_at IS NULL LIMIT 1',
+    [],
+  );
+  return rows.length > 0;
+}
+
+export async function matchesFilter(
+  database: Database,
+  betId: string,
+  filter: BetFilter,
+): Promise<boolean> {
+  const condition = buildFilterSql(filter);
+  const rows = await selectRows(database, `SELECT 1 FROM bets WHERE id = ? AND ${condition.sql}`, [
+    betId,
+    ...condition.params,
+  ]);
+  return rows.length > 0;
+}
+
+/** Returns the page after cursor: by race date, createdAt and insertion order, newest first. */
+export async function listBets(
+  database: Database,
+  filter: BetFilter,
+  { cursor, limit }: { cursor?: BetCursor | null; limit: number },
+): Promise<BetPage> {
+  const condition = buildFilterSql(filter);
+  const cursorSql = cursor ? 'AND (bets.race_date, bets.created_at, bets.bet_key) < (?, ?, ?)' : '';
+  const cursorParams = cursor ? [cursor.date, cursor.createdAtMs, cursor.betKey] : [];
+  // One row beyond limit tells whether another page follows.
+  const rows = await selectRows<BetRow>(
+    database,
+    `${SELECT_BETS_SQL} WHERE ${condition.sql} ${cursorSql}
+     ORDER BY bets.race_date DESC, bets.created_at DESC, bets.bet_key DESC LIMIT ?`,
+    [...condition.params, ...cursorParams, limit + 1],
+  );
+  const pageRows = rows.slice(0, limit);
+  const lastRow = pageRows.at(-1);
+  return {
+    bets: pageRows.map(toBet),
+    nextCursor: lastRow && rows.length > limit ? toCursor(lastRow) : null,
+  };
+}

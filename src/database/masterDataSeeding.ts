@@ -1,0 +1,57 @@
+import type { Race } from '@/domain/race';
+import { findSameRace } from '@/domain/raceIdentity';
+
+import type { SqlConnection } from './database';
+import { selectRaces } from './raceRows';
+import { mergeCustomRace, upsertRaces } from './raceWrites';
+
+interface MasterData {
+  version: string;
+  races: readonly Race[];
+}
+
+/** Returns true when the stored master data precedes version, or none is stored. */
+export async function isMasterDataOlderThan(
+  connection: SqlConnection,
+  version: string,
+): Promise<boolean> {
+  const rows = await connection.getAllAsync('SELECT 1 FROM master_meta WHERE version >= ?', [
+    version,
+  ]);
+  return rows.length === 0;
+}
+
+async function mergeIntoMasterRaces(
+  connection: SqlConnection,
+  masterRaces: readonly Race[],
+): Promise<void> {
+  const customRaces = await selectRaces(
+    connection,
+    `source = 'custom'
+     AND (date, course_id) IN (SELECT date, course_id FROM races WHERE source = 'master')`,
+    [],
+  );
+  for (const customRace of customRaces) {
+    const masterRace = findSameRace(customRace, masterRaces);
+    if (masterRace) {
+      await mergeCustomRace(connection, customRace.id, masterRace.id);
+    }
+  }
+}
+
+/**
+ * Inserts and updates master races, and removes none. A custom race that now equals a master race
+ * is merged into it. Call it in a transaction.
+ */
+export async function seedMasterData(
+  connection: SqlConnection,
+  { version, races }: MasterData,
+  timeMs: number,
+): Promise<void> {
+  await upsertRaces(connection, races);
+  await mergeIntoMasterRaces(connection, races);
+  await connection.runAsync(
+    'INSERT OR REPLACE INTO master_meta (id, version, updated_at) VALUES (1, ?, ?)',
+    [version, timeMs],
+  );
+}

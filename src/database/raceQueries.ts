@@ -1,0 +1,118 @@
+import type { BetFilter } from '@/domain/bet';
+import type { DateRange, IsoDate } from '@/domain/dates';
+import type { Race } from '@/domain/race';
+
+import { buildFilterSql } from './betFilterSql';
+import type { Database } from './database';
+import {
+  RACE_COLUMNS_SQL,
+  RACE_JOIN_CONDITION_SQL,
+  type RaceRow,
+  selectRaces,
+  toRace,
+} from './raceRows';
+import { selectRows } from './selectRows';
+
+export interface RaceWithBetCount extends Race {
+  betCount: number;
+}
+
+interface RaceRowWithBetCount extends RaceRow {
+  betCount: number;
+}
+
+/** The number of latest bets whose courses count as recent. */
+const RECENT_BET_COUNT = 200;
+
+function toRaceWithBetCount(row: RaceRowWithBetCount): RaceWithBetCount {
+  return { ...toRace(row), betCount: row.betCount };
+}
+
+export async function getRace(database: Database, raceId: string): Promise<Race | null> {
+  const [race] = await database.runQuery((connection) =>
+    selectRaces(connection, 'id = ?', [raceId]),
+  );
+  return race ?? null;
+}
+
+/** Returns the race of a raceKey from listRaceTotals. */
+export async function getRaceByKey(database: Database, raceKey: number): Promise<Race | null> {
+  const [race] = await database.runQuery((connection) =>
+    selectRaces(connection, 'race_key = ?', [raceKey]),
+  );
+  return race ?? null;
+}
+
+/** Returns the master and custom races of date, by course and then race number, unnumbered last. */
+export async function listRacesOnDate(
+  database: Database,
+  date: IsoDate,
+): Promise<RaceWithBetCount[]> {
+  const rows = await selectRows<RaceRowWithBetCount>(
+    database,
+    `SELECT ${RACE_COLUMNS_SQL}, (
+       SELECT count(*) FROM bets WHERE ${RACE_JOIN_CONDITION_SQL} AND bets.deleted_at IS NULL
+     ) AS betCount
+     FROM races WHERE date = ?
+     ORDER BY course_id, race_number NULLS LAST, race_key`,
+    [date],
+  );
+  return rows.map(toRaceWithBetCount);
+}
+
+/** Returns the number of master and custom races on each date of dateRange that has any. */
+export async function countRacesByDate(
+  database: Database,
+  { startDate, endDate }: DateRange,
+): Promise<Record<IsoDate, number>> {
+  const rows = await selectRows<{ date: IsoDate; raceCount: number }>(
+    database,
+    'SELECT date, count(*) AS raceCount FROM races WHERE date BETWEEN ? AND ? GROUP BY date',
+    [startDate, endDate],
+  );
+  return Object.fromEntries(rows.map(({ date, raceCount }) => [date, raceCount]));
+}
+
+export async function findLatestRaceDate(
+  database: Database,
+  onOrBeforeDate: IsoDate,
+): Promise<IsoDate | null> {
+  const [row] = await selectRows<{ date: IsoDate }>(
+    database,
+    'SELECT date FROM races WHERE date <= ? ORDER BY date DESC LIMIT 1',
+    [onOrBeforeDate],
+  );
+  return row?.date ?? null;
+}
+
+/** Returns the distinct courses of the most recently entered bets, latest first. */
+export async function listRecentCourseIds(database: Database): Promise<string[]> {
+  const rows = await selectRows<{ courseId: string }>(
+    database,
+    `SELECT course_id AS courseId
+     FROM (
+       SELECT bet_key, race_key FROM bets WHERE deleted_at IS NULL ORDER BY bet_key DESC LIMIT ?
+     ) CROSS JOIN races USING (race_key)
+     GROUP BY course_id ORDER BY max(bet_key) DESC`,
+    [RECENT_BET_COUNT],
+  );
+  return rows.map((row) => row.courseId);
+}
+
+/** Returns the races that have no distance and a bet that matches filter, newest first. */
+export async function listRacesWithoutDistance(
+  database: Database,
+  filter: BetFilter,
+): Promise<RaceWithBetCount[]> {
+  const condition = buildFilterSql(filter);
+  const rows = await selectRows<RaceRowWithBetCount>(
+    database,
+    `SELECT ${RACE_COLUMNS_SQL}, count(*) AS betCount
+     FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL}
+     WHERE races.distance_m IS NULL AND ${condition.sql}
+     GROUP BY races.race_key
+     ORDER BY races.date DESC, races.course_id, races.race_number NULLS LAST, races.race_key`,
+    condition.params,
+  );
+  return rows.map(toRaceWithBetCount);
+}

@@ -1,0 +1,52 @@
+import { MAX_MEDIUM_DISTANCE_M, MAX_SHORT_DISTANCE_M, type Race } from '@/domain/race';
+
+import type { SqlConnection, SqlValue } from './database';
+
+/** The result of selecting RACE_COLUMNS_SQL. */
+export interface RaceRow extends Omit<Race, 'id' | 'name'> {
+  raceId: string;
+  nameEn: string;
+  nameJa: string;
+}
+
+export const RACE_COLUMNS_SQL = `
+  races.id AS raceId, races.source, races.date, races.course_id AS courseId,
+  races.race_number AS raceNumber, races.name_en AS nameEn, races.name_ja AS nameJa,
+  races.grade, races.surface, races.distance_m AS distanceM`;
+
+/** Evaluates to a DistanceCategory, or to NULL for a race with no distance. */
+export const DISTANCE_CATEGORY_SQL = `CASE
+  WHEN races.distance_m <= ${MAX_SHORT_DISTANCE_M} THEN 'short'
+  WHEN races.distance_m <= ${MAX_MEDIUM_DISTANCE_M} THEN 'medium'
+  WHEN races.distance_m IS NOT NULL THEN 'long'
+END`;
+
+/** Joins on the whole foreign key, so that SQLite can look up a race's bets in bets_by_race. */
+export const RACE_JOIN_CONDITION_SQL =
+  'bets.race_date = races.date AND bets.race_key = races.race_key';
+
+export function toRace(row: RaceRow): Race {
+  return {
+    id: row.raceId,
+    source: row.source,
+    date: row.date,
+    courseId: row.courseId,
+    raceNumber: row.raceNumber,
+    name: { en: row.nameEn, ja: row.nameJa },
+    grade: row.grade,
+    surface: row.surface,
+    distanceM: row.distanceM,
+  };
+}
+
+export async function selectRaces(
+  connection: SqlConnection,
+  conditionSql: string,
+  params: SqlValue[],
+): Promise<Race[]> {
+  const rows = await connection.getAllAsync<RaceRow>(
+    `SELECT ${RACE_COLUMNS_SQL} FROM races WHERE ${conditionSql}`,
+    params,
+  );
+  return rows.map(toRace);
+}

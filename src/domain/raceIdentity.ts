@@ -1,0 +1,141 @@
+import type { IsoDate } from './dates';
+import type { LocalizedName } from './language';
+import { findCourseId, getRacecourse, indexRaceNameIds } from './masterData';
+import { OVERSEAS_COURSE_ID, type RaceDetails } from './race';
+import { foldText } from './textFolding';
+
+/** The fields that identify a race. */
+export type RaceReference = Pick<RaceDetails, 'date' | 'courseId' | 'raceNumber' | 'name'>;
+
+interface CustomRaceNameInput {
+  courseId: string;
+  raceNumber: number | null;
+  /** Empty for a race that is known only by its number. */
+  typedName: string;
+}
+
+export const MAX_RACE_NUMBER = 12;
+
+const RACE_NUMBER_PATTERN = /^(\D*?)\s*(?:第|race|r)?\s*(\d{1,2})\s*(?:r|レース|競走)?$/;
+const EDITION_PREFIX_PATTERN = /^(?:第\s*\d+\s*回|(?:the\s+)?\d+(?:st|nd|rd|th)\s)/;
+const GRADE_SUFFIX_PATTERN = /[([【〔]?\s*\b(?:g|jpn)\s*(?:[123]|i{1,3})\s*[)\]】〕]?$/;
+const WHITESPACE_PATTERN = /\s/g;
+
+/** Reads `11`, `11R`, `５Ｒ`, `中山11R` or `Nakayama 11R`. Returns null for other text. */
+export function parseRaceNumber(text: string): number | null {
+  const match = RACE_NUMBER_PATTERN.exec(foldText(text).trim());
+  if (!match) {
+    return null;
+  }
+  const courseName = match[1];
+  if (courseName && findCourseId(courseName) === null) {
+    return null;
+  }
+  const raceNumber = Number(match[2]);
+  return raceNumber >= 1 && raceNumber <= MAX_RACE_NUMBER ? raceNumber : null;
+}
+
+/** Returns `Nakayama 9R` / `中山9R` when typedName adds nothing to raceNumber, else typedName. */
+export function createCustomRaceName({
+  courseId,
+  raceNumber,
+  typedName,
+}: CustomRaceNameInput): LocalizedName {
+  if (raceNumber === null || (typedName !== '' && parseRaceNumber(typedName) !== raceNumber)) {
+    return { en: typedName, ja: typedName };
+  }
+  const courseName = getRacecourse(courseId).name;
+  return { en: `${courseName.en} ${raceNumber}R`, ja: `${courseName.ja}${raceNumber}R` };
+}
+
+/** Returns the typedName of a custom race: empty when its name was generated from its number. */
+export function getTypedName({ name }: Pick<RaceDetails, 'name'>): string {
+  return name.en === name.ja ? name.en : '';
+}
+
+/** Builds a reference from user input. A typedName such as `中山11R` supplies a missing number. */
+export function createRaceReference(input: CustomRaceNameInput & { date: IsoDate }): RaceReference {
+  const { date, courseId, typedName } = input;
+  const raceNumber = input.raceNumber ?? parseRaceNumber(typedName);
+  const name = createCustomRaceName({ courseId, raceNumber, typedName });
+  return { date, courseId, raceNumber, name };
+}
+
+function normalizeRaceName(name: string): string {
+  const foldedName = foldText(name).trim();
+  const baseName = foldedName.replace(EDITION_PREFIX_PATTERN, '').replace(GRADE_SUFFIX_PATTERN, '');
+  // A name that is only an edition or a grade keeps it: `G1` and `G2` are different names.
+  return (baseName || foldedName).replace(WHITESPACE_PATTERN, '');
+}
+
+// Built on first use, to keep the normalization of about 700 spellings out of the launch.
+let nameIdsBySpelling: Map<string, string> | undefined;
+
+/** Returns a key that is equal for all spellings of a name, in either language. */
+function getNameKey({ name }: RaceReference): string {
+  nameIdsBySpelling ??= indexRaceNameIds(normalizeRaceName);
+  const spelling = normalizeRaceName(name.ja);
+  return nameIdsBySpelling.get(spelling) ?? spelling;
+}
+
+function filterByName<Candidate extends RaceReference>(
+  reference: RaceReference,
+  races: Candidate[],
+): Candidate[] {
+  if (races.length === 0) {
+    return races;
+  }
+  const nameKey = getNameKey(reference);
+  return races.filter((race) => getNameKey(race) === nameKey);
+}
+
+function isUnnumbered(race: RaceReference): boolean {
+  return race.raceNumber === null;
+}
+
+/**
+ * Returns the element of races that is the same race as reference, or null.
+ *
+ * Date and course must be equal. When both have a race number, the number decides; overseas, the
+ * name holds the foreign course and must match too. Otherwise the name decides, except that a name
+ * that fits several numbered races identifies none of them.
+ */
+export function findSameRace<Candidate extends RaceReference>(
+  reference: RaceReference,
+  races: readonly Candidate[],
+): Candidate | null {
+  const { date, courseId, raceNumber } = reference;
+  const candidates = races.filter((race) => race.date === date && race.courseId === courseId);
+
+  if (raceNumber === null) {
+    const nameMatches = filterByName(reference, candidates);
+    return (nameMatches.length === 1 ? nameMatches[0] : nameMatches.find(isUnnumbered)) ?? null;
+  }
+
+  const numberMatches = candidates.filter((race) => race.raceNumber === raceNumber);
+  const [numberMatch] =
+    courseId === OVERSEAS_COURSE_ID ? filterByName(reference, numberMatches) : numberMatches;
+  if (numberMatch) {
+    return numberMatch;
+  }
+  if (!candidates.some(isUnnumbered)) {
+    return null;
+  }
+  const nameMatches = filterByName(reference, candidates);
+  return nameMatches.every(isUnnumbered) ? (nameMatches[0] ?? null) : null;
+}
+
+/** Returns customRace with its unknown fields taken from details, which describe the same race. */
+export function completeRaceDetails<CustomRace extends RaceDetails>(
+  customRace: CustomRace,
+  details: RaceDetails,
+): CustomRace {
+  return {
+    ...customRace,
+    name: getTypedName(customRace) === '' ? details.name : customRace.name,
+    raceNumber: customRace.raceNumber ?? details.raceNumber,
+    grade: customRace.grade ?? details.grade,
+    surface: customRace.surface ?? details.surface,
+    distanceM: customRace.distanceM ?? details.distanceM,
+  };
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { addBet } from '@/database/betWrites';
+import type { Database, DatabaseDependencies, SqlConnection } from '@/database/database';
+import { openDatabase } from '@/database/openDatabase';
+import { addCustomRace } from '@/database/raceWrites';
+import type { BetDetails } from '@/domain/bet';
+import type { Race, RaceDetails } from '@/domain/race';
+import { createRaceReference } from '@/domain/raceIdentity';
+
+import { openSqliteConnection } from './sqliteConnection';
+
+type TestDatabaseOptions = Partial<DatabaseDependencies> & { connection?: SqlConnection };
+type TestBetOptions = Partial<BetDetails> & { raceId?: string };
+type TestRaceOptions = Partial<Omit<RaceDetails, 'name'>> & { name?: string };
+
+const DEFAULT_TIME_MS = Date.parse('2027-01-09T12:00:00+09:00');
+
+/** Opens a migrated and seeded database: by default in memory, at noon on 2027-01-09 in Japan. */
+export function createTestDatabase({
+  connection = openSqliteConnection(),
+  createUuid = randomUUID,
+  getTimeMs = () => DEFAULT_TIME_MS,
+}: TestDatabaseOptions = {}): Promise<Database> {
+  return openDatabase(connection, { createUuid, getTimeMs });
+}
+
+/** Adds a bet and returns its id: by default a lost ¥1,000 win bet on the 2026 Arima Kinen. */
+export function addTestBet(
+  database: Database,
+  {
+    raceId = '2026-arima-kinen',
+    betType = 'win',
+    stakeYen = 1000,
+    payoutYen = 0,
+    note = '',
+  }: TestBetOptions = {},
+): Promise<string> {
+  return addBet(database, raceId, { betType, stakeYen, payoutYen, note });
+}
+
+/** Returns the details of a custom race: by default Nakayama 9R on 2026-12-27, dirt, 1,800 m. */
+export function createTestRaceDetails({
+  date = '2026-12-27',
+  courseId = 'nakayama',
+  raceNumber = 9,
+  name = '',
+  grade = null,
+  surface = 'dirt',
+  distanceM = 1800,
+}: TestRaceOptions = {}): RaceDetails {
+  const reference = createRaceReference({ date, courseId, raceNumber, typedName: name });
+  return { ...reference, grade, surface, distanceM };
+}
+
+/** Adds a custom race with the defaults of createTestRaceDetails. */
+export function addTestRace(database: Database, options: TestRaceOptions = {}): Promise<Race> {
+  return addCustomRace(database, createTestRaceDetails(options));
+}
