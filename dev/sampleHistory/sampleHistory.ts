@@ -22,7 +22,7 @@ export interface SampleHistory {
 }
 
 /** The demo account: a year whose profit line falls, recovers and ends modestly positive. */
-export const DEMO_HISTORY_OPTIONS = { seed: 1, betCount: 300 };
+export const DEMO_HISTORY_OPTIONS = { seed: 2245, betCount: 300 };
 
 /** The rate of a heavy bettor. A larger history spans more than one year. */
 const MAX_BETS_PER_YEAR = 2000;
