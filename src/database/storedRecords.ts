@@ -1,0 +1,91 @@
+import type { BetDetails } from '@/domain/bet';
+import type { DateRange } from '@/domain/dates';
+import { PROGRESS_BATCH_SIZE, type ProgressReporter, scaleProgress } from '@/domain/progress';
+import type { Race } from '@/domain/race';
+
+import type { Database, SqlConnection } from './database';
+import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
+
+export interface StoredBet extends BetDetails {
+  id: string;
+  raceId: string;
+}
+
+/** A consistent copy of an account's races and bets. */
+export interface StoredRecords {
+  races: Race[];
+  /** Oldest first, without deleted bets. */
+  bets: StoredBet[];
+  /** The value of getRevision when the copy was made. */
+  revision: number;
+}
+
+interface PagedQuery {
+  columnsSql: string;
+  /** A table and a condition with two parameters: the first and the last date. */
+  sourceSql: string;
+  orderSql: string;
+}
+
+const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+const RACES_QUERY: PagedQuery = {
+  columnsSql: RACE_COLUMNS_SQL,
+  sourceSql: 'races WHERE date BETWEEN ? AND ?',
+  orderSql: 'date, race_key',
+};
+
+// Unlike a join, the subquery does not run for the rows that OFFSET skips.
+const BETS_QUERY: PagedQuery = {
+  columnsSql: `id, bet_type AS betType, stake_yen AS stakeYen, payout_yen AS payoutYen, note,
+    (SELECT id FROM races WHERE races.race_key = bets.race_key) AS raceId`,
+  sourceSql: 'bets WHERE deleted_at IS NULL AND race_date BETWEEN ? AND ?',
+  orderSql: 'race_date, created_at, bet_key',
+};
+
+/** Returns a number that increases with every row written through connection. */
+export async function getRevision(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.getAllAsync<{ revision: number }>(
+    'SELECT total_changes() AS revision',
+    [],
+  );
+  return row?.revision ?? 0;
+}
+
+async function selectInPages<Row>(
+  connection: SqlConnection,
+  { columnsSql, sourceSql, orderSql }: PagedQuery,
+  { startDate, endDate }: DateRange,
+  reportProgress: ProgressReporter,
+): Promise<Row[]> {
+  const [count] = await connection.getAllAsync<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM ${sourceSql}`,
+    [startDate, endDate],
+  );
+  const rowCount = count?.rowCount ?? 0;
+  const rows: Row[] = [];
+  for (let offset = 0; offset < rowCount; offset += PROGRESS_BATCH_SIZE) {
+    const page = await connection.getAllAsync<Row>(
+      `SELECT ${columnsSql} FROM ${sourceSql} ORDER BY ${orderSql} LIMIT ? OFFSET ?`,
+      [startDate, endDate, PROGRESS_BATCH_SIZE, offset],
+    );
+    rows.push(...page);
+    await reportProgress(rows.length / rowCount);
+  }
+  return rows;
+}
+
+/** Reads the races and bets of dateRange in one queued operation, so that no write intervenes. */
+export function readStoredRecords(
+  database: Database,
+  reportProgress: ProgressReporter,
+  dateRange = ALL_DATES,
+): Promise<StoredRecords> {
+  return database.runQuery(async (connection) => {
+    const reportRaces = scaleProgress(reportProgress, 0, 0.3);
+    const reportBets = scaleProgress(reportProgress, 0.3, 1);
+    const raceRows = await selectInPages<RaceRow>(connection, RACES_QUERY, dateRange, reportRaces);
+    const bets = await selectInPages<StoredBet>(connection, BETS_QUERY, dateRange, reportBets);
+    return { races: raceRows.map(toRace), bets, revision: await getRevision(connection) };
+  });
+}
