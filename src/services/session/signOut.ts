@@ -1,0 +1,29 @@
+import type { SessionNotice } from './sessionReducer';
+import { removeSession } from './sessionStorage';
+import { getActiveSession, type SessionStore } from './sessionStore';
+
+/** Locks the app at once, then removes the token and the cached CSV files. The database stays. */
+export async function endSession(
+  { services, dispatch }: SessionStore,
+  notice: SessionNotice | null,
+): Promise<void> {
+  dispatch({ type: 'sessionEnded', notice });
+  await Promise.all([
+    removeSession(services.secureStorage),
+    services.fileExchange.clearCachedFiles(),
+  ]);
+}
+
+export async function signOut(store: SessionStore): Promise<void> {
+  const session = getActiveSession(store);
+  if (!session) {
+    return;
+  }
+  await endSession(store, null);
+
+  const { authApi, networkStatus } = store.services;
+  if (!(await networkStatus.isOffline())) {
+    // If the call fails, the token is on no device and expires on the server.
+    await authApi.revokeSession(session.token).catch(() => undefined);
+  }
+}
