@@ -1,1 +1,128 @@
-export const account = {} as const;
+export const account = {
+  opening: 'Opening your records',
+  signIn: {
+    headline: 'Know where you win',
+    description: 'Track your racing bets like a portfolio.\nYour records stay on this phone.',
+    login: 'Continue with passkey',
+    registration: 'Create account',
+    resumeDeletion: 'Finish',
+    failures: {
+      cancelled: 'Sign-in was cancelled.',
+      noCredentials: 'No passkey found. New here? Create an account.',
+      unknownCredential: 'This passkey has no account. Use another, or create one.',
+      unsupported:
+        'This phone cannot use passkeys. It needs a recent system, a screen lock and a password manager.',
+      failed: 'The passkey could not be used.',
+      offline: 'You are offline. Connect to sign in.',
+      timeout: 'The server took too long to answer.',
+      unavailable: 'The server is not available right now.',
+    },
+    notices: {
+      sessionExpired: 'Your session has expired. Sign in to unlock your records.',
+      accountDeleted: 'Your account and its records have been deleted.',
+      wipeFailed: 'Your account is deleted, but its records are not erased yet.',
+      deletionUnauthorized:
+        'Your session had ended, so nothing was deleted. Sign in to delete your account.',
+      deletionPending: 'Your account may already be deleted.',
+    },
+  },
+  existingRecords: {
+    title: 'This phone already has records',
+    message:
+      'They belong to the passkey that was used here before, and only that passkey opens them. A new account starts empty and leaves them untouched.',
+    login: 'Use existing passkey',
+    registration: 'Create a new account',
+  },
+  settings: {
+    sections: { records: 'Your records', about: 'About', account: 'Account' },
+    exportCsv: 'Export CSV',
+    lastExport: 'Last export started {{date}}',
+    neverExported: 'Not exported yet',
+    exporting: 'Preparing the file… {{percent}}%',
+    importCsv: 'Import CSV',
+    importSources: 'From Hanasa, a spreadsheet or JRA',
+    masterData: 'Master data version',
+    coverage:
+      'JRA {{central.firstYear}}–{{central.lastYear}} · NAR\u00A0{{local.firstYear}}–{{local.lastYear}}',
+    appVersion: 'Hanasa {{version}}',
+  },
+  signOut: {
+    action: 'Sign out',
+    summary: 'Your records stay on this phone',
+    title: 'Sign out?',
+    message:
+      'Your records stay on this phone, locked. To open them again you need your passkey and an internet connection.',
+  },
+  privacy: {
+    title: 'Privacy',
+    summary: 'We never receive your bets',
+    introduction: 'Hanasa has no ads and no tracking. This is what is stored, and where.',
+    topics: {
+      phone: {
+        title: 'On this phone',
+        text: 'Your bets, notes and own races, kept apart for each account. Signing out locks them. Uninstalling Hanasa erases them.',
+      },
+      backups: {
+        title: 'In your phone’s backups',
+        text: 'If this phone backs up to iCloud, Google or a computer, your records are part of that backup. We cannot read it. A passkey alone does not bring them to a new phone: restore a backup or import an export.',
+      },
+      server: {
+        title: 'On our sign-in server',
+        text: 'A random account ID, when it was created, your passkey’s public key and your sessions. No name, email address or bets. The server sees your IP address when the app connects. Your face and fingerprint never leave this phone.',
+      },
+      crashReports: {
+        title: 'In crash reports',
+        text: 'After an unexpected error, Sentry receives its kind and position in our code, the app and system versions, and the names of the screens you opened. Never amounts, notes or race names.',
+      },
+      csvFiles: {
+        title: 'In CSV files',
+        text: 'An export is not encrypted and goes only where you send it. Temporary copies of exports and imports are removed when Hanasa starts and when you sign out.',
+      },
+      deletion: {
+        title: 'When you delete your account',
+        text: 'The account is removed from our server and its records from this phone. Your exports, your phone’s earlier backups and the passkey in your password manager stay until you remove them.',
+      },
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    summary: 'Erases your account and every bet',
+    warningTitle: 'This cannot be undone',
+    warning:
+      'Your account and all its bets on this phone will be erased, and its passkey will stop working. We have no copy to restore.',
+    exportFirst_one: 'Export your {{count, number}} bet first',
+    exportFirst_other: 'Export your {{count, number}} bets first',
+    confirmationLabel: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+    deleting: 'Deleting…',
+    failures: {
+      offline: 'You are offline. Your records are still on this phone.',
+      timeout: 'The server took too long to answer. Your records are still on this phone.',
+      unavailable: 'The server did not confirm the deletion. Your records are still on this phone.',
+      storageFailed: 'The deletion could not be started. Check this phone’s free storage.',
+    },
+  },
+  pendingDeletion: {
+    title: 'Deletion did not finish',
+    message:
+      'You asked to delete an account, but the server’s confirmation never arrived. Its records are still on this phone.',
+    finish: 'Finish deleting',
+    keep: 'Do not delete now',
+  },
+  databaseFailures: {
+    unreadable: {
+      title: 'Could not open your records',
+      message:
+        'Nothing has been changed. Check this phone’s free storage and try again. If that does not help, import your last export into a new account.',
+    },
+    newerSchema: {
+      title: 'Update Hanasa',
+      message:
+        'Your records were saved by a newer version of Hanasa. They are untouched, and will open once you update the app.',
+    },
+  },
+  unexpectedError: {
+    title: 'Something went wrong',
+    message: 'Hanasa ran into an unexpected error. The bets you have saved are safe.',
+  },
+} as const;

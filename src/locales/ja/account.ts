@@ -1,4 +1,131 @@
 import type { account as english } from '@/locales/en/account';
 import type { Translation } from '@/locales/translation';
 
-export const account: Translation<typeof english> = {};
+export const account: Translation<typeof english> = {
+  opening: '記録を読み込んでいます',
+  signIn: {
+    headline: '勝ちパターンが見える',
+    description: '馬券の収支を、資産のように管理。\n記録はこの端末に保存されます。',
+    login: 'パスキーでログイン',
+    registration: 'アカウントを作成',
+    resumeDeletion: '削除を再開',
+    failures: {
+      cancelled: 'ログインを中止しました。',
+      noCredentials: 'パスキーがありません。初めての方はアカウントを作成してください。',
+      unknownCredential: 'このパスキーのアカウントは存在しません。',
+      unsupported:
+        'この端末ではパスキーを使えません。OSの更新、画面ロック、パスワード管理の設定をご確認ください。',
+      failed: 'パスキーで認証できませんでした。',
+      offline: 'オフラインです。通信環境をご確認ください。',
+      timeout: 'サーバーから応答がありません。',
+      unavailable: 'サーバーに接続できません。',
+    },
+    notices: {
+      sessionExpired: 'ログインの有効期限が切れました。記録を開くには再度ログインしてください。',
+      accountDeleted: 'アカウントと記録を削除しました。',
+      wipeFailed: 'アカウントは削除済みですが、端末に記録が残っています。',
+      deletionUnauthorized:
+        'ログインの有効期限が切れていたため、削除されていません。ログインしてやり直してください。',
+      deletionPending: 'アカウントは削除済みの可能性があります。',
+    },
+  },
+  existingRecords: {
+    title: 'この端末には記録があります',
+    message:
+      '保存されている記録は、以前この端末で使ったパスキーでのみ開けます。新しいアカウントには引き継がれませんが、消えることもありません。',
+    login: '以前のパスキーでログイン',
+    registration: '新しいアカウントを作成',
+  },
+  settings: {
+    sections: { records: 'データ管理', about: 'アプリについて', account: 'アカウント' },
+    exportCsv: 'CSVを書き出す',
+    lastExport: '前回の実行：{{date}}',
+    neverExported: 'まだ書き出していません',
+    exporting: 'ファイルを作成中… {{percent}}%',
+    importCsv: 'CSVを取り込む',
+    importSources: 'Hanasa・表計算・JRAに対応',
+    masterData: '重賞データ',
+    coverage:
+      '中央 {{central.firstYear}}〜{{central.lastYear}}・地方\u00A0{{local.firstYear}}〜{{local.lastYear}}',
+    appVersion: 'Hanasa {{version}}',
+  },
+  signOut: {
+    action: 'ログアウト',
+    summary: '記録はこの端末に残ります',
+    title: 'ログアウトしますか？',
+    message:
+      '記録はロックされた状態でこの端末に残ります。再び開くには、パスキーとインターネット接続が必要です。',
+  },
+  privacy: {
+    title: 'プライバシー',
+    summary: '馬券の記録は収集しません',
+    introduction:
+      'Hanasaには広告もトラッキングもありません。どの情報がどこに保存されるかをご案内します。',
+    topics: {
+      phone: {
+        title: 'この端末',
+        text: '馬券、メモ、手入力したレースを、アカウントごとに分けて保存します。ログアウトするとロックされ、アプリを削除すると消去されます。',
+      },
+      backups: {
+        title: '端末のバックアップ',
+        text: 'iCloud、Google、パソコンに端末をバックアップしている場合、記録もその中に含まれます。運営者が見ることはできません。パスキーだけでは記録を引き継げないため、機種変更の際はバックアップから復元するか、CSVを取り込んでください。',
+      },
+      server: {
+        title: 'ログイン用サーバー',
+        text: 'ランダムなアカウントID、作成日時、パスキーの公開鍵、ログイン状態を保存します。氏名、メールアドレス、馬券は保存しません。通信時にはIPアドレスがサーバーに伝わります。顔や指紋の情報が端末の外に出ることはありません。',
+      },
+      crashReports: {
+        title: 'クラッシュレポート',
+        text: '予期しないエラーが起きると、エラーの種類と発生箇所、アプリとOSのバージョン、開いた画面の名前をSentryに送信します。金額、メモ、レース名は含まれません。',
+      },
+      csvFiles: {
+        title: 'CSVファイル',
+        text: '書き出したファイルは暗号化されず、選んだ共有先にのみ渡されます。アプリ内の一時ファイルは、起動時とログアウト時に削除します。',
+      },
+      deletion: {
+        title: 'アカウントを削除すると',
+        text: 'サーバー上のアカウントと、この端末の記録を消去します。書き出したファイル、過去のバックアップ、端末に保存されたパスキーは、ご自身で削除するまで残ります。',
+      },
+    },
+  },
+  deletion: {
+    title: 'アカウント削除',
+    summary: 'アカウントと全記録を消去',
+    warningTitle: '元に戻せません',
+    warning:
+      'アカウントと、この端末にある馬券の記録をすべて消去します。パスキーは使えなくなり、運営者も記録を復元できません。',
+    exportFirst_other: '先に{{count, number}}件をCSVで保存',
+    confirmationLabel: '確認のため「{{word}}」と入力',
+    submit: 'アカウントを削除する',
+    deleting: '削除しています…',
+    failures: {
+      offline: 'オフラインのため削除できません。記録は端末に残っています。',
+      timeout: 'サーバーから応答がありません。記録は端末に残っています。',
+      unavailable: '削除の完了を確認できませんでした。記録は端末に残っています。',
+      storageFailed: '削除を開始できませんでした。端末の空き容量をご確認ください。',
+    },
+  },
+  pendingDeletion: {
+    title: '削除が完了していません',
+    message:
+      'アカウント削除の完了をサーバーで確認できませんでした。記録はまだこの端末に残っています。',
+    finish: '削除を完了する',
+    keep: '今は削除しない',
+  },
+  databaseFailures: {
+    unreadable: {
+      title: '記録を開けませんでした',
+      message:
+        'データは変更されていません。端末の空き容量を確認して再試行してください。解決しない場合は、新しいアカウントに前回のCSVを取り込んでください。',
+    },
+    newerSchema: {
+      title: 'アプリの更新が必要です',
+      message:
+        'この記録は新しいバージョンのHanasaで保存されています。アプリを更新すると、そのまま開けます。',
+    },
+  },
+  unexpectedError: {
+    title: 'エラーが発生しました',
+    message: '予期しないエラーが発生しました。保存済みの記録に影響はありません。',
+  },
+};

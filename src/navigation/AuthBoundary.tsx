@@ -1,0 +1,34 @@
+import { SessionProvider, useSessionState } from '@/hooks/useSession';
+import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { PendingDeletionScreen } from '@/screens/deleteAccount/PendingDeletionScreen';
+import { LaunchScreen } from '@/screens/launch/LaunchScreen';
+import { SignInScreen } from '@/screens/signIn/SignInScreen';
+
+import { AccountRoot } from './AccountRoot';
+
+function SessionSwitch() {
+  const state = useSessionState();
+  useSplashScreen({
+    isScreenReady: state.status === 'signedOut' || state.status === 'deletionPending',
+  });
+
+  switch (state.status) {
+    case 'launching':
+      return <LaunchScreen />;
+    case 'signedOut':
+      return <SignInScreen sessionNotice={state.notice} />;
+    case 'deletionPending':
+      return <PendingDeletionScreen />;
+    case 'signedIn':
+      return <AccountRoot key={state.session.userId} session={state.session} />;
+  }
+}
+
+/** Mounts an account's database, query cache and screens only while that account is signed in. */
+export function AuthBoundary() {
+  return (
+    <SessionProvider>
+      <SessionSwitch />
+    </SessionProvider>
+  );
+}

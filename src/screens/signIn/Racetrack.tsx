@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { Wordmark } from '@/components/Wordmark';
+import { colors } from '@/constants/theme';
+
+// Lengths are in points at REFERENCE_WINDOW, with the origin at the centre of the track.
+const REFERENCE_WINDOW = { width: 393, height: 852 };
+const DRAWING_HEIGHT = 318;
+const WORDMARK_FONT_SIZE = 32;
+const HALF_STRAIGHT = 78;
+const INNER_RADIUS = 73;
+const LANE_WIDTH = 28;
+const LANE_OPACITIES = [0.24, 0.17, 0.11, 0.06];
+
+const MARKER_ANGLE = Math.PI / 6;
+const MARKER_X = HALF_STRAIGHT + INNER_RADIUS * Math.cos(MARKER_ANGLE);
+const MARKER_Y = -INNER_RADIUS * Math.sin(MARKER_ANGLE);
+/** Runs along the lower straight and round the turn to the marker. */
+const PROGRESS_PATH = [
+  `M ${-HALF_STRAIGHT} ${INNER_RADIUS} H ${HALF_STRAIGHT}`,
+  `A ${INNER_RADIUS} ${INNER_RADIUS} 0 0 0 ${MARKER_X} ${MARKER_Y}`,
+].join(' ');
+
+/** The wordmark inside a racetrack, scaled to the window. */
+export function Racetrack() {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const scale = Math.min(width / REFERENCE_WINDOW.width, windowHeight / REFERENCE_WINDOW.height);
+  const height = DRAWING_HEIGHT * scale;
+
+  return (
+    <View style={[styles.container, { height }]}>
+      <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+        <G fill="none" transform={`translate(${width / 2} ${height / 2}) scale(${scale})`}>
+          {LANE_OPACITIES.map((opacity, laneIndex) => {
+            const radius = INNER_RADIUS + laneIndex * LANE_WIDTH;
+            return (
+              <Rect
+                key={radius}
+                x={-HALF_STRAIGHT - radius}
+                y={-radius}
+                width={2 * (HALF_STRAIGHT + radius)}
+                height={2 * radius}
+                rx={radius}
+                stroke={colors.text}
+                strokeOpacity={opacity}
+              />
+            );
+          })}
+          <Path d={PROGRESS_PATH} stroke={colors.accent} strokeWidth={3} strokeLinecap="round" />
+          <Circle
+            cx={MARKER_X}
+            cy={MARKER_Y}
+            r={6}
+            fill={colors.accent}
+            stroke={colors.text}
+            strokeWidth={2}
+          />
+        </G>
+      </Svg>
+      <Wordmark fontSize={WORDMARK_FONT_SIZE * scale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+});
