@@ -1,6 +1,7 @@
 import { isWeekend } from 'date-fns/isWeekend';
 
 import { type IsoDate, shiftDate, toLocalDate } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
 import { listMasterRaces } from '@/domain/masterData';
 import type { Race, Surface } from '@/domain/race';
 import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
@@ -45,10 +46,7 @@ const GRADED_RACE_PROBABILITY = 0.6;
 
 /** Returns the weekends and graded race days among the dayCount days before today, newest first. */
 function listRaceDays(today: IsoDate, dayCount: number): RaceDay[] {
-  const masterRacesByDate = new Map<IsoDate, Race[]>();
-  for (const race of listMasterRaces()) {
-    masterRacesByDate.set(race.date, [...(masterRacesByDate.get(race.date) ?? []), race]);
-  }
+  const masterRacesByDate = groupBy(listMasterRaces(), (race) => race.date);
   const raceDays: RaceDay[] = [];
   // A weekend day with no graded race takes the courses of the next weekend day that has one.
   let weekendCourseIds = ['nakayama', 'kyoto'];

@@ -4,7 +4,7 @@ import { foldText } from '@/domain/textFolding';
 import type { SqlValue } from './database';
 import { DISTANCE_CATEGORY_SQL } from './raceRows';
 
-export interface SqlCondition {
+export interface SqlFragment {
   sql: string;
   params: SqlValue[];
 }
@@ -23,7 +23,7 @@ function buildRaceConditionSql(conditionSql: string): string {
  * Returns the WHERE condition for the bets that match filter and are not deleted.
  * The statement needs `bets` in its FROM clause, and need not join `races`.
  */
-export function buildFilterSql(filter: BetFilter): SqlCondition {
+export function buildFilterSql(filter: BetFilter): SqlFragment {
   const { dateRange, betType, raceId, courseId, surface, distanceCategory, raceStakeRange } =
     filter;
   const searchText = foldText(filter.searchText ?? '').trim();

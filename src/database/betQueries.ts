@@ -71,13 +71,21 @@ export async function matchesFilter(
   return rows.length > 0;
 }
 
+/** SQLite seeks by one upper bound only, and would scan from the end of the range to cursor. */
+function narrowDateRange(filter: BetFilter, cursor: BetCursor): BetFilter {
+  return {
+    ...filter,
+    dateRange: filter.dateRange && { ...filter.dateRange, endDate: cursor.date },
+  };
+}
+
 /** Returns the page after cursor: by race date, createdAt and insertion order, newest first. */
 export async function listBets(
   database: Database,
   filter: BetFilter,
   { cursor, limit }: { cursor?: BetCursor | null; limit: number },
 ): Promise<BetPage> {
-  const condition = buildFilterSql(filter);
+  const condition = buildFilterSql(cursor ? narrowDateRange(filter, cursor) : filter);
   const cursorSql = cursor ? 'AND (bets.race_date, bets.created_at, bets.bet_key) < (?, ?, ?)' : '';
   const cursorParams = cursor ? [cursor.date, cursor.createdAtMs, cursor.betKey] : [];
   // One row beyond limit tells whether another page follows.

@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Race } from '@/domain/race';
 import { findSameRace } from '@/domain/raceIdentity';
 
@@ -31,8 +32,9 @@ async function mergeIntoMasterRaces(
      AND (date, course_id) IN (SELECT date, course_id FROM races WHERE source = 'master')`,
     [],
   );
+  const masterRacesByDate = groupBy(masterRaces, (race) => race.date);
   for (const customRace of customRaces) {
-    const masterRace = findSameRace(customRace, masterRaces);
+    const masterRace = findSameRace(customRace, masterRacesByDate.get(customRace.date) ?? []);
     if (masterRace) {
       await mergeCustomRace(connection, customRace.id, masterRace.id);
     }

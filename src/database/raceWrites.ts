@@ -49,36 +49,39 @@ export async function mergeCustomRace(
   await connection.runAsync('DELETE FROM races WHERE id = ?', [customRaceId]);
 }
 
+/**
+ * Stores details under raceId, unless another race is the same. That race then receives the bets
+ * of raceId and, if it is a custom race, the fields that it lacks.
+ */
 async function saveCustomRace(
   connection: SqlConnection,
   raceId: string,
   details: RaceDetails,
 ): Promise<Race> {
-  const race: Race = { ...details, id: raceId, source: 'custom' };
-  await upsertRaces(connection, [race]);
-  return race;
+  const otherRaces = await selectRaces(connection, 'date = ? AND id <> ?', [details.date, raceId]);
+  const sameRace = findSameRace(details, otherRaces);
+  if (!sameRace) {
+    const race: Race = { ...details, id: raceId, source: 'custom' };
+    await upsertRaces(connection, [race]);
+    return race;
+  }
+  await mergeCustomRace(connection, raceId, sameRace.id);
+  // A race that gains a name or a number can in turn become the same as a third race.
+  return sameRace.source === 'master'
+    ? sameRace
+    : saveCustomRace(connection, sameRace.id, completeRaceDetails(sameRace, details));
 }
 
-/**
- * Returns the race that details describe, and creates it only when no stored race is the same.
- * An existing custom race gains the fields that it lacks.
- */
+/** Returns the master or custom race that details describe, creating it when there is none. */
 export function addCustomRace(database: Database, details: RaceDetails): Promise<Race> {
-  return database.runTransaction(async (connection) => {
-    const racesOnDate = await selectRaces(connection, 'date = ?', [details.date]);
-    const sameRace = findSameRace(details, racesOnDate);
-    if (!sameRace) {
-      return saveCustomRace(connection, database.createUuid(), details);
-    }
-    return sameRace.source === 'master'
-      ? sameRace
-      : saveCustomRace(connection, sameRace.id, completeRaceDetails(sameRace, details));
-  });
+  return database.runTransaction((connection) =>
+    saveCustomRace(connection, database.createUuid(), details),
+  );
 }
 
 /**
- * Replaces the details of a custom race, and returns the race that holds its bets afterwards.
- * That is another race when the new details describe it; a custom one takes the new details.
+ * Replaces the details of a custom race, and returns the race that holds its bets afterwards:
+ * another race when the new details describe that one.
  */
 export function updateCustomRace(
   database: Database,
@@ -90,17 +93,6 @@ export function updateCustomRace(
     if (race?.source !== 'custom') {
       throw new Error(`No custom race has raceId "${raceId}"`);
     }
-    const otherRaces = await selectRaces(connection, 'date = ? AND id <> ?', [
-      details.date,
-      raceId,
-    ]);
-    const sameRace = findSameRace(details, otherRaces);
-    if (!sameRace) {
-      return saveCustomRace(connection, raceId, details);
-    }
-    await mergeCustomRace(connection, raceId, sameRace.id);
-    return sameRace.source === 'master'
-      ? sameRace
-      : saveCustomRace(connection, sameRace.id, completeRaceDetails(details, sameRace));
+    return saveCustomRace(connection, raceId, details);
   });
 }

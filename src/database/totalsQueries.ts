@@ -3,9 +3,9 @@ import type { IsoDate } from '@/domain/dates';
 import type { DistanceCategory, Surface } from '@/domain/race';
 import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
-import { buildFilterSql } from './betFilterSql';
+import { buildFilterSql, type SqlFragment } from './betFilterSql';
 import type { Database } from './database';
-import { DISTANCE_CATEGORY_SQL, RACE_JOIN_CONDITION_SQL } from './raceRows';
+import { DISTANCE_CATEGORY_SQL } from './raceRows';
 import { selectRows } from './selectRows';
 
 /** The fields that identify a group, for each GroupKey. Null groups the races that lack the value. */
@@ -35,31 +35,39 @@ type RaceTotalsTuple = [
 ];
 
 interface Grouping {
-  tablesSql: string;
+  /** The leading columns of an index on bets, so that the subtotals need no sorting. */
+  subtotalKeySql: string;
+  joinSql?: string;
   /** The SQL expression of each field in GroupFields. */
   fields: Record<string, string>;
 }
 
-const RACES_WITH_BETS_SQL = `races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL}`;
+const RACE_KEY_SQL = 'race_date, race_key';
+const BY_RACE = { subtotalKeySql: RACE_KEY_SQL, joinSql: 'CROSS JOIN races USING (race_key)' };
 
 const GROUPINGS: Record<GroupKey, Grouping> = {
-  date: { tablesSql: 'bets', fields: { date: 'bets.race_date' } },
-  betType: { tablesSql: 'bets', fields: { betType: 'bets.bet_type' } },
-  course: { tablesSql: RACES_WITH_BETS_SQL, fields: { courseId: 'races.course_id' } },
-  surface: { tablesSql: RACES_WITH_BETS_SQL, fields: { surface: 'races.surface' } },
-  distanceCategory: {
-    tablesSql: RACES_WITH_BETS_SQL,
-    fields: { distanceCategory: DISTANCE_CATEGORY_SQL },
-  },
+  date: { subtotalKeySql: 'race_date', fields: { date: 'race_date' } },
+  betType: { subtotalKeySql: 'bet_type', fields: { betType: 'bet_type' } },
+  course: { ...BY_RACE, fields: { courseId: 'course_id' } },
+  surface: { ...BY_RACE, fields: { surface: 'surface' } },
+  distanceCategory: { ...BY_RACE, fields: { distanceCategory: DISTANCE_CATEGORY_SQL } },
   courseAndDistance: {
-    tablesSql: RACES_WITH_BETS_SQL,
-    fields: { courseId: 'races.course_id', distanceCategory: DISTANCE_CATEGORY_SQL },
+    ...BY_RACE,
+    fields: { courseId: 'course_id', distanceCategory: DISTANCE_CATEGORY_SQL },
   },
 };
 
 const TOTALS_COLUMNS_SQL = `
-  count(*) AS betCount, sum(bets.payout_yen > 0) AS hitCount,
-  sum(bets.stake_yen) AS stakeYen, sum(bets.payout_yen) AS payoutYen`;
+  count(*) AS betCount, sum(payout_yen > 0) AS hitCount,
+  sum(stake_yen) AS stakeYen, sum(payout_yen) AS payoutYen`;
+
+function buildSubtotalsSql(keySql: string, filter: BetFilter): SqlFragment {
+  const { sql, params } = buildFilterSql(filter);
+  return {
+    sql: `SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${sql} GROUP BY ${keySql}`,
+    params,
+  };
+}
 
 export async function getTotals(database: Database, filter: BetFilter): Promise<BetTotals> {
   const condition = buildFilterSql(filter);
@@ -77,32 +85,31 @@ export function groupTotals<Key extends GroupKey>(
   groupKey: Key,
   filter: BetFilter,
 ): Promise<GroupTotals<Key>[]> {
-  const { tablesSql, fields } = GROUPINGS[groupKey];
+  const { subtotalKeySql, joinSql = '', fields } = GROUPINGS[groupKey];
   const fieldColumns = Object.entries(fields).map(([name, sql]) => `${sql} AS ${name}`);
   const fieldNamesSql = Object.keys(fields).join(', ');
-  const condition = buildFilterSql(filter);
+  const subtotals = buildSubtotalsSql(subtotalKeySql, filter);
   return selectRows(
     database,
-    `SELECT ${fieldColumns.join(', ')}, ${TOTALS_COLUMNS_SQL}
-     FROM ${tablesSql} WHERE ${condition.sql}
+    `SELECT ${fieldColumns.join(', ')},
+       sum(betCount) AS betCount, sum(hitCount) AS hitCount,
+       sum(stakeYen) AS stakeYen, sum(payoutYen) AS payoutYen
+     FROM (${subtotals.sql}) ${joinSql}
      GROUP BY ${fieldNamesSql} ORDER BY ${fieldNamesSql}`,
-    condition.params,
+    subtotals.params,
   );
 }
 
 /** Returns the totals of each race that has a bet matching filter. */
 export async function listRaceTotals(database: Database, filter: BetFilter): Promise<RaceTotals[]> {
-  const condition = buildFilterSql(filter);
-  // A history has up to tens of thousands of races. One JSON text crosses from native code to
+  const subtotals = buildSubtotalsSql(RACE_KEY_SQL, filter);
+  // A history has up to tens of thousands of races. One JSON text crosses from SQLite to
   // JavaScript faster than that many rows.
   const [row] = await selectRows<{ json: string }>(
     database,
     `SELECT json_group_array(json_array(race_key, betCount, hitCount, stakeYen, payoutYen)) AS json
-     FROM (
-       SELECT race_key, ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${condition.sql}
-       GROUP BY race_date, race_key
-     )`,
-    condition.params,
+     FROM (${subtotals.sql})`,
+    subtotals.params,
   );
   const tuples = JSON.parse(row?.json ?? '[]') as RaceTotalsTuple[];
   return tuples.map(([raceKey, betCount, hitCount, stakeYen, payoutYen]) => ({
