@@ -38,8 +38,15 @@ module.exports = {
     {
       displayName: 'node',
       moduleNameMapper,
-      testMatch: ['<rootDir>/(src|dev|scripts|e2e|config)/**/*.test.ts'],
+      testMatch: ['<rootDir>/(src|dev|scripts|config)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
+    },
+    {
+      displayName: 'server',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/(server|e2e)/**/*.test.ts'],
+      // node-pg-migrate is published only as an ES module.
+      transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/dist/)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -1,0 +1,61 @@
+import { startDatabaseProxy } from '../../test/databaseProxy';
+import { createErrorMatcher, setUpServerFixture } from '../../test/testServer';
+
+const SERVICE_UNAVAILABLE = createErrorMatcher(503, 'service_unavailable');
+
+const { startTestServer, getDatabase } = setUpServerFixture();
+let proxy;
+let client;
+let account;
+
+beforeEach(async () => {
+  proxy = await startDatabaseProxy(getDatabase().url);
+  client = await startTestServer({ DATABASE_URL: proxy.url });
+  account = await client.createAccount();
+});
+
+afterEach(() => proxy?.close());
+
+it.each([
+  ['GET', '/health'],
+  ['POST', '/auth/register/options'],
+  ['POST', '/auth/login/options'],
+  ['POST', '/auth/refresh'],
+  ['POST', '/auth/logout'],
+  ['DELETE', '/account'],
+])('answers 503 to %s %s while PostgreSQL is down', async (method, path) => {
+  proxy.beginOutage();
+
+  const headers = { Authorization: `Bearer ${account.token}` };
+  expect(await client.sendRequest(path, { method, headers })).toMatchObject(SERVICE_UNAVAILABLE);
+});
+
+it('answers 503 when PostgreSQL goes down during a ceremony', async () => {
+  const assertion = account.passkey.createAssertion(await client.getLoginOptions());
+  proxy.beginOutage();
+
+  expect(await client.verifyLogin(assertion)).toMatchObject(SERVICE_UNAVAILABLE);
+});
+
+it('answers 503 when PostgreSQL stops responding', async () => {
+  proxy.stallConnections();
+
+  expect(await client.refreshSession(account.token)).toMatchObject(SERVICE_UNAVAILABLE);
+});
+
+it('answers 503 when PostgreSQL terminates the connection during a statement', async () => {
+  await getDatabase().queryRows(
+    'ALTER TABLE challenges ADD CHECK (pg_terminate_backend(pg_backend_pid())) NOT VALID',
+  );
+
+  expect(await client.postJson('/auth/login/options')).toMatchObject(SERVICE_UNAVAILABLE);
+});
+
+it('recovers from an outage without a restart', async () => {
+  proxy.beginOutage();
+  await client.refreshSession(account.token);
+
+  proxy.endOutage();
+
+  expect(await client.refreshSession(account.token)).toMatchObject({ status: 200 });
+});

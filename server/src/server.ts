@@ -1,0 +1,93 @@
+import rateLimit from '@fastify/rate-limit';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import type { Config } from './config';
+import type { Clock, Context } from './context';
+import { openDatabase } from './database/database';
+import { migrateDatabase } from './database/migrateDatabase';
+import { handleError } from './errorHandler';
+import { ApiError } from './errors';
+import { scheduleExpiredRowCleanup } from './expiredRowCleanup';
+import { registerAuthRoutes } from './routes/authRoutes';
+import { registerPublicRoutes } from './routes/publicRoutes';
+
+/** Several times the size of a registration with a 4,096-bit RSA key. */
+const BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+const RESPONSE_HEADERS = {
+  // The app distinguishes this server's responses from a captive portal's by this header.
+  'Hanasa-Api-Version': '1',
+  'Cache-Control': 'no-store',
+};
+
+export interface RunningServer {
+  url: string;
+  /** Stops listening, finishes the requests in flight, then closes the database connections. */
+  close: () => Promise<void>;
+}
+
+/** Migrates the database and listens. */
+export async function startServer(config: Config, clock: Clock): Promise<RunningServer> {
+  const app = createApp(config);
+  await migrateDatabase(config.DATABASE_URL, app.log);
+
+  const database = openDatabase(config.DATABASE_URL, app.log);
+  app.addHook('onClose', database.close);
+
+  // The counters are per instance: in PostgreSQL they would turn a flood into database writes.
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, { max }) =>
+      new ApiError('rate_limited', `The client exceeded ${max} requests per minute`),
+  });
+
+  const context: Context = { config, database, clock };
+  registerAuthRoutes(app, context);
+  registerPublicRoutes(app, context);
+  scheduleExpiredRowCleanup(app, context);
+
+  const url = await app.listen({ host: config.HOST, port: config.PORT });
+  return { url, close: () => app.close() };
+}
+
+function createApp(config: Config): FastifyInstance {
+  const app = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.headers(RESPONSE_HEADERS)),
+    logger: {
+      level: config.LOG_LEVEL,
+      // Only the matched route is logged: no header, query string or client address.
+      serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+    },
+  });
+
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    reply.headers(RESPONSE_HEADERS);
+  });
+  disableKeepAliveOnShutdown(app);
+  return app;
+}
+
+/** Fastify closes only idle connections: a busy one would delay shutdown until it timed out. */
+function disableKeepAliveOnShutdown(app: FastifyInstance): void {
+  let isShuttingDown = false;
+  app.addHook('preClose', () => {
+    isShuttingDown = true;
+    app.log.info('Shutting down');
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isShuttingDown) {
+      reply.header('Connection', 'close');
+    }
+  });
+}
