@@ -5,7 +5,7 @@ const DEFAULT_PORT = 8787;
 const port = Number(process.env.AUTH_SERVER_PORT ?? DEFAULT_PORT);
 
 // Like Metro, it listens on every interface, so that a phone on the same network can connect.
-startStandInServer({ port }).then(
+startStandInServer({ listenOptions: { port } }).then(
   ({ url }) => console.log(`The stand-in auth server is listening at ${url}`),
   (error) => {
     console.error(`Cannot listen on AUTH_SERVER_PORT ${port}: ${String(error)}`);

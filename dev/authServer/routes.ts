@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { z } from 'zod';
 
+import type { Clock } from '@/services/appServices';
+
 import { createErrorReply, type Reply } from './replies';
 import { deriveUserId } from './userId';
 
@@ -37,10 +39,10 @@ export interface RouteRequest {
 }
 
 /** Handlers by `<method> <path>`. A handler throws a ZodError for a malformed body. */
-export type Routes = Record<string, (request: RouteRequest) => Reply>;
+type Routes = Record<string, (request: RouteRequest) => Reply>;
 
-/** Returns the API's routes over a new in-memory state. Only what has ended needs recording. */
-export function createRoutes(): Routes {
+/** Returns the API's routes over a new in-memory state. It records only deletions and revocations. */
+export function createRoutes(clock: Clock): Routes {
   const deletedUserIds = new Set<string>();
   const revokedTokens = new Set<string>();
   const deletionTokens = new Set<string>();
@@ -48,6 +50,11 @@ export function createRoutes(): Routes {
   function findUserId(token: string): string | null {
     const userId = TOKEN_PATTERN.exec(token)?.[1];
     return !userId || revokedTokens.has(token) || deletedUserIds.has(userId) ? null : userId;
+  }
+
+  function createSessionReply(userId: string, token: string): Reply {
+    const expiresAt = new Date(clock.getTimeMs() + SESSION_LIFETIME_MS);
+    return { status: 200, body: { userId, token, expiresAt } };
   }
 
   return {
@@ -85,11 +92,6 @@ export function createRoutes(): Routes {
 
 function createToken(userId: string): string {
   return `stand-in.${userId}.${randomUUID()}`;
-}
-
-function createSessionReply(userId: string, token: string): Reply {
-  const expiresAt = new Date(Date.now() + SESSION_LIFETIME_MS);
-  return { status: 200, body: { userId, token, expiresAt } };
 }
 
 function createRegistrationOptionsReply(): Reply {

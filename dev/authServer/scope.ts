@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import type { Clock } from '@/services/appServices';
 
 import { createErrorReply, type Reply } from './replies';
 import { createRoutes, type RouteRequest } from './routes';
@@ -16,8 +16,8 @@ export interface Scope {
   handleRequest: (routeKey: string, request: RouteRequest) => Promise<Reply | null>;
 }
 
-export function createScope(): Scope {
-  const routes = createRoutes();
+export function createScope(clock: Clock): Scope {
+  const routes = createRoutes(clock);
   let activeSwitches: Switches = {};
 
   function setSwitches(switches: Switches): void {
@@ -36,7 +36,8 @@ export function createScope(): Scope {
 
     const { delayMs, failureStatus, shouldDropReply } = activeSwitches;
     if (delayMs) {
-      await delay(delayMs, undefined, { ref: false });
+      // An unreferenced timer lets the process exit while a request is delayed.
+      await new Promise((resolve) => setTimeout(resolve, delayMs).unref());
     }
     const reply = failureStatus ? FAILURE_REPLIES[failureStatus] : handleRoute(request);
     return shouldDropReply ? null : reply;

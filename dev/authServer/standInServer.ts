@@ -30,13 +30,14 @@ interface StandInServer {
 }
 
 /** Starts the in-memory stand-in for the sign-in server. It verifies no signature. */
-export async function startStandInServer(
+export async function startStandInServer({
   listenOptions = FREE_LOOPBACK_PORT,
-): Promise<StandInServer> {
+  clock = { getTimeMs: Date.now },
+} = {}): Promise<StandInServer> {
   const scopes = new Map<string, Scope>();
 
   function getScope(scopeName: string): Scope {
-    const scope = scopes.get(scopeName) ?? createScope();
+    const scope = scopes.get(scopeName) ?? createScope(clock);
     scopes.set(scopeName, scope);
     return scope;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Requests with the same value in this header share switches and accounts with no others. */
+/** Each value of this request header has its own switches and accounts, for parallel tests. */
 export const SCOPE_HEADER = 'stand-in-scope';
 
 /** An omitted switch is off, so `{}` restores normal behaviour. */
