@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { listBets } from '@/database/betQueries';
 import { addBet } from '@/database/betWrites';
 import type { Database, DatabaseDependencies, SqlConnection } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { addCustomRace } from '@/database/raceWrites';
-import type { BetDetails } from '@/domain/bet';
+import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
 import type { Race, RaceDetails } from '@/domain/race';
 import { createRaceReference } from '@/domain/raceIdentity';
 
@@ -56,4 +57,10 @@ export function createTestRaceDetails({
 /** Adds a custom race with the defaults of createTestRaceDetails. */
 export function addTestRace(database: Database, options: TestRaceOptions = {}): Promise<Race> {
   return addCustomRace(database, createTestRaceDetails(options));
+}
+
+/** Returns every bet that matches filter, newest first. */
+export async function listAllBets(database: Database, filter: BetFilter = {}): Promise<Bet[]> {
+  const { bets } = await listBets(database, filter, { limit: 1_000_000 });
+  return bets;
 }

@@ -99,10 +99,11 @@ export async function listRecentCourseIds(database: Database): Promise<string[]>
   return rows.map((row) => row.courseId);
 }
 
-/** Returns the races that have no distance and a bet that matches filter, newest first. */
+/** Returns a page of the races that have no distance and a bet that matches filter, newest first. */
 export async function listRacesWithoutDistance(
   database: Database,
   filter: BetFilter,
+  { offset, limit }: { offset: number; limit: number },
 ): Promise<RaceWithBetCount[]> {
   const condition = buildFilterSql(filter);
   const rows = await selectRows<RaceRowWithBetCount>(
@@ -111,8 +112,9 @@ export async function listRacesWithoutDistance(
      FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL}
      WHERE races.distance_m IS NULL AND ${condition.sql}
      GROUP BY races.race_key
-     ORDER BY races.date DESC, races.course_id, races.race_number NULLS LAST, races.race_key`,
-    condition.params,
+     ORDER BY races.date DESC, races.course_id, races.race_number NULLS LAST, races.race_key
+     LIMIT ? OFFSET ?`,
+    [...condition.params, limit, offset],
   );
   return rows.map(toRaceWithBetCount);
 }

@@ -14,7 +14,6 @@ interface GroupFields {
   betType: { betType: BetType };
   course: { courseId: string };
   surface: { surface: Surface | null };
-  distanceCategory: { distanceCategory: DistanceCategory | null };
   courseAndDistance: { courseId: string; distanceCategory: DistanceCategory | null };
 }
 
@@ -50,7 +49,6 @@ const GROUPINGS: Record<GroupKey, Grouping> = {
   betType: { subtotalKeySql: 'bet_type', fields: { betType: 'bet_type' } },
   course: { ...BY_RACE, fields: { courseId: 'course_id' } },
   surface: { ...BY_RACE, fields: { surface: 'surface' } },
-  distanceCategory: { ...BY_RACE, fields: { distanceCategory: DISTANCE_CATEGORY_SQL } },
   courseAndDistance: {
     ...BY_RACE,
     fields: { courseId: 'course_id', distanceCategory: DISTANCE_CATEGORY_SQL },

@@ -1,0 +1,59 @@
+import { getTotals } from '@/database/totalsQueries';
+import { listMasterRaces } from '@/domain/masterData';
+import { findSameRace } from '@/domain/raceIdentity';
+import { calculateProfit, calculateReturnRate } from '@/domain/totals';
+import { createTestDatabase, listAllBets } from '@test/testDatabase';
+
+import { DEMO_HISTORY_OPTIONS, generateSampleHistory, insertSampleHistory } from './sampleHistory';
+
+const options = { seed: 1, betCount: 1000, today: '2027-01-09' };
+
+async function createDatabaseWithHistory(overrides) {
+  const database = await createTestDatabase();
+  await insertSampleHistory(database, generateSampleHistory({ ...options, ...overrides }));
+  return database;
+}
+
+describe('generateSampleHistory', () => {
+  it('returns the same history for the same seed', () => {
+    expect(generateSampleHistory(options)).toEqual(generateSampleHistory(options));
+  });
+
+  it('returns another history for another seed', () => {
+    expect(generateSampleHistory({ ...options, seed: 2 })).not.toEqual(
+      generateSampleHistory(options),
+    );
+  });
+
+  it.each([0, 1, 50, 5000])('returns exactly %i bets', (betCount) => {
+    expect(generateSampleHistory({ ...options, betCount }).bets).toHaveLength(betCount);
+  });
+
+  it('ends on the last race day before today', async () => {
+    const [latestBet] = await listAllBets(await createDatabaseWithHistory({ today: '2026-12-29' }));
+
+    expect(latestBet.race.date).toBe('2026-12-27');
+  });
+
+  it('creates no custom race that is the same as another race', () => {
+    const { customRaces } = generateSampleHistory(options);
+    const allRaces = [...listMasterRaces(), ...customRaces];
+
+    expect(customRaces.filter((race) => findSameRace(race, allRaces) !== race)).toEqual([]);
+  });
+
+  it("returns about JRA's payout rate over many bets", async () => {
+    const totals = await getTotals(await createDatabaseWithHistory({ betCount: 20_000 }), {});
+
+    expect(Math.abs(calculateReturnRate(totals) - 77)).toBeLessThan(5);
+  });
+
+  it.each(['2027-01-09', '2027-08-15', '2030-03-01'])(
+    'gives the demo account a profit of 34,600 on %s',
+    async (today) => {
+      const database = await createDatabaseWithHistory({ ...DEMO_HISTORY_OPTIONS, today });
+
+      expect(calculateProfit(await getTotals(database, {}))).toBe(34_600);
+    },
+  );
+});

@@ -1,0 +1,159 @@
+import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
+
+import { getBet, hasBets } from './betQueries';
+import { addBet, deleteBet, insertBets, restoreBet, updateBet } from './betWrites';
+import { selectRows } from './selectRows';
+import { getTotals } from './totalsQueries';
+
+const details = { betType: 'trio', stakeYen: 600, payoutYen: 4230, note: '3-7-12' };
+
+let database;
+let timeMs;
+
+beforeEach(async () => {
+  timeMs = 1000;
+  database = await createTestDatabase({ getTimeMs: () => timeMs });
+});
+afterEach(() => database.close());
+
+describe('addBet', () => {
+  it('stores the bet on its race', async () => {
+    const betId = await addBet(database, '2026-arima-kinen', details);
+
+    expect(await getBet(database, betId)).toEqual({
+      ...details,
+      id: betId,
+      race: expect.objectContaining({ id: '2026-arima-kinen', date: '2026-12-27' }),
+    });
+  });
+
+  it.each([
+    ['the smallest amounts', { stakeYen: 100, payoutYen: 0 }],
+    ['the largest amounts', { stakeYen: 10_000_000, payoutYen: 1_000_000_000 }],
+    ['a note of 200 emoji', { note: '🐎'.repeat(200) }],
+    ['a note that looks like SQL', { note: "'); DROP TABLE bets; --" }],
+  ])('stores %s unchanged', async (_description, fields) => {
+    const betId = await addTestBet(database, fields);
+
+    expect(await getBet(database, betId)).toMatchObject(fields);
+  });
+
+  it.each([
+    ['a stake of 0', { stakeYen: 0 }],
+    ['a stake of 150', { stakeYen: 150 }],
+    ['a stake of 10,000,100', { stakeYen: 10_000_100 }],
+    ['a payout of -10', { payoutYen: -10 }],
+    ['a payout of 15', { payoutYen: 15 }],
+    ['a payout of 1,000,000,010', { payoutYen: 1_000_000_010 }],
+    ['a note of 201 characters', { note: 'a'.repeat(201) }],
+    ['an unknown bet type', { betType: 'win5' }],
+  ])('rejects %s', async (_description, fields) => {
+    await expect(addTestBet(database, fields)).rejects.toThrow('CHECK constraint failed');
+  });
+
+  it('rejects an unknown raceId', async () => {
+    await expect(addBet(database, 'missing', details)).rejects.toThrow('constraint failed');
+  });
+});
+
+describe('insertBets', () => {
+  it('keeps the order of bets across batches', async () => {
+    const betIds = Array.from({ length: 1001 }, (_, index) => `bet-${index}`);
+    const bets = betIds.map((id) => ({ ...details, id, raceId: '2026-arima-kinen' }));
+
+    await database.runTransaction((connection) => insertBets(connection, bets, timeMs));
+
+    const storedBets = await listAllBets(database);
+    expect(storedBets.map((bet) => bet.id).reverse()).toEqual(betIds);
+  });
+});
+
+describe('updateBet', () => {
+  it('replaces the details of that bet only', async () => {
+    const betId = await addTestBet(database);
+    await addTestBet(database);
+
+    await updateBet(database, betId, '2026-arima-kinen', details);
+
+    expect(await listAllBets(database)).toMatchObject([{ betType: 'win' }, details]);
+  });
+
+  it('moves the bet to the date of another race', async () => {
+    const betId = await addTestBet(database);
+
+    await updateBet(database, betId, '2026-japan-cup', details);
+
+    const dateRange = { startDate: '2026-11-29', endDate: '2026-11-29' };
+    expect(await listAllBets(database, { dateRange })).toMatchObject([
+      { race: { id: '2026-japan-cup' } },
+    ]);
+  });
+
+  it('makes the new note searchable', async () => {
+    const betId = await addTestBet(database, { note: 'paddock' });
+
+    await updateBet(database, betId, '2026-arima-kinen', details);
+
+    expect(await listAllBets(database, { searchText: '7-12' })).toHaveLength(1);
+  });
+
+  it('advances updatedAt and not createdAt', async () => {
+    const betId = await addTestBet(database);
+    timeMs = 2000;
+
+    await updateBet(database, betId, '2026-arima-kinen', details);
+
+    expect(await selectRows(database, 'SELECT created_at, updated_at FROM bets', [])).toEqual([
+      { created_at: 1000, updated_at: 2000 },
+    ]);
+  });
+
+  it('rejects an unknown betId', async () => {
+    await expect(updateBet(database, 'missing', '2026-arima-kinen', details)).rejects.toThrow(
+      'No bet has betId "missing"',
+    );
+  });
+
+  it('rejects an unknown raceId', async () => {
+    const betId = await addTestBet(database);
+
+    await expect(updateBet(database, betId, 'missing', details)).rejects.toThrow(
+      'constraint failed',
+    );
+  });
+});
+
+describe('a deleted bet', () => {
+  let betId;
+
+  beforeEach(async () => {
+    betId = await addBet(database, '2026-arima-kinen', details);
+    await deleteBet(database, betId);
+  });
+
+  it('is not found by its id', async () => {
+    expect(await getBet(database, betId)).toBeNull();
+  });
+
+  it('is not listed', async () => {
+    expect(await listAllBets(database)).toEqual([]);
+  });
+
+  it('is not in the totals', async () => {
+    expect(await getTotals(database, {})).toMatchObject({ betCount: 0, stakeYen: 0 });
+  });
+
+  it('leaves the account with no bets', async () => {
+    expect(await hasBets(database)).toBe(false);
+  });
+
+  it('returns to its position in the list after restoreBet', async () => {
+    timeMs = 2000;
+    const laterBetId = await addTestBet(database);
+    timeMs = 3000;
+
+    await restoreBet(database, betId);
+
+    expect(await listAllBets(database)).toMatchObject([{ id: laterBetId }, { id: betId }]);
+  });
+});

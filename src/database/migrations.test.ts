@@ -1,0 +1,117 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createDatabaseFile } from '@test/databaseFile';
+import { dumpDatabase } from '@test/faultInjection';
+import { openSqliteConnection } from '@test/sqliteConnection';
+import { createTestDatabase, listAllBets } from '@test/testDatabase';
+
+import { getLastExportTimeMs } from './lastExport';
+import { migrateSchema } from './migrations';
+import { getTotals } from './totalsQueries';
+
+describe('migrateSchema', () => {
+  const migrations = [
+    ['CREATE TABLE log (version INTEGER)', 'INSERT INTO log VALUES (1)'],
+    ['INSERT INTO log VALUES (2)'],
+    ['INSERT INTO log VALUES (3)'],
+  ];
+
+  it.each([0, 1, 3])('applies each migration once, from schema version %i', async (version) => {
+    const connection = openSqliteConnection();
+    await migrateSchema(connection, migrations.slice(0, version));
+
+    await migrateSchema(connection, migrations);
+
+    expect(await dumpDatabase(connection)).toMatchObject({
+      schemaVersion: [{ user_version: 3 }],
+      log: [{ version: 1 }, { version: 2 }, { version: 3 }],
+    });
+  });
+
+  it('names both versions when the schema is newer', async () => {
+    const connection = openSqliteConnection();
+    await migrateSchema(connection, migrations);
+
+    await expect(migrateSchema(connection, migrations.slice(0, 2))).rejects.toThrow(
+      'Unsupported schemaVersion 3: expected at most 2',
+    );
+  });
+});
+
+// Users have files like this one. Every later migration must pass with the fixture unchanged.
+describe('a file of the first released schema', () => {
+  let file;
+
+  beforeEach(() => {
+    file = createDatabaseFile();
+    copyFileSync(path.join(__dirname, '../../test/fixtures/schema-v1.db'), file.filePath);
+  });
+  afterEach(() => file.remove());
+
+  it('opens with the same totals', async () => {
+    expect(await file.runSession((database) => getTotals(database, {}))).toEqual({
+      betCount: 8,
+      hitCount: 4,
+      stakeYen: 10_003_900,
+      payoutYen: 1_000_006_070,
+    });
+  });
+
+  it('opens with the same bets in the same order', async () => {
+    const bets = await file.runSession(listAllBets);
+
+    expect(bets.map((bet) => [bet.betType, bet.stakeYen, bet.payoutYen, bet.note])).toEqual([
+      ['trifecta', 100, 1_000_000_000, ''],
+      ['quinella', 600, 450, '01；04；09 ＢＯＸ'],
+      ['win', 1000, 2500, ''],
+      ['exacta', 1200, 3120, ''],
+      ['place', 10_000_000, 0, '-4kg'],
+      ['quinella_place', 500, 0, '"◎", 出遅れ\n結果待ち🐎'],
+      ['bracket_quinella', 200, 0, ''],
+      ['trio', 300, 0, ''],
+    ]);
+  });
+
+  it('opens with each bet on the same race', async () => {
+    const bets = await file.runSession(listAllBets);
+
+    expect(
+      bets.map(({ race }) => [
+        race.date,
+        race.courseId,
+        race.name.ja,
+        race.surface,
+        race.distanceM,
+      ]),
+    ).toEqual([
+      ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
+      ['2026-12-27', 'nakayama', '中山9R', 'dirt', 1200],
+      ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
+      ['2026-12-13', 'overseas', 'シャティン（香港）', 'turf', 2000],
+      ['2026-07-01', 'oi', '帝王賞', 'dirt', 2000],
+      ['2026-06-06', 'hanshin', '3歳未勝利', null, null],
+      ['2006-01-05', 'nakayama', '中山金杯', 'turf', 2000],
+      ['2005-12-25', 'nakayama', '有馬記念', 'turf', 2500],
+    ]);
+  });
+
+  it('keeps its notes searchable', async () => {
+    const bets = await file.runSession((database) => listAllBets(database, { searchText: 'box' }));
+
+    expect(bets).toMatchObject([{ betType: 'quinella' }]);
+  });
+
+  it('keeps the time of the last export', async () => {
+    expect(await file.runSession(getLastExportTimeMs)).toBe(Date.parse('2027-01-09T03:00:00Z'));
+  });
+
+  it('ends with the schema of a new database', async () => {
+    const newDatabase = await createTestDatabase();
+    const expected = await newDatabase.runQuery(dumpDatabase);
+
+    const actual = await file.runSession((database) => database.runQuery(dumpDatabase));
+
+    expect(actual.schema).toEqual(expected.schema);
+  });
+});

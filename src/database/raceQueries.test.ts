@@ -1,0 +1,128 @@
+import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+
+import { deleteBet } from './betWrites';
+import {
+  countRacesByDate,
+  findLatestRaceDate,
+  getRace,
+  listRacesOnDate,
+  listRacesWithoutDistance,
+  listRecentCourseIds,
+} from './raceQueries';
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+afterEach(() => database.close());
+
+describe('getRace', () => {
+  it('returns null for an unknown raceId', async () => {
+    expect(await getRace(database, 'missing')).toBeNull();
+  });
+});
+
+describe('listRacesOnDate', () => {
+  it('lists master and custom races by course and number, unnumbered last', async () => {
+    await addTestRace(database, { raceNumber: null, name: 'Farewell Stakes' });
+    await addTestRace(database, { raceNumber: 9 });
+    await addTestRace(database, { raceNumber: 12, courseId: 'hanshin' });
+
+    const races = await listRacesOnDate(database, '2026-12-27');
+
+    expect(races.map((race) => race.name.en)).toEqual([
+      'Hanshin 12R',
+      'Nakayama 9R',
+      'Arima Kinen',
+      'Farewell Stakes',
+    ]);
+  });
+
+  it('counts the bets of a race that are not deleted', async () => {
+    await addTestBet(database);
+    await addTestBet(database);
+    await deleteBet(database, await addTestBet(database));
+
+    expect(await listRacesOnDate(database, '2026-12-27')).toMatchObject([{ betCount: 2 }]);
+  });
+});
+
+describe('countRacesByDate', () => {
+  it('counts master and custom races on the dates that have any', async () => {
+    await addTestRace(database, { date: '2026-12-27' });
+
+    expect(
+      await countRacesByDate(database, { startDate: '2026-12-27', endDate: '2026-12-29' }),
+    ).toEqual({ '2026-12-27': 2, '2026-12-29': 1 });
+  });
+});
+
+describe('findLatestRaceDate', () => {
+  it.each([
+    ['2026-12-29', '2026-12-29'],
+    ['2026-12-31', '2026-12-29'],
+    ['2005-12-31', null],
+  ])('on or before %s finds %s', async (date, expected) => {
+    expect(await findLatestRaceDate(database, date)).toBe(expected);
+  });
+});
+
+describe('listRecentCourseIds', () => {
+  it('lists each course once, the last entered first', async () => {
+    await addTestBet(database, { raceId: '2026-japan-cup' });
+    await addTestBet(database, { raceId: '2026-arima-kinen' });
+    await addTestBet(database, { raceId: '2026-japanese-derby' });
+
+    expect(await listRecentCourseIds(database)).toEqual(['tokyo', 'nakayama']);
+  });
+
+  it('ignores deleted bets', async () => {
+    await deleteBet(database, await addTestBet(database));
+
+    expect(await listRecentCourseIds(database)).toEqual([]);
+  });
+});
+
+describe('listRacesWithoutDistance', () => {
+  const firstPage = { offset: 0, limit: 10 };
+
+  async function addBetWithoutDistance(date) {
+    const race = await addTestRace(database, { date, distanceM: null });
+    return addTestBet(database, { raceId: race.id });
+  }
+
+  it('lists only races with no distance, newest first', async () => {
+    await addTestBet(database);
+    await addBetWithoutDistance('2026-12-05');
+    await addBetWithoutDistance('2026-12-06');
+    await addBetWithoutDistance('2026-12-06');
+
+    expect(await listRacesWithoutDistance(database, {}, firstPage)).toMatchObject([
+      { date: '2026-12-06', betCount: 2 },
+      { date: '2026-12-05', betCount: 1 },
+    ]);
+  });
+
+  it('returns limit races from offset', async () => {
+    await addBetWithoutDistance('2026-12-05');
+    await addBetWithoutDistance('2026-12-06');
+    await addBetWithoutDistance('2026-12-12');
+
+    expect(await listRacesWithoutDistance(database, {}, { offset: 1, limit: 1 })).toMatchObject([
+      { date: '2026-12-06' },
+    ]);
+  });
+
+  it('leaves out a race whose bets are deleted', async () => {
+    await deleteBet(database, await addBetWithoutDistance('2026-12-05'));
+
+    expect(await listRacesWithoutDistance(database, {}, firstPage)).toEqual([]);
+  });
+
+  it('leaves out a race whose bets do not match the filter', async () => {
+    await addBetWithoutDistance('2026-12-05');
+
+    expect(await listRacesWithoutDistance(database, { courseId: 'tokyo' }, firstPage)).toEqual([]);
+  });
+});

@@ -1,0 +1,160 @@
+import { sumTotals } from '@/domain/totals';
+import { generateSampleHistory, insertSampleHistory } from '@dev/sampleHistory/sampleHistory';
+import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+
+import { deleteBet } from './betWrites';
+import { getRaceByKey } from './raceQueries';
+import { getTotals, groupTotals, listRaceTotals } from './totalsQueries';
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+afterEach(() => database.close());
+
+describe('getTotals', () => {
+  it('returns zeros when no bet matches', async () => {
+    expect(await getTotals(database, {})).toEqual({
+      betCount: 0,
+      hitCount: 0,
+      stakeYen: 0,
+      payoutYen: 0,
+    });
+  });
+
+  it('counts a bet as a hit when it pays anything', async () => {
+    await addTestBet(database, { stakeYen: 1000, payoutYen: 10 });
+    await addTestBet(database, { stakeYen: 500, payoutYen: 0 });
+
+    expect(await getTotals(database, {})).toEqual({
+      betCount: 2,
+      hitCount: 1,
+      stakeYen: 1500,
+      payoutYen: 10,
+    });
+  });
+
+  it('adds payouts beyond 32 bits exactly', async () => {
+    for (let betIndex = 0; betIndex < 5; betIndex++) {
+      await addTestBet(database, { payoutYen: 999_999_990 });
+    }
+
+    expect(await getTotals(database, {})).toMatchObject({ payoutYen: 4_999_999_950 });
+  });
+});
+
+describe('groupTotals', () => {
+  it.each([
+    [
+      'date',
+      [
+        { date: '2026-02-22', stakeYen: 400 },
+        { date: '2026-12-27', stakeYen: 1100 },
+      ],
+    ],
+    [
+      'betType',
+      [
+        { betType: 'trio', stakeYen: 200 },
+        { betType: 'win', stakeYen: 1300 },
+      ],
+    ],
+    [
+      'course',
+      [
+        { courseId: 'nakayama', stakeYen: 1100 },
+        { courseId: 'tokyo', stakeYen: 400 },
+      ],
+    ],
+    [
+      'surface',
+      [
+        { surface: null, stakeYen: 800 },
+        { surface: 'dirt', stakeYen: 400 },
+        { surface: 'turf', stakeYen: 300 },
+      ],
+    ],
+    [
+      'courseAndDistance',
+      [
+        { courseId: 'nakayama', distanceCategory: null, stakeYen: 800 },
+        { courseId: 'nakayama', distanceCategory: 'long', stakeYen: 300 },
+        { courseId: 'tokyo', distanceCategory: 'short', stakeYen: 400 },
+      ],
+    ],
+  ])('groups by %s in ascending order', async (groupKey, expected) => {
+    const race = await addTestRace(database, { surface: null, distanceM: null });
+    await addTestBet(database, { stakeYen: 100 });
+    await addTestBet(database, { stakeYen: 200, betType: 'trio' });
+    await addTestBet(database, { stakeYen: 400, raceId: '2026-february-stakes' });
+    await addTestBet(database, { stakeYen: 800, raceId: race.id });
+
+    expect(await groupTotals(database, groupKey, {})).toMatchObject(expected);
+  });
+
+  it.each([
+    [1600, 'short'],
+    [1601, 'medium'],
+    [2200, 'medium'],
+    [2201, 'long'],
+  ])('puts %i m in the %s category', async (distanceM, distanceCategory) => {
+    const race = await addTestRace(database, { distanceM });
+    await addTestBet(database, { raceId: race.id });
+
+    expect(await groupTotals(database, 'courseAndDistance', {})).toMatchObject([
+      { distanceCategory },
+    ]);
+  });
+});
+
+describe('listRaceTotals', () => {
+  it('returns no race when there are no bets', async () => {
+    expect(await listRaceTotals(database, {})).toEqual([]);
+  });
+
+  it('adds up the bets of each race on a date separately', async () => {
+    const race = await addTestRace(database);
+    await addTestBet(database, { stakeYen: 100, payoutYen: 250 });
+    await addTestBet(database, { stakeYen: 200 });
+    await addTestBet(database, { stakeYen: 400, raceId: race.id });
+
+    expect(await listRaceTotals(database, {})).toMatchObject([
+      { betCount: 2, hitCount: 1, stakeYen: 300, payoutYen: 250 },
+      { betCount: 1, hitCount: 0, stakeYen: 400, payoutYen: 0 },
+    ]);
+  });
+
+  it('returns a raceKey that leads to the race', async () => {
+    await addTestBet(database, { raceId: '2026-japan-cup' });
+
+    const [{ raceKey }] = await listRaceTotals(database, {});
+
+    expect(await getRaceByKey(database, raceKey)).toMatchObject({ id: '2026-japan-cup' });
+  });
+});
+
+describe('on a generated history with a deleted bet', () => {
+  const filter = { dateRange: { startDate: '2026-04-01', endDate: '2027-01-31' } };
+
+  beforeEach(async () => {
+    const history = generateSampleHistory({ seed: 7, betCount: 500, today: '2027-01-09' });
+    await insertSampleHistory(database, history);
+    await deleteBet(database, history.bets.at(-1).id);
+  });
+
+  it.each(['date', 'betType', 'course', 'surface', 'courseAndDistance'])(
+    'the groups by %s add up to the totals',
+    async (groupKey) => {
+      const groups = await groupTotals(database, groupKey, filter);
+
+      expect(sumTotals(groups)).toEqual(await getTotals(database, filter));
+    },
+  );
+
+  it('the races add up to the totals', async () => {
+    const raceTotals = await listRaceTotals(database, filter);
+
+    expect(sumTotals(raceTotals)).toEqual(await getTotals(database, filter));
+  });
+});
