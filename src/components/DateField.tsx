@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { IsoDate } from '@/domain/dates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
@@ -31,7 +31,7 @@ export function DateField({ label, date, onChange, trailing }: DateFieldProps) {
   }
 
   return (
-    <Card style={styles.frame}>
+    <FieldFrame style={styles.frame}>
       <Touchable
         label={`${label}: ${dateText}`}
         onPress={() => setIsPickerOpen(true)}
@@ -52,26 +52,12 @@ export function DateField({ label, date, onChange, trailing }: DateFieldProps) {
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-    </Card>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: 0,
-    paddingRight: 6,
-    borderColor: colors.strongBorder,
-    borderRadius: radii.field,
-  },
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: sizes.field,
-    paddingLeft: spacing.card,
-  },
+  frame: { paddingRight: 5 },
+  button: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
   date: { flex: 1 },
 });

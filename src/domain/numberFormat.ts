@@ -35,3 +35,10 @@ export function formatRate(percentage: number | null): string {
 export function formatDistance(distanceM: number, language: Language): string {
   return language === 'ja' ? `${distanceM}m` : `${formatInteger(distanceM)} m`;
 }
+
+/** Regroups text while it is typed: `１0,00` becomes `1,000`. Text with other characters is unchanged. */
+export function formatTypedInteger(text: string): string {
+  const digits = text.normalize('NFKC').replaceAll(',', '');
+  // Number holds at most 15 digits exactly.
+  return /^\d{1,15}$/.test(digits) ? formatInteger(Number(digits)) : text;
+}

@@ -2,10 +2,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
-import type { BetFilter } from '@/domain/bet';
+import type { Bet, BetFilter, BetType } from '@/domain/bet';
+import type { IsoDate } from '@/domain/dates';
+import type { Race } from '@/domain/race';
 import type { PickedFile } from '@/services/appServices';
-
-import type { EntryStackParams } from './entryRoutes';
 
 /** An additional, removable filter on the Bets list. Its fields override the screen's own. */
 export interface BetScope {
@@ -14,16 +14,31 @@ export interface BetScope {
   filter: BetFilter;
 }
 
+export interface BetListParams {
+  scope?: BetScope;
+  betType?: BetType;
+  /** Undefined while the search field is closed. */
+  searchText?: string;
+  /** The list clears any filter that hides this bet, and scrolls to it. */
+  savedBet?: Bet;
+  highlightedBetId?: string;
+}
+
 export type TabParams = {
   Home: undefined;
-  /** With savedBetId, the list clears any filter that hides that bet and scrolls to it. */
-  Bets: { scope?: BetScope; savedBetId?: string } | undefined;
+  Bets: BetListParams | undefined;
   Analysis: undefined;
   Settings: undefined;
 };
 
-export type RootStackParams = EntryStackParams & {
+export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** With currentRace, the screen changes the race of the open bet form. */
+  ChooseRace: { currentRace: Race } | undefined;
+  /** With race, the screen corrects that custom race. Otherwise it adds one on date. */
+  RaceForm: { date: IsoDate; race?: Race };
+  /** With bet, the screen edits it. Otherwise it adds one. */
+  BetForm: { race: Race; bet?: Bet };
   Import: { files: PickedFile[] };
   CompleteRaces: undefined;
   Privacy: undefined;

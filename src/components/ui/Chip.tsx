@@ -43,6 +43,7 @@ export function Chip({
       aria-checked={isSelected}
       label={accessibilityLabel}
       onPress={handlePress}
+      hitSlop={2}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {LeadingIcon && (

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   // The basis is rounded down so that pixel rounding cannot wrap a row early; growth fills the rest.
   cell: { flexGrow: 1, padding: CELL_PADDING },
-  chip: { flexGrow: 1, paddingHorizontal: 2 },
+  chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: 2 },
   tile: { minHeight: 48, borderRadius: radii.tile },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -6,14 +6,22 @@ import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
-interface FieldProps extends PropsWithChildren {
+export interface FieldProps {
   label: string;
   hint?: string;
   errorMessage?: string;
+  /** Controls that fill in the field. They follow the error. */
+  shortcuts?: ReactNode;
 }
 
 /** A form control with its label and hint above it, and its error below. */
-export function Field({ label, hint, errorMessage, children }: FieldProps) {
+export function Field({
+  label,
+  hint,
+  errorMessage,
+  shortcuts,
+  children,
+}: PropsWithChildren<FieldProps>) {
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
@@ -22,6 +30,7 @@ export function Field({ label, hint, errorMessage, children }: FieldProps) {
       </View>
       {children}
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      {shortcuts}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { playSelectionHaptic } from './haptics';
 import { Touchable } from './Touchable';
 
-interface OptionListProps<Value> {
+export interface OptionListProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel: (value: Value) => string;

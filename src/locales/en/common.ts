@@ -13,7 +13,13 @@ export const common = {
     save: 'Save',
     undo: 'Undo',
   },
-  tabs: { Home: 'Home', Bets: 'Bets', Analysis: 'Analysis', Settings: 'Settings' },
+  tabs: {
+    Home: 'Home',
+    Bets: 'Bets',
+    Analysis: 'Analysis',
+    Settings: 'Settings',
+    newBet: 'New bet',
+  },
   loading: 'Loading',
   loadFailed: {
     title: 'Could not load your records',
@@ -25,6 +31,7 @@ export const common = {
   raceCount_other: '{{count, number}} races',
   figures: {
     bets: 'Bets',
+    betType: 'Bet type',
     stake: 'Stake',
     payout: 'Payout',
     profit: 'Profit',

@@ -16,7 +16,7 @@ export const common: Translation<typeof english> = {
     save: '保存',
     undo: '元に戻す',
   },
-  tabs: { Home: 'ホーム', Bets: '馬券', Analysis: '分析', Settings: '設定' },
+  tabs: { Home: 'ホーム', Bets: '馬券', Analysis: '分析', Settings: '設定', newBet: '新しい馬券' },
   loading: '読み込み中',
   loadFailed: {
     title: '記録を読み込めませんでした',
@@ -26,6 +26,7 @@ export const common: Translation<typeof english> = {
   raceCount_other: '{{count, number}}レース',
   figures: {
     bets: '購入件数',
+    betType: '式別',
     stake: '購入金額',
     payout: '払戻金',
     profit: '収支',

@@ -1,4 +1,92 @@
 import type { entry as english } from '@/locales/en/entry';
 import type { Translation } from '@/locales/translation';
 
-export const entry: Translation<typeof english> = {};
+export const entry: Translation<typeof english> = {
+  step: '{{step}} / 2',
+  race: {
+    conditions: '{{surface}}{{distance}}',
+    noDistance: '距離未入力',
+    addedByUser: '手入力',
+    loggedBetCount_other: '{{count, number}}件記録済み',
+  },
+  chooseRace: {
+    title: 'レースを選択',
+    date: '開催日',
+    today: '今日',
+    notListedHint: '平場・特別戦などを入力',
+    latestRaceDay: '直近の開催日 {{date}}へ',
+    noRaces: {
+      title: 'この日の重賞はありません',
+      message: '別の日を選ぶか、下からレースを入力してください。',
+    },
+    outOfRange: {
+      title: '収録期間外の日付です',
+      message:
+        '重賞は{{firstYear}}〜{{lastYear}}年分を収録しています。下からレースを入力してください。',
+    },
+  },
+  raceForm: {
+    addTitle: '一覧にないレース',
+    editTitle: 'レース情報を編集',
+    editHint: 'このレースの全馬券に反映',
+    save: 'レース情報を保存',
+    course: '競馬場',
+    all: 'その他',
+    allCourses: 'すべての競馬場',
+    organisers: { central: '中央競馬', local: '地方競馬' },
+    name: 'レース名',
+    namePlaceholder: '名前を入力、または番号を選択',
+    overseasHint: '現地の競馬場名を含めて入力',
+    number: 'レース番号',
+    surface: 'コース',
+    distance: '距離',
+    distancePlaceholder: '入力または下から選択',
+    commonDistances: '主な距離',
+    grade: 'グレード（任意）',
+    noGrade: 'なし',
+    alreadyListed: 'このレースは登録済みです',
+    willMerge: '馬券はこのレースに移動します',
+  },
+  betForm: {
+    editTitle: '馬券を編集',
+    changeRace: '変更',
+    clearStake: '購入金額をクリア',
+    payoutHint: '不的中・結果待ちは0のまま',
+    liveProfit: '収支{{profit}}、回収率{{rate}}',
+    note: 'メモ',
+    notePlaceholder: '買い目や予想の根拠など',
+    saveAndAddAnother: '保存して続ける',
+    saved: '保存済み',
+    savedToast: '馬券を保存しました',
+    savedBetCount_other: '{{count, number}}件保存しました',
+  },
+  delete: {
+    title: 'この馬券を削除しますか？',
+    message: '{{race}}・{{betType}}・{{stake}}。収支とグラフからも除かれます。',
+    confirm: '削除する',
+    deleted: '馬券を削除しました',
+    failed: '削除できませんでした。もう一度お試しください。',
+    restored: '馬券を元に戻しました',
+    restoreFailed: '元に戻せませんでした。',
+  },
+  discard: {
+    title: '入力内容を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '入力を続ける',
+  },
+  errors: {
+    amount: {
+      required: '金額を入力してください',
+      notANumber: '整数で入力してください',
+      tooSmall: '{{min}}以上で入力してください',
+      tooLarge: '{{max}}以下で入力してください',
+      notAMultiple: '{{step}}円単位で入力してください',
+    },
+    tooLong: '{{max}}文字以内で入力してください',
+    nameRequired: 'レース名か番号を入力してください',
+    surfaceRequired: '芝かダートを選んでください',
+    distanceRange: '{{min}}〜{{max}}で入力してください',
+    saveFailed: '保存できませんでした。入力内容は残っています。空き容量を確認してください。',
+  },
+};

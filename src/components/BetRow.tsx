@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, getProfitColor, spacing } from '@/constants/theme';
+import type { Bet } from '@/domain/bet';
+import { formatProfit } from '@/domain/numberFormat';
+import { calculateProfit } from '@/domain/totals';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+import { RaceBadge } from './RaceBadge';
+
+interface BetRowProps {
+  bet: Bet;
+  isHighlighted?: boolean;
+}
+
+/** One bet in a list. Pressing it opens the bet for editing. */
+export const BetRow = memo(function BetRow({ bet, isHighlighted = false }: BetRowProps) {
+  const { t } = useTranslation();
+  const { language, formatDate, formatYen } = useFormatters();
+  const navigation = useRootNavigation();
+  const profitYen = calculateProfit(bet);
+  const text = {
+    race: bet.race.name[language],
+    date: formatDate(bet.race.date, 'monthDay'),
+    betType: t(`common.betTypes.${bet.betType}`),
+    stake: formatYen(bet.stakeYen),
+    payout: formatYen(bet.payoutYen),
+    profit: formatProfit(profitYen),
+  };
+
+  return (
+    <Touchable
+      label={t('bets.rowLabel', text)}
+      accessibilityHint={bet.note}
+      onPress={() => navigation.navigate('BetForm', { race: bet.race, bet })}
+      style={[styles.row, isHighlighted && styles.highlighted]}
+    >
+      <RaceBadge grade={bet.race.grade} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="label" numberOfLines={1} style={styles.name}>
+            {text.race}
+          </AppText>
+          <AppText variant="heading" color={getProfitColor(profitYen)}>
+            {text.profit}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.wrapping]}>
+          <AppText variant="caption">{`${text.date} · ${text.betType}`}</AppText>
+          <AppText
+            variant="caption"
+            style={styles.amounts}
+          >{`${text.stake} → ${text.payout}`}</AppText>
+        </View>
+        {bet.note !== '' && (
+          <AppText variant="caption" color={colors.info} numberOfLines={1}>
+            {bet.note}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 11,
+  },
+  highlighted: { backgroundColor: colors.chip },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  name: { flex: 1 },
+  amounts: { marginLeft: 'auto' },
+});

@@ -1,0 +1,26 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconTicket from '@tabler/icons-react-native/IconTicket';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+/** The state of an account that has no bets. */
+export function NoBetsState() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const pickImportFiles = useCsvImportPicker();
+
+  return (
+    <EmptyState icon={IconTicket} title={t('bets.noBets.title')} message={t('bets.noBets.message')}>
+      <Button
+        icon={IconPlus}
+        label={t('common.actions.addBet')}
+        onPress={() => navigation.navigate('ChooseRace')}
+      />
+      <Button variant="secondary" label={t('bets.noBets.import')} onPress={pickImportFiles} />
+    </EmptyState>
+  );
+}

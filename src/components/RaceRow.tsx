@@ -1,0 +1,42 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { colors } from '@/constants/theme';
+import type { RaceWithBetCount } from '@/database/raceQueries';
+import { parseRaceNumber } from '@/domain/raceIdentity';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useRaceConditions } from '@/hooks/useRaceConditions';
+
+import { RaceBadge } from './RaceBadge';
+
+interface RaceRowProps {
+  race: RaceWithBetCount;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function RaceRow({ race, isSelected = false, onPress }: RaceRowProps) {
+  const { t } = useTranslation();
+  const name = race.name[useLanguage()];
+  const isNumberInName = parseRaceNumber(name) !== null;
+  const subtitle = [
+    race.raceNumber !== null && !isNumberInName && `${race.raceNumber}R`,
+    useRaceConditions(race),
+    race.betCount > 0 && t('entry.race.loggedBetCount', { count: race.betCount }),
+    race.betCount === 0 && race.source === 'custom' && t('entry.race.addedByUser'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      accessibilityLabel={[name, race.grade, subtitle].filter(Boolean).join(', ')}
+      leading={<RaceBadge grade={race.grade} />}
+      trailing={isSelected ? <IconCheck size={20} color={colors.accent} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { colors, radii, sizes } from '@/constants/theme';
+
+import { Card } from './Card';
+
+/** The bordered row around a form control. */
+export function FieldFrame({ style, ...viewProps }: ViewProps) {
+  return <Card style={[styles.frame, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    minHeight: sizes.field,
+    paddingVertical: 0,
+    borderColor: colors.strongBorder,
+    borderRadius: radii.field,
+  },
+});

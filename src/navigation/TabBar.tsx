@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { BlurView } from 'expo-blur';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useTabBarHeight } from '@/hooks/useTabBarHeight';
+
+import type { TabParams } from './routes';
+import { TabButton } from './TabButton';
+
+// Android has no inexpensive blur.
+const HAS_BLUR = Platform.OS !== 'android';
+const ADD_BUTTON_SIZE = 48;
+
+/** Four tabs around the round Add bet button. Screens scroll underneath it. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const height = useTabBarHeight();
+
+  function openRoute(routeName: string) {
+    playSelectionHaptic();
+    // Merging keeps the params in which the Bets tab holds its filters.
+    navigation.navigate(routeName, undefined, { merge: true });
+  }
+
+  function renderTab(name: keyof TabParams) {
+    const isSelected = state.routeNames[state.index] === name;
+    return <TabButton name={name} isSelected={isSelected} onPress={() => openRoute(name)} />;
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
+      {HAS_BLUR && <BlurView tint="dark" intensity={60} style={StyleSheet.absoluteFill} />}
+      <View style={[StyleSheet.absoluteFill, styles.tint]} />
+      {renderTab('Home')}
+      {renderTab('Bets')}
+      <Touchable
+        label={t('common.tabs.newBet')}
+        onPress={() => openRoute('ChooseRace')}
+        style={styles.addButton}
+      >
+        <IconPlus size={26} color={colors.inverseText} />
+      </Touchable>
+      {renderTab('Analysis')}
+      {renderTab('Settings')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  tint: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: HAS_BLUR ? colors.tabBar : colors.tabBarOpaque,
+  },
+  addButton: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.gap,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

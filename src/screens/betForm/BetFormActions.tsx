@@ -1,0 +1,56 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
+import type { Bet } from '@/domain/bet';
+
+import { DeleteBetButton } from './DeleteBetButton';
+import type { BetEditor, SaveAction } from './useBetEditor';
+
+export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | undefined }) {
+  const { t } = useTranslation();
+  const { saveStatus, lastAction, submitForm } = editor;
+
+  function getButtonProps(action: SaveAction, idleLabel: string): ButtonProps {
+    const buttonStatus = action === lastAction ? saveStatus : 'idle';
+    const isLocked = saveStatus === 'saving' || saveStatus === 'saved';
+    return {
+      label: buttonStatus === 'saved' ? t('entry.betForm.saved') : idleLabel,
+      icon: buttonStatus === 'saved' ? IconCheck : undefined,
+      isBusy: buttonStatus === 'saving',
+      isDisabled: isLocked && action !== lastAction,
+      onPress: () => submitForm(action),
+    };
+  }
+
+  return (
+    <>
+      {saveStatus === 'failed' && <Notice tone="error" message={t('entry.errors.saveFailed')} />}
+      <View style={styles.row}>
+        {bet ? (
+          <DeleteBetButton
+            bet={bet}
+            onDeleted={editor.discardGuard.disableGuard}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            style={[styles.button, styles.wideButton]}
+            {...getButtonProps('saveAndAddAnother', t('entry.betForm.saveAndAddAnother'))}
+          />
+        )}
+        <Button style={styles.button} {...getButtonProps('save', t('common.actions.save'))} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+  wideButton: { flex: 2.2 },
+});

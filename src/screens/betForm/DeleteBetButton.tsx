@@ -1,0 +1,92 @@
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import type { Bet } from '@/domain/bet';
+import { useDeleteBet, useRestoreBet } from '@/hooks/useBetMutations';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToast } from '@/hooks/useToast';
+
+interface DeleteBetButtonProps extends Pick<ButtonProps, 'style'> {
+  bet: Bet;
+  /** Called before the screen closes. */
+  onDeleted: () => void;
+}
+
+/** Deletes bet after a confirmation, closes the screen and offers Undo. */
+export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps) {
+  const { t } = useTranslation();
+  const { language, formatYen } = useFormatters();
+  const navigation = useRootNavigation();
+  const showToast = useToast();
+  const deleteBet = useDeleteBet();
+  const restoreBet = useRestoreBet();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConfirmation() {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  // Runs after this component unmounts, when the callbacks of `mutate` would no longer fire.
+  function undoDeletion() {
+    restoreBet.mutateAsync(bet.id).then(
+      () => showToast({ tone: 'success', message: t('entry.delete.restored') }),
+      () =>
+        showToast({
+          tone: 'error',
+          message: t('entry.delete.restoreFailed'),
+          action: { label: t('common.actions.retry'), onPress: undoDeletion },
+        }),
+    );
+  }
+
+  function confirmDeletion() {
+    setIsConfirming(false);
+    deleteBet.mutate(bet.id, {
+      onSuccess: () => {
+        onDeleted();
+        navigation.popTo('Tabs');
+        showToast({
+          tone: 'success',
+          message: t('entry.delete.deleted'),
+          action: { label: t('common.actions.undo'), onPress: undoDeletion },
+        });
+      },
+      onError: () => showToast({ tone: 'error', message: t('entry.delete.failed') }),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={IconTrash}
+        label={t('common.actions.delete')}
+        isBusy={deleteBet.isPending}
+        onPress={openConfirmation}
+        style={style}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('entry.delete.title')}
+        message={t('entry.delete.message', {
+          race: bet.race.name[language],
+          betType: t(`common.betTypes.${bet.betType}`),
+          stake: formatYen(bet.stakeYen),
+        })}
+        confirmButton={{
+          variant: 'danger',
+          icon: IconTrash,
+          label: t('entry.delete.confirm'),
+          onPress: confirmDeletion,
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { playSaveHaptic } from '@/components/ui/haptics';
+import type { Bet, BetDetails } from '@/domain/bet';
+import { type BetFormInput, betFormSchema } from '@/domain/formSchemas';
+import { formatInteger } from '@/domain/numberFormat';
+import type { Race } from '@/domain/race';
+import { useSaveBet } from '@/hooks/useBetMutations';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useSaveStatus } from '@/hooks/useSaveStatus';
+import { useToast } from '@/hooks/useToast';
+
+export type SaveAction = 'save' | 'saveAndAddAnother';
+
+const NEW_BET_INPUT: BetFormInput = { betType: 'win', stakeYen: '', payoutYen: '0', note: '' };
+
+function toFormInput({ betType, stakeYen, payoutYen, note }: BetDetails): BetFormInput {
+  return { betType, stakeYen: formatInteger(stakeYen), payoutYen: formatInteger(payoutYen), note };
+}
+
+/** The state and actions of the bet form. It edits bet, or adds bets when bet is undefined. */
+export function useBetEditor(race: Race, bet: Bet | undefined) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const showToast = useToast();
+  const saveBet = useSaveBet();
+  const { saveStatus, runSave } = useSaveStatus();
+  const [lastAction, setLastAction] = useState<SaveAction>('save');
+  const [savedBetCount, setSavedBetCount] = useState(0);
+  const form = useForm({
+    resolver: zodResolver(betFormSchema),
+    defaultValues: bet ? toFormInput(bet) : NEW_BET_INPUT,
+  });
+  const isRaceChanged = bet !== undefined && bet.race.id !== race.id;
+  const discardGuard = useDiscardGuard(form.formState.isDirty || isRaceChanged);
+
+  function showInBetList(savedBet: Bet) {
+    discardGuard.disableGuard();
+    navigation.popTo('Tabs', { screen: 'Bets', params: { savedBet }, merge: true });
+    showToast({ tone: 'success', message: t('entry.betForm.savedToast') });
+  }
+
+  function prepareNextBet(savedBet: Bet) {
+    form.reset(toFormInput({ ...savedBet, payoutYen: 0, note: '' }));
+    setSavedBetCount((count) => count + 1);
+    AccessibilityInfo.announceForAccessibility(t('entry.betForm.savedToast'));
+  }
+
+  async function saveDetails(details: BetDetails, action: SaveAction) {
+    setLastAction(action);
+    const savedBet = await saveBet.mutateAsync({ betId: bet?.id, race, details });
+    playSaveHaptic();
+    if (action === 'save') {
+      showInBetList(savedBet);
+    } else {
+      prepareNextBet(savedBet);
+    }
+  }
+
+  function submitForm(action: SaveAction) {
+    void form.handleSubmit((details) => runSave(() => saveDetails(details, action)))();
+  }
+
+  return { form, discardGuard, saveStatus, lastAction, savedBetCount, submitForm };
+}
+
+export type BetEditor = ReturnType<typeof useBetEditor>;

@@ -1,0 +1,52 @@
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+
+/** Keeps fast typing from queueing one scan of the history for each key. */
+const DEBOUNCE_MS = 120;
+
+export function SearchField({ onSearch }: { onSearch: (searchText: string) => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const submitSearch = useEffectEvent(onSearch);
+
+  useEffect(() => {
+    const timer = setTimeout(() => submitSearch(text), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <View style={styles.field}>
+      <IconSearch size={18} color={colors.secondaryText} />
+      <AppTextInput
+        role="searchbox"
+        aria-label={t('bets.search.placeholder')}
+        placeholder={t('bets.search.placeholder')}
+        variant="largeBody"
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.chip,
+  },
+});

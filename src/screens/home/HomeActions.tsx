@@ -1,0 +1,56 @@
+import IconFileImport from '@tabler/icons-react-native/IconFileImport';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { spacing } from '@/constants/theme';
+import { useCsvExport } from '@/hooks/useCsvExport';
+import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+export function HomeActions() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const pickImportFiles = useCsvImportPicker();
+  const { exportCsv, isExporting } = useCsvExport();
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        size="compact"
+        icon={IconPlus}
+        label={t('bets.home.add')}
+        onPress={() => navigation.navigate('ChooseRace')}
+        style={styles.button}
+      />
+      {/* On a narrow screen these two wrap to the next row together. */}
+      <View style={styles.csvActions}>
+        <Button
+          size="compact"
+          variant="secondary"
+          icon={IconFileImport}
+          label={t('bets.home.import')}
+          onPress={pickImportFiles}
+          style={styles.button}
+        />
+        <Button
+          size="compact"
+          variant="secondary"
+          icon={IconShare2}
+          label={t('bets.home.export')}
+          isBusy={isExporting}
+          onPress={exportCsv}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  csvActions: { flexGrow: 2, flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BetRow } from '@/components/BetRow';
+import { EmptyPeriodState } from '@/components/EmptyPeriodState';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/ListCard';
+import { TextButton } from '@/components/ui/TextButton';
+import { spacing } from '@/constants/theme';
+import type { Bet } from '@/domain/bet';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+export function LatestBets({ bets }: { bets: Bet[] }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+
+  if (bets.length === 0) {
+    return <EmptyPeriodState />;
+  }
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading">
+          {t('bets.home.latestBets')}
+        </AppText>
+        <TextButton
+          label={t('bets.home.seeAll')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Bets', params: {} })}
+        />
+      </View>
+      <ListCard>
+        {bets.map((bet) => (
+          <BetRow key={bet.id} bet={bet} />
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: -spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

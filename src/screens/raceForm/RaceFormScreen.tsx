@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { LoadFailure } from '@/components/LoadFailure';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSuggestedCourseIds } from '@/hooks/useRaces';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { RaceForm } from './RaceForm';
+
+/** Loads the course suggestions, the first of which is the form's initial course. */
+export function RaceFormScreen({ navigation, route }: RootScreenProps<'RaceForm'>) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { date, race } = route.params;
+  const suggestionsQuery = useSuggestedCourseIds(date);
+  const header = (
+    <ScreenHeader
+      title={t(race ? 'entry.raceForm.editTitle' : 'entry.raceForm.addTitle')}
+      subtitle={race ? undefined : formatDate(date, 'full')}
+      onBack={() => navigation.goBack()}
+    />
+  );
+
+  if (!suggestionsQuery.data) {
+    return (
+      <FormScreen header={header} footer={null}>
+        {suggestionsQuery.isError ? (
+          <LoadFailure onRetry={() => void suggestionsQuery.refetch()} />
+        ) : (
+          <Skeleton cardHeights={[72, 184, 72]} />
+        )}
+      </FormScreen>
+    );
+  }
+  return (
+    <RaceForm header={header} date={date} race={race} suggestedCourseIds={suggestionsQuery.data} />
+  );
+}
