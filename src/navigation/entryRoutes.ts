@@ -1,4 +1,0 @@
-export type EntryStackParams = {
-  ChooseRace: undefined;
-  EditBet: { betId: string };
-};
