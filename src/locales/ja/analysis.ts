@@ -1,4 +1,145 @@
 import type { analysis as english } from '@/locales/en/analysis';
 import type { Translation } from '@/locales/translation';
 
-export const analysis: Translation<typeof english> = {};
+export const analysis: Translation<typeof english> = {
+  views: {
+    profit: '収支',
+    betTypes: '式別',
+    efficiency: '投資効率',
+    courses: '競馬場',
+    heatmap: 'ヒートマップ',
+  },
+  empty: { title: 'データが足りません', message: 'この期間の馬券はありません。' },
+  showBets: '{{title}}の馬券{{bets}}を表示',
+  cappedRate: '▲ {{maxRate, number}}%超',
+  table: {
+    details: '{{bets}} · 的中率{{hitRate}} · {{profit}}',
+    rowLabel: '{{title}}、{{bets}}、収支{{profit}}、的中率{{hitRate}}、回収率{{returnRate}}',
+    showMore: 'もっと見る',
+  },
+  comparison: {
+    note: '馬券が{{minBetCount}}件以上ある{{subject}}での比較です。',
+    tooFewBets: {
+      title: '比較できる件数がありません',
+      message: '{{subject}}の比較には、それぞれ{{minBetCount}}件以上の馬券が必要です。',
+    },
+    equal: {
+      title: '今のところ差はありません',
+      message: '馬券が{{minBetCount}}件以上ある{{subject}}は、どれも同じ成績です。',
+    },
+  },
+  profit: {
+    title: '累計収支',
+    details: '{{date}} · 当日 {{profit}}',
+    summary: '累計収支の折れ線グラフ。{{dates}}の{{bets}}で、最終収支は{{profit}}です。',
+    caption: '全{{bets}} · 回収率{{returnRate}}',
+    bestDay: 'ベストの日',
+    worstDay: 'ワーストの日',
+    maxDrawdown: '最大下落幅',
+    table: '月別成績',
+    orders: { newest: '新しい順', best: '回収率順' },
+    changeOrder: '並び順を変更：{{order}}',
+    insight: {
+      noWin: 'プラスの馬券はありません',
+      onlyBet: '唯一の馬券がプラスでした',
+      noProfit: '最高の的中で{{amount}}のプラス',
+      allOfProfit: 'プラス収支は1件の的中が支えています',
+      partOfProfit: '利益の{{share}}は1件の的中から',
+      result: '{{bets}}で回収率は{{returnRate}}です。',
+      withoutWin:
+        '最高の的中を除いた{{bets}}の回収率は{{returnRate}}です（全体は{{overallRate}}）。',
+    },
+  },
+  betTypes: {
+    details: '的中率{{hitRate}} · {{profit}}',
+    summary_other: '{{count}}種類の式別の回収率と的中率を示すレーダーチャート。',
+    returnRateScale: '回収率 0〜{{maxRate}}%',
+    hitRateScale: '的中率 0〜{{maxRate}}%',
+    table: '式別成績',
+    jraRate: 'JRA {{jraRate}}',
+    jraNote: '「JRA」はJRAの式別ごとの払戻率です。地方競馬では異なります。',
+    insight: {
+      loss: '{{betType}}で{{amount}}のマイナス',
+      gain: '{{betType}}で{{amount}}のプラス',
+      even: '{{betType}}の収支はプラスマイナスゼロ',
+      message: '{{bets}}で回収率は{{returnRate}}でした。JRAの払戻率は{{jraRate}}です。',
+    },
+  },
+  efficiency: {
+    details: '{{date}} · {{stake}} → {{payout}}',
+    summary: '{{races}}の購入金額と回収率を示す散布図。',
+    linearAxis: '1レースの購入金額（円）',
+    logAxis: '1レースの購入金額（円・対数目盛）',
+    table: '1レースの購入金額別成績',
+    rangeBelow: '{{limit}}未満',
+    range: '{{min}}〜{{max}}',
+    rangeFrom: '{{min}}以上',
+    scope: '1レース{{range}}',
+    insight: {
+      subject: '購入金額帯',
+      smaller: '少額のレースのほうが好成績',
+      larger: '高額のレースのほうが好成績',
+      side: '{{range}}：{{bets}}で回収率{{returnRate}}',
+    },
+  },
+  courses: {
+    details: '購入{{stake}} · {{profit}}',
+    summary_other: '{{count}}か所の競馬場の回収率と購入金額を示すバブルチャート。',
+    caption: 'バブルの面積は購入金額の合計',
+    table: '競馬場別成績',
+    insight: {
+      subject: '競馬場',
+      largestGain: 'プラスが最も大きいのは{{course}}',
+      smallestLoss: 'マイナスが最も小さいのは{{course}}',
+      largestLoss: 'マイナスが最も大きいのは{{course}}',
+      smallestGain: 'プラスが最も小さいのは{{course}}',
+      result: '{{bets}}で{{profit}}、回収率は{{returnRate}}です。',
+      allOfProfit:
+        '{{bets}}で{{profit}}。ただし最高の的中1件を除くと回収率は{{remainingRate}}です。',
+      partOfProfit: '{{bets}}で{{profit}}。最高の的中1件を除いても回収率は{{remainingRate}}です。',
+    },
+  },
+  heatmap: {
+    cell: '{{course}}・{{distance}}',
+    details: {
+      returnRate: '的中率{{hitRate}} · {{profit}}',
+      hitRate: '回収率{{returnRate}} · {{profit}}',
+    },
+    summary_other: '{{count}}か所の競馬場を短距離・中距離・長距離に分けたヒートマップ。',
+    metric: '表示する指標',
+    distanceRanges: { short: '〜1600m', medium: '〜2200m', long: '2201m〜' },
+    noBets: '購入なし',
+    page: '全{{total}}場中 {{first}}〜{{last}}',
+    previousPage: '前の競馬場',
+    nextPage: '次の競馬場',
+    distanceTable: '距離別成績',
+    surfaceTable: '芝・ダート別成績',
+    insight: {
+      subject: '条件',
+      best: '得意条件は{{cell}}',
+      worst: '苦手条件は{{cell}}',
+      result: '{{bets}}で回収率{{returnRate}}（{{profit}}）',
+    },
+    withoutDistance: {
+      title_other: '{{count, number}}レースの距離が未入力です',
+      message_other: '入力すると{{bets}}の馬券も集計されます。',
+    },
+  },
+  completeRaces: {
+    title: '距離を入力',
+    remaining: '残り{{races}}',
+    hint: '芝・ダートと距離を選ぶと、次のレースに進みます。',
+    skip: 'スキップ',
+    saved: '{{race}}：{{surface}}{{distance}}',
+    saveFailed: '保存できませんでした。もう一度お試しください。',
+    finished: {
+      title: '距離の入力が完了しました',
+      message: 'この期間のすべての馬券がヒートマップに反映されています。',
+    },
+    skipped: {
+      title: '最後のレースまで進みました',
+      message: 'スキップした{{races}}は、まだヒートマップに反映されていません。',
+      review: 'スキップ分を入力',
+    },
+  },
+};

@@ -1,0 +1,98 @@
+import { memo, useMemo } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { colors, getProfitColor } from '@/constants/theme';
+import type { GroupTotals } from '@/database/totalsQueries';
+import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/axes';
+import {
+  type Bubble,
+  createBubbleLayout,
+  findTappedBubbleGroup,
+} from '@/domain/charts/bubbleLayout';
+import type { Size } from '@/domain/charts/geometry';
+import type { Plot } from '@/domain/charts/plot';
+import { createTrianglesPath } from '@/domain/charts/svgPaths';
+import { getRacecourse } from '@/domain/masterData';
+import { calculateProfit } from '@/domain/totals';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { ChartLabel } from './ChartLabel';
+import { ChartTouchArea } from './ChartTouchArea';
+import { PlotAxes } from './PlotAxes';
+import type { Selection } from './useSelection';
+
+type CourseTotals = GroupTotals<'course'>;
+
+interface BubbleChartProps {
+  size: Size;
+  courses: readonly CourseTotals[];
+  selection: Selection<CourseTotals>;
+}
+
+interface CourseBubbleProps {
+  bubble: Bubble<CourseTotals>;
+  isSelected: boolean;
+}
+
+const AxesLayer = memo(function AxesLayer({ plot }: { plot: Plot }) {
+  return (
+    <Svg {...plot.size}>
+      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} />
+    </Svg>
+  );
+});
+
+const CourseBubble = memo(function CourseBubble({ bubble, isSelected }: CourseBubbleProps) {
+  const { group, label, labelBox } = bubble;
+  const color = getProfitColor(calculateProfit(group));
+
+  return (
+    <>
+      <Circle
+        cx={bubble.x}
+        cy={bubble.y}
+        r={bubble.radius}
+        fill={color}
+        fillOpacity={isSelected ? 0.5 : 0.28}
+        stroke={isSelected ? colors.selected : color}
+        strokeWidth={isSelected ? 2 : 1.5}
+      />
+      {isAboveRateAxis(group) && (
+        <Path d={createTrianglesPath([bubble])} fill={isSelected ? colors.selected : color} />
+      )}
+      {labelBox && (
+        <ChartLabel
+          x={(labelBox.left + labelBox.right) / 2}
+          y={(labelBox.top + labelBox.bottom) / 2}
+          text={label}
+          isSelected={isSelected}
+        />
+      )}
+    </>
+  );
+});
+
+export function BubbleChart({ size, courses, selection }: BubbleChartProps) {
+  const language = useLanguage();
+  const { plot, bubbles } = useMemo(
+    () =>
+      createBubbleLayout(courses, size, ({ courseId }) => getRacecourse(courseId).name[language]),
+    [courses, size, language],
+  );
+
+  return (
+    <ChartTouchArea
+      size={size}
+      staticLayer={<AxesLayer plot={plot} />}
+      onTouch={(target) => selection.selectItem(findTappedBubbleGroup(bubbles, target))}
+    >
+      {bubbles.map((bubble) => (
+        <CourseBubble
+          key={bubble.group.courseId}
+          bubble={bubble}
+          isSelected={bubble.group.courseId === selection.item.courseId}
+        />
+      ))}
+    </ChartTouchArea>
+  );
+}

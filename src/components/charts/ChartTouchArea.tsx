@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+
+import type { Point, Size } from '@/domain/charts/geometry';
+
+interface ChartTouchAreaProps extends PropsWithChildren {
+  size: Size;
+  /** The memoized axes and series. Children are drawn above it in a separate SVG. */
+  staticLayer: ReactNode;
+  onTouch: (point: Point) => void;
+  isDraggable?: boolean;
+}
+
+/** A finger that moves earlier than this swipes the pager or scrolls the page instead. */
+const HOLD_DURATION_MS = 200;
+const MAX_TAP_DISTANCE = 10;
+
+/** Reports the position of a tap or drag. Victory's own touch events are unreliable on Android. */
+export function ChartTouchArea({
+  size,
+  staticLayer,
+  onTouch,
+  isDraggable = false,
+  children,
+}: ChartTouchAreaProps) {
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onTouch);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(isDraggable)
+    .activateAfterLongPress(HOLD_DURATION_MS)
+    .onStart(onTouch)
+    .onUpdate(onTouch);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View collapsable={false}>
+        <View style={styles.layers}>
+          {staticLayer}
+          <Svg {...size} style={StyleSheet.absoluteFill}>
+            {children}
+          </Svg>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { pointerEvents: 'none' },
+});

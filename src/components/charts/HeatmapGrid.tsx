@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { getCellKey, type HeatmapCell, type HeatmapRow } from '@/domain/analysis/heatmap';
+import { formatRate } from '@/domain/numberFormat';
+import { DISTANCE_CATEGORIES } from '@/domain/race';
+import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { getHeatmapColor, HEATMAP_METRICS, type HeatmapMetric } from './heatmapMetrics';
+import { HeatmapTile } from './HeatmapTile';
+import type { Selection } from './useSelection';
+
+interface HeatmapGridProps {
+  rows: readonly HeatmapRow[];
+  /** Keeps the height constant when the last page has fewer rows. */
+  reservedRowCount: number;
+  metric: HeatmapMetric;
+  summary: string;
+  selection: Selection<HeatmapCell>;
+}
+
+/** Fits the longest course name of each language. */
+const COURSE_COLUMN_WIDTHS = { en: 74, ja: 48 };
+
+export function HeatmapGrid({
+  rows,
+  reservedRowCount,
+  metric,
+  summary,
+  selection,
+}: HeatmapGridProps) {
+  const { t } = useTranslation();
+  const { getCourseLabel, getCellLabel } = useAnalysisLabels();
+  const courseColumnStyle = { width: COURSE_COLUMN_WIDTHS[useLanguage()] };
+
+  function renderTile(cell: HeatmapCell) {
+    const rate = HEATMAP_METRICS[metric].calculateRate(cell);
+    const valueText =
+      rate === null
+        ? t('analysis.heatmap.noBets')
+        : `${formatRate(rate)}, ${t('common.betCount', { count: cell.betCount })}`;
+    return (
+      <HeatmapTile
+        key={cell.distanceCategory}
+        label={`${getCellLabel(cell)}, ${valueText}`}
+        rate={rate}
+        color={getHeatmapColor(rate, metric)}
+        isSelected={getCellKey(cell) === getCellKey(selection.item)}
+        onPress={() => selection.selectItem(cell)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <View accessible role="img" aria-label={summary} style={styles.row}>
+        <View style={courseColumnStyle} />
+        {DISTANCE_CATEGORIES.map((category) => (
+          <View key={category} style={styles.columnHeading}>
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.heading}>
+              {t(`common.distanceCategories.${category}`)}
+            </AppText>
+            <AppText variant="tabLabel" color={colors.secondaryText} align="center">
+              {t(`analysis.heatmap.distanceRanges.${category}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <View style={{ height: reservedRowCount * (sizes.touchTarget + spacing.xs) }}>
+        {rows.map(({ courseId, cells }) => (
+          <View key={courseId} style={styles.row}>
+            <AppText
+              variant="label"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={[styles.heading, courseColumnStyle]}
+            >
+              {getCourseLabel(courseId)}
+            </AppText>
+            {cells.map(renderTile)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  columnHeading: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
+  heading: { fontSize: 13 },
+});

@@ -1,0 +1,54 @@
+import { VictoryAxis } from 'victory-native';
+
+import type { Axis } from '@/domain/charts/axes';
+import { LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
+import { type Plot, TICK_LABEL_GAP } from '@/domain/charts/plot';
+
+import { ChartLabel } from './ChartLabel';
+import { GridLine, Hidden } from './victoryParts';
+
+function getTickProps({ ticks }: Axis) {
+  return {
+    tickValues: ticks.map(({ value }) => value),
+    tickFormat: ticks.map(({ label }) => label),
+  };
+}
+
+/** Tick labels and horizontal grid lines. The line at breakEvenValue is dashed. */
+export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue: number }) {
+  const { size, box, xAxis, yAxis } = plot;
+  const padding = { ...box, right: size.width - box.right, bottom: size.height - box.bottom };
+  const sharedProps = {
+    ...size,
+    padding,
+    domain: { x: xAxis.domain, y: yAxis.domain },
+    standalone: false,
+    axisComponent: <Hidden />,
+    tickComponent: <Hidden />,
+    tickLabelComponent: <ChartLabel />,
+  };
+
+  return (
+    <>
+      <VictoryAxis
+        {...sharedProps}
+        {...getTickProps(yAxis)}
+        dependentAxis
+        orientation="left"
+        offsetX={padding.left}
+        gridComponent={<GridLine breakEvenValue={breakEvenValue} />}
+        style={{ tickLabels: { padding: TICK_LABEL_GAP } }}
+      />
+      {xAxis.ticks.length > 0 && (
+        <VictoryAxis
+          {...sharedProps}
+          {...getTickProps(xAxis)}
+          orientation="bottom"
+          offsetY={padding.bottom}
+          gridComponent={<Hidden />}
+          style={{ tickLabels: { padding: TICK_LABEL_GAP + LABEL_HEIGHT / 2 } }}
+        />
+      )}
+    </>
+  );
+}

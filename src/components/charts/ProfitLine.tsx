@@ -1,0 +1,50 @@
+import { useId } from 'react';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+
+import { colors } from '@/constants/theme';
+import { createLinearScale } from '@/domain/charts/geometry';
+import type { ProfitShape } from '@/domain/charts/profitLayout';
+
+const LINE_WIDTH = 2;
+const MAX_AREA_OPACITY = 0.34;
+const MIN_AREA_OPACITY = 0.03;
+const VERTICAL_GRADIENT = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0 } as const;
+
+/** The cumulative profit as one line over one area, green above zero and red below. */
+export function ProfitLine({ shape }: { shape: ProfitShape }) {
+  const { linePath, areaPath, topY, zeroY, bottomY } = shape;
+  const lineGradientId = useId();
+  const areaGradientId = useId();
+  const zeroOffset = createLinearScale([topY, bottomY], [0, 1])(zeroY);
+
+  return (
+    <>
+      <Defs>
+        <LinearGradient
+          id={lineGradientId}
+          {...VERTICAL_GRADIENT}
+          y1={zeroY - LINE_WIDTH}
+          y2={zeroY + LINE_WIDTH}
+        >
+          <Stop offset={0} stopColor={colors.profit} />
+          <Stop offset={1} stopColor={colors.loss} />
+        </LinearGradient>
+        <LinearGradient id={areaGradientId} {...VERTICAL_GRADIENT} y1={topY} y2={bottomY}>
+          <Stop offset={0} stopColor={colors.profit} stopOpacity={MAX_AREA_OPACITY} />
+          <Stop offset={zeroOffset} stopColor={colors.profit} stopOpacity={MIN_AREA_OPACITY} />
+          <Stop offset={zeroOffset} stopColor={colors.loss} stopOpacity={MIN_AREA_OPACITY} />
+          <Stop offset={1} stopColor={colors.loss} stopOpacity={MAX_AREA_OPACITY} />
+        </LinearGradient>
+      </Defs>
+      <Path d={areaPath} fill={`url(#${areaGradientId})`} />
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={`url(#${lineGradientId})`}
+        strokeWidth={LINE_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  );
+}

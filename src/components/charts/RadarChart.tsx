@@ -1,0 +1,102 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { Path } from 'react-native-svg';
+
+import { colors } from '@/constants/theme';
+import type { GroupTotals } from '@/database/totalsQueries';
+import type { Point, Size } from '@/domain/charts/geometry';
+import {
+  createRadarLayout,
+  findTappedGroup,
+  type RadarLayout,
+  type Spoke,
+} from '@/domain/charts/radarLayout';
+import { createPolygonPath } from '@/domain/charts/svgPaths';
+
+import { ChartLabel } from './ChartLabel';
+import { ChartTouchArea } from './ChartTouchArea';
+import { Dots } from './Dots';
+import { PointMarker } from './PointMarker';
+import { RadarGrid } from './RadarGrid';
+import type { Selection } from './useSelection';
+
+interface RadarChartProps {
+  size: Size;
+  betTypes: readonly GroupTotals<'betType'>[];
+  selection: Selection<GroupTotals<'betType'>>;
+}
+
+export const RADAR_COLORS = { returnRate: colors.accent, hitRate: colors.info };
+
+function RadarSeries({ points, color }: { points: Point[]; color: string }) {
+  return (
+    <>
+      <Path
+        d={createPolygonPath(points)}
+        fill={color}
+        fillOpacity={0.2}
+        stroke={color}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Dots points={points} color={color} diameter={6} />
+    </>
+  );
+}
+
+const RadarLayer = memo(function RadarLayer({ layout }: { layout: RadarLayout<unknown> }) {
+  return (
+    <Svg {...layout.size}>
+      <RadarGrid layout={layout} />
+      <RadarSeries
+        points={layout.spokes.map((spoke) => spoke.hitRatePoint)}
+        color={RADAR_COLORS.hitRate}
+      />
+      <RadarSeries
+        points={layout.spokes.map((spoke) => spoke.returnRatePoint)}
+        color={RADAR_COLORS.returnRate}
+      />
+    </Svg>
+  );
+});
+
+function SpokeOverlay({ spoke, isSelected }: { spoke: Spoke<unknown>; isSelected: boolean }) {
+  return (
+    <>
+      {spoke.labelLines.map((line) => (
+        <ChartLabel
+          key={line.text}
+          {...line}
+          textAnchor={spoke.labelAnchor}
+          isSelected={isSelected}
+        />
+      ))}
+      {isSelected && <PointMarker point={spoke.hitRatePoint} color={RADAR_COLORS.hitRate} />}
+      {isSelected && <PointMarker point={spoke.returnRatePoint} color={RADAR_COLORS.returnRate} />}
+    </>
+  );
+}
+
+export function RadarChart({ size, betTypes, selection }: RadarChartProps) {
+  const { t } = useTranslation();
+  const layout = useMemo(
+    () => createRadarLayout(betTypes, size, ({ betType }) => t(`common.betTypes.${betType}`)),
+    [betTypes, size, t],
+  );
+
+  return (
+    <ChartTouchArea
+      size={size}
+      staticLayer={<RadarLayer layout={layout} />}
+      onTouch={(target) => selection.selectItem(findTappedGroup(layout.spokes, target))}
+    >
+      {layout.spokes.map((spoke) => (
+        <SpokeOverlay
+          key={spoke.group.betType}
+          spoke={spoke}
+          isSelected={spoke.group.betType === selection.item.betType}
+        />
+      ))}
+    </ChartTouchArea>
+  );
+}

@@ -1,0 +1,74 @@
+import { Circle, Path } from 'react-native-svg';
+import { VictoryPolarAxis } from 'victory-native';
+
+import { colors } from '@/constants/theme';
+import { BREAK_EVEN_RATE } from '@/domain/charts/axes';
+import {
+  getPolarPoint,
+  MAX_RADAR_RETURN_RATE,
+  type RadarLayout,
+} from '@/domain/charts/radarLayout';
+import { createPolygonPath } from '@/domain/charts/svgPaths';
+
+import { ChartLabel } from './ChartLabel';
+import { BREAK_EVEN_STROKE, GridLine, Hidden } from './victoryParts';
+
+const RING_RATES = [BREAK_EVEN_RATE, 200, MAX_RADAR_RETURN_RATE];
+const MIN_POLYGON_SIDE_COUNT = 3;
+const SCALE_LABEL_OFFSET = { x: 4, y: 20 };
+
+function Ring({
+  layout: { outerRing, spokes },
+  rate,
+}: {
+  layout: RadarLayout<unknown>;
+  rate: number;
+}) {
+  const fraction = rate / MAX_RADAR_RETURN_RATE;
+  const stroke = rate === BREAK_EVEN_RATE ? BREAK_EVEN_STROKE : { stroke: colors.strongBorder };
+
+  if (spokes.length < MIN_POLYGON_SIDE_COUNT) {
+    return (
+      <Circle
+        cx={outerRing.x}
+        cy={outerRing.y}
+        r={outerRing.radius * fraction}
+        fill="none"
+        {...stroke}
+      />
+    );
+  }
+  const corners = spokes.map(({ angle }) => getPolarPoint(outerRing, angle, fraction));
+  return <Path d={createPolygonPath(corners)} fill="none" {...stroke} />;
+}
+
+export function RadarGrid({ layout }: { layout: RadarLayout<unknown> }) {
+  const { x, y, radius } = layout.outerRing;
+
+  return (
+    <>
+      <VictoryPolarAxis
+        {...layout.size}
+        standalone={false}
+        padding={{ left: x - radius, right: x - radius, top: y - radius, bottom: y - radius }}
+        // Victory's angles are in degrees, anticlockwise from the right.
+        startAngle={90}
+        endAngle={450}
+        tickValues={[...layout.spokes.map(({ angle }) => angle), 2 * Math.PI]}
+        gridComponent={<GridLine />}
+        circularAxisComponent={<Hidden />}
+        tickComponent={<Hidden />}
+        tickLabelComponent={<Hidden />}
+      />
+      {RING_RATES.map((rate) => (
+        <Ring key={rate} layout={layout} rate={rate} />
+      ))}
+      <ChartLabel
+        x={x + SCALE_LABEL_OFFSET.x}
+        y={y - radius + SCALE_LABEL_OFFSET.y}
+        text={`${MAX_RADAR_RETURN_RATE}%`}
+        textAnchor="start"
+      />
+    </>
+  );
+}

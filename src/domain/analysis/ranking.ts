@@ -1,0 +1,55 @@
+import { findMaxBy, findMinBy } from '@/domain/extremes';
+import {
+  type Amounts,
+  type BetTotals,
+  calculateProfit,
+  calculateReturnRate,
+} from '@/domain/totals';
+
+export type Comparison<Group> =
+  | { kind: 'tooFewBets' | 'equal' }
+  | { kind: 'different'; best: Group; worst: Group; hasExcludedGroups: boolean };
+
+/** The number of bets that each side of a comparison needs. */
+export const MIN_COMPARISON_BET_COUNT = 10;
+
+/** Returns the return rate of a group that has a stake, as every group of bets does. */
+export function getGroupReturnRate(group: Amounts): number {
+  return calculateReturnRate(group) ?? 0;
+}
+
+/** Returns a copy of groups, highest return rate first. The profit decides between equal rates. */
+export function sortByReturnRate<Group extends Amounts>(groups: readonly Group[]): Group[] {
+  return [...groups].sort(
+    (first, second) =>
+      getGroupReturnRate(second) - getGroupReturnRate(first) ||
+      calculateProfit(second) - calculateProfit(first),
+  );
+}
+
+/** Returns a copy of groups, largest stake first. */
+export function sortByStake<Group extends Amounts>(groups: readonly Group[]): Group[] {
+  return [...groups].sort((first, second) => second.stakeYen - first.stakeYen);
+}
+
+/** Compares the groups that have at least MIN_COMPARISON_BET_COUNT bets. */
+export function compareGroups<Group extends BetTotals>(
+  groups: readonly Group[],
+  getValue: (group: Group) => number,
+): Comparison<Group> {
+  const eligibleGroups = groups.filter(({ betCount }) => betCount >= MIN_COMPARISON_BET_COUNT);
+  const best = findMaxBy(eligibleGroups, getValue);
+  const worst = findMinBy(eligibleGroups, getValue);
+  if (!best || !worst || eligibleGroups.length < 2) {
+    return { kind: 'tooFewBets' };
+  }
+  if (getValue(best) === getValue(worst)) {
+    return { kind: 'equal' };
+  }
+  return {
+    kind: 'different',
+    best,
+    worst,
+    hasExcludedGroups: eligibleGroups.length < groups.length,
+  };
+}

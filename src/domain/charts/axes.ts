@@ -1,0 +1,102 @@
+import type { Language } from '@/domain/language';
+import { formatInteger, MINUS_SIGN } from '@/domain/numberFormat';
+import { type Amounts, calculateReturnRate } from '@/domain/totals';
+
+import type { Interval } from './geometry';
+
+export interface Tick {
+  value: number;
+  label: string;
+}
+
+export interface Axis {
+  domain: Interval;
+  ticks: Tick[];
+}
+
+export const BREAK_EVEN_RATE = 100;
+/** The return-rate axis ends here, so that one large payout does not flatten the other points. */
+export const MAX_AXIS_RATE = 1000;
+
+const MIN_AXIS_RATE = 150;
+const MIN_AMOUNT_SPAN_YEN = 100;
+const MAX_INTERVAL_COUNT = 5;
+
+const AMOUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
+  en: [
+    { size: 1e9, suffix: 'B' },
+    { size: 1e6, suffix: 'M' },
+    { size: 1e3, suffix: 'k' },
+  ],
+  ja: [
+    { size: 1e8, suffix: '億' },
+    { size: 1e4, suffix: '万' },
+  ],
+};
+
+/** Formats a round amount for an axis: `−20k` or `1.5M`; `−2万` or `150万`. */
+function formatTickAmount(amountYen: number, language: Language): string {
+  const magnitude = Math.abs(amountYen);
+  const unit = AMOUNT_UNITS[language].find(({ size }) => magnitude >= size);
+  const text = unit ? `${magnitude / unit.size}${unit.suffix}` : formatInteger(magnitude);
+  return amountYen < 0 ? `${MINUS_SIGN}${text}` : text;
+}
+
+/** Returns the smallest of 1, 2, 5, 10, 20, 50 and so on that is at least minStep. */
+export function getRoundStep(minStep: number): number {
+  const powerOfTen = 10 ** Math.floor(Math.log10(Math.max(minStep, 1)));
+  const factor = [1, 2, 5].find((candidate) => candidate * powerOfTen >= minStep) ?? 10;
+  return factor * powerOfTen;
+}
+
+/** Returns the multiples of step from start to end, inclusive. */
+export function listMultiples(step: number, [start, end]: Interval): number[] {
+  const firstFactor = Math.ceil(start / step);
+  const count = Math.floor(end / step) - firstFactor + 1;
+  return Array.from({ length: count }, (_, index) => (firstFactor + index) * step);
+}
+
+/** Returns evenly spaced round values that enclose the interval. */
+function listRoundValues([min, max]: Interval): number[] {
+  const step = getRoundStep((max - min) / MAX_INTERVAL_COUNT);
+  return listMultiples(step, [Math.floor(min / step) * step, Math.ceil(max / step) * step]);
+}
+
+function createAxis(values: number[], formatLabel: (value: number) => string): Axis {
+  return {
+    domain: [Math.min(...values), Math.max(...values)],
+    ticks: values.map((value) => ({ value, label: formatLabel(value) })),
+  };
+}
+
+export function createAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
+  const values = listRoundValues([minYen, Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN)]);
+  return createAxis(values, (amountYen) => formatTickAmount(amountYen, language));
+}
+
+/** The domain and tick values of this axis are base-10 exponents. */
+export function createLogAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
+  const exponents = listMultiples(1, [
+    Math.floor(Math.log10(minYen)),
+    Math.ceil(Math.log10(maxYen)),
+  ]);
+  return createAxis(exponents, (exponent) => formatTickAmount(10 ** exponent, language));
+}
+
+/** Returns an axis from 0% to at least maxRate that always has a break-even tick. */
+export function createRateAxis(maxRate: number): Axis {
+  const rates = new Set(listRoundValues([0, Math.max(maxRate, MIN_AXIS_RATE)])).add(
+    BREAK_EVEN_RATE,
+  );
+  const sortedRates = [...rates].sort((first, second) => first - second);
+  return createAxis(sortedRates, (rate) => `${formatInteger(rate)}%`);
+}
+
+/** Returns the return rate at which amounts are drawn: at most MAX_AXIS_RATE. */
+export function getPlottedRate(amounts: Amounts): number {
+  return Math.min(calculateReturnRate(amounts) ?? 0, MAX_AXIS_RATE);
+}
+
+export function isAboveRateAxis(amounts: Amounts): boolean {
+  return (calculateReturnRate(amounts) ?? 0) > MAX_AXIS_RATE;
+}

@@ -1,0 +1,72 @@
+import { findMaxBy } from '@/domain/extremes';
+
+import { listMultiples } from './axes';
+import {
+  type Box,
+  calculateCircleGap,
+  type Circle,
+  hasBoxOverlap,
+  hasCircleBoxOverlap,
+  isBoxInside,
+} from './geometry';
+import { LABEL_HEIGHT } from './labelMetrics';
+
+export interface Placement extends Circle {
+  /** Null when every position of the label would collide. */
+  labelBox: Box | null;
+}
+
+const SEARCH_STEP = 8;
+const MIN_GAP = 2;
+
+/** Returns copies of circle across the width of bounds, nearest to circle first. */
+function listCandidates(circle: Circle, bounds: Box): Circle[] {
+  const { x, y, radius } = circle;
+  return listMultiples(SEARCH_STEP, [bounds.left + radius - x, bounds.right - radius - x])
+    .sort((first, second) => Math.abs(first) - Math.abs(second))
+    .map((offset) => ({ x: x + offset, y, radius }));
+}
+
+/** Returns the label positions below, above, right of and left of circle. */
+function listLabelBoxes({ x, y, radius }: Circle, labelWidth: number): Box[] {
+  const width = labelWidth + 2 * MIN_GAP;
+  const offset = radius + MIN_GAP;
+  return [
+    { left: x - width / 2, top: y + offset },
+    { left: x - width / 2, top: y - offset - LABEL_HEIGHT },
+    { left: x + offset, top: y - LABEL_HEIGHT / 2 },
+    { left: x - offset - width, top: y - LABEL_HEIGHT / 2 },
+  ].map(({ left, top }) => ({ left, top, right: left + width, bottom: top + LABEL_HEIGHT }));
+}
+
+/**
+ * Moves circle horizontally to the nearest position at which it and its label overlap none of
+ * placements. Without such a position, it takes the least crowded one and has no label.
+ */
+export function findPlacement(
+  circle: Circle,
+  labelWidth: number,
+  placements: readonly Placement[],
+  bounds: Box,
+): Placement {
+  const labelBoxes = placements.flatMap(({ labelBox }) => labelBox ?? []);
+  const candidates = listCandidates(circle, bounds).filter(
+    (candidate) => !labelBoxes.some((box) => hasCircleBoxOverlap(candidate, box)),
+  );
+  const getClearance = (candidate: Circle) =>
+    Math.min(...placements.map((placement) => calculateCircleGap(candidate, placement)));
+  const isLabelBoxFree = (box: Box) =>
+    isBoxInside(box, bounds) &&
+    !labelBoxes.some((otherBox) => hasBoxOverlap(box, otherBox)) &&
+    !placements.some((placement) => hasCircleBoxOverlap(placement, box));
+
+  for (const candidate of candidates) {
+    const labelBox =
+      getClearance(candidate) >= MIN_GAP &&
+      listLabelBoxes(candidate, labelWidth).find(isLabelBoxFree);
+    if (labelBox) {
+      return { ...candidate, labelBox };
+    }
+  }
+  return { ...(findMaxBy(candidates, getClearance) ?? circle), labelBox: null };
+}

@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TabView } from 'react-native-tab-view';
+
+import { PeriodChips } from '@/components/period/PeriodChips';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePeriod } from '@/hooks/usePeriod';
+
+import { BetTypesView } from './betTypes/BetTypesView';
+import { CoursesView } from './courses/CoursesView';
+import { EfficiencyView } from './efficiency/EfficiencyView';
+import { HeatmapView } from './heatmap/HeatmapView';
+import { ProfitView } from './profit/ProfitView';
+import { ViewTabBar } from './ViewTabBar';
+
+const VIEWS = [
+  { key: 'profit', Scene: memo(ProfitView) },
+  { key: 'betTypes', Scene: memo(BetTypesView) },
+  { key: 'efficiency', Scene: memo(EfficiencyView) },
+  { key: 'courses', Scene: memo(CoursesView) },
+  { key: 'heatmap', Scene: memo(HeatmapView) },
+] as const;
+
+export function AnalysisScreen() {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const { period } = usePeriod();
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const [index, setIndex] = useState(0);
+  const routes = VIEWS.map((view) => ({ ...view, title: t(`analysis.views.${view.key}`) }));
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common.tabs.Analysis')}
+        trailing={
+          period.kind === 'custom' && (
+            <AppText variant="caption" align="right" style={styles.dateRange}>
+              {formatDateRange(period.dateRange)}
+            </AppText>
+          )
+        }
+      />
+      <View style={styles.periods}>
+        <PeriodChips />
+      </View>
+      <TabView
+        lazy
+        animationEnabled={!isMotionReduced}
+        navigationState={{ index, routes }}
+        onIndexChange={setIndex}
+        renderTabBar={({ position, jumpTo }) => (
+          <ViewTabBar tabs={routes} selectedIndex={index} position={position} onSelect={jumpTo} />
+        )}
+        renderScene={({ route }) => (
+          <route.Scene isVisible={isFocused && route === routes[index]} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateRange: { flexShrink: 1 },
+  periods: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartFrame } from '@/components/charts/ChartFrame';
+import { Card } from '@/components/ui/Card';
+import { spacing } from '@/constants/theme';
+import type { Size } from '@/domain/charts/geometry';
+
+import { ChartHeader } from './ChartHeader';
+import type { PointValues } from './pointValues';
+
+interface ChartCardProps {
+  values: PointValues;
+  /** What a screen reader says in place of the drawing. */
+  summary: string;
+  /** Called with 1 or -1 when a screen reader steps through the points. */
+  onStep: (indexOffset: number) => void;
+  chartHeight?: number;
+  legend: ReactNode;
+  children: (size: Size) => ReactNode;
+}
+
+export const DEFAULT_CHART_HEIGHT = 236;
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function ChartCard({
+  values,
+  summary,
+  onStep,
+  chartHeight = DEFAULT_CHART_HEIGHT,
+  legend,
+  children,
+}: ChartCardProps) {
+  return (
+    <Card style={styles.card}>
+      <ChartHeader values={values} />
+      <ChartFrame
+        height={chartHeight}
+        accessible
+        // Unlike this role, role="slider" does not make a view adjustable on iOS.
+        accessibilityRole="adjustable"
+        aria-label={summary}
+        aria-valuetext={`${values.title}, ${values.figure}, ${values.details}`}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+      >
+        {children}
+      </ChartFrame>
+      <View style={styles.legend}>{legend}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.card,
+  },
+});

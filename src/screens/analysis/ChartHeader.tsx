@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+
+import { BetCountLink } from './BetCountLink';
+import type { PointValues } from './pointValues';
+import { useShowBets } from './useShowBets';
+
+/** Shows the selected point above the chart, where no finger covers it, and opens its bets. */
+export function ChartHeader({ values }: { values: PointValues }) {
+  const { t } = useTranslation();
+  const showBets = useShowBets();
+  const bets = t('common.betCount', { count: values.betCount });
+
+  return (
+    <Touchable
+      label={t('analysis.showBets', { bets, title: values.scope.label })}
+      onPress={() => showBets(values.scope)}
+    >
+      <View style={styles.titleRow}>
+        <AppText variant="heading" numberOfLines={1} style={styles.text}>
+          {values.title}
+        </AppText>
+        <AppText variant="largeFigure" color={values.figureColor}>
+          {values.figure}
+        </AppText>
+      </View>
+      <View style={styles.detailsRow}>
+        <AppText variant="caption" style={styles.text}>
+          {values.details}
+        </AppText>
+        <BetCountLink betCount={values.betCount} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.xs },
+  detailsRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import IconBulb from '@tabler/icons-react-native/IconBulb';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { colors, spacing } from '@/constants/theme';
+
+export interface Insight {
+  title: string;
+  message: string;
+}
+
+export function InsightCard({ insights, note }: { insights: readonly Insight[]; note?: string }) {
+  return (
+    <Card style={styles.card}>
+      <IconBadge icon={IconBulb} color={colors.warning} />
+      <View style={styles.insights}>
+        {insights.map(({ title, message }) => (
+          <View key={title} accessible>
+            <AppText variant="label">{title}</AppText>
+            <AppText variant="caption">{message}</AppText>
+          </View>
+        ))}
+        {note !== undefined && <AppText variant="caption">{note}</AppText>}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.gap, paddingVertical: 14 },
+  insights: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+});

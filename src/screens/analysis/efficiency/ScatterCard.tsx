@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScatterChart } from '@/components/charts/ScatterChart';
+import { useSelection } from '@/components/charts/useSelection';
+import { LoadFailure } from '@/components/LoadFailure';
+import { AppText } from '@/components/ui/AppText';
+import type { EfficiencyReport } from '@/database/analysisReports';
+import { isAboveRateAxis } from '@/domain/charts/axes';
+import { needsLogStakeAxis } from '@/domain/charts/scatterLayout';
+import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useRaceByKey } from '@/hooks/useAnalysisReports';
+import { useFormatters } from '@/hooks/useFormatters';
+import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
+import { ChartCard } from '@/screens/analysis/ChartCard';
+import { getReturnRateValues } from '@/screens/analysis/pointValues';
+
+const ScatterLegend = memo(function ScatterLegend({ races }: Pick<EfficiencyReport, 'races'>) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <AppText variant="caption">
+        {t(`analysis.efficiency.${needsLogStakeAxis(races) ? 'logAxis' : 'linearAxis'}`)}
+      </AppText>
+      {races.some(isAboveRateAxis) && <CappedRateLegend />}
+    </>
+  );
+});
+
+export function ScatterCard({
+  report: { races, latestTotals, latestRace },
+}: {
+  report: EfficiencyReport;
+}) {
+  const { t } = useTranslation();
+  const { language, formatDate } = useFormatters();
+  const { formatTotals } = useAnalysisLabels();
+  const selection = useSelection(races, ({ raceKey }) => raceKey, latestTotals);
+  const raceQuery = useRaceByKey(selection.item.raceKey);
+  const race = raceQuery.data ?? latestRace;
+
+  if (raceQuery.isError) {
+    return <LoadFailure onRetry={() => void raceQuery.refetch()} />;
+  }
+  return (
+    <ChartCard
+      values={{
+        title: race.name[language],
+        details: t('analysis.efficiency.details', {
+          date: formatDate(race.date, 'yearMonthDay'),
+          ...formatTotals(selection.item),
+        }),
+        scope: { label: race.name[language], filter: { raceId: race.id } },
+        ...getReturnRateValues(selection.item),
+      }}
+      summary={t('analysis.efficiency.summary', {
+        races: t('common.raceCount', { count: races.length }),
+      })}
+      onStep={selection.selectAdjacentItem}
+      legend={<ScatterLegend races={races} />}
+    >
+      {(size) => <ScatterChart size={size} races={races} selection={selection} />}
+    </ChartCard>
+  );
+}

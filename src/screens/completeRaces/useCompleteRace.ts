@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { playSaveHaptic } from '@/components/ui/haptics';
+import type { Race, Surface } from '@/domain/race';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUpdateRace } from '@/hooks/useIncompleteRaces';
+import { useToast } from '@/hooks/useToast';
+
+/** Returns a function that saves the surface and distance of race, and offers Undo in a toast. */
+export function useCompleteRace(race: Race): (surface: Surface, distanceM: number) => void {
+  const { t } = useTranslation();
+  const { language, formatDistance } = useFormatters();
+  const showToast = useToast();
+  // The callbacks of mutate do not run after the form has made way for the next race.
+  const { mutateAsync: updateRace } = useUpdateRace();
+
+  function showFailure() {
+    showToast({ tone: 'error', message: t('analysis.completeRaces.saveFailed') });
+  }
+
+  function restoreRace() {
+    updateRace(race).catch(showFailure);
+  }
+
+  function showSuccess(surface: Surface, distanceM: number) {
+    playSaveHaptic();
+    showToast({
+      tone: 'success',
+      message: t('analysis.completeRaces.saved', {
+        race: race.name[language],
+        surface: t(`common.surfaces.${surface}`),
+        distance: formatDistance(distanceM),
+      }),
+      action: { label: t('common.actions.undo'), onPress: restoreRace },
+    });
+  }
+
+  return (surface, distanceM) => {
+    updateRace({ ...race, surface, distanceM }).then(
+      () => showSuccess(surface, distanceM),
+      showFailure,
+    );
+  };
+}
