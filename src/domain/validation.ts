@@ -22,7 +22,9 @@ const DIGITS_PATTERN = /^\d+$/;
 // A backslash is the yen sign in Shift_JIS. Commas must separate groups of exactly three digits.
 const YEN_PATTERN = /^[¥\\]?\s*(-?(?:\d+|\d{1,3}(?:,\d{3})+))(?:\.00?)?\s*円?$/;
 const DISTANCE_PATTERN = /^(\d+|\d,\d{3})(?:\.00?)?\s*m?$/i;
-const NO_PAYOUT_PATTERN = /^\s*[-‐–—―−ー－]?\s*$/;
+const BLANK_PATTERN = /^\s*[-‐–—―−ー－]?\s*$/;
+// Every control character but tab and line feed. NUL and ESC would hide an export's encoding.
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0b-\x1f]/g;
 
 /** Returns the integer in the first group of pattern, or null when text does not match. */
 function matchInteger(text: string, pattern: RegExp): number | null {
@@ -67,9 +69,14 @@ export function parseStake(text: string): ParseResult<number, IntegerErrorReason
   return parseInteger(text, YEN_PATTERN, STAKE_LIMITS);
 }
 
-/** An empty text or a single dash is a payout of 0. */
+/** Returns true for an empty text or a single dash. */
+export function isBlank(text: string): boolean {
+  return BLANK_PATTERN.test(text);
+}
+
+/** A blank text is a payout of 0. */
 export function parsePayout(text: string): ParseResult<number, IntegerErrorReason> {
-  return NO_PAYOUT_PATTERN.test(text)
+  return isBlank(text)
     ? { isValid: true, value: 0 }
     : parseInteger(text, YEN_PATTERN, PAYOUT_LIMITS);
 }
@@ -89,12 +96,16 @@ function checkLength(text: string, maxLength: number): ParseResult<string, 'tooL
     : { isValid: true, value: text };
 }
 
+function cleanText(text: string): string {
+  return text.replace(CONTROL_CHARACTER_PATTERN, '').trim();
+}
+
 export function parseNote(text: string): ParseResult<string, 'tooLong'> {
-  return checkLength(text.trim(), MAX_NOTE_LENGTH);
+  return checkLength(cleanText(text), MAX_NOTE_LENGTH);
 }
 
 export function parseRaceName(text: string): ParseResult<string, 'required' | 'tooLong'> {
-  const name = text.trim();
+  const name = cleanText(text);
   return name === ''
     ? { isValid: false, reason: 'required' }
     : checkLength(name, MAX_RACE_NAME_LENGTH);

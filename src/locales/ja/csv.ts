@@ -33,35 +33,28 @@ export const csv: Translation<typeof english> = {
     same: '同じ馬券',
     new: '別の馬券',
     answer: '記録済みの馬券との照合',
-    change: '{{label}} {{before}} → {{after}}',
-    deleted: '全額返還のため記録を削除',
-    unchanged: '記録済みの結果のまま',
+    deleted: '{{amount}}が全額返還のため削除',
   },
   groups: {
     valid: {
       label: '有効',
       heading_other: '{{count, number}}件の馬券を追加します',
-      empty: '新しく追加する馬券はありません。',
     },
     duplicate: {
       label: '重複',
       heading_other: '{{count, number}}件はすでに記録されています',
-      empty: '記録済みの馬券との重複はありません。',
     },
     invalid: {
       label: 'エラー',
       heading_other: 'エラーの{{count, number}}行はスキップします',
-      empty: 'すべての行を読み取れました。',
     },
     result: {
       label: '結果反映',
       heading_other: '{{count, number}}件は記録済みの馬券にまとめます',
-      empty: '結果を反映する馬券はありません。',
     },
     refunded: {
       label: '返還',
       heading_other: '全額返還の{{count, number}}件はスキップします',
-      empty: '全額返還の馬券はありません。',
     },
   },
   showAll: '{{rowCount, number}}件をすべて表示',
@@ -79,11 +72,13 @@ export const csv: Translation<typeof english> = {
     duplicates_other: '重複{{count, number}}件はスキップ。',
     sentenceSeparator: '',
   },
-  importBets_other: '{{count, number}}件を取り込む',
-  updateBets_other: '{{count, number}}件を更新する',
+  confirm: {
+    import_other: '{{count, number}}件を取り込む',
+    update_other: '{{count, number}}件を更新する',
+  },
   done: {
-    imported_other: '{{count, number}}件を取り込みました',
-    updated_other: '{{count, number}}件を更新しました',
+    import_other: '{{count, number}}件を取り込みました',
+    update_other: '{{count, number}}件を更新しました',
     message: '収支とグラフに反映しました。',
     viewBets: '馬券を見る',
   },
@@ -116,7 +111,7 @@ export const csv: Translation<typeof english> = {
     tooSmall: '{{column}}「{{value}}」は{{min, number}}未満です',
     tooLarge: '{{column}}「{{value}}」は上限の{{max, number}}を超えています',
     notAMultiple: '{{column}}「{{value}}」は{{step}}円単位ではありません',
-    tooLong: '{{column}}「{{value}}」は{{max}}文字を超えています',
+    tooLong: '{{column}}「{{value}}」は{{maxLength}}文字を超えています',
     notADate: '日付「{{value}}」は正しい年月日ではありません',
     ambiguousDate:
       '日付「{{value}}」は年月日の順序を判別できません。2025/12/28の形式にしてください',
@@ -128,8 +123,8 @@ export const csv: Translation<typeof english> = {
     extraCells: '「{{value}}」が隣の列にはみ出しています。引用符（"）で囲んでください',
   },
   refusals: {
-    title: '取り込めないファイルです',
-    titleForSeveral: '取り込めるファイルがありません',
+    title_other: '取り込めないファイルです',
+    seeBelow: 'ファイルごとの理由を確認してください。',
     tooLarge: '上限の{{maxSizeMb}}MBを超えています。年ごとなどに分割してください。',
     tooManyRows: '上限の{{maxRowCount, number}}行を超えています。年ごとなどに分割してください。',
     unreadable: 'ファイルを開けませんでした。端末に保存してから選び直してください。',
@@ -140,7 +135,7 @@ export const csv: Translation<typeof english> = {
     noHeader:
       '見出し行が見つかりません。先頭に「日付、競馬場、レース名、式別、購入金額、払戻金」の見出しを追加してください。',
     missingColumns: '「{{columns}}」の列がありません。列を追加するか、見出しを変更してください。',
-    repeatedColumn: '「{{column}}」にあたる列が複数あります。1つだけ残してください。',
+    repeatedColumn: '「{{columns}}」にあたる列が複数あります。1つだけ残してください。',
     secondHeader:
       '{{rowNumber}}行目から列の異なる表が始まっています。表ごとにファイルを分けてください。',
     unclosedQuote: '{{rowNumber}}行目の引用符（"）が正しく閉じられていません。修正してください。',

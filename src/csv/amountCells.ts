@@ -1,0 +1,98 @@
+import type { Amounts } from '@/domain/totals';
+import {
+  type IntegerErrorReason,
+  type ParseResult,
+  parsePayout,
+  parseStake,
+  parseYen,
+  STAKE_LIMITS,
+} from '@/domain/validation';
+
+import { type CellResult, createCellReader, getCell, type RowReader } from './cellReader';
+import type { Column, ColumnIndexes } from './columns';
+
+/** stakeYen is net of refundYen, so it is 0 for a fully refunded ticket. */
+export interface TicketAmounts extends Amounts {
+  refundYen: number;
+}
+
+const VALUE_SEPARATOR_PATTERN = /[/／]/;
+const HIT_LABEL = '的中';
+const REFUND_LABEL = '返還';
+/** A dividend is the payout for this stake. */
+const DIVIDEND_STAKE_YEN = 100;
+
+/** Also reads JRA's `100／600`: the stake of each combination, then the total, which it returns. */
+export function parseTotalStake(text: string): ParseResult<number, IntegerErrorReason> {
+  const [unitText = '', totalText, ...otherTexts] = text.split(VALUE_SEPARATOR_PATTERN);
+  if (totalText === undefined) {
+    return parseStake(text);
+  }
+  const unitYen = parseYen(unitText);
+  const totalYen = parseYen(totalText);
+  return unitYen && totalYen && totalYen % unitYen === 0 && otherTexts.length === 0
+    ? parseStake(totalText)
+    : { isValid: false, reason: 'notANumber' };
+}
+
+function listYenValues(text: string): number[] {
+  return text.split(VALUE_SEPARATOR_PATTERN).map((part) => parseYen(part) ?? 0);
+}
+
+/** Returns the refunded part of JRA's `払戻／返還金額`, or null when the row does not determine it. */
+function findRefund(amountYen: number, cells: readonly string[], indexes: ColumnIndexes) {
+  const outcome = getCell(cells, indexes.outcome);
+  if (!outcome.includes(REFUND_LABEL)) {
+    return 0;
+  }
+  if (!outcome.includes(HIT_LABEL)) {
+    return amountYen;
+  }
+  const [unitYen = 0] = listYenValues(getCell(cells, indexes.stake));
+  const dividends = listYenValues(getCell(cells, indexes.dividend));
+  const dividendSum = dividends.reduce((sum, dividend) => sum + dividend, 0);
+  const payoutYen = (dividendSum * unitYen) / DIVIDEND_STAKE_YEN;
+  return payoutYen > 0 && payoutYen < amountYen ? amountYen - payoutYen : null;
+}
+
+function subtractRefund(
+  grossStakeYen: number,
+  payoutYen: number,
+  refundYen: number,
+  refundColumn: Column,
+): CellResult<TicketAmounts> {
+  const stakeYen = grossStakeYen - refundYen;
+  const isConsistent =
+    stakeYen === 0 ? payoutYen === 0 : stakeYen > 0 && stakeYen % STAKE_LIMITS.step === 0;
+  return isConsistent
+    ? { isValid: true, value: { stakeYen, payoutYen, refundYen } }
+    : { isValid: false, column: refundColumn, reason: 'unclearRefund' };
+}
+
+export function createAmountsReader(indexes: ColumnIndexes): RowReader<TicketAmounts> {
+  const payoutColumn = 'payout' in indexes ? 'payout' : 'payoutOrRefund';
+  const readStake = createCellReader(indexes, 'stake', parseTotalStake);
+  const readPayout = createCellReader(indexes, payoutColumn, parsePayout);
+  const readRefund = createCellReader(indexes, 'refund', parsePayout);
+
+  return (cells) => {
+    const stake = readStake(cells);
+    if (!stake.isValid) {
+      return stake;
+    }
+    const payout = readPayout(cells);
+    if (!payout.isValid) {
+      return payout;
+    }
+    if (payoutColumn === 'payout') {
+      const refund = readRefund(cells);
+      return refund.isValid
+        ? subtractRefund(stake.value, payout.value, refund.value, 'refund')
+        : refund;
+    }
+    const refundYen = findRefund(payout.value, cells, indexes);
+    return refundYen === null
+      ? { isValid: false, column: payoutColumn, reason: 'unclearRefund' }
+      : subtractRefund(stake.value, payout.value - refundYen, refundYen, payoutColumn);
+  };
+}

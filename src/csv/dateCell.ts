@@ -1,0 +1,109 @@
+import { isExists } from 'date-fns/isExists';
+
+import { getDateInJapan, type IsoDate } from '@/domain/dates';
+import { foldText } from '@/domain/textFolding';
+import type { ParseResult } from '@/domain/validation';
+
+const DATE_ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The date that a text means under each order, or null where it means none. */
+type DateReadings = Record<DateOrder, IsoDate | null>;
+
+const MIN_YEAR = 1900;
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
+const TIME_PATTERN = /(?:t|,?\s+)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]m|jst)?$/;
+const WEEKDAY_PATTERN =
+  /\([月火水木金土日祝曜・]+\)|[月火水木金土日]曜日?|\s[月火水木金土日]$|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,)]*/;
+const YEAR_FIRST_PATTERN = /^(\d{4})\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})日?$/;
+const UNSEPARATED_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+const DAY_AND_MONTH_NAME_PATTERN =
+  /^(\d{1,2})(?:st|nd|rd|th)?[\s/-]*([a-z]{3,})[\s.,/-]*(\d{4}|\d\d)$/;
+const MONTH_NAME_AND_DAY_PATTERN = /^([a-z]{3,})[\s./-]*(\d{1,2})(?:st|nd|rd|th)?[\s,/-]+(\d{4})$/;
+const UNORDERED_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{1,2})$/;
+
+function removeWeekdayAndTime(text: string): string {
+  return foldText(text).trim().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '').trim();
+}
+
+/** month is a number or the start of an English name. A year of two digits is from 2000 on. */
+function createDate(year = '', month = '', day = ''): IsoDate | null {
+  const fullYear = Number(year.length === 2 ? `20${year}` : year);
+  const monthNumber = Number(month) || MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1;
+  return fullYear >= MIN_YEAR && isExists(fullYear, monthNumber - 1, Number(day))
+    ? `${fullYear}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`
+    : null;
+}
+
+/** Reads the forms whose spelling shows which number is the month. */
+function readOrderedDate(dateText: string): IsoDate | null {
+  const yearFirst = YEAR_FIRST_PATTERN.exec(dateText) ?? UNSEPARATED_PATTERN.exec(dateText);
+  if (yearFirst) {
+    return createDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  }
+  const dayFirst = DAY_AND_MONTH_NAME_PATTERN.exec(dateText);
+  if (dayFirst) {
+    return createDate(dayFirst[3], dayFirst[2], dayFirst[1]);
+  }
+  const monthFirst = MONTH_NAME_AND_DAY_PATTERN.exec(dateText);
+  return monthFirst && createDate(monthFirst[3], monthFirst[1], monthFirst[2]);
+}
+
+/** Reads forms such as `6/1/2025` and `25/6/1`. Returns null for any other form. */
+function readUnorderedDate(dateText: string): DateReadings | null {
+  const match = UNORDERED_PATTERN.exec(dateText);
+  if (!match) {
+    return null;
+  }
+  const [, first, second, third] = match;
+  return {
+    yearFirst: createDate(first, second, third),
+    monthFirst: createDate(third, first, second),
+    dayFirst: createDate(third, second, first),
+  };
+}
+
+/** Returns the orders that fit every date of a file, or all orders when its dates disagree. */
+export function inferDateOrders(texts: Iterable<string>): readonly DateOrder[] {
+  let dateOrders: readonly DateOrder[] = DATE_ORDERS;
+  for (const text of texts) {
+    const readings = readUnorderedDate(removeWeekdayAndTime(text));
+    if (readings && DATE_ORDERS.some((order) => readings[order])) {
+      dateOrders = dateOrders.filter((order) => readings[order]);
+    }
+  }
+  return dateOrders.length > 0 ? dateOrders : DATE_ORDERS;
+}
+
+function listPossibleDates(text: string, dateOrders: readonly DateOrder[]): (IsoDate | null)[] {
+  const instantDate = INSTANT_PATTERN.exec(text)?.[1];
+  if (instantDate !== undefined) {
+    // Midnight in Japan is written as 15:00Z of the day before.
+    const timestampMs = readOrderedDate(instantDate) ? Date.parse(text) : NaN;
+    return Number.isNaN(timestampMs) ? [] : [getDateInJapan(timestampMs)];
+  }
+  const dateText = removeWeekdayAndTime(text);
+  const readings = readUnorderedDate(dateText);
+  return readings ? dateOrders.map((order) => readings[order]) : [readOrderedDate(dateText)];
+}
+
+export function parseDate(
+  text: string,
+  dateOrders: readonly DateOrder[],
+  today: IsoDate,
+): ParseResult<IsoDate, 'required' | 'notADate' | 'ambiguousDate' | 'futureDate'> {
+  const dates = listPossibleDates(text, dateOrders).filter((date) => date !== null);
+  const [date] = dates;
+  if (date === undefined) {
+    return { isValid: false, reason: text === '' ? 'required' : 'notADate' };
+  }
+  if (dates.some((otherDate) => otherDate !== date)) {
+    return { isValid: false, reason: 'ambiguousDate' };
+  }
+  return date > today ? { isValid: false, reason: 'futureDate' } : { isValid: true, value: date };
+}

@@ -1,0 +1,86 @@
+import type { IsoDate } from '@/domain/dates';
+import type { RaceDetails } from '@/domain/race';
+import { createCustomRaceName, parseRaceNumber } from '@/domain/raceIdentity';
+import { parseRaceName } from '@/domain/validation';
+
+import { type CellResult, getCell, memoizeReader, type RowReader } from './cellReader';
+import type { Column, ColumnIndexes } from './columns';
+import { unescapeFormula } from './formulaEscaping';
+import {
+  findGrade,
+  findSurface,
+  parseCourse,
+  parseOptionalDistance,
+  parseOptionalRaceNumber,
+} from './raceCells';
+
+const IDENTITY_COLUMNS: Column[] = ['course', 'raceNumber', 'raceName'];
+const CONDITION_COLUMNS: Column[] = ['grade', 'surface', 'distance'];
+
+function readIdentityCells(
+  cells: readonly string[],
+  indexes: ColumnIndexes,
+): CellResult<Pick<RaceDetails, 'courseId' | 'raceNumber' | 'name'>> {
+  const course = parseCourse(getCell(cells, indexes.course));
+  if (!course.isValid) {
+    return { ...course, column: 'course' };
+  }
+  const statedNumber = parseOptionalRaceNumber(getCell(cells, indexes.raceNumber));
+  if (!statedNumber.isValid) {
+    return { ...statedNumber, column: 'raceNumber' };
+  }
+
+  const { courseId, foreignCourseName } = course.value;
+  const nameText = unescapeFormula(getCell(cells, indexes.raceName));
+  const numberInName = parseRaceNumber(nameText);
+  const raceNumber = statedNumber.value ?? numberInName;
+  const isOnlyNumber = numberInName !== null && numberInName === raceNumber;
+  const fullName = parseRaceName(`${foreignCourseName} ${isOnlyNumber ? '' : nameText}`);
+  if (!fullName.isValid && (fullName.reason === 'tooLong' || raceNumber === null)) {
+    return { ...fullName, column: 'raceName' in indexes ? 'raceName' : 'raceNumber' };
+  }
+  const typedName = fullName.isValid ? fullName.value : '';
+  const name = createCustomRaceName({ courseId, raceNumber, typedName });
+  return { isValid: true, value: { courseId, raceNumber, name } };
+}
+
+function readConditionCells(
+  cells: readonly string[],
+  indexes: ColumnIndexes,
+): CellResult<Pick<RaceDetails, 'grade' | 'surface' | 'distanceM'>> {
+  const distance = parseOptionalDistance(getCell(cells, indexes.distance));
+  if (!distance.isValid) {
+    return { ...distance, column: 'distance' };
+  }
+  const grade = findGrade(getCell(cells, indexes.grade));
+  const surface = findSurface(getCell(cells, indexes.surface)) ?? distance.value.surface;
+  return { isValid: true, value: { grade, surface, distanceM: distance.value.distanceM } };
+}
+
+/** Returns a reader of a row's race. Rows that describe it with equal cells get the same object. */
+export function createRaceReader(
+  indexes: ColumnIndexes,
+  readDate: RowReader<IsoDate>,
+): RowReader<RaceDetails> {
+  const readIdentity = memoizeReader(indexes, IDENTITY_COLUMNS, (cells) =>
+    readIdentityCells(cells, indexes),
+  );
+  const readConditions = memoizeReader(indexes, CONDITION_COLUMNS, (cells) =>
+    readConditionCells(cells, indexes),
+  );
+
+  return memoizeReader(indexes, ['date', ...IDENTITY_COLUMNS, ...CONDITION_COLUMNS], (cells) => {
+    const date = readDate(cells);
+    if (!date.isValid) {
+      return date;
+    }
+    const identity = readIdentity(cells);
+    if (!identity.isValid) {
+      return identity;
+    }
+    const conditions = readConditions(cells);
+    return conditions.isValid
+      ? { isValid: true, value: { date: date.value, ...identity.value, ...conditions.value } }
+      : conditions;
+  });
+}
