@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 
-export function ImportScreen({ navigation }: RootScreenProps<'Import'>) {
-  const { t } = useTranslation();
+import { ImportFlow } from './ImportFlow';
+
+export function ImportScreen({ route }: RootScreenProps<'Import'>) {
+  const { files } = route.params;
 
   return (
     <Screen>
-      <ScreenHeader title={t('csv.title')} backKind="close" onBack={() => navigation.goBack()} />
+      {/* Choosing other files replaces the params, and the flow starts again. */}
+      <ImportFlow key={files.map((file) => file.uri).join()} pickedFiles={files} />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { spacing } from '@/constants/theme';
+import type { ImportPreview } from '@/csv/importPreview';
+
+import { AddedFigures } from './AddedFigures';
+import { getMainChange } from './mainChange';
+
+function countChanges({ changes, duplicateRows }: ImportPreview) {
+  return [
+    { key: 'masterRaceBets', count: changes.masterRaceBetCount },
+    { key: 'customRaceBets', count: changes.addedBets.length - changes.masterRaceBetCount },
+    { key: 'newRaces', count: changes.newRaces.length },
+    { key: 'completedRaces', count: changes.completedRaces.length },
+    { key: 'updatedBets', count: changes.updatedBets.length },
+    { key: 'deletedBets', count: changes.deletedBetIds.length },
+    { key: 'duplicates', count: duplicateRows.length },
+  ] as const;
+}
+
+/** The totals that the import adds, and a sentence for each kind of change. */
+export function ChangesCard({ preview }: { preview: ImportPreview }) {
+  const { t } = useTranslation();
+  const description = countChanges(preview)
+    .filter(({ count }) => count > 0)
+    .map(({ key, count }) => t(`csv.summary.${key}`, { count }))
+    .join(t('csv.summary.sentenceSeparator'));
+
+  return (
+    <Card style={styles.card}>
+      {getMainChange(preview.changes).betCount > 0 ? (
+        <AddedFigures amounts={preview.changes.addedAmounts} />
+      ) : (
+        <AppText variant="heading">{t('csv.summary.nothing')}</AppText>
+      )}
+      {description !== '' && (
+        <>
+          <Divider />
+          <AppText variant="caption">{description}</AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.gap },
+});

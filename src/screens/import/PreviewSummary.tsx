@@ -1,0 +1,99 @@
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { colors } from '@/constants/theme';
+import type { ImportPreview } from '@/csv/importPreview';
+import type { ImportFiles } from '@/csv/readFiles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { PreviewStep } from '@/hooks/useCsvImport';
+
+import { AnswersCard } from './AnswersCard';
+import { ChangesCard } from './ChangesCard';
+import { FilesCard } from './FilesCard';
+import { GroupTabs } from './GroupTabs';
+import { getMainChange } from './mainChange';
+import { PreviewRow } from './PreviewRow';
+import { getInitialGroup, getRowGroups } from './rowGroups';
+import { SegmentList } from './SegmentList';
+
+/** A longer group is cut to this many rows at first, so that the totals below it are in reach. */
+const COLLAPSED_ROW_COUNT = 2;
+const SHOW_ALL_ITEM = 'showAll' as const;
+
+interface PreviewSummaryProps {
+  files: ImportFiles;
+  preview: ImportPreview;
+  onShowStep: (step: PreviewStep) => void;
+  onImport: () => void;
+  onClose: () => void;
+}
+
+export function PreviewSummary({
+  files,
+  preview,
+  onShowStep,
+  onImport,
+  onClose,
+}: PreviewSummaryProps) {
+  const { t } = useTranslation();
+  const groups = getRowGroups(preview);
+  const [{ group, isExpanded }, setList] = useState({
+    group: getInitialGroup(groups),
+    isExpanded: false,
+  });
+  const rows = groups[group];
+  const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
+  const hasSeveralFiles = files.ticketFiles.length > 1;
+  const { kind, betCount } = getMainChange(preview.changes);
+  const heading = t(`csv.groups.${group}.heading`, { count: rows.length });
+  useAnnouncement(heading);
+
+  return (
+    <>
+      <SegmentList
+        header={
+          <>
+            <FilesCard files={files} />
+            <GroupTabs
+              groups={groups}
+              selectedGroup={group}
+              onSelect={(nextGroup) => setList({ group: nextGroup, isExpanded: false })}
+            />
+            <SectionHeader title={heading} />
+          </>
+        }
+        items={isCollapsed ? [...rows.slice(0, COLLAPSED_ROW_COUNT), SHOW_ALL_ITEM] : rows}
+        renderItem={(item) =>
+          item === SHOW_ALL_ITEM ? (
+            <ListRow
+              title={t('csv.showAll', { rowCount: rows.length })}
+              trailing={<IconChevronDown size={18} color={colors.secondaryText} />}
+              onPress={() => setList({ group, isExpanded: true })}
+            />
+          ) : (
+            <PreviewRow row={item} showsFileName={hasSeveralFiles} />
+          )
+        }
+        footer={
+          <>
+            <SectionHeader title={t('csv.summary.title')} />
+            <ChangesCard preview={preview} />
+            <AnswersCard preview={preview} onShowStep={onShowStep} />
+          </>
+        }
+      />
+      <ScreenFooter>
+        {betCount > 0 ? (
+          <Button label={t(`csv.confirm.${kind}`, { count: betCount })} onPress={onImport} />
+        ) : (
+          <Button label={t('common.actions.done')} onPress={onClose} />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}

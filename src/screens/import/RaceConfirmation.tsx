@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import type { RaceAnswers, RaceQuestion } from '@/csv/raceQuestions';
+import type { Race } from '@/domain/race';
+
+import { QuestionHeader } from './QuestionHeader';
+import { RaceQuestionRow } from './RaceQuestionRow';
+import { SegmentList } from './SegmentList';
+
+interface RaceConfirmationProps {
+  initialQuestions: RaceQuestion[];
+  onConfirm: (answers: RaceAnswers) => void;
+}
+
+/** Gives raceNumber to race, and takes it from any other race of the same date and course. */
+function assignRaceNumber(questions: RaceQuestion[], race: Race, raceNumber: number | null) {
+  return questions.map((question) => {
+    if (question.race === race) {
+      return { ...question, raceNumber };
+    }
+    const isSameMeeting =
+      question.race.date === race.date && question.race.courseId === race.courseId;
+    return isSameMeeting && question.raceNumber === raceNumber
+      ? { ...question, raceNumber: null }
+      : question;
+  });
+}
+
+export function RaceConfirmation({ initialQuestions, onConfirm }: RaceConfirmationProps) {
+  const { t } = useTranslation();
+  const [questions, setQuestions] = useState(initialQuestions);
+
+  function confirmAnswers() {
+    onConfirm(Object.fromEntries(questions.map(({ race, raceNumber }) => [race.id, raceNumber])));
+  }
+
+  return (
+    <>
+      <SegmentList
+        header={<QuestionHeader title={t('csv.races.title')} message={t('csv.races.message')} />}
+        items={questions}
+        renderItem={(question) => (
+          <RaceQuestionRow
+            question={question}
+            onSelect={(raceNumber) =>
+              setQuestions(assignRaceNumber(questions, question.race, raceNumber))
+            }
+          />
+        )}
+      />
+      <ScreenFooter>
+        <Button label={t('common.actions.continue')} onPress={confirmAnswers} />
+      </ScreenFooter>
+    </>
+  );
+}
