@@ -57,6 +57,7 @@ function createApp(config: Config): FastifyInstance {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
+    // These two options replace responses that Fastify would send without an error code.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>
       handleError(error, request, reply.headers(RESPONSE_HEADERS)),

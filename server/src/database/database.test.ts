@@ -59,3 +59,12 @@ it('recovers from an outage without a restart', async () => {
 
   expect(await client.refreshSession(account.token)).toMatchObject({ status: 200 });
 });
+
+it('replaces an idle connection that PostgreSQL terminated', async () => {
+  const serverConnections = `FROM pg_stat_activity
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`;
+  await getDatabase().queryRows(`SELECT pg_terminate_backend(pid) ${serverConnections}`);
+  await getDatabase().waitUntil(`NOT EXISTS (SELECT ${serverConnections})`);
+
+  expect(await client.refreshSession(account.token)).toMatchObject({ status: 200 });
+});
