@@ -1,0 +1,34 @@
+import type { DatabaseFiles } from '@/services/appServices';
+
+import { createFaultInjector, type FaultInjector } from './faultInjection';
+import { openSqliteConnection } from './sqliteConnection';
+
+export interface TestDatabaseFiles extends DatabaseFiles {
+  /** Returns the injector in front of the database of userId, creating the database if needed. */
+  getFaultInjector: (userId: string) => FaultInjector;
+}
+
+/** In-memory SQLite databases that outlive their connections, as files do. */
+export function createTestDatabaseFiles(): TestDatabaseFiles {
+  const injectorsByUserId = new Map<string, FaultInjector>();
+
+  function getFaultInjector(userId: string): FaultInjector {
+    const injector = injectorsByUserId.get(userId) ?? createFaultInjector(openSqliteConnection());
+    injectorsByUserId.set(userId, injector);
+    return injector;
+  }
+
+  return {
+    getFaultInjector,
+    openConnection: (userId) =>
+      Promise.resolve({
+        ...getFaultInjector(userId).connection,
+        closeAsync: () => Promise.resolve(),
+      }),
+    deleteDatabase: async (userId) => {
+      await injectorsByUserId.get(userId)?.connection.closeAsync();
+      injectorsByUserId.delete(userId);
+    },
+    listUserIds: () => Promise.resolve([...injectorsByUserId.keys()]),
+  };
+}
