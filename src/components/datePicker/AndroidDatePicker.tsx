@@ -1,0 +1,36 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import { toIsoDate, toLocalDate } from '@/domain/dates';
+import type { DatePickerProps } from '@/services/appServices';
+
+/**
+ * Opens the system dialog once. The library's component would reopen it on every render of the
+ * parent, which resets the user's selection.
+ */
+export function AndroidDatePicker({
+  date,
+  minimumDate,
+  maximumDate,
+  onSelect,
+  onCancel,
+}: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: toLocalDate(date),
+      minimumDate: minimumDate === undefined ? undefined : toLocalDate(minimumDate),
+      maximumDate: toLocalDate(maximumDate),
+      onValueChange: (_event, localDate) => onSelect(toIsoDate(localDate)),
+      onDismiss: onCancel,
+      onError: onCancel,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
