@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
+export function findChromiumPath(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidatePaths = PATH.split(path.delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (executablePath === undefined) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH: install Chromium, or set CHROMIUM_PATH to its executable`,
+    );
+  }
+  return executablePath;
+}
