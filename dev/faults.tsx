@@ -1,0 +1,81 @@
+import type { SqlConnection, SqlValue } from '@/database/database';
+import type { AppServices, DatePickerProps } from '@/services/appServices';
+
+const POLL_INTERVAL_MS = 100;
+
+type FaultPoint =
+  | 'databaseOpen'
+  | 'databaseDelete'
+  /** Every SELECT, including those that open the database. */
+  | 'databaseRead'
+  /** Every SELECT that names the bets table. */
+  | 'betsRead'
+  | 'databaseWrite'
+  | 'fileRead'
+  | 'share';
+
+/** `fail` rejects the call. `hang` suspends it until the fault is removed. */
+export interface Faults extends Partial<Record<FaultPoint, 'fail' | 'hang'>> {
+  /** The date picker throws during render, which reaches the error boundary. */
+  datePickerRender?: 'fail';
+  network?: 'offline';
+}
+
+/** Wraps services so that each call first applies the current result of getFaults. */
+export function injectFaults(services: AppServices, getFaults: () => Faults): AppServices {
+  const { databaseFiles, fileExchange, networkStatus, DatePicker } = services;
+
+  async function runWithFault<Result>(point: FaultPoint, operation: () => Promise<Result>) {
+    while (getFaults()[point] === 'hang') {
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    if (getFaults()[point] === 'fail') {
+      throw new Error(`Injected fault: ${point}`);
+    }
+    return operation();
+  }
+
+  function wrapConnection(connection: SqlConnection): SqlConnection {
+    return {
+      execAsync: (sql) => connection.execAsync(sql),
+      closeAsync: () => connection.closeAsync(),
+      runAsync: (sql, params) =>
+        runWithFault('databaseWrite', () => connection.runAsync(sql, params)),
+      getAllAsync<Row>(sql: string, params: SqlValue[]) {
+        const readRows = () =>
+          runWithFault('databaseRead', () => connection.getAllAsync<Row>(sql, params));
+        return /\bbets\b/.test(sql) ? runWithFault('betsRead', readRows) : readRows();
+      },
+    };
+  }
+
+  function FaultInjectingDatePicker(props: DatePickerProps) {
+    if (getFaults().datePickerRender === 'fail') {
+      throw new Error('Injected fault: datePickerRender');
+    }
+    return <DatePicker {...props} />;
+  }
+
+  return {
+    ...services,
+    databaseFiles: {
+      ...databaseFiles,
+      openConnection: (userId) =>
+        runWithFault('databaseOpen', () => databaseFiles.openConnection(userId)).then(
+          wrapConnection,
+        ),
+      deleteDatabase: (userId) =>
+        runWithFault('databaseDelete', () => databaseFiles.deleteDatabase(userId)),
+    },
+    fileExchange: {
+      ...fileExchange,
+      readBytes: (file) => runWithFault('fileRead', () => fileExchange.readBytes(file)),
+      shareCsv: (fileName, text) =>
+        runWithFault('share', () => fileExchange.shareCsv(fileName, text)),
+    },
+    networkStatus: {
+      isOffline: async () => getFaults().network === 'offline' || networkStatus.isOffline(),
+    },
+    DatePicker: FaultInjectingDatePicker,
+  };
+}

@@ -1,0 +1,53 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+
+      body {
+        margin: 0;
+        overflow: clip;
+        background: #161638;
+      }
+
+      #root {
+        display: flex;
+      }
+
+      /* A phone draws no focus ring inside a text field. */
+      input,
+      textarea {
+        outline: none;
+      }
+
+      @media (min-width: 500px) {
+        html {
+          display: flex;
+          align-items: center;
+          justify-content: center;
+          background: #0a0a12;
+        }
+
+        body {
+          width: 393px;
+          max-height: 852px;
+          border-radius: 20px;
+          box-shadow: 0 0 0 1px rgb(255 255 255 / 12%);
+          /* Modals are fixed-position children of body. Containment keeps them inside it. */
+          contain: strict;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
