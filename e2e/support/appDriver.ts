@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import { SCOPE_HEADER, type Switches } from '@dev/authServer/switches';
+import type { DevControls } from '@dev/controls';
+
+import { createExplicitHistory, type ExplicitBet } from './explicitHistory';
+import { authServerUrl } from './servers';
+
+/** The evening of the Tokyo Daishoten, two days after the Arima Kinen. */
+const DEFAULT_NOW = '2026-12-29T18:00:00+09:00';
+
+type LiveControls = Pick<DevControls, 'now' | 'faults'>;
+
+export interface LaunchOptions extends LiveControls {
+  isSignedIn?: boolean;
+  /** The bets of the demo account: a list, a generated history, or by default its sample year. */
+  bets?: ExplicitBet[] | { betCount: number; seed: number };
+}
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** Operates the dev entry in page. */
+export function createAppDriver(page: Page) {
+  // A scope of its own keeps this page's switches from affecting tests that run in parallel.
+  const scopeHeaders = { [SCOPE_HEADER]: randomUUID() };
+
+  /** Replaces the given controls in the running app, and after every later reload. */
+  async function setControls(controls: DevControls): Promise<void> {
+    const script = `globalThis.hanasaDev = { ...globalThis.hanasaDev, ...${JSON.stringify(controls)} };`;
+    await page.addInitScript(script);
+    await page.evaluate(script);
+  }
+
+  async function launchApp({
+    isSignedIn = true,
+    bets,
+    now = DEFAULT_NOW,
+    faults,
+  }: LaunchOptions = {}): Promise<void> {
+    const history = Array.isArray(bets) ? createExplicitHistory(bets) : bets;
+    await page.setExtraHTTPHeaders(scopeHeaders);
+    await setControls({ authServerUrl, shouldSignIn: isSignedIn, history, now, faults });
+    await page.goto('/');
+    // A reload then launches with whatever session the app itself has left.
+    await page.addInitScript('hanasaDev.shouldSignIn = false;');
+  }
+
+  async function setAuthSwitches(switches: Switches): Promise<void> {
+    await page.request.put(`${authServerUrl}/switches`, {
+      headers: scopeHeaders,
+      data: switches,
+      failOnStatusCode: true,
+    });
+  }
+
+  /** Taps the control with this exact name. Of several, it taps the last, as a sheet's comes last. */
+  async function tapControl(
+    name: string | RegExp,
+    role: Parameters<Page['getByRole']>[0] = 'button',
+  ): Promise<void> {
+    await page.getByRole(role, { name, exact: true }).last().tap();
+  }
+
+  async function waitForText(text: string | RegExp): Promise<void> {
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  return { launchApp, setControls, setAuthSwitches, tapControl, waitForText };
+}

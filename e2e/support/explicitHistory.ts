@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import type { BetDetails } from '@/domain/bet';
+import type { Race } from '@/domain/race';
+import type { SampleHistory } from '@dev/sampleHistory/sampleHistory';
+import { createTestRaceDetails } from '@test/testDatabase';
+
+/** By default, a lost ¥1,000 win bet on the 2026 Arima Kinen. */
+export interface ExplicitBet extends Partial<BetDetails> {
+  /** A master race's id, or a custom race. Bets with equal custom races share one. */
+  race?: string | Parameters<typeof createTestRaceDetails>[0];
+}
+
+export function createExplicitHistory(explicitBets: ExplicitBet[]): SampleHistory {
+  const customRaces = new Map<string, Race>();
+
+  function getRaceId(race: ExplicitBet['race'] = '2026-arima-kinen'): string {
+    if (typeof race === 'string') {
+      return race;
+    }
+    const details = createTestRaceDetails(race);
+    const key = JSON.stringify(details);
+    const customRace = customRaces.get(key) ?? { ...details, id: randomUUID(), source: 'custom' };
+    customRaces.set(key, customRace);
+    return customRace.id;
+  }
+
+  const bets = explicitBets.map(
+    ({ race, betType = 'win', stakeYen = 1000, payoutYen = 0, note = '' }) => ({
+      id: randomUUID(),
+      raceId: getRaceId(race),
+      betType,
+      stakeYen,
+      payoutYen,
+      note,
+    }),
+  );
+  return { customRaces: [...customRaces.values()], bets };
+}

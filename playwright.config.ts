@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from './e2e/support/chromium';
+import { appUrl, webServer } from './e2e/support/servers';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 30_000 },
+  webServer,
+  use: {
+    baseURL: appUrl,
+    actionTimeout: 30_000,
+    isMobile: true,
+    hasTouch: true,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+});

@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+
+import { LANGUAGES } from '@/domain/language';
+
+import type { AppOptions } from '../../e2e/support/fixtures';
+import { PHONES } from '../../e2e/support/phones';
+import baseConfig from '../../playwright.config';
+
+/** One project for each language, phone and text size: `ja-393`, `en-320-text130`. */
+const projects = LANGUAGES.flatMap((language) =>
+  Object.values(PHONES).flatMap((phone) => {
+    const name = `${language}-${phone.viewport.width}`;
+    return [
+      { name, default: phone !== PHONES.large, use: { language, phone } },
+      {
+        name: `${name}-text130`,
+        default: false,
+        use: { language, phone, textSizePercentage: 130 },
+      },
+    ];
+  }),
+);
+
+export default defineConfig<AppOptions>(baseConfig, {
+  testDir: 'scenarios',
+  testMatch: '*.ts',
+  use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
+  projects,
+});

@@ -1,0 +1,11 @@
+import { defineScenario } from '../defineScenario';
+
+defineScenario('stand-in-choose-passkey', { isSignedIn: false }, async ({ app, t }) => {
+  await app.tapControl(t('account.signIn.login'));
+  await app.waitForText('Choose a passkey');
+});
+
+defineScenario('stand-in-create-passkey', { isSignedIn: false }, async ({ app, t }) => {
+  await app.tapControl(t('account.signIn.registration'));
+  await app.waitForText('Create a passkey');
+});
