@@ -48,3 +48,9 @@ export async function saveBet(user: User, { stake = '1000', payout = '0' } = {})
   await pressButton(user, 'Save');
   await screen.findByRole('tab', { name: 'Bets', selected: true });
 }
+
+/** Chooses an option in the period sheet of Home or Bets. */
+export async function selectPeriod(user: User, name: string): Promise<void> {
+  await pressButton(user, /^Period:/);
+  await selectOption(user, name);
+}

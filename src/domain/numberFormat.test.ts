@@ -1,4 +1,10 @@
-import { formatDistance, formatProfit, formatRate, formatYen } from './numberFormat';
+import {
+  formatDistance,
+  formatProfit,
+  formatRate,
+  formatTypedInteger,
+  formatYen,
+} from './numberFormat';
 
 describe('formatYen', () => {
   it.each([
@@ -40,5 +46,19 @@ describe('formatDistance', () => {
     ['ja', '2500m'],
   ])('formats a distance in %s as %s', (language, expected) => {
     expect(formatDistance(2500, language)).toBe(expected);
+  });
+});
+
+describe('formatTypedInteger', () => {
+  it.each([
+    ['1000', '1,000'],
+    ['1,00', '100'],
+    ['02500', '2,500'],
+    ['１２，０００', '12,000'],
+    ['', ''],
+    ['1e3', '1e3'],
+    ['12345678901234567', '12345678901234567'],
+  ])('formats "%s" as "%s"', (text, expectedText) => {
+    expect(formatTypedInteger(text)).toBe(expectedText);
   });
 });

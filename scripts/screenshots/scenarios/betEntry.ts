@@ -1,0 +1,162 @@
+import { defineScenario, type ScenarioContext } from '../defineScenario';
+
+const HOPEFUL_STAKES_DAY = { now: '2026-12-26T18:00:00+09:00' };
+const HOPEFUL_STAKES = /^(Hopeful Stakes|ホープフルステークス), G1/;
+const ONE_BET = { bets: [{ race: '2026-keisei-hai-autumn-handicap', note: '4-8-10' }] };
+
+function openRaceStep({ app, t }: ScenarioContext): Promise<void> {
+  return app.tapControl(t('common.tabs.newBet'));
+}
+
+async function openRaceForm(context: ScenarioContext): Promise<void> {
+  await openRaceStep(context);
+  await context.app.tapControl(new RegExp(`^${context.t('entry.raceForm.addTitle')}`));
+}
+
+async function fillBetForm(
+  context: ScenarioContext,
+  stake = '1000',
+  payout = '2500',
+): Promise<void> {
+  const { app, page, t } = context;
+  await openRaceStep(context);
+  await app.tapControl(HOPEFUL_STAKES);
+  await page.getByRole('textbox', { name: t('common.figures.payout') }).fill(payout);
+  await page.getByRole('textbox', { name: t('common.figures.stake') }).fill(stake);
+}
+
+async function openLatestBet({ app, page, t }: ScenarioContext): Promise<void> {
+  await page.getByText('→').first().tap();
+  await app.waitForText(t('entry.betForm.editTitle'));
+}
+
+/** Defines a scenario that runs openScreen before reachState. */
+function createScenarioGroup(
+  openScreen: (context: ScenarioContext) => Promise<void>,
+): typeof defineScenario {
+  return (name, options, reachState) =>
+    defineScenario(name, options, async (context) => {
+      await openScreen(context);
+      await reachState(context);
+    });
+}
+
+const defineRaceStep = createScenarioGroup(openRaceStep);
+const defineRaceForm = createScenarioGroup(openRaceForm);
+const defineBetForm = createScenarioGroup(fillBetForm);
+const defineEditForm = createScenarioGroup(openLatestBet);
+
+defineRaceStep(
+  'race-step-default',
+  { bets: [{ race: '2026-hopeful-stakes' }, { race: { date: '2026-12-26', raceNumber: 7 } }] },
+  async ({ app }) => {
+    await app.tapControl(/26/, 'radio');
+    await app.waitForText('7R');
+  },
+);
+
+defineRaceStep('race-step-no-races', { bets: [], now: '2026-12-28T12:00:00+09:00' }, ({ app, t }) =>
+  app.waitForText(t('entry.chooseRace.noRaces.title')),
+);
+
+defineRaceStep(
+  'race-step-out-of-range',
+  { bets: [], now: '2028-01-05T12:00:00+09:00' },
+  ({ app, t }) => app.waitForText(t('entry.chooseRace.outOfRange.title')),
+);
+
+defineRaceStep('race-step-date-picker', { bets: [] }, async ({ app, page, t }) => {
+  await app.tapControl(new RegExp(`^${t('entry.chooseRace.date')}:`));
+  await page.getByRole('dialog').waitFor();
+});
+
+defineRaceForm('race-form-default', { bets: [], ...HOPEFUL_STAKES_DAY }, async ({ app, t }) => {
+  await app.tapControl(/^(Nakayama|中山)$/, 'radio');
+  await app.tapControl('9R', 'radio');
+  await app.tapControl(t('common.surfaces.turf'), 'radio');
+  await app.tapControl('1,600', 'radio');
+  await app.waitForText(t('common.distanceCategories.short'));
+});
+
+defineRaceForm('race-form-errors', { bets: [] }, async ({ app, t }) => {
+  await app.tapControl(t('common.actions.continue'));
+  await app.waitForText(t('entry.errors.nameRequired'));
+});
+
+defineRaceForm('race-form-already-listed', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl('11R', 'radio');
+  await app.waitForText(t('entry.raceForm.alreadyListed'));
+});
+
+defineRaceForm('race-form-all-courses', { bets: [] }, async ({ app, t }) => {
+  await app.tapControl(t('entry.raceForm.allCourses'));
+  await app.waitForText(t('entry.raceForm.organisers.central'));
+});
+
+defineBetForm('bet-form-default', HOPEFUL_STAKES_DAY, ({ app }) => app.waitForText('250.0%'));
+
+defineScenario('bet-form-extreme-values', HOPEFUL_STAKES_DAY, async (context) => {
+  await fillBetForm(context, '10000000', '1000000000');
+  await context.page.getByText('+990,000,000').scrollIntoViewIfNeeded();
+});
+
+defineScenario('bet-form-errors', HOPEFUL_STAKES_DAY, async (context) => {
+  const { app, page, t } = context;
+  await fillBetForm(context, '150', '155');
+  await page.getByRole('textbox', { name: t('entry.betForm.note') }).fill('3-7-12 '.repeat(30));
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('entry.errors.amount.notAMultiple', { step: 100 }));
+});
+
+defineBetForm('bet-form-saving', HOPEFUL_STAKES_DAY, async ({ app, page, t }) => {
+  await app.setControls({ faults: { databaseWrite: 'hang' } });
+  await app.tapControl(t('common.actions.save'));
+  await page
+    .getByRole('button', { name: t('common.actions.save'), exact: true, disabled: true })
+    .waitFor();
+});
+
+defineBetForm('bet-form-save-failed', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('entry.errors.saveFailed'));
+});
+
+defineBetForm('bet-form-add-another', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(t('entry.betForm.saveAndAddAnother'));
+  await app.waitForText(t('entry.betForm.savedBetCount', { count: 1 }));
+});
+
+defineBetForm('bet-form-discard', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(t('common.actions.back'));
+  await app.waitForText(t('entry.discard.title'));
+});
+
+defineBetForm('bets-saved-toast', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('entry.betForm.savedToast'));
+});
+
+defineEditForm('bet-form-edit', ONE_BET, ({ app }) => app.waitForText('6 / 200'));
+
+defineEditForm(
+  'bet-form-edit-custom-race',
+  { bets: [{ race: {}, payoutYen: 1600 }] },
+  ({ app, t }) => app.waitForText(t('entry.raceForm.editTitle')),
+);
+
+defineEditForm('race-form-edit', { bets: [{ race: {} }] }, async ({ app, t }) => {
+  await app.tapControl(t('entry.raceForm.editTitle'));
+  await app.waitForText(t('entry.raceForm.editHint'));
+});
+
+defineEditForm('bet-form-delete', ONE_BET, async ({ app, t }) => {
+  await app.tapControl(t('common.actions.delete'));
+  await app.waitForText(t('entry.delete.title'));
+});
+
+defineEditForm('home-undo-toast', {}, async ({ app, t }) => {
+  await app.tapControl(t('common.actions.delete'));
+  await app.tapControl(t('entry.delete.confirm'));
+  await app.waitForText(t('common.actions.undo'));
+});

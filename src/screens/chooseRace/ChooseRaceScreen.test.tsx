@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+import { addTestBet, addTestRace } from '@test/testDatabase';
+import { createTestServices } from '@test/testServices';
+import { openRaceDay, pressButton } from '@test/userActions';
+
+async function renderRaceDay(date, options) {
+  const app = await renderApp(options);
+  await openRaceDay(app.user, date);
+  return app;
+}
+
+it('lists each race of the date with its grade, surface and distance', async () => {
+  await renderRaceDay('2026-12-26');
+
+  expect(
+    await screen.findByRole('button', { name: 'Hopeful Stakes, G1, 11R · Turf 2,000 m' }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Hanshin Cup, G2, 11R · Turf 1,400 m' }),
+  ).toBeOnTheScreen();
+});
+
+it('groups the races under their racecourses', async () => {
+  await renderRaceDay('2026-12-26');
+
+  expect(await screen.findByRole('heading', { name: 'Nakayama' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Hanshin' })).toBeOnTheScreen();
+});
+
+it("lists the user's own race with its bet count", async () => {
+  await renderRaceDay('2026-12-27', {
+    seedDatabase: async (database) =>
+      addTestBet(database, { raceId: (await addTestRace(database)).id }),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Nakayama 9R, Dirt 1,800 m · 1 bet logged' }),
+  ).toBeOnTheScreen();
+});
+
+it('gives the race count of each day in the strip', async () => {
+  await renderRaceDay('2026-12-26');
+
+  expect(await screen.findByRole('radio', { name: 'Sat, Dec 26, 2 races' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Fri, Dec 25, 0 races' })).not.toBeChecked();
+});
+
+it('opens on the date in Japan while it is still the day before in UTC', async () => {
+  const services = createTestServices();
+  services.clock.getTimeMs.mockReturnValue(Date.parse('2026-12-26T23:30:00Z'));
+  const { user } = await renderApp({ services });
+
+  await pressButton(user, 'New bet');
+
+  expect(
+    await screen.findByRole('button', { name: 'Race date: Sun, Dec 27, 2026' }),
+  ).toBeOnTheScreen();
+});
+
+it('does not let the picker select a future date', async () => {
+  await renderRaceDay('2027-01-10');
+
+  expect(screen.getByRole('button', { name: 'Race date: Sat, Jan 9, 2027' })).toBeOnTheScreen();
+});
+
+it('goes to the latest race day with one tap on a day with no race', async () => {
+  const { user } = await renderRaceDay('2026-12-28');
+
+  await pressButton(user, 'Latest race day: Sun, Dec 27');
+
+  expect(await screen.findByRole('button', { name: /^Arima Kinen/ })).toBeOnTheScreen();
+});
+
+it('states the bundled years for a date before them', async () => {
+  await renderRaceDay('2005-12-25');
+
+  expect(await screen.findByText(/^Graded races are listed for 2006–2027/)).toBeOnTheScreen();
+});
+
+it('returns to today on "Today"', async () => {
+  const { user } = await renderRaceDay('2026-12-26');
+
+  await pressButton(user, 'Today');
+
+  expect(await screen.findByRole('radio', { name: /^Sat, Jan 9/ })).toBeChecked();
+});

@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '@test/renderApp';
+import { addTestBet } from '@test/testDatabase';
+import { createTestServices } from '@test/testServices';
+import { openTab, pickDate, pressButton, selectOption, selectPeriod } from '@test/userActions';
+
+async function seedDatabase(database) {
+  await addTestBet(database, { raceId: '2025-arima-kinen', stakeYen: 4000 });
+  await addTestBet(database, { raceId: '2026-hopeful-stakes', stakeYen: 2000 });
+  await addTestBet(database, { raceId: '2026-arima-kinen', stakeYen: 1000, payoutYen: 2500 });
+  await addTestBet(database, { raceId: '2027-kyoto-kimpai', stakeYen: 100, payoutYen: 900 });
+}
+
+it('shows "—" as the return rate of an account with no bets', async () => {
+  await renderApp();
+
+  expect(await screen.findByLabelText('Return rate —')).toBeOnTheScreen();
+});
+
+it('shows the totals of all time at first', async () => {
+  await renderApp({ seedDatabase });
+
+  expect(await screen.findByLabelText('Profit −3,700, 4 bets')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stake ¥7,100')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Payout ¥3,400')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Return rate 47.9%')).toBeOnTheScreen();
+});
+
+it('lists the five latest bets, newest first', async () => {
+  await renderApp({
+    seedDatabase: async (database) => {
+      for (const note of ['1', '2', '3', '4', '5', '6']) {
+        await addTestBet(database, { note });
+      }
+    },
+  });
+
+  const rows = await screen.findAllByRole('button', { name: /^Arima Kinen/ });
+
+  expect(rows.map((row) => row.props.accessibilityHint)).toEqual(['6', '5', '4', '3', '2']);
+});
+
+it('shows a bet in Japanese on a Japanese phone', async () => {
+  await renderApp({ seedDatabase, language: 'ja' });
+
+  expect(
+    await screen.findByRole('button', {
+      name: '有馬記念、12月27日、単勝、購入金額1,000円、払戻金2,500円、収支+1,500',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('loads the totals on retry after a failed read', async () => {
+  const { user, faultInjector } = await renderApp({ seedDatabase });
+  faultInjector.failOnSql(/GROUP BY/);
+  await selectPeriod(user, 'This year');
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByLabelText('Profit +800, 1 bet')).toBeOnTheScreen();
+});
+
+describe('the period', () => {
+  it('limits the totals to this year', async () => {
+    const { user } = await renderApp({ seedDatabase });
+
+    await selectPeriod(user, 'This year');
+
+    expect(await screen.findByLabelText('Profit +800, 1 bet')).toBeOnTheScreen();
+  });
+
+  it('includes the first and last day of a custom range', async () => {
+    const { user } = await renderApp({ seedDatabase });
+
+    await selectPeriod(user, 'Custom range');
+    await pickDate(user, 'From', '2026-12-26');
+    await pickDate(user, 'To', '2026-12-27');
+    await pressButton(user, 'Apply');
+
+    expect(await screen.findByLabelText('Profit −500, 2 bets')).toBeOnTheScreen();
+  });
+
+  it('offers last year as a quick range', async () => {
+    const { user } = await renderApp({ seedDatabase });
+
+    await selectPeriod(user, 'Custom range');
+    await selectOption(user, 'Last year');
+    await pressButton(user, 'Apply');
+
+    expect(
+      await screen.findByRole('button', { name: 'Period: Jan 1 – Dec 31, 2026' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is shared with Bets', async () => {
+    const { user } = await renderApp({ seedDatabase });
+
+    await selectPeriod(user, 'This month');
+    await openTab(user, 'Bets');
+
+    expect(await screen.findByLabelText('Bets 1')).toBeOnTheScreen();
+  });
+
+  it('has its own message when it contains no bet', async () => {
+    const { user } = await renderApp({ seedDatabase: addTestBet });
+
+    await selectPeriod(user, 'This month');
+
+    expect(
+      await screen.findByRole('heading', { name: 'No bets in this period' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('advances at midnight in Japan while the app stays open', async () => {
+    const services = createTestServices();
+    services.clock.getTimeMs.mockReturnValue(Date.parse('2026-12-31T23:59:00+09:00'));
+    const { user } = await renderApp({ services, seedDatabase: addTestBet });
+    await selectPeriod(user, 'This year');
+    await screen.findByLabelText('Profit −1,000, 1 bet');
+
+    services.clock.getTimeMs.mockReturnValue(Date.parse('2027-01-01T00:00:00+09:00'));
+    await advanceTime(60_000);
+
+    expect(await screen.findByLabelText('Profit 0, 0 bets')).toBeOnTheScreen();
+  });
+});
