@@ -1,14 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
+import { withAndroidAccentColor } from './withAndroidAccentColor';
 import { colors, FONT_FAMILY } from '../src/constants/theme';
 import { LANGUAGES } from '../src/domain/language';
-import { withAndroidAccentColor } from './withAndroidAccentColor';
 
 const FONT_DEFINITIONS = ['500Medium', '600SemiBold', '700Bold', '800ExtraBold'].map((variant) => ({
   path: `@expo-google-fonts/manrope/${variant}/Manrope_${variant}.ttf`,
   weight: parseInt(variant, 10),
 }));
+
+export const SPLASH_STYLE = { backgroundColor: colors.background, imageWidth: 160 };
 
 interface BaseConfigOptions extends ExpoConfig {
   /** The iOS bundle identifier and the Android package name. */
@@ -43,14 +45,7 @@ export function createBaseConfig({
       },
     },
     plugins: [
-      [
-        'expo-splash-screen',
-        {
-          image: `${imageDirectory}/splash.png`,
-          imageWidth: 160,
-          backgroundColor: colors.background,
-        },
-      ],
+      ['expo-splash-screen', { ...SPLASH_STYLE, image: `${imageDirectory}/splash.png` }],
       [
         'expo-font',
         {

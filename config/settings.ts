@@ -14,7 +14,7 @@ const environmentSchema = z.object({
   SENTRY_PROJECT: z.string().optional(),
 });
 
-export type BuildSettings = z.infer<typeof environmentSchema>;
+type BuildSettings = z.infer<typeof environmentSchema>;
 
 /** The settings that index.ts reads from `extra` in the app config. */
 export interface RuntimeSettings {

@@ -2,6 +2,7 @@ import type { SqlConnection, SqlValue } from '@/database/database';
 import type { AppServices, DatePickerProps } from '@/services/appServices';
 
 const POLL_INTERVAL_MS = 100;
+const NEWER_SCHEMA_SQL = 'SELECT 999 AS user_version';
 
 type FaultPoint =
   | 'databaseOpen'
@@ -18,12 +19,15 @@ type FaultPoint =
 export interface Faults extends Partial<Record<FaultPoint, 'fail' | 'hang'>> {
   /** The date picker throws during render, which reaches the error boundary. */
   datePickerRender?: 'fail';
+  /** The database reports the schema version of a later release. */
+  databaseSchema?: 'newer';
   network?: 'offline';
+  passkeys?: 'unsupported';
 }
 
 /** Wraps services so that each call first applies the current result of getFaults. */
 export function injectFaults(services: AppServices, getFaults: () => Faults): AppServices {
-  const { databaseFiles, fileExchange, networkStatus, DatePicker } = services;
+  const { databaseFiles, fileExchange, networkStatus, passkeyClient, DatePicker } = services;
 
   async function runWithFault<Result>(point: FaultPoint, operation: () => Promise<Result>) {
     while (getFaults()[point] === 'hang') {
@@ -42,6 +46,9 @@ export function injectFaults(services: AppServices, getFaults: () => Faults): Ap
       runAsync: (sql, params) =>
         runWithFault('databaseWrite', () => connection.runAsync(sql, params)),
       getAllAsync<Row>(sql: string, params: SqlValue[]) {
+        if (sql === 'PRAGMA user_version' && getFaults().databaseSchema === 'newer') {
+          return connection.getAllAsync<Row>(NEWER_SCHEMA_SQL, []);
+        }
         const readRows = () =>
           runWithFault('databaseRead', () => connection.getAllAsync<Row>(sql, params));
         return /\bbets\b/.test(sql) ? runWithFault('betsRead', readRows) : readRows();
@@ -76,6 +83,7 @@ export function injectFaults(services: AppServices, getFaults: () => Faults): Ap
     networkStatus: {
       isOffline: async () => getFaults().network === 'offline' || networkStatus.isOffline(),
     },
+    passkeyClient: { ...passkeyClient, isSupported: () => getFaults().passkeys !== 'unsupported' },
     DatePicker: FaultInjectingDatePicker,
   };
 }

@@ -1,6 +1,8 @@
+import { env } from 'node:process';
+
 import concurrently from 'concurrently';
 
-const { APP_PORT = '8081', AUTH_SERVER_PORT = '8787' } = process.env;
+const { APP_PORT = '8081', AUTH_SERVER_PORT = '8787' }: NodeJS.Dict<string> = env;
 
 console.log(`
 Starting Hanasa with stand-in passkeys.

@@ -18,13 +18,7 @@ interface MonthGridProps extends Omit<DatePickerProps, 'title' | 'onCancel'> {
   month: Date;
 }
 
-export function MonthGrid({
-  month,
-  date,
-  minimumDate = '',
-  maximumDate,
-  onSelect,
-}: MonthGridProps) {
+export function MonthGrid({ month, date, maximumDate, onSelect }: MonthGridProps) {
   const { formatDate } = useFormatters();
   const firstDate = toIsoDate(startOfWeek(month));
   const cellDates = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) =>
@@ -43,7 +37,7 @@ export function MonthGrid({
           {isSameMonth(toLocalDate(cellDate), month) && (
             <Touchable
               label={formatDate(cellDate, 'full')}
-              isDisabled={cellDate < minimumDate || cellDate > maximumDate}
+              isDisabled={cellDate > maximumDate}
               onPress={() => onSelect(cellDate)}
               style={[styles.day, cellDate === date && styles.selectedDay]}
             >

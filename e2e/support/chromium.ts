@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = env;
   const candidatePaths = PATH.split(path.delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );

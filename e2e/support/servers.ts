@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { env } from 'node:process';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
@@ -10,7 +11,7 @@ const EXPORT_TIMEOUT_MS = 600_000;
 const rootDirectory = path.resolve(__dirname, '../..');
 
 /** The address of a running `npm run dev`, which then replaces both servers below. */
-const { DEV_SERVER_URL } = process.env;
+const { DEV_SERVER_URL }: NodeJS.Dict<string> = env;
 
 export const appUrl = DEV_SERVER_URL ?? `http://localhost:${EXPORT_PORT}`;
 export const authServerUrl = `http://localhost:${DEV_SERVER_URL ? DEV_AUTH_SERVER_PORT : AUTH_SERVER_PORT}`;

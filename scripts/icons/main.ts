@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
-import { findChromiumPath } from '../../e2e/support/chromium';
 import { ICON_IMAGES, ICON_SIZE_PX } from './iconImages';
+import { findChromiumPath } from '../../e2e/support/chromium';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 

@@ -8,18 +8,11 @@ import type { DatePickerProps } from '@/services/appServices';
  * Opens the system dialog once. The library's component would reopen it on every render of the
  * parent, which resets the user's selection.
  */
-export function AndroidDatePicker({
-  date,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onCancel,
-}: DatePickerProps) {
+export function AndroidDatePicker({ date, maximumDate, onSelect, onCancel }: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toLocalDate(date),
-      minimumDate: minimumDate === undefined ? undefined : toLocalDate(minimumDate),
       maximumDate: toLocalDate(maximumDate),
       onValueChange: (_event, localDate) => onSelect(toIsoDate(localDate)),
       onDismiss: onCancel,

@@ -11,14 +11,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { DatePickerProps } from '@/services/appServices';
 
 /** The system calendar in a sheet. Changing the month also changes its value, so Done confirms. */
-export function IosDatePicker({
-  title,
-  date,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onCancel,
-}: DatePickerProps) {
+export function IosDatePicker({ title, date, maximumDate, onSelect, onCancel }: DatePickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const [selectedDate, setSelectedDate] = useState(date);
@@ -33,7 +26,6 @@ export function IosDatePicker({
         themeVariant="dark"
         accentColor={colors.accent}
         value={toLocalDate(selectedDate)}
-        minimumDate={minimumDate === undefined ? undefined : toLocalDate(minimumDate)}
         maximumDate={toLocalDate(maximumDate)}
         onValueChange={(_event, localDate) => setSelectedDate(toIsoDate(localDate))}
         style={styles.calendar}

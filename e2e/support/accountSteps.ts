@@ -1,0 +1,26 @@
+import type { AppDriver } from './appDriver';
+
+/** Goes from Sign-in to the empty Home of a new account. */
+export async function createAccount(
+  app: AppDriver,
+  { hasOtherRecords = false } = {},
+): Promise<void> {
+  await app.tapControl('Create account');
+  if (hasOtherRecords) {
+    await app.tapControl('Create a new account');
+  }
+  await app.tapControl(/Save this passkey/);
+  await app.waitForText('No bets yet');
+}
+
+export async function signIn(app: AppDriver, passkeyName: RegExp): Promise<void> {
+  await app.tapControl('Continue with passkey');
+  await app.tapControl(passkeyName);
+}
+
+export async function signOut(app: AppDriver): Promise<void> {
+  await app.tapControl('Settings', 'tab');
+  await app.tapControl(/^Sign out,/);
+  await app.tapControl('Sign out');
+  await app.waitForText('Continue with passkey');
+}
