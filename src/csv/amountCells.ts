@@ -8,7 +8,13 @@ import {
   STAKE_LIMITS,
 } from '@/domain/validation';
 
-import { type CellResult, createCellReader, getCell, type RowReader } from './cellReader';
+import {
+  type CellResult,
+  createCellReader,
+  getCell,
+  memoizeReader,
+  type RowReader,
+} from './cellReader';
 import type { Column, ColumnIndexes } from './columns';
 
 /** stakeYen is net of refundYen, so it is 0 for a fully refunded ticket. */
@@ -16,6 +22,14 @@ export interface TicketAmounts extends Amounts {
   refundYen: number;
 }
 
+const AMOUNT_COLUMNS: Column[] = [
+  'refund',
+  'stake',
+  'payout',
+  'payoutOrRefund',
+  'dividend',
+  'outcome',
+];
 const VALUE_SEPARATOR_PATTERN = /[/／]/;
 const HIT_LABEL = '的中';
 const REFUND_LABEL = '返還';
@@ -75,7 +89,7 @@ export function createAmountsReader(indexes: ColumnIndexes): RowReader<TicketAmo
   const readPayout = createCellReader(indexes, payoutColumn, parsePayout);
   const readRefund = createCellReader(indexes, 'refund', parsePayout);
 
-  return (cells) => {
+  return memoizeReader(indexes, AMOUNT_COLUMNS, (cells) => {
     const stake = readStake(cells);
     if (!stake.isValid) {
       return stake;
@@ -94,5 +108,5 @@ export function createAmountsReader(indexes: ColumnIndexes): RowReader<TicketAmo
     return refundYen === null
       ? { isValid: false, column: payoutColumn, reason: 'unclearRefund' }
       : subtractRefund(stake.value, payout.value - refundYen, refundYen, payoutColumn);
-  };
+  });
 }

@@ -29,6 +29,29 @@ export function getCell(cells: readonly string[], index: number | undefined): st
   return index === undefined ? '' : (cells[index] ?? '').trim();
 }
 
+function getIndexes(columnIndexes: ColumnIndexes, columns: readonly Column[]): number[] {
+  return columns.flatMap((column) => columnIndexes[column] ?? []);
+}
+
+/** Each index adds one level of maps, which is several times faster than joining cells to a key. */
+function memoizeByCells<Value>(indexes: number[], readRow: RowReader<Value>): RowReader<Value> {
+  const index = indexes[0];
+  if (index === undefined) {
+    let result: CellResult<Value> | undefined;
+    return (cells) => (result ??= readRow(cells));
+  }
+  const otherIndexes = indexes.slice(1);
+  const readersByCell = new Map<string | undefined, RowReader<Value>>();
+  return (cells) => {
+    let reader = readersByCell.get(cells[index]);
+    if (!reader) {
+      reader = memoizeByCells(otherIndexes, readRow);
+      readersByCell.set(cells[index], reader);
+    }
+    return reader(cells);
+  };
+}
+
 /**
  * Returns a reader that calls readRow once for each distinct content of columns, which must be all
  * the columns that readRow reads. A long history repeats a few hundred amounts and race names.
@@ -38,29 +61,25 @@ export function memoizeReader<Value>(
   columns: readonly Column[],
   readRow: RowReader<Value>,
 ): RowReader<Value> {
-  const indexes = columns.flatMap((column) => columnIndexes[column] ?? []);
-  const resultsByKey = new Map<string | undefined, CellResult<Value>>();
-  const getKey = createKeyGetter(indexes);
-
-  return (cells) => {
-    const key = getKey(cells);
-    let result = resultsByKey.get(key);
-    if (!result) {
-      result = readRow(cells);
-      resultsByKey.set(key, result);
-    }
-    return result;
-  };
+  return memoizeByCells(getIndexes(columnIndexes, columns), readRow);
 }
 
-function createKeyGetter(indexes: number[]): (cells: readonly string[]) => string | undefined {
-  const [firstIndex] = indexes;
-  if (firstIndex === undefined) {
-    return () => '';
-  }
-  return indexes.length === 1
-    ? (cells) => cells[firstIndex]
-    : (cells) => indexes.map((index) => cells[index]).join('\0');
+/** Like memoizeReader, for content that repeats only in consecutive rows. */
+export function memoizeLastRow<Value>(
+  columnIndexes: ColumnIndexes,
+  columns: readonly Column[],
+  readRow: RowReader<Value>,
+): RowReader<Value> {
+  const indexes = getIndexes(columnIndexes, columns);
+  let lastCells: readonly string[] = [];
+  let lastResult: CellResult<Value> | undefined;
+  return (cells) => {
+    if (!lastResult || indexes.some((index) => cells[index] !== lastCells[index])) {
+      lastCells = cells;
+      lastResult = readRow(cells);
+    }
+    return lastResult;
+  };
 }
 
 /** Returns a memoized reader that passes the trimmed text of column to parseText. */

@@ -4,7 +4,7 @@ import { getDateInJapan, type IsoDate } from '@/domain/dates';
 import { foldText } from '@/domain/textFolding';
 import type { ParseResult } from '@/domain/validation';
 
-const DATE_ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'] as const;
+export const DATE_ORDERS = ['yearFirst', 'monthFirst', 'dayFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date that a text means under each order, or null where it means none. */
@@ -22,6 +22,8 @@ const WEEKDAY_PATTERN =
   /\([月火水木金土日祝曜・]+\)|[月火水木金土日]曜日?|\s[月火水木金土日]$|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,)]*/;
 const YEAR_FIRST_PATTERN = /^(\d{4})\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})日?$/;
 const UNSEPARATED_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+// To a spreadsheet JRA's `20261227` is a number, which it may save as `20,261,227.00`.
+const NUMBER_FORMAT_PATTERN = /,(?=\d{3})|\.0+$/g;
 const DAY_AND_MONTH_NAME_PATTERN =
   /^(\d{1,2})(?:st|nd|rd|th)?[\s/-]*([a-z]{3,})[\s.,/-]*(\d{4}|\d\d)$/;
 const MONTH_NAME_AND_DAY_PATTERN = /^([a-z]{3,})[\s./-]*(\d{1,2})(?:st|nd|rd|th)?[\s,/-]+(\d{4})$/;
@@ -42,7 +44,9 @@ function createDate(year = '', month = '', day = ''): IsoDate | null {
 
 /** Reads the forms whose spelling shows which number is the month. */
 function readOrderedDate(dateText: string): IsoDate | null {
-  const yearFirst = YEAR_FIRST_PATTERN.exec(dateText) ?? UNSEPARATED_PATTERN.exec(dateText);
+  const yearFirst =
+    YEAR_FIRST_PATTERN.exec(dateText) ??
+    UNSEPARATED_PATTERN.exec(dateText.replace(NUMBER_FORMAT_PATTERN, ''));
   if (yearFirst) {
     return createDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   }
@@ -81,6 +85,10 @@ export function inferDateOrders(texts: Iterable<string>): readonly DateOrder[] {
 }
 
 function listPossibleDates(text: string, dateOrders: readonly DateOrder[]): (IsoDate | null)[] {
+  const plainDate = readOrderedDate(text);
+  if (plainDate) {
+    return [plainDate];
+  }
   const instantDate = INSTANT_PATTERN.exec(text)?.[1];
   if (instantDate !== undefined) {
     // Midnight in Japan is written as 15:00Z of the day before.

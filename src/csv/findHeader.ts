@@ -11,6 +11,7 @@ export interface Header {
 }
 
 const DELIMITERS = [',', ';', '\t'];
+const CONTENT_PATTERN = /[^\s,;"]/;
 const SEARCHED_TEXT_LENGTH = 50_000;
 const SEARCHED_ROW_COUNT = 100;
 /** A row that lacks more required columns than this is not an attempt at a header. */
@@ -21,8 +22,11 @@ const MAX_MISSING_COLUMN_COUNT = 4;
  * does. Papa Parse's own guess is wrong when a tab-separated file has a title row and `1,000`.
  */
 export function findHeader(text: string): FileResult<Header> {
-  let fewestMissingColumns: Column[] | undefined;
+  if (!CONTENT_PATTERN.test(text)) {
+    return refuseFile({ reason: 'empty' });
+  }
 
+  let fewestMissingColumns: Column[] | undefined;
   for (const delimiter of DELIMITERS) {
     const { data: rows } = Papa.parse<string[]>(text.slice(0, SEARCHED_TEXT_LENGTH), {
       delimiter,

@@ -1,7 +1,7 @@
 import type { Amounts } from '@/domain/totals';
 
 import type { ResultPair } from './compareBets';
-import { type ImportBet, type ImportRace, isMasterRace } from './importRecords';
+import type { ImportBet, ImportRace } from './importRecords';
 
 interface BetUpdate extends Amounts {
   id: string;
@@ -26,7 +26,7 @@ export interface ImportChanges {
 function isCompleted(race: ImportRace): boolean {
   const { storedRace } = race;
   return (
-    storedRace?.source === 'custom' &&
+    storedRace !== null &&
     (race.name.ja !== storedRace.name.ja ||
       race.raceNumber !== storedRace.raceNumber ||
       race.grade !== storedRace.grade ||
@@ -40,32 +40,36 @@ export function collectChanges(
   resultPairs: readonly ResultPair[],
   revision: number,
 ): ImportChanges {
-  const races = [...new Set(addedBets.map((bet) => bet.race))];
-  const changes: ImportChanges = {
-    revision,
-    addedBets,
-    updatedBets: [],
-    deletedBetIds: [],
-    newRaces: races.filter((race) => race.storedRace === null),
-    completedRaces: races.filter(isCompleted),
-    masterRaceBetCount: addedBets.filter((bet) => isMasterRace(bet.race)).length,
-    addedAmounts: {
-      stakeYen: addedBets.reduce((sum, bet) => sum + bet.stakeYen, 0),
-      payoutYen: addedBets.reduce((sum, bet) => sum + bet.payoutYen, 0),
-    },
-  };
-
-  for (const { storedBet, stakeYen, payoutYen } of new Set(resultPairs.map(({ bet }) => bet))) {
-    if (!storedBet || (stakeYen === storedBet.stakeYen && payoutYen === storedBet.payoutYen)) {
-      continue;
-    }
-    changes.addedAmounts.stakeYen += stakeYen - storedBet.stakeYen;
-    changes.addedAmounts.payoutYen += payoutYen - storedBet.payoutYen;
-    if (stakeYen === 0) {
-      changes.deletedBetIds.push(storedBet.id);
+  const addedAmounts = { stakeYen: 0, payoutYen: 0 };
+  const customRaces = new Set<ImportRace>();
+  let masterRaceBetCount = 0;
+  addedBets.forEach(({ race, stakeYen, payoutYen }) => {
+    addedAmounts.stakeYen += stakeYen;
+    addedAmounts.payoutYen += payoutYen;
+    if (race.source === 'master') {
+      masterRaceBetCount += 1;
     } else {
-      changes.updatedBets.push({ id: storedBet.id, stakeYen, payoutYen });
+      customRaces.add(race);
+    }
+  });
+
+  const changedBets: BetUpdate[] = [];
+  for (const { storedBet, stakeYen, payoutYen } of new Set(resultPairs.map(({ bet }) => bet))) {
+    if (storedBet && (stakeYen !== storedBet.stakeYen || payoutYen !== storedBet.payoutYen)) {
+      addedAmounts.stakeYen += stakeYen - storedBet.stakeYen;
+      addedAmounts.payoutYen += payoutYen - storedBet.payoutYen;
+      changedBets.push({ id: storedBet.id, stakeYen, payoutYen });
     }
   }
-  return changes;
+
+  return {
+    revision,
+    addedBets,
+    updatedBets: changedBets.filter((bet) => bet.stakeYen > 0),
+    deletedBetIds: changedBets.filter((bet) => bet.stakeYen === 0).map((bet) => bet.id),
+    newRaces: [...customRaces].filter((race) => race.storedRace === null),
+    completedRaces: [...customRaces].filter(isCompleted),
+    masterRaceBetCount,
+    addedAmounts,
+  };
 }

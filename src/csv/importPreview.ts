@@ -2,7 +2,7 @@ import type { StoredRecords } from '@/database/storedRecords';
 import { groupBy } from '@/domain/groupBy';
 import { type ProgressReporter, scaleProgress } from '@/domain/progress';
 
-import { type ClassifiedRows, classifyRows } from './classifyRows';
+import { classifyRows } from './classifyRows';
 import type { ResultPair } from './compareBets';
 import { collectChanges, type ImportChanges } from './importChanges';
 import { copyStoredRecords, getMeetingKey, type ImportBet } from './importRecords';
@@ -50,19 +50,12 @@ export async function createImportPreview(
   const raceQuestions = listRaceQuestions(files, stored, answers.raceNumbers);
   raceQuestions.forEach((question) => applyRaceNumber(meetings, question));
 
-  const fileRows: ClassifiedRows[] = [];
-  for (const [index, file] of files.entries()) {
-    const reportFile = scaleProgress(
-      reportProgress,
-      index / files.length,
-      (index + 1) / files.length,
-    );
-    fileRows.push(await classifyRows(file, meetings, answers.areSameTickets, reportFile));
-  }
-
-  const newRows = fileRows.flatMap((rows) => rows.newRows);
-  const duplicateRows = fileRows.flatMap((rows) => rows.duplicateRows);
-  const resultPairs = fileRows.flatMap((rows) => rows.resultPairs);
+  const { newRows, duplicateRows, resultPairs } = await classifyRows(
+    files,
+    meetings,
+    answers.areSameTickets,
+    reportProgress,
+  );
   return {
     answers,
     raceQuestions,

@@ -3,7 +3,7 @@ import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
 import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
 
-import { createImportRace, getMeetingKey, type ImportRace, isMasterRace } from './importRecords';
+import { createImportRace, getMeetingKey, type ImportBet, type ImportRace } from './importRecords';
 import type { RaceQuestion } from './raceQuestions';
 import type { TicketFile } from './readFiles';
 
@@ -40,50 +40,69 @@ function isDistinctInFile(
     .filter((fileRace) => fileRace.raceNumber !== null && findSameRace(unnumberedRace, [fileRace]))
     .map((fileRace) => fileRace.raceNumber);
   const isListedSeparately =
-    file.hasExactRaces && !isMasterRace(race) && numbers.includes(race.raceNumber);
+    file.hasExactRaces && race.source === 'custom' && numbers.includes(race.raceNumber);
   return isListedSeparately || new Set(numbers).size > 1;
 }
 
+function findRace(
+  description: RaceDetails,
+  races: ImportRace[],
+  fileRaces: RaceDetails[],
+  file: TicketFile,
+): ImportRace | null {
+  const race = findSameRace(description, races);
+  const isMatchByName = race !== null && race.raceNumber !== description.raceNumber;
+  return isMatchByName && isDistinctInFile(description, race, fileRaces, file) ? null : race;
+}
+
+/** A master race keeps the number only for the rest of this import. */
 function completeRace(race: ImportRace, description: RaceDetails): void {
-  if (isMasterRace(race)) {
+  if (race.source === 'master') {
     race.raceNumber ??= description.raceNumber;
   } else {
     Object.assign(race, completeRaceDetails(race, description));
   }
 }
 
-/** Maps each race of file to the race in meetings that it describes, adding those that are new. */
+/** An unnumbered race is matched last, when every race that its name could fit is known. */
+function sortUnnumberedLast(races: RaceDetails[]): RaceDetails[] {
+  const unnumberedRaces = races.filter((race) => race.raceNumber === null);
+  return unnumberedRaces.length === 0
+    ? races
+    : [...races.filter((race) => race.raceNumber !== null), ...unnumberedRaces];
+}
+
+/** Returns the tickets of file as bets on the races in meetings, to which it adds any new race. */
 export async function matchRaces(
   file: TicketFile,
   meetings: Meetings,
   reportProgress: ProgressReporter,
-): Promise<Map<RaceDetails, ImportRace>> {
+): Promise<ImportBet[]> {
   const matches = new Map<RaceDetails, ImportRace>();
 
   function matchMeeting([meetingKey, fileRaces]: [string, RaceDetails[]]) {
     const races = meetings.get(meetingKey) ?? [];
     meetings.set(meetingKey, races);
-    // An unnumbered race is matched last, when every race that its name could fit is known.
-    const numbered = fileRaces.filter((description) => description.raceNumber !== null);
-    const unnumbered = fileRaces.filter((description) => description.raceNumber === null);
-
-    for (const description of numbered.concat(unnumbered)) {
-      let race = findSameRace(description, races);
-      if (
-        race &&
-        (race.raceNumber === description.raceNumber ||
-          !isDistinctInFile(description, race, fileRaces, file))
-      ) {
+    sortUnnumberedLast(fileRaces).forEach((description) => {
+      let race = findRace(description, races, fileRaces, file);
+      if (race) {
         completeRace(race, description);
       } else {
         race = createImportRace(description, null);
         races.push(race);
       }
       matches.set(description, race);
-    }
+    });
   }
 
   const fileMeetings = [...groupBy(file.races, getMeetingKey)];
   await processInBatches(fileMeetings, reportProgress, (batch) => batch.forEach(matchMeeting));
-  return matches;
+
+  return file.tickets.map((ticket) => {
+    const race = matches.get(ticket.race);
+    if (!race) {
+      throw new Error(`file.races lacks the race of a ticket dated ${ticket.race.date}`);
+    }
+    return { ...ticket, race };
+  });
 }

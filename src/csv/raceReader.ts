@@ -3,7 +3,13 @@ import type { RaceDetails } from '@/domain/race';
 import { createCustomRaceName, parseRaceNumber } from '@/domain/raceIdentity';
 import { parseRaceName } from '@/domain/validation';
 
-import { type CellResult, getCell, memoizeReader, type RowReader } from './cellReader';
+import {
+  type CellResult,
+  getCell,
+  memoizeLastRow,
+  memoizeReader,
+  type RowReader,
+} from './cellReader';
 import type { Column, ColumnIndexes } from './columns';
 import { unescapeFormula } from './formulaEscaping';
 import {
@@ -57,7 +63,7 @@ function readConditionCells(
   return { isValid: true, value: { grade, surface, distanceM: distance.value.distanceM } };
 }
 
-/** Returns a reader of a row's race. Rows that describe it with equal cells get the same object. */
+/** Returns a reader of a row's race. Consecutive rows with equal race cells get the same object. */
 export function createRaceReader(
   indexes: ColumnIndexes,
   readDate: RowReader<IsoDate>,
@@ -69,7 +75,7 @@ export function createRaceReader(
     readConditionCells(cells, indexes),
   );
 
-  return memoizeReader(indexes, ['date', ...IDENTITY_COLUMNS, ...CONDITION_COLUMNS], (cells) => {
+  return memoizeLastRow(indexes, [...IDENTITY_COLUMNS, 'date', ...CONDITION_COLUMNS], (cells) => {
     const date = readDate(cells);
     if (!date.isValid) {
       return date;
@@ -79,8 +85,14 @@ export function createRaceReader(
       return identity;
     }
     const conditions = readConditions(cells);
-    return conditions.isValid
-      ? { isValid: true, value: { date: date.value, ...identity.value, ...conditions.value } }
-      : conditions;
+    if (!conditions.isValid) {
+      return conditions;
+    }
+    const { courseId, raceNumber, name } = identity.value;
+    const { grade, surface, distanceM } = conditions.value;
+    return {
+      isValid: true,
+      value: { date: date.value, courseId, raceNumber, name, grade, surface, distanceM },
+    };
   });
 }

@@ -1,10 +1,10 @@
 import type { DateRange, IsoDate } from '@/domain/dates';
 import { type ProgressReporter, scaleProgress } from '@/domain/progress';
-import type { RaceDetails } from '@/domain/race';
 
 import { decodeText } from './decodeText';
 import { RACE_DETAIL_HEADERS } from './exportFile';
-import { parseTable } from './parseTable';
+import { findHeader } from './findHeader';
+import { normalizeLineEndings } from './parseRows';
 import { readTickets, type TicketRows } from './readTickets';
 import { type FileResult, type Refusal, refuseFile } from './refusal';
 
@@ -16,8 +16,6 @@ export interface SourceFile {
 
 export interface TicketFile extends TicketRows {
   name: string;
-  /** The distinct race objects of tickets. Several can describe one race in different words. */
-  races: RaceDetails[];
   /** True for an export with race details, in which each race has exactly one description. */
   hasExactRaces: boolean;
 }
@@ -42,18 +40,17 @@ export async function readFileText(
   today: IsoDate,
   reportProgress: ProgressReporter,
 ): Promise<FileResult<TicketFile>> {
-  const table = await parseTable(text, scaleProgress(reportProgress, 0, 0.5));
-  if (!table.isValid) {
-    return table;
+  const normalizedText = normalizeLineEndings(text);
+  const header = findHeader(normalizedText);
+  if (!header.isValid) {
+    return header;
   }
-  const rows = await readTickets(table.value, today, scaleProgress(reportProgress, 0.5, 1));
+  const rows = await readTickets(normalizedText, header.value, today, reportProgress);
   if (!rows.isValid) {
     return rows;
   }
-  const races = [...new Set(rows.value.tickets.map((ticket) => ticket.race))];
-  const headerCells = table.value.header.cells;
-  const hasExactRaces = RACE_DETAIL_HEADERS.every((header) => headerCells.includes(header));
-  return { isValid: true, value: { ...rows.value, name, races, hasExactRaces } };
+  const hasExactRaces = RACE_DETAIL_HEADERS.every((cell) => header.value.cells.includes(cell));
+  return { isValid: true, value: { ...rows.value, name, hasExactRaces } };
 }
 
 async function readText({ sizeBytes, readBytes }: SourceFile): Promise<FileResult<string>> {

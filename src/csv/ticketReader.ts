@@ -5,17 +5,9 @@ import { parseNote } from '@/domain/validation';
 
 import { createAmountsReader, type TicketAmounts } from './amountCells';
 import { parseBetType } from './betTypeCell';
-import {
-  type CellResult,
-  createCellReader,
-  getCell,
-  memoizeReader,
-  type RowReader,
-} from './cellReader';
+import { createCellReader, getCell, memoizeReader, type RowReader } from './cellReader';
 import type { ColumnIndexes } from './columns';
-import { inferDateOrders, parseDate } from './dateCell';
 import { unescapeFormula } from './formulaEscaping';
-import type { Table } from './parseTable';
 import { createRaceReader } from './raceReader';
 
 /** The content of a valid row. */
@@ -24,34 +16,32 @@ export interface Ticket extends BetDetails, TicketAmounts {
 }
 
 /** JRA's download has no note, so its method and selection become the note: `BOX 01；04；09`. */
-function readTypeAndNoteCells(
-  cells: readonly string[],
+function createTypeAndNoteReader(
   indexes: ColumnIndexes,
-): CellResult<Pick<Ticket, 'betType' | 'note'>> {
-  const betType = parseBetType(getCell(cells, indexes.betType));
-  if (!betType.isValid) {
-    return { ...betType, column: 'betType' };
-  }
-  const noteParts = [
-    betType.value.method,
-    getCell(cells, indexes.selection),
-    unescapeFormula(getCell(cells, indexes.note)),
-  ];
-  const note = parseNote(noteParts.filter((part) => part !== '').join(' '));
-  return note.isValid
-    ? { isValid: true, value: { betType: betType.value.betType, note: note.value } }
-    : { ...note, column: 'note' };
+): RowReader<Pick<Ticket, 'betType' | 'note'>> {
+  const readBetType = createCellReader(indexes, 'betType', parseBetType);
+
+  return memoizeReader(indexes, ['betType', 'selection', 'note'], (cells) => {
+    const betTypeCell = readBetType(cells);
+    if (!betTypeCell.isValid) {
+      return betTypeCell;
+    }
+    const { betType, method } = betTypeCell.value;
+    const selection = `${method} ${getCell(cells, indexes.selection)}`.trim();
+    const note = parseNote(`${selection} ${unescapeFormula(getCell(cells, indexes.note))}`);
+    return note.isValid
+      ? { isValid: true, value: { betType, note: note.value } }
+      : { ...note, column: 'note' };
+  });
 }
 
-export function createTicketReader({ header, rows }: Table, today: IsoDate): RowReader<Ticket> {
-  const indexes = header.columnIndexes;
-  const dateOrders = inferDateOrders(new Set(rows.map((cells) => getCell(cells, indexes.date))));
-  const readDate = createCellReader(indexes, 'date', (text) => parseDate(text, dateOrders, today));
+export function createTicketReader(
+  indexes: ColumnIndexes,
+  readDate: RowReader<IsoDate>,
+): RowReader<Ticket> {
   const readRace = createRaceReader(indexes, readDate);
   const readAmounts = createAmountsReader(indexes);
-  const readTypeAndNote = memoizeReader(indexes, ['betType', 'selection', 'note'], (cells) =>
-    readTypeAndNoteCells(cells, indexes),
-  );
+  const readTypeAndNote = createTypeAndNoteReader(indexes);
 
   return (cells) => {
     const race = readRace(cells);

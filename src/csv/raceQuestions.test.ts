@@ -1,0 +1,89 @@
+import { createCsv, importCsv, previewCsv } from '@test/csvImport';
+import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+
+const FAIRY_STAKES_ID = '2027-fairy-stakes';
+
+/** Returns a file with one bet on each of races, at the meeting of the 2027 Fairy Stakes. */
+function createMeetingCsv(...races) {
+  return createCsv(
+    ...races.map((race, index) => `2027-01-10,中山,${race},win,1000,0,horse ${index}`),
+  );
+}
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+describe('the question', () => {
+  it("offers the file's race numbers, and preselects that of the year before", async () => {
+    const { raceQuestions } = await previewCsv(database, createMeetingCsv(12, 11, 9));
+
+    expect(raceQuestions).toMatchObject([
+      { race: { id: FAIRY_STAKES_ID }, raceNumbers: [9, 11, 12], raceNumber: 11 },
+    ]);
+  });
+
+  it('preselects none when the file lacks the number of the year before', async () => {
+    const { raceQuestions } = await previewCsv(database, createMeetingCsv(9));
+
+    expect(raceQuestions).toMatchObject([{ raceNumbers: [9], raceNumber: null }]);
+  });
+
+  it('preselects the number under which the file was imported before', async () => {
+    await importCsv(database, createMeetingCsv(10, 11), { raceNumbers: { [FAIRY_STAKES_ID]: 10 } });
+
+    const { raceQuestions } = await previewCsv(database, createMeetingCsv(10, 11));
+
+    expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
+  });
+
+  it('is asked once for several files', async () => {
+    const { raceQuestions } = await previewCsv(database, [
+      createMeetingCsv(11),
+      createMeetingCsv(9),
+    ]);
+
+    expect(raceQuestions).toMatchObject([{ raceNumbers: [9, 11] }]);
+  });
+
+  it('is not asked when the file names its races', async () => {
+    expect((await previewCsv(database, createMeetingCsv('フェアリーS'))).raceQuestions).toEqual([]);
+  });
+});
+
+describe('the answer', () => {
+  it('puts the bets of that number on the master race, which stays unnumbered', async () => {
+    await importCsv(database, createMeetingCsv(10), { raceNumbers: { [FAIRY_STAKES_ID]: 10 } });
+
+    expect(await listAllBets(database)).toMatchObject([
+      { race: { id: FAIRY_STAKES_ID, raceNumber: null } },
+    ]);
+  });
+
+  it('puts the bets on a custom race when it is none', async () => {
+    await importCsv(database, createMeetingCsv(11), { raceNumbers: { [FAIRY_STAKES_ID]: null } });
+
+    expect(await listAllBets(database)).toMatchObject([
+      { race: { source: 'custom', raceNumber: 11 } },
+    ]);
+  });
+
+  it('makes a bet on a custom race of that number a duplicate', async () => {
+    const race = await addTestRace(database, { date: '2027-01-10', raceNumber: 11 });
+    await addTestBet(database, { raceId: race.id });
+
+    expect((await previewCsv(database, createMeetingCsv(11))).duplicateRows).toHaveLength(1);
+  });
+
+  it('fills in the payout of a bet that was logged on the master race', async () => {
+    await addTestBet(database, { raceId: FAIRY_STAKES_ID });
+
+    await importCsv(database, createCsv('2027-01-10,中山,11,win,1000,2500,'));
+
+    expect(await listAllBets(database)).toMatchObject([
+      { race: { id: FAIRY_STAKES_ID }, payoutYen: 2500 },
+    ]);
+  });
+});

@@ -1,0 +1,33 @@
+import { getTotals } from '@/database/totalsQueries';
+import { importCsv, previewCsv, readSample } from '@test/csvImport';
+import expectedResults from '@test/csvSamples/expected.json';
+import { createTestDatabase } from '@test/testDatabase';
+
+describe.each(Object.entries(expectedResults))('%s', (fileName, expected) => {
+  it('gives the expected preview', async () => {
+    const { changes, invalidRows } = await previewCsv(
+      await createTestDatabase(),
+      readSample(fileName),
+    );
+
+    expect({
+      validRowCount: changes.addedBets.length,
+      invalidRowCount: invalidRows.length,
+      masterRaceBetCount: changes.masterRaceBetCount,
+      ...changes.addedAmounts,
+    }).toEqual(expected);
+  });
+
+  it('writes the expected totals once when it is imported twice', async () => {
+    const database = await createTestDatabase();
+
+    await importCsv(database, readSample(fileName));
+    await importCsv(database, readSample(fileName));
+
+    expect(await getTotals(database, {})).toMatchObject({
+      betCount: expected.validRowCount,
+      stakeYen: expected.stakeYen,
+      payoutYen: expected.payoutYen,
+    });
+  });
+});
