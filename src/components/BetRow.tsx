@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     paddingHorizontal: spacing.card,
-    paddingVertical: 11,
+    paddingVertical: 10,
   },
   highlighted: { backgroundColor: colors.chip },
   lines: { flex: 1 },

@@ -56,12 +56,13 @@ export function DistanceField({
       placeholder={t('entry.raceForm.distancePlaceholder')}
       inputMode="numeric"
       errorMessage={isInvalid ? errorMessage : undefined}
+      hint={t('entry.raceForm.distanceUnit')}
       trailing={
-        <AppText variant="caption">
-          {distanceM === null
-            ? 'm'
-            : `m · ${t(`common.distanceCategories.${getDistanceCategory(distanceM)}`)}`}
-        </AppText>
+        distanceM !== null && (
+          <AppText variant="caption">
+            {t(`common.distanceCategories.${getDistanceCategory(distanceM)}`)}
+          </AppText>
+        )
       }
       shortcuts={
         <ChipGrid

@@ -57,7 +57,6 @@ export interface FileExchange {
 export interface DatePickerProps {
   title: string;
   date: IsoDate;
-  minimumDate?: IsoDate;
   maximumDate: IsoDate;
   onSelect: (date: IsoDate) => void;
   onCancel: () => void;

@@ -23,6 +23,7 @@ async function fillBetForm(
   await app.tapControl(HOPEFUL_STAKES);
   await page.getByRole('textbox', { name: t('common.figures.payout') }).fill(payout);
   await page.getByRole('textbox', { name: t('common.figures.stake') }).fill(stake);
+  await page.getByRole('textbox', { name: t('common.figures.stake') }).blur();
 }
 
 async function openLatestBet({ app, page, t }: ScenarioContext): Promise<void> {

@@ -97,11 +97,8 @@ defineBetsScenario('bets-bet-type-sheet', {}, async ({ app, t }) => {
 });
 
 defineBetsScenario('bets-search', {}, async (context) => {
-  await searchBets(context, context.language === 'ja' ? '天皇賞' : 'Tenno');
-  await context.page
-    .getByRole('button', { name: /^(天皇賞|Tenno)/ })
-    .first()
-    .waitFor();
+  await searchBets(context, context.language === 'ja' ? '記念' : 'Kinen');
+  await context.page.getByText('300', { exact: true }).waitFor({ state: 'hidden' });
 });
 
 defineBetsScenario('bets-no-match', {}, async (context) => {

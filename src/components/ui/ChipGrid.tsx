@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii } from '@/constants/theme';
 
@@ -26,10 +26,16 @@ export function ChipGrid<Value extends string | number>({
   columnCount,
   shape = 'pill',
 }: ChipGridProps<Value>) {
+  // The basis is rounded down so that pixel rounding cannot wrap a row early; growth fills the rest.
+  const cellWidthStyle: ViewStyle = {
+    flexBasis: `${Math.floor(99 / columnCount)}%`,
+    maxWidth: `${100 / columnCount}%`,
+  };
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {values.map((value) => (
-        <View key={value} style={[styles.cell, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}>
+        <View key={value} style={[styles.cell, cellWidthStyle]}>
           <Chip
             label={getLabel(value)}
             isSelected={value === selectedValue}
@@ -45,7 +51,6 @@ export function ChipGrid<Value extends string | number>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  // The basis is rounded down so that pixel rounding cannot wrap a row early; growth fills the rest.
   cell: { flexGrow: 1, padding: CELL_PADDING },
   chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: 2 },
   tile: { minHeight: 48, borderRadius: radii.tile },

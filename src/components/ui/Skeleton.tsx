@@ -10,10 +10,24 @@ import Animated, {
 
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { Badge } from './Badge';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
 const MIN_OPACITY = 0.6;
+const ROW_HEIGHT = 60;
+
+function SkeletonRow() {
+  return (
+    <View style={styles.row}>
+      <Badge color={colors.text} />
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.titleLine]} />
+        <View style={[styles.line, styles.captionLine]} />
+      </View>
+    </View>
+  );
+}
 
 /** A pulsing placeholder with one card for each of cardHeights. */
 export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
@@ -34,8 +48,9 @@ export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
     >
       {cardHeights.map((height, index) => (
         <Card key={index} style={[styles.card, { height }]}>
-          <View style={[styles.line, styles.titleLine]} />
-          <View style={[styles.line, styles.captionLine]} />
+          {Array.from({ length: Math.max(1, Math.floor(height / ROW_HEIGHT)) }, (_, rowIndex) => (
+            <SkeletonRow key={rowIndex} />
+          ))}
         </Card>
       ))}
     </Animated.View>
@@ -44,8 +59,10 @@ export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.gap },
-  card: { gap: spacing.sm },
+  card: { justifyContent: 'space-around', paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  lines: { flex: 1, gap: spacing.sm },
   line: { borderRadius: radii.pill, backgroundColor: colors.secondaryButton },
-  titleLine: { width: '52%', height: 14 },
-  captionLine: { width: '32%', height: 10 },
+  titleLine: { width: '64%', height: 14 },
+  captionLine: { width: '40%', height: 10 },
 });

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     minHeight: sizes.touchTarget,
     marginHorizontal: spacing.screen,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     marginBottom: spacing.gap,
   },
 });

@@ -38,6 +38,7 @@ export const entry = {
     number: 'Race number',
     surface: 'Surface',
     distance: 'Distance',
+    distanceUnit: 'In metres',
     distancePlaceholder: 'Type or tap below',
     commonDistances: 'Common distances',
     grade: 'Grade (optional)',

@@ -40,6 +40,7 @@ export const entry: Translation<typeof english> = {
     number: 'レース番号',
     surface: 'コース',
     distance: '距離',
+    distanceUnit: '単位：m',
     distancePlaceholder: '入力または下から選択',
     commonDistances: '主な距離',
     grade: 'グレード（任意）',

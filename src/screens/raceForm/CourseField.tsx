@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGrid } from '@/components/ui/ChipGrid';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { getRacecourse, RACECOURSES } from '@/domain/masterData';
+import type { Organiser } from '@/domain/race';
 import { useLanguage } from '@/hooks/useLanguage';
 
 const ORGANISERS = ['central', 'local'] as const;
+
+function listCourseIds(organiser: Organiser): string[] {
+  return RACECOURSES.filter((course) => course.organiser === organiser).map((course) => course.id);
+}
 
 interface CourseFieldProps {
   courseId: string;
@@ -32,22 +38,22 @@ export function CourseField({ courseId, suggestedCourseIds, onChange }: CourseFi
     setIsSheetOpen(false);
   }
 
-  function renderChip(id: string, style?: typeof styles.shortcut) {
-    return (
-      <Chip
-        key={id}
-        label={getRacecourse(id).name[language]}
-        isSelected={id === courseId}
-        onPress={() => selectCourse(id)}
-        style={style}
-      />
-    );
+  function getCourseName(id: string): string {
+    return getRacecourse(id).name[language];
   }
 
   return (
     <Field label={t('entry.raceForm.course')}>
       <View style={styles.chips}>
-        {shortcutIds.map((id) => renderChip(id, styles.shortcut))}
+        {shortcutIds.map((id) => (
+          <Chip
+            key={id}
+            label={getCourseName(id)}
+            isSelected={id === courseId}
+            onPress={() => onChange(id)}
+            style={styles.shortcut}
+          />
+        ))}
         <Chip
           label={t('entry.raceForm.all')}
           accessibilityLabel={t('entry.raceForm.allCourses')}
@@ -63,11 +69,14 @@ export function CourseField({ courseId, suggestedCourseIds, onChange }: CourseFi
       >
         {ORGANISERS.map((organiser) => (
           <Field key={organiser} label={t(`entry.raceForm.organisers.${organiser}`)}>
-            <View style={styles.chips}>
-              {RACECOURSES.filter((course) => course.organiser === organiser).map((course) =>
-                renderChip(course.id),
-              )}
-            </View>
+            <ChipGrid
+              label={t(`entry.raceForm.organisers.${organiser}`)}
+              values={listCourseIds(organiser)}
+              selectedValue={courseId}
+              getLabel={getCourseName}
+              onSelect={selectCourse}
+              columnCount={3}
+            />
           </Field>
         ))}
       </Sheet>
