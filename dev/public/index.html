@@ -22,6 +22,11 @@
         display: flex;
       }
 
+      /* A phone's scroll indicators take no width. */
+      * {
+        scrollbar-width: none;
+      }
+
       /* A phone draws no focus ring inside a text field. */
       input,
       textarea {
@@ -44,10 +49,22 @@
           /* Modals are fixed-position children of body. Containment keeps them inside it. */
           contain: strict;
         }
+
+        /* The safe area is measured on an element padded with env(), which is 0 on a desktop. */
+        [style*='env(safe-area-inset-top)'] {
+          padding: 20px 0 12px !important;
+        }
       }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // React Native's window dimensions come from visualViewport, and must be those of the frame.
+      Object.defineProperties(visualViewport, {
+        width: { get: () => document.body.clientWidth },
+        height: { get: () => document.body.clientHeight },
+      });
+    </script>
   </body>
 </html>
