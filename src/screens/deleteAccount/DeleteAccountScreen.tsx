@@ -14,8 +14,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
+import { sumTotals } from '@/domain/totals';
 import { useAccountDeletion } from '@/hooks/useAccountDeletion';
-import { useBetCount } from '@/hooks/useBetCount';
+import { useDailyTotals } from '@/hooks/useBetQueries';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -28,7 +29,7 @@ const BUTTON_LABEL_KEYS = {
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
-  const betCount = useBetCount();
+  const { betCount } = sumTotals(useDailyTotals({}).data ?? []);
   const { state, startDeletion } = useAccountDeletion();
   const [typedText, setTypedText] = useState('');
   const isDeleting = state.status === 'deleting';

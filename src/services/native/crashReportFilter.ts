@@ -7,6 +7,8 @@ export const SCREEN_CATEGORY = 'screen';
 
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*Error$/;
 const BUNDLE_FILE_NAMES = ['app:///main.jsbundle', 'app:///index.android.bundle'];
+/** Hermes reports every frame of a release bundle on this line, with the offset as its column. */
+const BYTECODE_LINE_NUMBER = 1;
 
 /** Keeps only the breadcrumbs that recordScreen added. */
 export function filterBreadcrumb({ category, message, timestamp }: Breadcrumb): Breadcrumb | null {
@@ -14,12 +16,15 @@ export function filterBreadcrumb({ category, message, timestamp }: Breadcrumb): 
 }
 
 /**
- * Keeps positions in the bundle, from which the source map restores function names. The parsed
- * names are dropped, because Sentry can parse a line of a multi-line message as a frame.
+ * Keeps only bytecode offsets, from which the source map restores function names. Sentry parses the
+ * lines of a multi-line message as frames too, so a frame's other fields can hold the user's text.
  */
 function filterFrames(frames: StackFrame[]): StackFrame[] {
   return frames
-    .filter(({ filename = '' }) => BUNDLE_FILE_NAMES.includes(filename))
+    .filter(
+      ({ filename = '', lineno }) =>
+        BUNDLE_FILE_NAMES.includes(filename) && lineno === BYTECODE_LINE_NUMBER,
+    )
     .map(({ filename, lineno, colno, in_app }) => ({ filename, lineno, colno, in_app }));
 }
 

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { relaunchApp, renderAppWithBet } from '@test/accountActions';
+import { advanceTime, launchApp } from '@test/renderApp';
+import { createSignedInServices } from '@test/testSessions';
+import { pressButton } from '@test/userActions';
+
+jest.mock('expo-splash-screen');
+
+describe('the splash screen', () => {
+  beforeEach(() => jest.mocked(SplashScreen.hide).mockClear());
+
+  it('stays until the database is open', async () => {
+    const services = await createSignedInServices();
+    const connection = await services.databaseFiles.openConnection('user-1');
+    services.databaseFiles.openConnection = () =>
+      new Promise((resolve) => setTimeout(() => resolve(connection), 500));
+
+    await launchApp({ services });
+    expect(SplashScreen.hide).not.toHaveBeenCalled();
+
+    await advanceTime(500);
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  it('is hidden for Sign-in', async () => {
+    await launchApp();
+
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  it('is hidden for a database that fails to open', async () => {
+    const services = await createSignedInServices();
+    services.databaseFiles.getFaultInjector('user-1').failAtStatement(0);
+
+    await launchApp({ services });
+
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+});
+
+describe('a database that fails to open', () => {
+  async function relaunchWithFault() {
+    const { user, services, faultInjector } = await renderAppWithBet();
+    faultInjector.failOnSql(/user_version/);
+    await relaunchApp(services);
+    await screen.findByRole('heading', { name: 'Could not open your records' });
+    return user;
+  }
+
+  it('opens with its bets on a successful retry', async () => {
+    const user = await relaunchWithFault();
+
+    await pressButton(user, 'Try again');
+
+    expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+  });
+
+  it('still allows a sign-out', async () => {
+    const user = await relaunchWithFault();
+
+    await pressButton(user, 'Sign out');
+
+    expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+  });
+
+  it('asks for an update when a newer release wrote it', async () => {
+    const { services, faultInjector } = await renderAppWithBet();
+    await faultInjector.connection.execAsync('PRAGMA user_version = 999');
+
+    await relaunchApp(services);
+
+    expect(await screen.findByRole('heading', { name: 'Update Hanasa' })).toBeOnTheScreen();
+  });
+});

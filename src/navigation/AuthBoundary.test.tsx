@@ -1,0 +1,120 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { DAY_MS } from '@/domain/dates';
+import { renderAppWithBet, signOut, submitDeletion } from '@test/accountActions';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { addTestBet } from '@test/testDatabase';
+import { createTestSession } from '@test/testServices';
+import { shiftClock } from '@test/testSessions';
+import { pressButton } from '@test/userActions';
+
+const EXPIRED_MESSAGE = 'Your session has expired. Sign in to unlock your records.';
+
+const appStateListeners = new Set<(appState: 'active') => void>();
+
+jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+async function returnToForeground() {
+  act(() => [...appStateListeners].forEach((listener) => listener('active')));
+  await advanceTime(0);
+}
+
+describe('a session', () => {
+  it('is refreshed on return to the foreground after a day', async () => {
+    const { services } = await renderApp();
+    shiftClock(services, DAY_MS);
+
+    await returnToForeground();
+
+    expect(services.authApi.refreshSession.mock.calls).toEqual([['token-of-user-1']]);
+  });
+
+  it('has one refresh in flight at a time', async () => {
+    const { services } = await renderApp();
+    services.authApi.refreshSession.mockReturnValue(new Promise(() => undefined));
+    shiftClock(services, DAY_MS);
+
+    await returnToForeground();
+    await returnToForeground();
+
+    expect(services.authApi.refreshSession).toHaveBeenCalledTimes(1);
+  });
+
+  it('locks when it expires while the app is open', async () => {
+    const { services } = await renderApp();
+    services.networkStatus.isOffline.mockResolvedValue(true);
+    shiftClock(services, 90 * DAY_MS - 1000);
+    await returnToForeground();
+
+    shiftClock(services, 1000);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(EXPIRED_MESSAGE);
+  });
+});
+
+describe('after the session expired in the background', () => {
+  async function renderLockedApp() {
+    const renderResult = await renderAppWithBet();
+    shiftClock(renderResult.services, 90 * DAY_MS);
+    await returnToForeground();
+    return renderResult;
+  }
+
+  it('renders no bet', async () => {
+    await renderLockedApp();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(EXPIRED_MESSAGE);
+    expect(screen.queryByText('Arima Kinen', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('stays locked while offline', async () => {
+    const { user, services } = await renderLockedApp();
+    services.networkStatus.isOffline.mockResolvedValue(true);
+
+    await pressButton(user, 'Continue with passkey');
+
+    expect(await screen.findByText('You are offline. Connect to sign in.')).toBeOnTheScreen();
+  });
+
+  it('keeps no cache, so a sign-in reads the bets from the database again', async () => {
+    const { user, database } = await renderLockedApp();
+    await addTestBet(database);
+
+    await pressButton(user, 'Continue with passkey');
+
+    expect(await screen.findAllByText('Arima Kinen')).toHaveLength(2);
+  });
+});
+
+describe('with a second account on the device', () => {
+  async function renderSecondAccount() {
+    const { user, services } = await renderAppWithBet();
+    services.authApi.verifyRegistration.mockResolvedValue(
+      createTestSession(services.clock, 'user-2'),
+    );
+    await signOut(user);
+    await pressButton(user, 'Create account');
+    await pressButton(user, 'Create a new account');
+    return user;
+  }
+
+  it("shows none of the first account's bets", async () => {
+    await renderSecondAccount();
+
+    expect(await screen.findByText('No bets yet')).toBeOnTheScreen();
+  });
+
+  it("keeps the first account's bets when the second is deleted", async () => {
+    const user = await renderSecondAccount();
+
+    await submitDeletion(user);
+    await pressButton(user, 'Continue with passkey');
+
+    expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+  });
+});

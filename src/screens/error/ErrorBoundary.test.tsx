@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderAppWithBet } from '@test/accountActions';
+import { pressButton } from '@test/userActions';
+
+const RENDER_ERROR = new Error('Injected render failure');
+
+async function renderFailedScreen() {
+  const { user, services } = await renderAppWithBet();
+  services.DatePicker = () => {
+    throw RENDER_ERROR;
+  };
+  // React logs every error that a boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await pressButton(user, 'New bet');
+  await pressButton(user, /^Race date:/);
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  consoleError.mockRestore();
+  return { user, services };
+}
+
+it('reports the error once', async () => {
+  const { services } = await renderFailedScreen();
+
+  expect(services.crashReporter.reportError.mock.calls).toEqual([[RENDER_ERROR]]);
+});
+
+it('returns to Home on "Try again"', async () => {
+  const { user } = await renderFailedScreen();
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+});

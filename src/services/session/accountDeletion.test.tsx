@@ -1,0 +1,109 @@
+import type { TestServices } from '@test/testServices';
+import { createApiError, createSignedInServices, launchStore } from '@test/testSessions';
+
+import { deleteAccount } from './accountDeletion';
+import { listDeletions, readSession } from './sessionStorage';
+import type { SessionStore } from './sessionStore';
+
+const closeDatabase = async () => undefined;
+
+let services: TestServices;
+let store: SessionStore;
+
+beforeEach(async () => {
+  services = await createSignedInServices();
+  store = await launchStore(services);
+});
+
+it('leaves no database and no token after a 204', async () => {
+  await deleteAccount(store, closeDatabase);
+
+  expect(await services.databaseFiles.listUserIds()).toEqual([]);
+  expect(await readSession(services.secureStorage)).toBeNull();
+  expect(await listDeletions(services.secureStorage)).toEqual([]);
+});
+
+it('removes cached CSV files', async () => {
+  services.fileExchange.clearCachedFiles.mockClear();
+
+  await deleteAccount(store, closeDatabase);
+
+  expect(services.fileExchange.clearCachedFiles).toHaveBeenCalled();
+});
+
+it('closes the database before it deletes the file', async () => {
+  let userIdsAtClose;
+
+  await deleteAccount(store, async () => {
+    userIdsAtClose = await services.databaseFiles.listUserIds();
+  });
+
+  expect(userIdsAtClose).toEqual(['user-1']);
+});
+
+it('stores isDeletionPending before the call', async () => {
+  let deletionsAtCall;
+  services.authApi.deleteAccount.mockImplementation(async () => {
+    deletionsAtCall = await listDeletions(services.secureStorage);
+  });
+
+  await deleteAccount(store, closeDatabase);
+
+  expect(deletionsAtCall).toEqual([
+    { userId: 'user-1', token: 'token-of-user-1', isDeletionPending: true },
+  ]);
+});
+
+it('makes no call when isDeletionPending cannot be stored', async () => {
+  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+
+  expect(await deleteAccount(store, closeDatabase)).toBe('storageFailed');
+  expect(services.authApi.deleteAccount).not.toHaveBeenCalled();
+});
+
+it('leaves no pending deletion while offline', async () => {
+  services.networkStatus.isOffline.mockResolvedValue(true);
+
+  expect(await deleteAccount(store, closeDatabase)).toBe('offline');
+  expect(await listDeletions(services.secureStorage)).toEqual([]);
+});
+
+it.each(['timeout', 'unavailable', 'invalidSession'] as const)(
+  'keeps the database after reason %s',
+  async (reason) => {
+    services.authApi.deleteAccount.mockRejectedValue(createApiError(reason));
+
+    await deleteAccount(store, closeDatabase);
+    await launchStore(services);
+
+    expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+  },
+);
+
+it('asks for a sign-in after a 401', async () => {
+  services.authApi.deleteAccount.mockRejectedValue(createApiError('invalidSession'));
+
+  await deleteAccount(store, closeDatabase);
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: 'deletionUnauthorized' });
+});
+
+it('offers no retry with a token that got a 401', async () => {
+  services.authApi.deleteAccount.mockRejectedValue(createApiError('invalidSession'));
+
+  await deleteAccount(store, closeDatabase);
+
+  expect((await launchStore(services)).getState().status).toBe('signedOut');
+});
+
+it('resumes at launch a wipe that the end of the process interrupted', async () => {
+  // The first run never gets past closing the database.
+  await new Promise((resolve) => {
+    void deleteAccount(store, () => new Promise(resolve));
+  });
+
+  const relaunchedStore = await launchStore(services);
+
+  expect(await services.databaseFiles.listUserIds()).toEqual([]);
+  expect(relaunchedStore.getState()).toEqual({ status: 'signedOut', notice: 'accountDeleted' });
+});

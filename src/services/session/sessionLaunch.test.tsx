@@ -1,0 +1,86 @@
+import { DAY_MS } from '@/domain/dates';
+import { createTestServices } from '@test/testServices';
+import { createSignedInServices, launchStore, shiftClock } from '@test/testSessions';
+
+import { readSession } from './sessionStorage';
+
+it('starts signed out on a fresh install', async () => {
+  const store = await launchStore(createTestServices());
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: null });
+});
+
+it('opens a stored session until the last millisecond of its 90 days', async () => {
+  const services = await createSignedInServices();
+  shiftClock(services, 90 * DAY_MS - 1);
+
+  const store = await launchStore(services);
+
+  expect(store.getState()).toMatchObject({ status: 'signedIn', session: { userId: 'user-1' } });
+});
+
+it('makes no network call', async () => {
+  const services = await createSignedInServices();
+  shiftClock(services, 30 * DAY_MS);
+
+  await launchStore(services);
+
+  expect(Object.values(services.authApi).flatMap((method) => method.mock.calls)).toEqual([]);
+});
+
+it('locks an expired session', async () => {
+  const services = await createSignedInServices();
+  shiftClock(services, 90 * DAY_MS);
+
+  const store = await launchStore(services);
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: 'sessionExpired' });
+});
+
+it('discards a session that has no database, as after a reinstall', async () => {
+  const services = await createSignedInServices();
+  await services.databaseFiles.deleteDatabase('user-1');
+
+  const store = await launchStore(services);
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: null });
+  expect(await readSession(services.secureStorage)).toBeNull();
+});
+
+it.each(['{"userId":', '{"userId":"user-1"}'])(
+  'treats the stored text %s as no session',
+  async (text) => {
+    const services = await createSignedInServices();
+    await services.secureStorage.setItem('session', text);
+
+    const store = await launchStore(services);
+
+    expect(store.getState()).toEqual({ status: 'signedOut', notice: null });
+  },
+);
+
+it('starts signed out when the secure storage cannot be read', async () => {
+  const services = await createSignedInServices();
+  jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Could not decrypt'));
+
+  const store = await launchStore(services);
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: null });
+});
+
+it('removes cached CSV files', async () => {
+  const services = await createSignedInServices();
+
+  await launchStore(services);
+
+  expect(services.fileExchange.clearCachedFiles).toHaveBeenCalledTimes(1);
+});
+
+it('opens the session when a cached file cannot be removed', async () => {
+  const services = await createSignedInServices();
+  services.fileExchange.clearCachedFiles.mockRejectedValue(new Error('File is in use'));
+
+  const store = await launchStore(services);
+
+  expect(store.getState().status).toBe('signedIn');
+});
