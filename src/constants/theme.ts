@@ -79,6 +79,7 @@ export const typography = {
   largeFigure: createTextStyle(22, 30, '800'),
   subtitle: createTextStyle(20, 28, '700'),
   figure: createTextStyle(18, 24, '800'),
+  smallFigure: createTextStyle(15, 22, '800'),
   heading: createTextStyle(16, 22, '700'),
   largeBody: createTextStyle(16, 24, '500'),
   label: createTextStyle(14, 20, '700'),

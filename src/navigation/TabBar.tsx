@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     height: ADD_BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.gap,
+    marginHorizontal: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -10,14 +11,37 @@ interface Figure {
   color?: string;
 }
 
-/** Labelled figures side by side. They wrap when too wide, so an amount is never truncated. */
+type FigureLayout = 'regular' | 'small' | 'stacked';
+
+/** Labelled figures side by side. When too wide they shrink, then stack, but never truncate. */
 export function FigureRow({ figures }: { figures: Figure[] }) {
+  // New values start again from the regular layout.
+  return <FittedFigures key={figures.map(({ value }) => value).join()} figures={figures} />;
+}
+
+function FittedFigures({ figures }: { figures: Figure[] }) {
+  const [layout, setLayout] = useState<FigureLayout>('regular');
+  const isStacked = layout === 'stacked';
+
+  function handleFigureLayout(event: LayoutChangeEvent) {
+    const hasWrapped = event.nativeEvent.layout.y > 0;
+    if (hasWrapped) {
+      setLayout(layout === 'regular' ? 'small' : 'stacked');
+    }
+  }
+
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {figures.map(({ label, value, color }) => (
-        <View key={label} accessible aria-label={`${label} ${value}`} style={styles.figure}>
+        <View
+          key={label}
+          accessible
+          aria-label={`${label} ${value}`}
+          onLayout={handleFigureLayout}
+          style={isStacked ? styles.stackedFigure : styles.figure}
+        >
           <AppText variant="caption">{label}</AppText>
-          <AppText variant="figure" color={color}>
+          <AppText variant={layout === 'regular' ? 'figure' : 'smallFigure'} color={color}>
             {value}
           </AppText>
         </View>
@@ -29,4 +53,11 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   figure: { gap: 2 },
+  stack: { gap: 6 },
+  stackedFigure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

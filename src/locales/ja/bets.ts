@@ -16,7 +16,7 @@ export const bets: Translation<typeof english> = {
   search: { open: '検索', close: '検索を閉じる', placeholder: 'レース名・メモで検索' },
   noBets: {
     title: 'まだ記録がありません',
-    message: '最初の馬券を記録するか、これまでの履歴をCSVから取り込みましょう。',
+    message: '最初の馬券を記録しましょう。\nCSVからの取り込みもできます。',
     import: 'CSVを取り込む',
   },
   emptyPeriod: {

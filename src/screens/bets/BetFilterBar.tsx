@@ -5,7 +5,7 @@ import IconTicket from '@tabler/icons-react-native/IconTicket';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { Chip } from '@/components/ui/Chip';
@@ -29,7 +29,13 @@ export function BetFilterBar() {
   }
 
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
       {scope && (
         <Chip
           label={scope.label}
@@ -59,18 +65,13 @@ export function BetFilterBar() {
         onSelect={(option) => updateParams({ betType: option })}
         onClose={() => setIsSheetOpen(false)}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.gap,
-  },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
   scopeChip: {
     borderWidth: 1,
     borderColor: colors.accent,
