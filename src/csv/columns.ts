@@ -45,7 +45,7 @@ const GENERIC_HEADERS: Partial<Record<Column, string>> = {
   raceNumber: 'race レース',
   surface: '馬場 コース',
   betType: 'type 種別 種類 馬券',
-  stake: 'amount wager 金額 投資 購入',
+  stake: 'amount totalamount totalstake wager 金額 合計金額 投資 購入',
   payout: 'return returns winnings 回収',
   note: 'comment comments remarks 備考 コメント',
 };

@@ -18,40 +18,36 @@ interface Comparison {
   resultPairs: ResultPair[];
 }
 
-interface PairingRule {
-  getKey: (bet: ImportBet) => string;
+type Pair = Pick<ResultPair, 'row' | 'bet'>;
+type KeyGetter = (bet: ImportBet) => string;
+
+/** Limits the rows and the bets that may be paired. */
+interface PairFilter {
   acceptsRow: (row: ImportBet) => boolean;
   acceptsBet: (bet: ImportBet) => boolean;
 }
 
-type Pair = Pick<ResultPair, 'row' | 'bet'>;
-
-function getTicketKey({ betType, stakeYen, refundYen }: ImportBet): string {
+function getGrossStakeKey({ betType, stakeYen, refundYen }: ImportBet): string {
   return `${betType} ${stakeYen + refundYen}`;
 }
 
-const DUPLICATE: PairingRule = {
-  // Fully refunded tickets all have a stake of 0, so their stake before the refund is compared.
-  getKey: (bet) =>
-    bet.stakeYen === 0
-      ? `${getTicketKey(bet)} refunded`
-      : `${bet.betType} ${bet.stakeYen} ${bet.payoutYen}`,
-  acceptsRow: () => true,
-  acceptsBet: () => true,
-};
+/** Fully refunded tickets all have a net stake of 0, so their refund tells them apart. */
+function getNetStakeKey({ betType, stakeYen, refundYen }: ImportBet): string {
+  return stakeYen === 0 ? `${betType} refund ${refundYen}` : `${betType} ${stakeYen}`;
+}
 
-const RESULT_IN_ROW: PairingRule = {
-  getKey: getTicketKey,
-  acceptsRow: () => true,
-  acceptsBet: (bet) => bet.payoutYen === 0 && bet.stakeYen > 0,
-};
+function getDuplicateKey(bet: ImportBet): string {
+  return `${getNetStakeKey(bet)} ${bet.payoutYen}`;
+}
 
-// A fully refunded ticket cannot have won, so such a row never deletes a bet that has a payout.
-const RESULT_IN_BET: PairingRule = {
-  getKey: getTicketKey,
-  acceptsRow: (row) => row.payoutYen === 0 && row.stakeYen > 0,
-  acceptsBet: () => true,
-};
+/** A fully refunded ticket is settled, so its row never deletes a bet that has a payout. */
+function mayBePending({ stakeYen, payoutYen }: ImportBet): boolean {
+  return payoutYen === 0 && stakeYen > 0;
+}
+
+const ANY_PAIR: PairFilter = { acceptsRow: () => true, acceptsBet: () => true };
+const PENDING_BET: PairFilter = { ...ANY_PAIR, acceptsBet: mayBePending };
+const PENDING_ROW: PairFilter = { ...ANY_PAIR, acceptsRow: mayBePending };
 
 function toResultPair({ row, bet }: Pair): ResultPair {
   const before = { stakeYen: bet.stakeYen, payoutYen: bet.payoutYen };
@@ -67,7 +63,7 @@ export function compareBets(rows: readonly ImportBet[], bets: readonly ImportBet
   const unpairedRows = new Set(rows);
   const unpairedBets = new Set(bets);
 
-  function takePairsByKey({ getKey, acceptsRow, acceptsBet }: PairingRule): Pair[] {
+  function takePairsByKey(getKey: KeyGetter, { acceptsRow, acceptsBet }: PairFilter): Pair[] {
     if (unpairedRows.size === 0 || unpairedBets.size === 0) {
       return [];
     }
@@ -85,12 +81,18 @@ export function compareBets(rows: readonly ImportBet[], bets: readonly ImportBet
     return pairs;
   }
 
-  function takePairs(rule: PairingRule): Pair[] {
-    const getKeyWithNote = (bet: ImportBet) => `${rule.getKey(bet)} ${bet.note}`;
-    return takePairsByKey({ ...rule, getKey: getKeyWithNote }).concat(takePairsByKey(rule));
+  function takePairs(getKey: KeyGetter, filter: PairFilter): Pair[] {
+    const sameNotePairs = takePairsByKey((bet) => `${getKey(bet)} ${bet.note}`, filter);
+    return sameNotePairs.concat(takePairsByKey(getKey, filter));
   }
 
-  const duplicateRows = takePairs(DUPLICATE).map(({ row }) => row);
-  const resultPairs = takePairs(RESULT_IN_ROW).concat(takePairs(RESULT_IN_BET)).map(toResultPair);
-  return { duplicateRows, resultPairs };
+  const duplicateRows = takePairs(getDuplicateKey, ANY_PAIR).map(({ row }) => row);
+  const resultPairs = [
+    ...takePairs(getGrossStakeKey, PENDING_BET),
+    // A bet that was stored between a scratch and the race is already net of the refund.
+    ...takePairs(getNetStakeKey, PENDING_BET),
+    ...takePairs(getGrossStakeKey, PENDING_ROW),
+    ...takePairs(getNetStakeKey, PENDING_ROW),
+  ];
+  return { duplicateRows, resultPairs: resultPairs.map(toResultPair) };
 }

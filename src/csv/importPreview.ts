@@ -1,6 +1,6 @@
 import type { StoredRecords } from '@/database/storedRecords';
 import { groupBy } from '@/domain/groupBy';
-import { type ProgressReporter, scaleProgress } from '@/domain/progress';
+import type { ProgressReporter } from '@/domain/progress';
 
 import { classifyRows } from './classifyRows';
 import type { ResultPair } from './compareBets';

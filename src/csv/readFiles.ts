@@ -49,7 +49,8 @@ export async function readFileText(
   if (!rows.isValid) {
     return rows;
   }
-  const hasExactRaces = RACE_DETAIL_HEADERS.every((cell) => header.value.cells.includes(cell));
+  const headers = header.value.cells.map((cell) => cell.trim().toLowerCase());
+  const hasExactRaces = RACE_DETAIL_HEADERS.every((cell) => headers.includes(cell));
   return { isValid: true, value: { ...rows.value, name, hasExactRaces } };
 }
 

@@ -103,6 +103,14 @@ describe('a bet that already has its payout', () => {
   );
 });
 
+it('fills in the payout of a bet that was imported between a refund and the race', async () => {
+  await importCsv(database, createResults({ refund: 400 }));
+
+  await importCsv(database, createResults({ refund: 400, payout: 900 }));
+
+  expect(await listAllBets(database)).toMatchObject([{ stakeYen: 600, payoutYen: 900 }]);
+});
+
 describe.each([
   ['before', (pendingFile, resultFile) => [pendingFile, resultFile]],
   ['after', (pendingFile, resultFile) => [resultFile, pendingFile]],

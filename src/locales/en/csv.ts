@@ -149,8 +149,7 @@ export const csv = {
     tooManyRows:
       'It is over the limit of {{maxRowCount, number}} rows. Split it into smaller files, by year for example.',
     unreadable: 'It could not be opened. Save it to this phone and choose it again.',
-    workbook:
-      'It is an Excel workbook or an archive, not a CSV file. Open it and save the sheet as “CSV UTF-8”.',
+    workbook: 'It is an Excel workbook or a ZIP archive. Open it and save the sheet as a CSV file.',
     unknownEncoding:
       'It is not text in UTF-8, UTF-16 or Shift_JIS. Open it in a spreadsheet and save it as “CSV UTF-8”.',
     empty: 'It has no bets in it. Check that you saved the right sheet.',

@@ -10,18 +10,18 @@ export const csv: Translation<typeof english> = {
   title: 'CSVの取り込み',
   previewTitle: '取り込み内容の確認',
   progress: {
-    reading: { title: 'ファイルを確認中', message: '確定するまで記録は追加されません。' },
-    importing: { title: '取り込み中', message: 'キャンセルすると何も追加されません。' },
+    reading: { title: 'ファイルを確認中', message: '記録はまだ追加されません。' },
+    importing: { title: '取り込み中', message: 'キャンセルすると元に戻ります。' },
   },
   files: {
     count_other: '{{count, number}}個のファイル',
     rowCount_other: '{{count, number}}行',
-    skipped: '{{fileName}} は取り込めません',
+    skipped: '{{fileName}} は対象外',
     chooseAnother: '別のファイルを選ぶ',
   },
   races: {
-    title: '重賞は何レースでしたか？',
-    message: '次の重賞はレース番号が未登録です。ファイルのどのレースにあたるか確認してください。',
+    title: '重賞は何Rでしたか？',
+    message: 'レース番号が未登録の重賞です。該当するレースを選んでください。',
     none: '該当なし',
     answer: '重賞のレース番号',
     confirmedCount: '{{questionCount, number}}レース中{{confirmedCount, number}}レースを指定',
@@ -32,7 +32,7 @@ export const csv: Translation<typeof english> = {
       '結果だけが異なる記録済みの馬券が{{count, number}}件あります。同じ馬券なら、二重に数えず結果を反映します。',
     same: '同じ馬券',
     new: '別の馬券',
-    answer: '記録済みの馬券との照合',
+    answer: '記録済みの馬券',
     deleted: '{{amount}}が全額返還のため削除',
   },
   groups: {
@@ -84,7 +84,7 @@ export const csv: Translation<typeof english> = {
   },
   failed: {
     title: '取り込めませんでした',
-    message: '記録は変更されていません。空き容量を確認して、もう一度お試しください。',
+    message: '記録は変更されていません。\n端末の空き容量をご確認ください。',
   },
   columns: {
     date: '日付',
@@ -123,8 +123,8 @@ export const csv: Translation<typeof english> = {
     extraCells: '「{{value}}」が隣の列にはみ出しています。引用符（"）で囲んでください',
   },
   refusals: {
-    title_other: '取り込めないファイルです',
-    seeBelow: 'ファイルごとの理由を確認してください。',
+    title_other: '読み取れませんでした',
+    seeBelow: '理由は次のとおりです。',
     tooLarge: '上限の{{maxSizeMb}}MBを超えています。年ごとなどに分割してください。',
     tooManyRows: '上限の{{maxRowCount, number}}行を超えています。年ごとなどに分割してください。',
     unreadable: 'ファイルを開けませんでした。端末に保存してから選び直してください。',

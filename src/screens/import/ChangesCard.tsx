@@ -1,9 +1,13 @@
+import IconEqual from '@tabler/icons-react-native/IconEqual';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import type { ImportPreview } from '@/csv/importPreview';
 
@@ -30,19 +34,23 @@ export function ChangesCard({ preview }: { preview: ImportPreview }) {
     .map(({ key, count }) => t(`csv.summary.${key}`, { count }))
     .join(t('csv.summary.sentenceSeparator'));
 
+  if (getMainChange(preview.changes).betCount === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          title={t('csv.summary.nothing')}
+          subtitle={description || undefined}
+          leading={<IconBadge icon={IconEqual} />}
+        />
+      </ListCard>
+    );
+  }
+
   return (
     <Card style={styles.card}>
-      {getMainChange(preview.changes).betCount > 0 ? (
-        <AddedFigures amounts={preview.changes.addedAmounts} />
-      ) : (
-        <AppText variant="heading">{t('csv.summary.nothing')}</AppText>
-      )}
-      {description !== '' && (
-        <>
-          <Divider />
-          <AppText variant="caption">{description}</AppText>
-        </>
-      )}
+      <AddedFigures amounts={preview.changes.addedAmounts} />
+      <Divider />
+      <AppText variant="caption">{description}</AppText>
     </Card>
   );
 }

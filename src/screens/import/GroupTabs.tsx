@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,8 @@ import type { RowGroup, RowGroups } from './rowGroups';
 
 const PERMANENT_GROUPS: RowGroup[] = ['valid', 'duplicate', 'invalid'];
 const OPTIONAL_GROUPS: RowGroup[] = ['result', 'refunded'];
+/** In a narrower window, "Duplicates" needs more than a third of the row. */
+const MIN_WIDTH_FOR_EQUAL_TABS = 375;
 
 const GROUP_COLORS: Record<RowGroup, string> = {
   valid: colors.profit,
@@ -30,6 +32,8 @@ interface GroupTabsProps {
 /** The row count of each group. An optional group gets a compact tab, and only when it has rows. */
 export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_EQUAL_TABS;
   const optionalGroups = OPTIONAL_GROUPS.filter((group) => groups[group].length > 0);
 
   function selectGroup(group: RowGroup) {
@@ -51,7 +55,7 @@ export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps) {
             label={`${label} ${formatInteger(rowCount)}`}
             onPress={() => selectGroup(group)}
             isDisabled={rowCount === 0}
-            style={[styles.tab, isCompact && styles.compactTab]}
+            style={[styles.tab, isNarrow && styles.narrowTab, isCompact && styles.compactTab]}
           >
             <Card
               style={[
@@ -78,7 +82,8 @@ export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps) {
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // A tab widens or wraps for a long count. A disabled tab is not dimmed: its 0 is information.
-  tab: { flexGrow: 1, minWidth: '28%', opacity: 1 },
+  tab: { flexGrow: 1, minWidth: '31.5%', opacity: 1 },
+  narrowTab: { minWidth: '25%' },
   compactTab: { minWidth: '45%' },
   card: { padding: spacing.gap },
   compactCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     paddingHorizontal: spacing.card,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.gap,
   },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

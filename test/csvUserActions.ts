@@ -1,0 +1,30 @@
+import type { FileContent } from './csvImport';
+import type { User } from './renderApp';
+import type { TestServices } from './testServices';
+import { openTab, pressButton } from './userActions';
+
+/** Makes the file picker return contentsByName. */
+export function setPickedFiles(
+  { fileExchange }: TestServices,
+  contentsByName: Record<string, FileContent>,
+): void {
+  const getBytes = (name: string) => Buffer.from(contentsByName[name] ?? '');
+  fileExchange.pickFiles.mockResolvedValue(
+    Object.keys(contentsByName).map((name) => ({
+      name,
+      uri: `file:///${name}`,
+      sizeBytes: getBytes(name).length,
+    })),
+  );
+  fileExchange.readBytes.mockImplementation(({ name }) => Promise.resolve(getBytes(name)));
+}
+
+/** Goes from any tab to the Import screen for one file with this content. */
+export async function openImport(
+  { user, services }: { user: User; services: TestServices },
+  content: FileContent,
+): Promise<void> {
+  setPickedFiles(services, { 'bets.csv': content });
+  await openTab(user, 'Settings');
+  await pressButton(user, /^Import CSV/);
+}
