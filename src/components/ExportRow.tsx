@@ -3,19 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { useCsvExport } from '@/hooks/useCsvExport';
+import type { useCsvExport } from '@/hooks/useCsvExport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
 import { IconBadge } from './ui/IconBadge';
 import { ListRow } from './ui/ListRow';
 
+interface ExportRowProps {
+  title: string;
+  csvExport: ReturnType<typeof useCsvExport>;
+}
+
 /** Starts a CSV export. Its subtitle shows the progress, or when an export was last started. */
-export function ExportRow({ title }: { title: string }) {
+export function ExportRow({ title, csvExport }: ExportRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const currentYear = useToday().slice(0, 4);
-  const { exportCsv, isExporting, progress, lastExportDate } = useCsvExport();
+  const { exportCsv, isExporting, progress, lastExportDate } = csvExport;
 
   function getSubtitle(): string {
     if (isExporting) {

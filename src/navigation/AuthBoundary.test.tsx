@@ -78,7 +78,7 @@ describe('after the session expired in the background', () => {
 
     await pressButton(user, 'Continue with passkey');
 
-    expect(await screen.findByText('You are offline. Connect to sign in.')).toBeOnTheScreen();
+    expect(await screen.findByText('No internet connection.')).toBeOnTheScreen();
   });
 
   it('keeps no cache, so a sign-in reads the bets from the database again', async () => {

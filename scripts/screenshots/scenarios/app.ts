@@ -20,7 +20,7 @@ defineScenario(
   'app-unexpected-error',
   { faults: { datePickerRender: 'fail' }, expectedConsoleError: /Injected fault/ },
   async ({ app, t }) => {
-    await app.tapControl(t('common.actions.newBet'));
+    await app.tapControl(t('common.tabs.newBet'));
     await app.tapControl(new RegExp(`^${t('entry.chooseRace.date')}`));
     await app.waitForText(t('account.unexpectedError.title'));
   },

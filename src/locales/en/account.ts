@@ -13,13 +13,13 @@ export const account = {
       unsupported:
         'This phone cannot use passkeys. It needs a recent system, a screen lock and a password manager.',
       failed: 'The passkey could not be used.',
-      offline: 'You are offline. Connect to sign in.',
-      timeout: 'The server took too long to answer.',
-      unavailable: 'The server is not available right now.',
+      offline: 'No internet connection.',
+      timeout: 'The server did not answer.',
+      unavailable: 'The server is unavailable.',
     },
     notices: {
       sessionExpired: 'Your session has expired. Sign in to unlock your records.',
-      accountDeleted: 'Your account and its records have been deleted.',
+      accountDeleted: 'Your account and records are deleted.',
       wipeFailed: 'Your account is deleted, but its records are not erased yet.',
       deletionUnauthorized:
         'Your session had ended, so nothing was deleted. Sign in to delete your account.',
@@ -68,7 +68,7 @@ export const account = {
       },
       server: {
         title: 'On our sign-in server',
-        text: 'A random account ID, when it was created, your passkey’s public key and your sessions. No name, email address or bets. The server sees your IP address when the app connects. Your face and fingerprint never leave this phone.',
+        text: 'A random account ID, when it was created, your passkey’s public key and your sessions. No name, email address or bets. It sees your IP address, and does not log it. Your face and fingerprint never leave this phone.',
       },
       crashReports: {
         title: 'In crash reports',
@@ -97,7 +97,7 @@ export const account = {
     deleting: 'Deleting…',
     failures: {
       offline: 'You are offline. Your records are still on this phone.',
-      timeout: 'The server took too long to answer. Your records are still on this phone.',
+      timeout: 'The server did not answer. Your records are still on this phone.',
       unavailable: 'The server did not confirm the deletion. Your records are still on this phone.',
       storageFailed: 'The deletion could not be started. Check this phone’s free storage.',
     },
@@ -105,7 +105,7 @@ export const account = {
   pendingDeletion: {
     title: 'Deletion did not finish',
     message:
-      'You asked to delete an account, but the server’s confirmation never arrived. Its records are still on this phone.',
+      'You asked to delete an account, but no confirmation arrived. Finishing erases its records for good.',
     finish: 'Finish deleting',
     keep: 'Do not delete now',
   },

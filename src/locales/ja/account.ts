@@ -10,19 +10,18 @@ export const account: Translation<typeof english> = {
     registration: 'アカウントを作成',
     resumeDeletion: '削除を再開',
     failures: {
-      cancelled: 'ログインを中止しました。',
+      cancelled: 'ログインがキャンセルされました。',
       noCredentials: 'パスキーがありません。初めての方はアカウントを作成してください。',
       unknownCredential: 'このパスキーのアカウントは存在しません。',
-      unsupported:
-        'この端末ではパスキーを使えません。OSの更新、画面ロック、パスワード管理の設定をご確認ください。',
+      unsupported: 'この端末ではパスキーを使えません。OSの更新や画面ロックの設定をご確認ください。',
       failed: 'パスキーで認証できませんでした。',
       offline: 'オフラインです。通信環境をご確認ください。',
       timeout: 'サーバーから応答がありません。',
-      unavailable: 'サーバーに接続できません。',
+      unavailable: 'ただいまサーバーに接続できません。',
     },
     notices: {
       sessionExpired: 'ログインの有効期限が切れました。記録を開くには再度ログインしてください。',
-      accountDeleted: 'アカウントと記録を削除しました。',
+      accountDeleted: 'アカウントを削除しました。',
       wipeFailed: 'アカウントは削除済みですが、端末に記録が残っています。',
       deletionUnauthorized:
         'ログインの有効期限が切れていたため、削除されていません。ログインしてやり直してください。',
@@ -46,7 +45,7 @@ export const account: Translation<typeof english> = {
     importSources: 'Hanasa・表計算・JRAに対応',
     masterData: '重賞データ',
     coverage:
-      '中央 {{central.firstYear}}〜{{central.lastYear}}・地方\u00A0{{local.firstYear}}〜{{local.lastYear}}',
+      '中央 {{central.firstYear}}〜{{central.lastYear}}\n地方 {{local.firstYear}}〜{{local.lastYear}}',
     appVersion: 'Hanasa {{version}}',
   },
   signOut: {
@@ -72,7 +71,7 @@ export const account: Translation<typeof english> = {
       },
       server: {
         title: 'ログイン用サーバー',
-        text: 'ランダムなアカウントID、作成日時、パスキーの公開鍵、ログイン状態を保存します。氏名、メールアドレス、馬券は保存しません。通信時にはIPアドレスがサーバーに伝わります。顔や指紋の情報が端末の外に出ることはありません。',
+        text: 'ランダムなアカウントID、作成日時、パスキーの公開鍵、ログイン状態を保存します。氏名、メールアドレス、馬券は保存しません。通信時のIPアドレスはログに残しません。顔や指紋の情報が端末の外に出ることはありません。',
       },
       crashReports: {
         title: 'クラッシュレポート',
@@ -93,8 +92,8 @@ export const account: Translation<typeof english> = {
     summary: 'アカウントと全記録を消去',
     warningTitle: '元に戻せません',
     warning:
-      'アカウントと、この端末にある馬券の記録をすべて消去します。パスキーは使えなくなり、運営者も記録を復元できません。',
-    exportFirst_other: '先に{{count, number}}件をCSVで保存',
+      'アカウントと馬券の記録をすべて消去します。パスキーは使えなくなり、運営者も記録を復元できません。',
+    exportFirst_other: '先に{{count, number}}件を書き出す',
     confirmationLabel: '確認のため「{{word}}」と入力',
     submit: 'アカウントを削除する',
     deleting: '削除しています…',
@@ -107,8 +106,7 @@ export const account: Translation<typeof english> = {
   },
   pendingDeletion: {
     title: '削除が完了していません',
-    message:
-      'アカウント削除の完了をサーバーで確認できませんでした。記録はまだこの端末に残っています。',
+    message: 'アカウントの削除が途中で止まっています。削除を完了すると、記録は元に戻せません。',
     finish: '削除を完了する',
     keep: '今は削除しない',
   },

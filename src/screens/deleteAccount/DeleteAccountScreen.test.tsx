@@ -6,7 +6,7 @@ import { listAllBets } from '@test/testDatabase';
 import { createApiError } from '@test/testSessions';
 import { fillField, pressButton } from '@test/userActions';
 
-const DELETED_MESSAGE = 'Your account and its records have been deleted.';
+const DELETED_MESSAGE = 'Your account and records are deleted.';
 
 it('acceptance 11: typing DELETE returns to Sign-in with the local data gone', async () => {
   const { user, services } = await renderAppWithBet();
@@ -46,6 +46,18 @@ it('offers an export first', async () => {
     expect.any(String),
     expect.stringContaining('Arima Kinen'),
   );
+});
+
+it('keeps the button disabled until a running export has finished', async () => {
+  const { user, services } = await renderAppWithBet();
+  services.fileExchange.shareCsv.mockReturnValue(new Promise(() => undefined));
+  await openSetting(user, 'Delete account');
+  await fillField(user, 'Type DELETE to confirm', 'DELETE');
+
+  await pressButton(user, /^Export your 1 bet first/);
+
+  await screen.findByText(/^Preparing the file/);
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 
 it('stays on the screen while the request is in flight', async () => {

@@ -17,6 +17,7 @@ import { colors } from '@/constants/theme';
 import { sumTotals } from '@/domain/totals';
 import { useAccountDeletion } from '@/hooks/useAccountDeletion';
 import { useDailyTotals } from '@/hooks/useBetQueries';
+import { useCsvExport } from '@/hooks/useCsvExport';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -30,13 +31,14 @@ const BUTTON_LABEL_KEYS = {
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
   const { betCount } = sumTotals(useDailyTotals({}).data ?? []);
+  const csvExport = useCsvExport();
   const { state, startDeletion } = useAccountDeletion();
   const [typedText, setTypedText] = useState('');
   const isDeleting = state.status === 'deleting';
   // A Japanese keyboard can produce full-width letters.
   const isConfirmed = typedText.normalize('NFKC').trim() === CONFIRMATION_WORD;
 
-  // A failure must appear on this screen, and no bet may be saved into an account about to go.
+  // Leaving during the request would hide its failure, or allow a save just before the wipe.
   usePreventRemove(isDeleting, () => undefined);
 
   function handleSubmit() {
@@ -59,7 +61,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
             icon={IconTrash}
             label={t(BUTTON_LABEL_KEYS[state.status])}
             isBusy={isDeleting}
-            isDisabled={!isConfirmed}
+            isDisabled={!isConfirmed || csvExport.isExporting}
             onPress={handleSubmit}
           />
         </>
@@ -73,7 +75,10 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       />
       {betCount > 0 && (
         <ListCard>
-          <ExportRow title={t('account.deletion.exportFirst', { count: betCount })} />
+          <ExportRow
+            title={t('account.deletion.exportFirst', { count: betCount })}
+            csvExport={csvExport}
+          />
         </ListCard>
       )}
       <TextField

@@ -27,7 +27,7 @@ it('wipes the records when the retry gets a 204', async () => {
 
   await pressButton(user, 'Finish deleting');
 
-  await screen.findByText('Your account and its records have been deleted.');
+  await screen.findByText('Your account and records are deleted.');
   expect(await services.databaseFiles.listUserIds()).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +10,10 @@ import { getCoveredYears, MASTER_DATA_VERSION } from '@/domain/masterData';
 
 export function MasterDataRow() {
   const { t } = useTranslation();
-  const coverage = { central: getCoveredYears('central'), local: getCoveredYears('local') };
+  const coverage = useMemo(
+    () => ({ central: getCoveredYears('central'), local: getCoveredYears('local') }),
+    [],
+  );
 
   return (
     <ListRow

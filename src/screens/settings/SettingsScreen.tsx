@@ -15,6 +15,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { APP_VERSION } from '@/constants/appVersion';
 import { colors, spacing } from '@/constants/theme';
+import { useCsvExport } from '@/hooks/useCsvExport';
 import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
 import type { TabScreenProps } from '@/navigation/routes';
 
@@ -23,6 +24,7 @@ import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
+  const csvExport = useCsvExport();
   const pickCsvFiles = useCsvImportPicker();
 
   return (
@@ -31,7 +33,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
       <TabScrollView>
         <SectionHeader title={t('account.settings.sections.records')} />
         <ListCard>
-          <ExportRow title={t('account.settings.exportCsv')} />
+          <ExportRow title={t('account.settings.exportCsv')} csvExport={csvExport} />
           <ListRow
             title={t('account.settings.importCsv')}
             subtitle={t('account.settings.importSources')}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -7,6 +8,7 @@ import { colors } from '@/constants/theme';
 // Lengths are in points at REFERENCE_WINDOW, with the origin at the centre of the track.
 const REFERENCE_WINDOW = { width: 393, height: 852 };
 const DRAWING_HEIGHT = 318;
+const MIN_HEIGHT = 96;
 const WORDMARK_FONT_SIZE = 32;
 const HALF_STRAIGHT = 78;
 const INNER_RADIUS = 73;
@@ -22,14 +24,20 @@ const PROGRESS_PATH = [
   `A ${INNER_RADIUS} ${INNER_RADIUS} 0 0 0 ${MARKER_X} ${MARKER_Y}`,
 ].join(' ');
 
-/** The wordmark inside a racetrack, scaled to the window. */
+/** The wordmark inside a racetrack. It scales with the window, and shrinks when text needs the space. */
 export function Racetrack() {
   const { width, height: windowHeight } = useWindowDimensions();
-  const scale = Math.min(width / REFERENCE_WINDOW.width, windowHeight / REFERENCE_WINDOW.height);
-  const height = DRAWING_HEIGHT * scale;
+  const maxHeight =
+    DRAWING_HEIGHT *
+    Math.min(width / REFERENCE_WINDOW.width, windowHeight / REFERENCE_WINDOW.height);
+  const [height, setHeight] = useState(maxHeight);
+  const scale = height / DRAWING_HEIGHT;
 
   return (
-    <View style={[styles.container, { height }]}>
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, { maxHeight }]}
+    >
       <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
         <G fill="none" transform={`translate(${width / 2} ${height / 2}) scale(${scale})`}>
           {LANE_OPACITIES.map((opacity, laneIndex) => {
@@ -64,5 +72,5 @@ export function Racetrack() {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, minHeight: MIN_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -58,9 +58,9 @@ it.each([
 });
 
 it.each([
-  ['timeout', 'The server took too long to answer.'],
-  ['unavailable', 'The server is not available right now.'],
-  ['invalidSession', 'The server is not available right now.'],
+  ['timeout', 'The server did not answer.'],
+  ['unavailable', 'The server is unavailable.'],
+  ['invalidSession', 'The server is unavailable.'],
   ['unknownCredential', 'This passkey has no account. Use another, or create one.'],
 ] as const)(
   'explains a verification that fails with reason %s',
@@ -80,9 +80,7 @@ it('detects that the device is offline before any call', async () => {
 
   await pressButton(user, 'Continue with passkey');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    'You are offline. Connect to sign in.',
-  );
+  expect(await screen.findByRole('alert')).toHaveTextContent('No internet connection.');
   expect(services.authApi.getLoginOptions).not.toHaveBeenCalled();
 });
 

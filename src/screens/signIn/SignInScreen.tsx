@@ -84,7 +84,7 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
-  introduction: { gap: spacing.xs, paddingHorizontal: spacing.card },
+  introduction: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingBottom: spacing.sm },
   footer: { gap: 10, paddingTop: 0 },
   noticeArea: { minHeight: NOTICE_AREA_HEIGHT, justifyContent: 'flex-end' },
 });

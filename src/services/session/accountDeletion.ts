@@ -1,12 +1,15 @@
 import { AuthApiError } from '@/services/authApi';
 
-import { removeAccountSession, wipeAccount } from './accountWipe';
+import { wipeAccount } from './accountWipe';
 import { getRequestFailure, isInvalidSessionError, type RequestFailure } from './requestFailure';
 import { restoreSession } from './sessionLaunch';
-import { removeDeletion, storeDeletion } from './sessionStorage';
+import type { SessionNotice } from './sessionReducer';
+import { removeAccountSession, removeDeletion, storeDeletion } from './sessionStorage';
 import type { SessionStore } from './sessionStore';
 
 export type DeletionFailure = RequestFailure | 'storageFailed';
+
+type CloseDatabase = (userId: string) => Promise<void>;
 
 /** Returns the open account, or the one whose deletion is pending. */
 function getTargetAccount(store: SessionStore): { userId: string; token: string } {
@@ -21,31 +24,24 @@ function getTargetAccount(store: SessionStore): { userId: string; token: string 
   }
 }
 
-/**
- * Deletes the account on the server and, only after the 204, on this device. Returns a failure
- * that is worth a retry, or null when the session state has moved on.
- */
-export async function deleteAccount(
+async function runDeletion(
   store: SessionStore,
-  closeDatabase: (userId: string) => Promise<void>,
-): Promise<DeletionFailure | null> {
-  const { authApi, networkStatus, secureStorage } = store.services;
+  closeDatabase: CloseDatabase,
+): Promise<SessionNotice> {
+  const { authApi, secureStorage } = store.services;
   const { userId, token } = getTargetAccount(store);
+
+  await storeDeletion(secureStorage, { userId, token, isDeletionPending: true });
   try {
-    if (await networkStatus.isOffline()) {
-      return 'offline';
-    }
-    await storeDeletion(secureStorage, { userId, token, isDeletionPending: true });
     await authApi.deleteAccount(token);
   } catch (error) {
     if (!isInvalidSessionError(error)) {
-      return error instanceof AuthApiError ? getRequestFailure(error) : 'storageFailed';
+      throw error;
     }
     // The token that deleted an account gets 204 again, so this token deleted nothing.
     await removeDeletion(secureStorage, userId);
     await removeAccountSession(secureStorage, userId);
-    await restoreSession(store, 'deletionUnauthorized');
-    return null;
+    return 'deletionUnauthorized';
   }
 
   // The account is gone, so the wipe goes ahead even if one of these fails.
@@ -53,8 +49,28 @@ export async function deleteAccount(
     storeDeletion(secureStorage, { userId, token, isDeletionPending: false }),
     closeDatabase(userId),
   ]);
-  await restoreSession(store, await wipeAccount(store.services, userId));
-  return null;
+  return wipeAccount(store.services, userId);
+}
+
+/**
+ * Deletes the account on the server and, only after the 204, on this device. Returns a retryable
+ * failure, or null after a 204 or a 401, both of which end the account's session.
+ */
+export async function deleteAccount(
+  store: SessionStore,
+  closeDatabase: CloseDatabase,
+): Promise<DeletionFailure | null> {
+  try {
+    if (await store.services.networkStatus.isOffline()) {
+      return 'offline';
+    }
+    const notice = await runDeletion(store, closeDatabase);
+    // The stored session, if one is left, belongs to another account.
+    await restoreSession(store, notice);
+    return null;
+  } catch (error) {
+    return error instanceof AuthApiError ? getRequestFailure(error) : 'storageFailed';
+  }
 }
 
 /**

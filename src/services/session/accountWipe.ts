@@ -1,13 +1,6 @@
-import type { AppServices, SecureStorage } from '@/services/appServices';
+import type { AppServices } from '@/services/appServices';
 
-import { readSession, removeDeletion, removeSession } from './sessionStorage';
-
-/** Removes the stored session if it belongs to userId. */
-export async function removeAccountSession(storage: SecureStorage, userId: string): Promise<void> {
-  if ((await readSession(storage))?.userId === userId) {
-    await removeSession(storage);
-  }
-}
+import { removeAccountSession, removeDeletion } from './sessionStorage';
 
 /**
  * Erases what this device holds of an account that the server has deleted. Its database must be

@@ -1,6 +1,6 @@
 import { AuthApiError } from '@/services/authApi';
 
-/** Why a call to the sign-in server had no result. Each of these is worth a retry. */
+/** The retryable failures of a call to the sign-in server. */
 export type RequestFailure = 'offline' | 'timeout' | 'unavailable';
 
 export function getRequestFailure(error: AuthApiError): RequestFailure {

@@ -53,7 +53,7 @@ export async function launchSession(store: SessionStore): Promise<void> {
       await restoreSession(store, notice);
     }
   } catch {
-    // Android can lose the key that encrypts the secure storage. A sign-in writes it again.
+    // The storage is unreadable. Nothing is removed from it, so the next launch can try again.
     store.dispatch({ type: 'sessionEnded', notice: null });
   }
 }

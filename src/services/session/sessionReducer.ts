@@ -17,13 +17,14 @@ export type SessionState =
   | { status: 'deletionPending'; deletion: AccountDeletion };
 
 export type SessionAction =
-  | { type: 'sessionStarted'; session: StoredSession }
+  | { type: 'sessionStarted' | 'sessionRefreshed'; session: StoredSession }
   | { type: 'sessionEnded'; notice: SessionNotice | null }
   | { type: 'pendingDeletionFound'; deletion: AccountDeletion };
 
 export function reduceSession(state: SessionState, action: SessionAction): SessionState {
   switch (action.type) {
     case 'sessionStarted':
+    case 'sessionRefreshed':
       return { status: 'signedIn', session: action.session };
     case 'sessionEnded':
       return { status: 'signedOut', notice: action.notice };

@@ -34,7 +34,7 @@ export async function refreshSessionIfDue(store: SessionStore): Promise<void> {
     const { expiresAtMs } = await authApi.refreshSession(session.token);
     if (isStillActive()) {
       const refreshedSession = { ...session, expiresAtMs, refreshedAtMs: clock.getTimeMs() };
-      store.dispatch({ type: 'sessionStarted', session: refreshedSession });
+      store.dispatch({ type: 'sessionRefreshed', session: refreshedSession });
       await storeSession(secureStorage, refreshedSession);
     }
   } catch (error) {

@@ -46,6 +46,13 @@ export function removeSession(storage: SecureStorage): Promise<void> {
   return storage.deleteItem(SESSION_KEY);
 }
 
+/** Removes the stored session if it belongs to userId. */
+export async function removeAccountSession(storage: SecureStorage, userId: string): Promise<void> {
+  if ((await readSession(storage))?.userId === userId) {
+    await removeSession(storage);
+  }
+}
+
 /** Returns the account deletions that were started on this device and have not finished. */
 export async function listDeletions(storage: SecureStorage): Promise<AccountDeletion[]> {
   return parseItem(await storage.getItem(DELETIONS_KEY), z.array(accountDeletionSchema)) ?? [];

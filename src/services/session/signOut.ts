@@ -8,7 +8,8 @@ export async function endSession(
   notice: SessionNotice | null,
 ): Promise<void> {
   dispatch({ type: 'sessionEnded', notice });
-  await Promise.all([
+  // A failure of either must not prevent the other, or the revocation that follows a sign-out.
+  await Promise.allSettled([
     removeSession(services.secureStorage),
     services.fileExchange.clearCachedFiles(),
   ]);

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import type { SqlConnection } from '@/database/database';
+import { signOut } from '@test/accountActions';
+import { createDatabaseFile } from '@test/databaseFile';
+import { advanceTime, launchApp } from '@test/renderApp';
+import { openSqliteConnection } from '@test/sqliteConnection';
+import { createSignedInServices } from '@test/testSessions';
+import { fillField, openBetForm, pressButton } from '@test/userActions';
+
+const INSERT_DELAY_MS = 60_000;
+
+const databaseFile = createDatabaseFile();
+
+afterAll(databaseFile.remove);
+
+/** Opens the file with a delay before each insert of a bet, inside its transaction. */
+async function openSlowConnection(): Promise<SqlConnection> {
+  const connection = openSqliteConnection(databaseFile.filePath);
+  return {
+    ...connection,
+    runAsync: async (sql, params) => {
+      if (sql.includes('INSERT INTO bets')) {
+        await new Promise((resolve) => setTimeout(resolve, INSERT_DELAY_MS));
+      }
+      return connection.runAsync(sql, params);
+    },
+  };
+}
+
+it('keeps a bet whose save outlasts a sign-out and the next sign-in', async () => {
+  const services = await createSignedInServices();
+  services.databaseFiles.openConnection = openSlowConnection;
+  const { user } = await launchApp({ services });
+  await openBetForm(user);
+  await fillField(user, 'Stake', '1000');
+  await pressButton(user, 'Save');
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Discard');
+  await pressButton(user, 'Close');
+
+  await signOut(user);
+  await pressButton(user, 'Continue with passkey');
+  await screen.findByLabelText('Opening your records');
+  await advanceTime(INSERT_DELAY_MS);
+
+  expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+});
