@@ -1,7 +1,10 @@
 // Expo compiles only this file. tsx compiles the TypeScript modules that it imports.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { createBaseConfig } from './config/baseConfig';
 import { privacyManifest } from './config/privacyManifest';
@@ -19,7 +22,13 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
-export default function createProductionConfig(): ExpoConfig {
+export default function createProductionConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // `expo export` evaluates this function once before it loads .env.
+  const envFilePath = path.join(projectRoot, '.env');
+  if (existsSync(envFilePath)) {
+    process.loadEnvFile(envFilePath);
+  }
+
   const settings = parseBuildSettings(process.env);
   const {
     ios,
