@@ -27,6 +27,11 @@
         scrollbar-width: none;
       }
 
+      /* On a phone, a vertical swipe that starts on a chart scrolls the screen. */
+      [role='slider'] * {
+        touch-action: pan-y !important;
+      }
+
       /* A phone draws no focus ring inside a text field. */
       input,
       textarea {
