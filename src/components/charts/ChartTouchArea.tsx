@@ -4,6 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import type { Point, Size } from '@/domain/charts/geometry';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+import { ChartDragContext } from './ChartDragContext';
 
 interface ChartTouchAreaProps extends PropsWithChildren {
   size: Size;
@@ -25,13 +28,18 @@ export function ChartTouchArea({
   isDraggable = false,
   children,
 }: ChartTouchAreaProps) {
+  const setIsDragging = useRequiredContext(ChartDragContext, 'ChartDragContext');
   const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onTouch);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .enabled(isDraggable)
     .activateAfterLongPress(HOLD_DURATION_MS)
-    .onStart(onTouch)
-    .onUpdate(onTouch);
+    .onStart((point) => {
+      setIsDragging(true);
+      onTouch(point);
+    })
+    .onUpdate(onTouch)
+    .onEnd(() => setIsDragging(false));
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

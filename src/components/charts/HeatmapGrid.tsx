@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { getCellKey, type HeatmapCell, type HeatmapRow } from '@/domain/analysis/heatmap';
 import { formatRate } from '@/domain/numberFormat';
 import { DISTANCE_CATEGORIES } from '@/domain/race';
@@ -15,8 +15,6 @@ import type { Selection } from './useSelection';
 
 interface HeatmapGridProps {
   rows: readonly HeatmapRow[];
-  /** Keeps the height constant when the last page has fewer rows. */
-  reservedRowCount: number;
   metric: HeatmapMetric;
   summary: string;
   selection: Selection<HeatmapCell>;
@@ -25,13 +23,7 @@ interface HeatmapGridProps {
 /** Fits the longest course name of each language. */
 const COURSE_COLUMN_WIDTHS = { en: 74, ja: 48 };
 
-export function HeatmapGrid({
-  rows,
-  reservedRowCount,
-  metric,
-  summary,
-  selection,
-}: HeatmapGridProps) {
+export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridProps) {
   const { t } = useTranslation();
   const { getCourseLabel, getCellLabel } = useAnalysisLabels();
   const courseColumnStyle = { width: COURSE_COLUMN_WIDTHS[useLanguage()] };
@@ -55,7 +47,7 @@ export function HeatmapGrid({
   }
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View accessible role="img" aria-label={summary} style={styles.row}>
         <View style={courseColumnStyle} />
         {DISTANCE_CATEGORIES.map((category) => (
@@ -69,27 +61,26 @@ export function HeatmapGrid({
           </View>
         ))}
       </View>
-      <View style={{ height: reservedRowCount * (sizes.touchTarget + spacing.xs) }}>
-        {rows.map(({ courseId, cells }) => (
-          <View key={courseId} style={styles.row}>
-            <AppText
-              variant="label"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={[styles.heading, courseColumnStyle]}
-            >
-              {getCourseLabel(courseId)}
-            </AppText>
-            {cells.map(renderTile)}
-          </View>
-        ))}
-      </View>
+      {rows.map(({ courseId, cells }) => (
+        <View key={courseId} style={styles.row}>
+          <AppText
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.heading, courseColumnStyle]}
+          >
+            {getCourseLabel(courseId)}
+          </AppText>
+          {cells.map(renderTile)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  grid: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   columnHeading: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
   heading: { fontSize: 13 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { radii } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 
 export function LegendItem({ color, label }: { color: string; label: string }) {
   return (
@@ -14,5 +14,11 @@ export function LegendItem({ color, label }: { color: string; label: string }) {
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  swatch: { width: 10, height: 10, borderRadius: radii.pill },
+  swatch: {
+    width: 11,
+    height: 11,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    borderRadius: radii.pill,
+  },
 });

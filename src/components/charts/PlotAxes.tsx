@@ -1,5 +1,6 @@
 import { VictoryAxis } from 'victory-native';
 
+import { colors } from '@/constants/theme';
 import type { Axis } from '@/domain/charts/axes';
 import { LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
 import { type Plot, TICK_LABEL_GAP } from '@/domain/charts/plot';
@@ -37,7 +38,7 @@ export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue:
         orientation="left"
         offsetX={padding.left}
         gridComponent={<GridLine breakEvenValue={breakEvenValue} />}
-        style={{ tickLabels: { padding: TICK_LABEL_GAP } }}
+        style={{ grid: { stroke: colors.border }, tickLabels: { padding: TICK_LABEL_GAP } }}
       />
       {xAxis.ticks.length > 0 && (
         <VictoryAxis

@@ -23,8 +23,8 @@ export function ProfitLine({ shape }: { shape: ProfitShape }) {
         <LinearGradient
           id={lineGradientId}
           {...VERTICAL_GRADIENT}
-          y1={zeroY - LINE_WIDTH}
-          y2={zeroY + LINE_WIDTH}
+          y1={zeroY - 0.5}
+          y2={zeroY + 0.5}
         >
           <Stop offset={0} stopColor={colors.profit} />
           <Stop offset={1} stopColor={colors.loss} />

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 import type { GroupTotals } from '@/database/totalsQueries';
@@ -11,7 +11,7 @@ import {
   type RadarLayout,
   type Spoke,
 } from '@/domain/charts/radarLayout';
-import { createPolygonPath } from '@/domain/charts/svgPaths';
+import { createLinePath, createPolygonPath } from '@/domain/charts/svgPaths';
 
 import { ChartLabel } from './ChartLabel';
 import { ChartTouchArea } from './ChartTouchArea';
@@ -28,34 +28,54 @@ interface RadarChartProps {
 
 export const RADAR_COLORS = { returnRate: colors.accent, hitRate: colors.info };
 
-function RadarSeries({ points, color }: { points: Point[]; color: string }) {
+const DOT_DIAMETER = 7;
+
+function RadarArea({ points, color }: { points: Point[]; color: string }) {
   return (
-    <>
-      <Path
-        d={createPolygonPath(points)}
-        fill={color}
-        fillOpacity={0.2}
-        stroke={color}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      <Dots points={points} color={color} diameter={6} />
-    </>
+    <Path
+      d={createPolygonPath(points)}
+      fill={color}
+      fillOpacity={0.2}
+      stroke={color}
+      strokeWidth={2}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+/** One or two points enclose no area, so each is drawn as a bar from the centre. */
+function SpokeBars({ layout: { outerRing, spokes } }: { layout: RadarLayout<unknown> }) {
+  const hitRatePath = createLinePath([outerRing, ...spokes.map((spoke) => spoke.hitRatePoint)]);
+  const returnRatePath = createLinePath([
+    outerRing,
+    ...spokes.map((spoke) => spoke.returnRatePoint),
+  ]);
+
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path d={hitRatePath} stroke={RADAR_COLORS.hitRate} strokeOpacity={0.3} strokeWidth={16} />
+      <Path d={returnRatePath} stroke={RADAR_COLORS.returnRate} strokeWidth={4} />
+    </G>
   );
 }
 
 const RadarLayer = memo(function RadarLayer({ layout }: { layout: RadarLayout<unknown> }) {
+  const hitRatePoints = layout.spokes.map((spoke) => spoke.hitRatePoint);
+  const returnRatePoints = layout.spokes.map((spoke) => spoke.returnRatePoint);
+
   return (
     <Svg {...layout.size}>
       <RadarGrid layout={layout} />
-      <RadarSeries
-        points={layout.spokes.map((spoke) => spoke.hitRatePoint)}
-        color={RADAR_COLORS.hitRate}
-      />
-      <RadarSeries
-        points={layout.spokes.map((spoke) => spoke.returnRatePoint)}
-        color={RADAR_COLORS.returnRate}
-      />
+      {layout.isPolygon ? (
+        <>
+          <RadarArea points={hitRatePoints} color={RADAR_COLORS.hitRate} />
+          <RadarArea points={returnRatePoints} color={RADAR_COLORS.returnRate} />
+        </>
+      ) : (
+        <SpokeBars layout={layout} />
+      )}
+      <Dots points={hitRatePoints} color={RADAR_COLORS.hitRate} diameter={DOT_DIAMETER} />
+      <Dots points={returnRatePoints} color={RADAR_COLORS.returnRate} diameter={DOT_DIAMETER} />
     </Svg>
   );
 });

@@ -14,11 +14,10 @@ import { ChartLabel } from './ChartLabel';
 import { BREAK_EVEN_STROKE, GridLine, Hidden } from './victoryParts';
 
 const RING_RATES = [BREAK_EVEN_RATE, 200, MAX_RADAR_RETURN_RATE];
-const MIN_POLYGON_SIDE_COUNT = 3;
-const SCALE_LABEL_OFFSET = { x: 4, y: 20 };
+const SCALE_LABEL_OFFSET = { x: 9, y: 23 };
 
 function Ring({
-  layout: { outerRing, spokes },
+  layout: { outerRing, spokes, isPolygon },
   rate,
 }: {
   layout: RadarLayout<unknown>;
@@ -27,7 +26,7 @@ function Ring({
   const fraction = rate / MAX_RADAR_RETURN_RATE;
   const stroke = rate === BREAK_EVEN_RATE ? BREAK_EVEN_STROKE : { stroke: colors.strongBorder };
 
-  if (spokes.length < MIN_POLYGON_SIDE_COUNT) {
+  if (!isPolygon) {
     return (
       <Circle
         cx={outerRing.x}
@@ -54,7 +53,9 @@ export function RadarGrid({ layout }: { layout: RadarLayout<unknown> }) {
         // Victory's angles are in degrees, anticlockwise from the right.
         startAngle={90}
         endAngle={450}
-        tickValues={[...layout.spokes.map(({ angle }) => angle), 2 * Math.PI]}
+        domain={{ x: [0, 2 * Math.PI] }}
+        tickValues={layout.spokes.map(({ angle }) => angle)}
+        style={{ grid: { stroke: colors.strongBorder } }}
         gridComponent={<GridLine />}
         circularAxisComponent={<Hidden />}
         tickComponent={<Hidden />}

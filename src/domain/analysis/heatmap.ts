@@ -20,14 +20,13 @@ export interface HeatmapRow extends BetTotals {
 
 export interface HeatmapPage {
   pageIndex: number;
-  rowsPerPage: number;
   startRowIndex: number;
   /** Exclusive. */
   endRowIndex: number;
 }
 
 /** With more rows, a tapped cell and the header that shows its values do not fit on one screen. */
-const MAX_PAGE_ROW_COUNT = 7;
+const PAGE_ROW_COUNT = 6;
 
 export function getCellKey({ courseId, distanceCategory }: HeatmapCell): string {
   return `${courseId}/${distanceCategory}`;
@@ -51,13 +50,10 @@ export function createHeatmapRows(cells: readonly HeatmapCell[]): HeatmapRow[] {
   return sortByStake(rows);
 }
 
-/** Divides rowCount rows into the fewest pages of nearly equal length, and returns one of them. */
+/** Returns one page of rowCount rows. The last page overlaps the one before, so that it is full. */
 export function getHeatmapPage(rowCount: number, requestedPageIndex: number): HeatmapPage {
-  const pageCount = Math.ceil(rowCount / MAX_PAGE_ROW_COUNT);
-  const rowsPerPage = Math.ceil(rowCount / pageCount);
   // A shorter period can have fewer pages.
-  const pageIndex = Math.min(requestedPageIndex, pageCount - 1);
-  const startRowIndex = pageIndex * rowsPerPage;
-  const endRowIndex = Math.min(startRowIndex + rowsPerPage, rowCount);
-  return { pageIndex, rowsPerPage, startRowIndex, endRowIndex };
+  const pageIndex = Math.min(requestedPageIndex, Math.ceil(rowCount / PAGE_ROW_COUNT) - 1);
+  const endRowIndex = Math.min((pageIndex + 1) * PAGE_ROW_COUNT, rowCount);
+  return { pageIndex, startRowIndex: Math.max(endRowIndex - PAGE_ROW_COUNT, 0), endRowIndex };
 }

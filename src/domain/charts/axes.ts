@@ -3,6 +3,7 @@ import { formatInteger, MINUS_SIGN } from '@/domain/numberFormat';
 import { type Amounts, calculateReturnRate } from '@/domain/totals';
 
 import type { Interval } from './geometry';
+import { estimateLabelWidth } from './labelMetrics';
 
 export interface Tick {
   value: number;
@@ -18,9 +19,11 @@ export const BREAK_EVEN_RATE = 100;
 /** The return-rate axis ends here, so that one large payout does not flatten the other points. */
 export const MAX_AXIS_RATE = 1000;
 
-const MIN_AXIS_RATE = 150;
+/** Keeps the break-even line off the ends of the axis. */
+const BREAK_EVEN_MARGIN = 10;
 const MIN_AMOUNT_SPAN_YEN = 100;
 const MAX_INTERVAL_COUNT = 5;
+const MIN_LABEL_GAP = 8;
 
 const AMOUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
   en: [
@@ -42,11 +45,11 @@ function formatTickAmount(amountYen: number, language: Language): string {
   return amountYen < 0 ? `${MINUS_SIGN}${text}` : text;
 }
 
-/** Returns the smallest of 1, 2, 5, 10, 20, 50 and so on that is at least minStep. */
+/** Returns the smallest of 1, 2, 5, 10, 20, 25, 50, 100 and so on that is at least minStep. */
 export function getRoundStep(minStep: number): number {
   const powerOfTen = 10 ** Math.floor(Math.log10(Math.max(minStep, 1)));
-  const factor = [1, 2, 5].find((candidate) => candidate * powerOfTen >= minStep) ?? 10;
-  return factor * powerOfTen;
+  const steps = [1, 2, 2.5, 5].map((factor) => factor * powerOfTen);
+  return steps.find((step) => Number.isInteger(step) && step >= minStep) ?? 10 * powerOfTen;
 }
 
 /** Returns the multiples of step from start to end, inclusive. */
@@ -83,13 +86,27 @@ export function createLogAmountAxis([minYen, maxYen]: Interval, language: Langua
   return createAxis(exponents, (exponent) => formatTickAmount(10 ** exponent, language));
 }
 
-/** Returns an axis from 0% to at least maxRate that always has a break-even tick. */
-export function createRateAxis(maxRate: number): Axis {
-  const rates = new Set(listRoundValues([0, Math.max(maxRate, MIN_AXIS_RATE)])).add(
-    BREAK_EVEN_RATE,
+/** Drops every second tick of an evenly spaced axis whose labels do not fit in availableWidth. */
+export function fitTicksToWidth(axis: Axis, availableWidth: number): Axis {
+  const { ticks } = axis;
+  const labelWidth = Math.max(...ticks.map(({ label }) => estimateLabelWidth(label)));
+  // Half of the first label lies before the start of the axis.
+  const requiredWidth = (ticks.length - 0.5) * (labelWidth + MIN_LABEL_GAP);
+  return requiredWidth <= availableWidth
+    ? axis
+    : { ...axis, ticks: ticks.filter((_, index) => index % 2 === 0) };
+}
+
+/** Returns an axis that encloses the rates and break-even, up to MAX_AXIS_RATE. */
+export function createRateAxis([minRate, maxRate]: Interval): Axis {
+  const roundRates = listRoundValues([
+    Math.min(minRate, BREAK_EVEN_RATE - BREAK_EVEN_MARGIN),
+    Math.min(Math.max(maxRate, BREAK_EVEN_RATE + BREAK_EVEN_MARGIN), MAX_AXIS_RATE),
+  ]);
+  const rates = [...new Set([...roundRates, BREAK_EVEN_RATE])].sort(
+    (first, second) => first - second,
   );
-  const sortedRates = [...rates].sort((first, second) => first - second);
-  return createAxis(sortedRates, (rate) => `${formatInteger(rate)}%`);
+  return createAxis(rates, (rate) => `${formatInteger(rate)}%`);
 }
 
 /** Returns the return rate at which amounts are drawn: at most MAX_AXIS_RATE. */

@@ -19,6 +19,22 @@ export interface BubbleLayout<Group> {
   bubbles: Bubble<Group>[];
 }
 
+interface Arrangement {
+  radiusFactor: number;
+  /** Gathers the bubbles around the centre instead of spacing them evenly. */
+  isPacked: boolean;
+}
+
+const PREFERRED_ARRANGEMENT: Arrangement = { radiusFactor: 1, isPacked: false };
+/** Tried in this order while a bubble has no room for its label. */
+const DENSER_ARRANGEMENTS: Arrangement[] = [
+  { radiusFactor: 0.85, isPacked: false },
+  { radiusFactor: 0.7, isPacked: false },
+  { radiusFactor: 0.7, isPacked: true },
+  { radiusFactor: 0.55, isPacked: false },
+  { radiusFactor: 0.55, isPacked: true },
+];
+
 const MAX_RADIUS = 32;
 /** A bubble whose proportional radius is smaller would be invisible. */
 const MIN_RADIUS = 2;
@@ -30,14 +46,18 @@ const EDGE_FRACTION = 0.15;
 const X_AXIS: Axis = { domain: [0, 1], ticks: [] };
 
 /** Returns the function from a group to the radius that makes its area proportional to stake. */
-function createRadiusScale(groups: readonly BetTotals[], { width, height }: Size) {
+function createRadiusScale(
+  groups: readonly BetTotals[],
+  { width, height }: Size,
+  radiusFactor: number,
+) {
   const maxStakeYen = Math.max(...groups.map(({ stakeYen }) => stakeYen));
   const areaPerYen = Math.min(
     (Math.PI * MAX_RADIUS ** 2) / maxStakeYen,
     (width * height * MAX_AREA_FRACTION) / sumTotals(groups).stakeYen,
   );
   return ({ stakeYen }: BetTotals) =>
-    Math.max(MIN_RADIUS, Math.sqrt((stakeYen * areaPerYen) / Math.PI));
+    Math.max(MIN_RADIUS, radiusFactor * Math.sqrt((stakeYen * areaPerYen) / Math.PI));
 }
 
 function createBubblePlot(
@@ -45,12 +65,13 @@ function createBubblePlot(
   size: Size,
   getRadius: (group: BetTotals) => number,
 ): Plot {
-  const yAxis = createRateAxis(Math.max(...groups.map(getPlottedRate)));
+  const rates = groups.map(getPlottedRate);
+  const yAxis = createRateAxis([Math.min(...rates), Math.max(...rates)]);
   const [minRate, maxRate] = yAxis.domain;
 
   function getPaddingAt(edgeRate: number): number {
     const edgeGroups = groups.filter(
-      (group) => Math.abs(getPlottedRate(group) - edgeRate) < maxRate * EDGE_FRACTION,
+      (group) => Math.abs(getPlottedRate(group) - edgeRate) < (maxRate - minRate) * EDGE_FRACTION,
     );
     return Math.max(EDGE_PADDING, ...edgeGroups.map((group) => getRadius(group) + 2));
   }
@@ -61,30 +82,51 @@ function createBubblePlot(
   });
 }
 
-export function createBubbleLayout<Group extends BetTotals>(
+function arrangeBubbles<Group extends BetTotals>(
   groups: readonly Group[],
   size: Size,
   getLabel: (group: Group) => string,
+  { radiusFactor, isPacked }: Arrangement,
 ): BubbleLayout<Group> {
-  const getRadius = createRadiusScale(groups, size);
+  const getRadius = createRadiusScale(groups, size, radiusFactor);
   const plot = createBubblePlot(groups, size, getRadius);
-  const bounds = { ...plot.box, top: 0, bottom: size.height };
+  const bounds = { ...plot.box, top: 0, right: size.width - 1, bottom: size.height };
   const bubbles: Bubble<Group>[] = [];
 
   for (const [index, group] of sortByStake(groups).entries()) {
     const label = getLabel(group);
     const circle = {
-      x: plot.scaleX((index + 0.5) / groups.length),
+      x: plot.scaleX(isPacked ? 0.5 : (index + 0.5) / groups.length),
       y: plot.scaleY(getPlottedRate(group)),
       radius: getRadius(group),
     };
-    bubbles.push({
-      group,
-      label,
-      ...findPlacement(circle, estimateLabelWidth(label), bubbles, bounds),
-    });
+    const placement = findPlacement(circle, estimateLabelWidth(label), bubbles, bounds);
+    bubbles.push({ group, label, ...placement });
   }
   return { plot, bubbles };
+}
+
+function countMissingLabels({ bubbles }: BubbleLayout<unknown>): number {
+  return bubbles.filter(({ labelBox }) => labelBox === null).length;
+}
+
+/** Returns the first arrangement that labels every bubble, or else the one that labels most. */
+export function createBubbleLayout<Group extends BetTotals>(
+  groups: readonly Group[],
+  size: Size,
+  getLabel: (group: Group) => string,
+): BubbleLayout<Group> {
+  let bestLayout = arrangeBubbles(groups, size, getLabel, PREFERRED_ARRANGEMENT);
+  for (const arrangement of DENSER_ARRANGEMENTS) {
+    if (countMissingLabels(bestLayout) === 0) {
+      break;
+    }
+    const layout = arrangeBubbles(groups, size, getLabel, arrangement);
+    if (countMissingLabels(layout) < countMissingLabels(bestLayout)) {
+      bestLayout = layout;
+    }
+  }
+  return bestLayout;
 }
 
 /** Returns the group of the smallest bubble that contains target, or else of the nearest outline. */

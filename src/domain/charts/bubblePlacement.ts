@@ -49,16 +49,20 @@ export function findPlacement(
   placements: readonly Placement[],
   bounds: Box,
 ): Placement {
-  const labelBoxes = placements.flatMap(({ labelBox }) => labelBox ?? []);
+  const neighbors = placements.filter(
+    ({ y, radius }) =>
+      Math.abs(y - circle.y) < radius + circle.radius + 2 * (LABEL_HEIGHT + MIN_GAP),
+  );
+  const labelBoxes = neighbors.flatMap(({ labelBox }) => labelBox ?? []);
   const candidates = listCandidates(circle, bounds).filter(
     (candidate) => !labelBoxes.some((box) => hasCircleBoxOverlap(candidate, box)),
   );
   const getClearance = (candidate: Circle) =>
-    Math.min(...placements.map((placement) => calculateCircleGap(candidate, placement)));
+    Math.min(...neighbors.map((neighbor) => calculateCircleGap(candidate, neighbor)));
   const isLabelBoxFree = (box: Box) =>
     isBoxInside(box, bounds) &&
     !labelBoxes.some((otherBox) => hasBoxOverlap(box, otherBox)) &&
-    !placements.some((placement) => hasCircleBoxOverlap(placement, box));
+    !neighbors.some((neighbor) => hasCircleBoxOverlap(neighbor, box));
 
   for (const candidate of candidates) {
     const labelBox =

@@ -20,6 +20,8 @@ export interface ProfitShape {
   endPoint: Point;
 }
 
+/** From one racing weekend to the next. */
+const MAX_SLOPED_GAP_DAYS = 8;
 /** Half the width of the widest date label. */
 const MAX_RIGHT_PADDING = 26;
 /** Fits the end dot. */
@@ -37,9 +39,20 @@ export function findNearestDay(
   return findMinBy(days, (day) => Math.abs(scaleX(day.dayNumber) - x));
 }
 
+/** The line stays level through a long gap, where a slope would suggest results on days with no bet. */
+function listLinePoints(scales: Scales, days: readonly ProfitDay[]): Point[] {
+  return days.flatMap((day, index) => {
+    const point = getDayPoint(scales, day);
+    const nextDay = days[index + 1];
+    return nextDay && nextDay.dayNumber - day.dayNumber > MAX_SLOPED_GAP_DAYS
+      ? [point, { x: scales.scaleX(nextDay.dayNumber - 1), y: point.y }]
+      : point;
+  });
+}
+
 export function createProfitShape(scales: Scales, series: ProfitSeries): ProfitShape {
   const origin = { x: scales.scaleX(toDayNumber(series.originDate)), y: scales.scaleY(0) };
-  const points = [origin, ...series.days.map((day) => getDayPoint(scales, day))];
+  const points = [origin, ...listLinePoints(scales, series.days)];
   const linePath = createLinePath(downsampleLine(points));
   return {
     linePath,

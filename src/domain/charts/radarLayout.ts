@@ -19,6 +19,8 @@ export interface RadarLayout<Group> {
   size: Size;
   outerRing: Circle;
   spokes: Spoke<Group>[];
+  /** False with one or two spokes. */
+  isPolygon: boolean;
 }
 
 /** A higher return rate is drawn on the outer ring. */
@@ -76,7 +78,7 @@ export function createRadarLayout<Group extends BetTotals>(
       labelLines: layOutLabelLines(outerRing, angle, lines),
     };
   });
-  return { size, outerRing, spokes };
+  return { size, outerRing, spokes, isPolygon: spokes.length >= 3 };
 }
 
 /** Returns the group whose spoke points most nearly towards target. */

@@ -3,9 +3,15 @@ import type { Language } from '@/domain/language';
 import type { Amounts } from '@/domain/totals';
 import { STAKE_LIMITS } from '@/domain/validation';
 
-import { createAmountAxis, createLogAmountAxis, createRateAxis, getPlottedRate } from './axes';
+import {
+  createAmountAxis,
+  createLogAmountAxis,
+  createRateAxis,
+  fitTicksToWidth,
+  getPlottedRate,
+} from './axes';
 import { calculateDistance, type Point, type Size } from './geometry';
-import { createPlot, type Plot } from './plot';
+import { calculateYAxisWidth, createPlot, type Plot } from './plot';
 
 export interface RacePoint<Race> extends Point {
   race: Race;
@@ -16,6 +22,8 @@ export interface ScatterLayout<Race> {
   points: RacePoint<Race>[];
 }
 
+/** Keeps the most extreme point off the end of its axis. */
+const AXIS_MARGIN_FACTOR = 1.04;
 /** A linear axis is unreadable when most points are in this first fraction of it. */
 const CROWDED_AXIS_FRACTION = 0.05;
 
@@ -36,9 +44,11 @@ export function createScatterLayout<Race extends Amounts>(
   const isLogAxis = needsLogStakeAxis(races);
   const xAxis = isLogAxis
     ? createLogAmountAxis([STAKE_LIMITS.min, getMaxStake(races)], language)
-    : createAmountAxis([0, getMaxStake(races)], language);
+    : createAmountAxis([0, getMaxStake(races) * AXIS_MARGIN_FACTOR], language);
   const maxRate = races.reduce((max, race) => Math.max(max, getPlottedRate(race)), 0);
-  const plot = createPlot(size, xAxis, createRateAxis(maxRate));
+  const yAxis = createRateAxis([0, maxRate * AXIS_MARGIN_FACTOR]);
+  const xAxisWidth = size.width - calculateYAxisWidth(yAxis);
+  const plot = createPlot(size, fitTicksToWidth(xAxis, xAxisWidth), yAxis);
   const points = races.map((race) => ({
     race,
     x: plot.scaleX(isLogAxis ? Math.log10(race.stakeYen) : race.stakeYen),

@@ -19,7 +19,7 @@ export const analysis = {
     note: 'Among {{subject}} with at least {{minBetCount}} bets.',
     tooFewBets: {
       title: 'Too few bets to compare',
-      message: 'Comparing {{subject}} takes at least {{minBetCount}} bets on each side.',
+      message: 'A comparison needs two {{subject}} with at least {{minBetCount}} bets each.',
     },
     equal: {
       title: 'No difference so far',
@@ -66,7 +66,7 @@ export const analysis = {
     },
   },
   efficiency: {
-    details: '{{date}} · {{stake}} → {{payout}}',
+    details: '{{date}} · {{stake}}\u00a0→\u00a0{{payout}}',
     summary: 'Scatter plot of stake against return rate for {{races}}.',
     linearAxis: 'Stake per race (¥)',
     logAxis: 'Stake per race (¥, log scale)',

@@ -5,7 +5,7 @@ export const analysis: Translation<typeof english> = {
   views: {
     profit: '収支',
     betTypes: '式別',
-    efficiency: '投資効率',
+    efficiency: '効率',
     courses: '競馬場',
     heatmap: 'ヒートマップ',
   },
@@ -18,9 +18,9 @@ export const analysis: Translation<typeof english> = {
     showMore: 'もっと見る',
   },
   comparison: {
-    note: '馬券が{{minBetCount}}件以上ある{{subject}}での比較です。',
+    note: '※{{minBetCount}}件以上の{{subject}}で比較',
     tooFewBets: {
-      title: '比較できる件数がありません',
+      title: 'まだ比較できません',
       message: '{{subject}}の比較には、それぞれ{{minBetCount}}件以上の馬券が必要です。',
     },
     equal: {
@@ -43,7 +43,7 @@ export const analysis: Translation<typeof english> = {
       noWin: 'プラスの馬券はありません',
       onlyBet: '唯一の馬券がプラスでした',
       noProfit: '最高の的中で{{amount}}のプラス',
-      allOfProfit: 'プラス収支は1件の的中が支えています',
+      allOfProfit: '1件の的中でプラス収支に',
       partOfProfit: '利益の{{share}}は1件の的中から',
       result: '{{bets}}で回収率は{{returnRate}}です。',
       withoutWin:
@@ -66,7 +66,7 @@ export const analysis: Translation<typeof english> = {
     },
   },
   efficiency: {
-    details: '{{date}} · {{stake}} → {{payout}}',
+    details: '{{date}}\n{{stake}} → {{payout}}',
     summary: '{{races}}の購入金額と回収率を示す散布図。',
     linearAxis: '1レースの購入金額（円）',
     logAxis: '1レースの購入金額（円・対数目盛）',
@@ -77,9 +77,9 @@ export const analysis: Translation<typeof english> = {
     scope: '1レース{{range}}',
     insight: {
       subject: '購入金額帯',
-      smaller: '少額のレースのほうが好成績',
-      larger: '高額のレースのほうが好成績',
-      side: '{{range}}：{{bets}}で回収率{{returnRate}}',
+      smaller: '回収率は少額のレースが上',
+      larger: '回収率は高額のレースが上',
+      side: '{{range}}：{{returnRate}}（{{bets}}）',
     },
   },
   courses: {
@@ -89,10 +89,10 @@ export const analysis: Translation<typeof english> = {
     table: '競馬場別成績',
     insight: {
       subject: '競馬場',
-      largestGain: 'プラスが最も大きいのは{{course}}',
-      smallestLoss: 'マイナスが最も小さいのは{{course}}',
-      largestLoss: 'マイナスが最も大きいのは{{course}}',
-      smallestGain: 'プラスが最も小さいのは{{course}}',
+      largestGain: '最大のプラスは{{course}}',
+      smallestLoss: '最小のマイナスは{{course}}',
+      largestLoss: '最大のマイナスは{{course}}',
+      smallestGain: '最小のプラスは{{course}}',
       result: '{{bets}}で{{profit}}、回収率は{{returnRate}}です。',
       allOfProfit:
         '{{bets}}で{{profit}}。ただし最高の的中1件を除くと回収率は{{remainingRate}}です。',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
 
+import { ChartDragContext } from '@/components/charts/ChartDragContext';
 import { PeriodChips } from '@/components/period/PeriodChips';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ export function AnalysisScreen() {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [index, setIndex] = useState(0);
+  const [isDraggingChart, setIsDraggingChart] = useState(false);
   const routes = VIEWS.map((view) => ({ ...view, title: t(`analysis.views.${view.key}`) }));
 
   return (
@@ -52,18 +54,21 @@ export function AnalysisScreen() {
       <View style={styles.periods}>
         <PeriodChips />
       </View>
-      <TabView
-        lazy
-        animationEnabled={!isMotionReduced}
-        navigationState={{ index, routes }}
-        onIndexChange={setIndex}
-        renderTabBar={({ position, jumpTo }) => (
-          <ViewTabBar tabs={routes} selectedIndex={index} position={position} onSelect={jumpTo} />
-        )}
-        renderScene={({ route }) => (
-          <route.Scene isVisible={isFocused && route === routes[index]} />
-        )}
-      />
+      <ChartDragContext value={setIsDraggingChart}>
+        <TabView
+          lazy
+          swipeEnabled={!isDraggingChart}
+          animationEnabled={!isMotionReduced}
+          navigationState={{ index, routes }}
+          onIndexChange={setIndex}
+          renderTabBar={({ position, jumpTo }) => (
+            <ViewTabBar tabs={routes} selectedIndex={index} position={position} onSelect={jumpTo} />
+          )}
+          renderScene={({ route }) => (
+            <route.Scene isVisible={isFocused && route === routes[index]} />
+          )}
+        />
+      </ChartDragContext>
     </Screen>
   );
 }

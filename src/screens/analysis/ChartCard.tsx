@@ -55,7 +55,7 @@ export function ChartCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
+  card: { gap: spacing.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

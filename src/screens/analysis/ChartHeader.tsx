@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/theme';
+import { spacing, typography } from '@/constants/theme';
 
 import { BetCountLink } from './BetCountLink';
 import type { PointValues } from './pointValues';
 import { useShowBets } from './useShowBets';
+
+/** A longer figure is set smaller, so that the title stays readable. */
+const MAX_LARGE_FIGURE_LENGTH = 11;
 
 /** Shows the selected point above the chart, where no finger covers it, and opens its bets. */
 export function ChartHeader({ values }: { values: PointValues }) {
@@ -24,7 +27,10 @@ export function ChartHeader({ values }: { values: PointValues }) {
         <AppText variant="heading" numberOfLines={1} style={styles.text}>
           {values.title}
         </AppText>
-        <AppText variant="largeFigure" color={values.figureColor}>
+        <AppText
+          variant={values.figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'largeFigure'}
+          color={values.figureColor}
+        >
           {values.figure}
         </AppText>
       </View>
@@ -39,7 +45,13 @@ export function ChartHeader({ values }: { values: PointValues }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: typography.largeFigure.lineHeight,
+    marginTop: -spacing.xs,
+  },
   detailsRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
 });

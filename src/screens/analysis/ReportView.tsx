@@ -20,7 +20,7 @@ interface ReportViewProps<Report> {
 
 const SKELETON_HEIGHTS = [320, 80, 130];
 
-function NoBetsState({ icon }: { icon: Icon }) {
+function NotEnoughDataState({ icon }: { icon: Icon }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -46,7 +46,7 @@ export function ReportView<Report>({
       <View style={styles.cards}>
         <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
           {(report) =>
-            report === null ? <NoBetsState icon={emptyIcon} /> : <Content report={report} />
+            report === null ? <NotEnoughDataState icon={emptyIcon} /> : <Content report={report} />
           }
         </QueryContent>
       </View>

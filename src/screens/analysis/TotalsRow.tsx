@@ -25,6 +25,8 @@ export interface RowDescription {
 const BAR_WIDTH = 56;
 /** Puts break-even in the middle of the bar. */
 const MAX_BAR_RATE = 2 * BREAK_EVEN_RATE;
+/** A longer rate takes the width of the bar, so that the title stays readable. */
+const MAX_RATE_LENGTH_WITH_BAR = '99,999.9%'.length;
 
 export function TotalsRow({
   totals,
@@ -50,10 +52,12 @@ export function TotalsRow({
         <AppText variant="label" style={styles.text}>
           {title}
         </AppText>
-        <View style={styles.bar}>
-          <View style={[styles.fill, { width: fillWidth, backgroundColor: color }]} />
-          <View style={styles.breakEvenMark} />
-        </View>
+        {figures.returnRate.length <= MAX_RATE_LENGTH_WITH_BAR && (
+          <View style={styles.bar}>
+            <View style={[styles.fill, { width: fillWidth, backgroundColor: color }]} />
+            <View style={styles.breakEvenMark} />
+          </View>
+        )}
         <AppText variant="label" color={color} align="right" style={styles.rate}>
           {figures.returnRate}
         </AppText>
@@ -86,5 +90,5 @@ const styles = StyleSheet.create({
     height: 12,
     backgroundColor: colors.text,
   },
-  rate: { minWidth: 60 },
+  rate: { minWidth: 60, paddingLeft: spacing.xs },
 });

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, spacing } from '@/constants/theme';
-import { useNextIncompleteRace } from '@/hooks/useIncompleteRaces';
+import { useNextIncompleteRace } from '@/hooks/useNextIncompleteRace';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { CompleteRaceForm } from './CompleteRaceForm';

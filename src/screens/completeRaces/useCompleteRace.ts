@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { playSaveHaptic } from '@/components/ui/haptics';
 import type { Race, Surface } from '@/domain/race';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useUpdateRace } from '@/hooks/useIncompleteRaces';
+import { useSaveCustomRace } from '@/hooks/useRaces';
 import { useToast } from '@/hooks/useToast';
 
 /** Returns a function that saves the surface and distance of race, and offers Undo in a toast. */
@@ -11,8 +11,8 @@ export function useCompleteRace(race: Race): (surface: Surface, distanceM: numbe
   const { t } = useTranslation();
   const { language, formatDistance } = useFormatters();
   const showToast = useToast();
-  // The callbacks of mutate do not run after the form has made way for the next race.
-  const { mutateAsync: updateRace } = useUpdateRace();
+  // The callbacks of mutate do not run once the next race's form has replaced this one.
+  const { mutateAsync: updateRace } = useSaveCustomRace(race.id);
 
   function showFailure() {
     showToast({ tone: 'error', message: t('analysis.completeRaces.saveFailed') });

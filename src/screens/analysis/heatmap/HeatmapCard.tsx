@@ -29,6 +29,7 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
   const [pageIndex, setPageIndex] = useState(0);
   const selection = useSelection(cells, getCellKey, defaultCell);
   const page = getHeatmapPage(rows.length, pageIndex);
+  const pageRows = rows.slice(page.startRowIndex, page.endRowIndex);
   const { courseId, distanceCategory } = selection.item;
   const title = getCellLabel(selection.item);
   const figures = formatTotals(selection.item);
@@ -46,14 +47,13 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
       />
       <MetricToggle selectedMetric={metric} onSelect={setMetric} />
       <HeatmapGrid
-        rows={rows.slice(page.startRowIndex, page.endRowIndex)}
-        reservedRowCount={page.rowsPerPage}
+        rows={pageRows}
         metric={metric}
         summary={t('analysis.heatmap.summary', { count: rows.length })}
         selection={selection}
       />
       <HeatmapLegend metric={metric} />
-      {rows.length > page.rowsPerPage && (
+      {rows.length > pageRows.length && (
         <CoursePager page={page} courseCount={rows.length} onSelectPage={setPageIndex} />
       )}
     </Card>

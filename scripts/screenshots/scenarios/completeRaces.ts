@@ -1,0 +1,59 @@
+import { BETS_WITHOUT_DISTANCE } from '../analysisHistories';
+import { selectView } from '../analysisSteps';
+import { defineScenario, type ScenarioContext } from '../defineScenario';
+
+function defineCompleteRacesScenario(
+  stateName: string,
+  reachState: (context: ScenarioContext) => Promise<void>,
+): void {
+  defineScenario(
+    `complete-races-${stateName}`,
+    { bets: BETS_WITHOUT_DISTANCE },
+    async (context) => {
+      await selectView(context, 'heatmap');
+      await context.app.tapControl(context.t('analysis.completeRaces.title'));
+      await reachState(context);
+    },
+  );
+}
+
+async function completeRace({ app, t }: ScenarioContext): Promise<void> {
+  await app.tapControl(t('common.surfaces.dirt'), 'radio');
+  await app.tapControl('1,200', 'radio');
+}
+
+function waitForLastRace({ app, t }: ScenarioContext): Promise<void> {
+  return app.waitForText(
+    t('analysis.completeRaces.remaining', { races: t('common.raceCount', { count: 1 }) }),
+  );
+}
+
+defineCompleteRacesScenario('first', ({ app, t }) =>
+  app.waitForText(t('analysis.completeRaces.hint')),
+);
+
+defineCompleteRacesScenario('saved', async (context) => {
+  await completeRace(context);
+  await waitForLastRace(context);
+});
+
+defineCompleteRacesScenario('save-failed', async (context) => {
+  await context.app.setControls({ faults: { databaseWrite: 'fail' } });
+  await completeRace(context);
+  await context.app.waitForText(context.t('analysis.completeRaces.saveFailed'));
+});
+
+defineCompleteRacesScenario('skipped', async (context) => {
+  const { app, t } = context;
+  await app.tapControl(t('analysis.completeRaces.skip'));
+  await waitForLastRace(context);
+  await app.tapControl(t('analysis.completeRaces.skip'));
+  await app.waitForText(t('analysis.completeRaces.skipped.title'));
+});
+
+defineCompleteRacesScenario('finished', async (context) => {
+  await completeRace(context);
+  await waitForLastRace(context);
+  await completeRace(context);
+  await context.app.waitForText(context.t('analysis.completeRaces.finished.title'));
+});

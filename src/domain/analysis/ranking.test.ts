@@ -1,0 +1,58 @@
+import { createTestTotals } from '@test/testTotals';
+
+import { compareGroups, getGroupReturnRate, sortByReturnRate } from './ranking';
+
+function compareReturnRates(groups) {
+  return compareGroups(groups.map(createTestTotals), getGroupReturnRate);
+}
+
+describe('sortByReturnRate', () => {
+  it('ranks by return rate, not by profit', () => {
+    const groups = [
+      { stakeYen: 10_000, payoutYen: 15_000 },
+      { stakeYen: 100, payoutYen: 300 },
+    ];
+
+    expect(sortByReturnRate(groups).map((group) => group.stakeYen)).toEqual([100, 10_000]);
+  });
+
+  it('ranks the smaller loss first when the rates are equal', () => {
+    const groups = [5000, 200].map((stakeYen) => ({ stakeYen, payoutYen: 0 }));
+
+    expect(sortByReturnRate(groups).map((group) => group.stakeYen)).toEqual([200, 5000]);
+  });
+});
+
+describe('compareGroups', () => {
+  it('compares groups of 10 bets', () => {
+    expect(
+      compareReturnRates([
+        { betCount: 10, payoutYen: 400 },
+        { betCount: 10, payoutYen: 900 },
+      ]),
+    ).toMatchObject({
+      best: { payoutYen: 900 },
+      worst: { payoutYen: 400 },
+    });
+  });
+
+  it('makes no comparison when one side has 9 bets', () => {
+    expect(compareReturnRates([{ betCount: 50 }, { betCount: 9, payoutYen: 900 }])).toEqual({
+      kind: 'tooFewBets',
+    });
+  });
+
+  it('excludes a group of 9 bets even when it has the best result', () => {
+    expect(
+      compareReturnRates([
+        { betCount: 10 },
+        { betCount: 10, payoutYen: 900 },
+        { betCount: 9, payoutYen: 90_000 },
+      ]),
+    ).toMatchObject({ best: { payoutYen: 900 }, hasExcludedGroups: true });
+  });
+
+  it('names no best group when the results are equal', () => {
+    expect(compareReturnRates([{ betCount: 10 }, { betCount: 20 }])).toEqual({ kind: 'equal' });
+  });
+});

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { drawChart, renderAnalysis, repeatBet } from '@test/analysisActions';
+
+const TOKYO_RACE_ID = '2026-japan-cup';
+
+/** Ten lost bets at Nakayama, and ten at Tokyo of which one paid ¥20,000. */
+function createBets({ otherTokyoPayoutYen }) {
+  return [
+    ...repeatBet(10, { stakeYen: 500 }),
+    ...repeatBet(9, { raceId: TOKYO_RACE_ID, payoutYen: otherTokyoPayoutYen }),
+    { raceId: TOKYO_RACE_ID, payoutYen: 20_000 },
+  ];
+}
+
+it('selects the course with the largest stake at first', async () => {
+  await renderAnalysis('Courses', createBets({ otherTokyoPayoutYen: 0 }));
+
+  expect(await drawChart()).toHaveAccessibilityValue({
+    text: 'Tokyo, 200.0%, ¥10,000 staked · +10,000',
+  });
+});
+
+it('summarises the bubbles for a screen reader', async () => {
+  await renderAnalysis('Courses', [{}]);
+
+  expect(await drawChart()).toHaveAccessibleName(
+    'Bubble chart of return rate and total stake for 1 course.',
+  );
+});
+
+it.each([
+  [500, 'Tokyo is your most profitable course'],
+  [500, 'Nakayama cost you the most'],
+  [500, '+14,500 over 10 bets, but one ticket explains it: the rest returned 50.0%.'],
+  [1200, '+20,800 over 10 bets, and still 120.0% without your biggest win there.'],
+])(
+  'when the other Tokyo bets each paid %i, says "%s"',
+  async (otherTokyoPayoutYen, expectedText) => {
+    await renderAnalysis('Courses', createBets({ otherTokyoPayoutYen }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('calls no course profitable when every course lost', async () => {
+  await renderAnalysis('Courses', [
+    ...repeatBet(10, { stakeYen: 500 }),
+    ...repeatBet(10, { raceId: TOKYO_RACE_ID }),
+  ]);
+
+  expect(await screen.findByText('You lost least at Nakayama')).toBeOnTheScreen();
+});

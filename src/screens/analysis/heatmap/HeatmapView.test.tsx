@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { RACECOURSES } from '@/domain/masterData';
+import { findChartHeader, renderAnalysis, repeatBet } from '@test/analysisActions';
+import { pressButton, selectOption } from '@test/userActions';
+
+const SHORT_BET = { race: { courseId: 'tokyo', raceNumber: 1, distanceM: 1400 }, payoutYen: 2500 };
+const LONG_BET = { race: { courseId: 'tokyo', raceNumber: 2, distanceM: 2400 }, stakeYen: 600 };
+
+function findCell(title) {
+  return screen.findByRole('radio', { name: new RegExp(`^${title},`) });
+}
+
+it('acceptance 7: bets at 1,400 m and 2,400 m colour the short and long cells and leave the medium cell grey', async () => {
+  await renderAnalysis('Heatmap', [SHORT_BET, LONG_BET]);
+
+  expect(await findCell('Tokyo · Short')).toHaveStyle({ backgroundColor: 'rgba(18, 128, 84, 1)' });
+  expect(await findCell('Tokyo · Medium')).toHaveStyle({ backgroundColor: '#45454D' });
+  expect(await findCell('Tokyo · Long')).toHaveStyle({ backgroundColor: 'rgba(184, 62, 58, 1)' });
+});
+
+it('shows "—" in a cell with no stake', async () => {
+  await renderAnalysis('Heatmap', [SHORT_BET]);
+
+  expect(await findCell('Tokyo · Medium')).toHaveTextContent('—');
+});
+
+it('shows the values of a pressed cell in the header', async () => {
+  const { user } = await renderAnalysis('Heatmap', [SHORT_BET, LONG_BET]);
+
+  await user.press(await findCell('Tokyo · Long'));
+
+  expect(await findChartHeader()).toHaveTextContent(/^Tokyo · Long0\.0%.*−600/);
+});
+
+it('switches the cells to the hit rate', async () => {
+  const { user } = await renderAnalysis('Heatmap', [SHORT_BET]);
+
+  await selectOption(user, 'Hit rate');
+
+  expect(await findCell('Tokyo · Short')).toHaveTextContent('100.0%');
+});
+
+it.each(['Strongest: Tokyo · Short', 'Weakest: Tokyo · Long'])(
+  'says "%s"',
+  async (expectedTitle) => {
+    await renderAnalysis('Heatmap', [...repeatBet(10, SHORT_BET), ...repeatBet(10, LONG_BET)]);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
+
+it('counts the bets on races with no distance in a note', async () => {
+  await renderAnalysis('Heatmap', [SHORT_BET, ...repeatBet(3, { race: { distanceM: null } })]);
+
+  expect(
+    await screen.findByRole('button', {
+      name: '1 race has no distance, Add its distance to count 3 bets here.',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the courses with smaller stakes on the next page', async () => {
+  const bets = RACECOURSES.slice(0, 8).map(({ id }, index) => ({
+    race: { courseId: id },
+    stakeYen: 100 * (index + 1),
+  }));
+  const { user } = await renderAnalysis('Heatmap', bets);
+
+  await pressButton(user, 'Next courses');
+
+  expect(await findCell('Sapporo · Medium')).toBeOnTheScreen();
+});

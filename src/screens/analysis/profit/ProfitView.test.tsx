@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  drawChart,
+  findChartHeader,
+  renderAnalysis,
+  repeatBet,
+  stepChart,
+} from '@test/analysisActions';
+import { pressButton } from '@test/userActions';
+
+const BETS = [
+  { race: { date: '2026-11-29' }, stakeYen: 1000, payoutYen: 6000 },
+  { race: { date: '2026-12-27' }, stakeYen: 3600 },
+];
+
+function findMonthRows() {
+  return screen.findAllByRole('button', { name: /^\w+ \d{4}, / });
+}
+
+it('acceptance 5: the final point of the line equals the total profit', async () => {
+  await renderAnalysis('Profit', BETS);
+
+  expect(await drawChart()).toHaveAccessibilityValue({
+    text: 'Cumulative profit, +1,400, Dec 27, 2026 · day −3,600',
+  });
+});
+
+it('summarises the line for a screen reader', async () => {
+  await renderAnalysis('Profit', BETS);
+
+  expect(await drawChart()).toHaveAccessibleName(
+    'Line chart of cumulative profit, Nov 29 – Dec 27, 2026. It ends at +1,400 after 2 bets.',
+  );
+});
+
+it('lets a screen reader step to the previous day', async () => {
+  await renderAnalysis('Profit', BETS);
+
+  await stepChart('decrement');
+
+  expect(await findChartHeader()).toHaveTextContent(/\+5,000Nov 29, 2026/);
+});
+
+it.each([
+  'Best day +5,000, Nov 29, 2026, 1 bet',
+  'Worst day −3,600, Dec 27, 2026, 1 bet',
+  'Max drawdown ¥3,600, Dec 27, 2026, 1 bet',
+  'November 2026, 1 bet, profit +5,000, hit rate 100.0%, return rate 600.0%',
+])('shows "%s"', async (name) => {
+  await renderAnalysis('Profit', BETS);
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('states the return rate without the biggest win', async () => {
+  await renderAnalysis('Profit', [...repeatBet(10, { payoutYen: 800 }), { payoutYen: 14_000 }]);
+
+  expect(
+    await screen.findByText(
+      'Without your biggest win, your return rate is 80.0% over 10 bets instead of 200.0%.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('says so when no ticket made a profit', async () => {
+  await renderAnalysis('Profit', repeatBet(2, {}));
+
+  expect(await screen.findByText('No ticket has made a profit')).toBeOnTheScreen();
+});
+
+it('ranks the months by return rate on request', async () => {
+  const { user } = await renderAnalysis('Profit', BETS);
+
+  await pressButton(user, 'Change order: Newest first');
+
+  expect((await findMonthRows())[0]).toHaveTextContent(/^November 2026/);
+});
+
+describe('with 14 months of bets', () => {
+  const bets = Array.from({ length: 14 }, (_, index) => ({
+    race: { date: `${2010 + index}-03-01` },
+  }));
+
+  it('mounts 12 rows at first', async () => {
+    await renderAnalysis('Profit', bets);
+
+    expect(await findMonthRows()).toHaveLength(12);
+  });
+
+  it('adds the other rows on "Show more"', async () => {
+    const { user } = await renderAnalysis('Profit', bets);
+
+    await pressButton(user, 'Show more');
+
+    expect(await findMonthRows()).toHaveLength(14);
+  });
+});

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderAnalysis } from '@test/analysisActions';
+import { fillField, pressButton, selectOption } from '@test/userActions';
+
+async function renderCompleteRaces(raceNumbers) {
+  const bets = raceNumbers.map((raceNumber) => ({
+    race: { raceNumber, surface: null, distanceM: null },
+  }));
+  const renderResult = await renderAnalysis('Heatmap', bets);
+  await pressButton(renderResult.user, 'Add distances');
+  return renderResult;
+}
+
+async function selectDirt1200(user) {
+  await selectOption(user, 'Dirt');
+  await selectOption(user, '1,200');
+}
+
+it('moves to the next race after two taps', async () => {
+  const { user } = await renderCompleteRaces([1, 2]);
+
+  await selectDirt1200(user);
+
+  expect(await screen.findByText('Nakayama 2R')).toBeOnTheScreen();
+});
+
+it('accepts the distance before the surface', async () => {
+  const { user } = await renderCompleteRaces([1]);
+
+  await selectOption(user, '1,200');
+  await selectOption(user, 'Turf');
+
+  expect(await screen.findByText('Nakayama 1R: Turf 1,200 m')).toBeOnTheScreen();
+});
+
+it('counts a completed race in the heatmap', async () => {
+  const { user } = await renderCompleteRaces([1]);
+
+  await selectDirt1200(user);
+  await pressButton(user, 'Done');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Nakayama · Short, 0.0%, 1 bet' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['1150', 'Nakayama 1R: Dirt 1,150 m'],
+  ['50', /200 m.*5,000 m/],
+])('answers Save with a typed distance of %s by showing %s', async (distanceText, expectedText) => {
+  const { user } = await renderCompleteRaces([1]);
+  await selectOption(user, 'Dirt');
+
+  await fillField(user, 'Distance', distanceText);
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('returns to the race on Undo', async () => {
+  const { user } = await renderCompleteRaces([1, 2]);
+  await selectDirt1200(user);
+  await screen.findByText('Nakayama 2R');
+
+  await pressButton(user, 'Undo');
+
+  expect(await screen.findByText('Nakayama 1R')).toBeOnTheScreen();
+});
+
+it('offers the skipped races again after the last race', async () => {
+  const { user } = await renderCompleteRaces([1]);
+  await pressButton(user, 'Skip');
+
+  await pressButton(user, 'Review skipped races');
+
+  expect(await screen.findByText('Nakayama 1R')).toBeOnTheScreen();
+});
+
+it('keeps the selection when saving fails', async () => {
+  const { user, faultInjector } = await renderCompleteRaces([1]);
+  faultInjector.failOnSql(/INSERT INTO races/);
+
+  await selectDirt1200(user);
+  await screen.findByText('Could not save the race. Try again.');
+
+  expect(screen.getByRole('radio', { name: '1,200' })).toBeChecked();
+});
