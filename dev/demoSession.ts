@@ -1,11 +1,8 @@
-import { DAY_MS } from '@/domain/dates';
 import type { AppServices } from '@/services/appServices';
 import { storeSession } from '@/services/session/sessionStorage';
 
 import { getDemoCredentialId } from './demoAccount';
 import { createLoginCredential } from './passkeys/fakePasskeyClient';
-
-const SESSION_DURATION_MS = 90 * DAY_MS;
 
 /** Leaves the device as a sign-in to the demo account would: with a session and a database. */
 export async function storeDemoSession(services: AppServices): Promise<void> {
@@ -19,6 +16,6 @@ export async function storeDemoSession(services: AppServices): Promise<void> {
   await storeSession(services.secureStorage, {
     ...session,
     refreshedAtMs: timeMs,
-    expiresAtMs: timeMs + SESSION_DURATION_MS,
+    expiresAtMs: timeMs + (session.expiresAtMs - Date.now()),
   });
 }

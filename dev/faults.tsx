@@ -7,9 +7,7 @@ const NEWER_SCHEMA_SQL = 'SELECT 999 AS user_version';
 type FaultPoint =
   | 'databaseOpen'
   | 'databaseDelete'
-  /** Every SELECT, including those that open the database. */
-  | 'databaseRead'
-  /** Every SELECT that names the bets table. */
+  /** Every SELECT that names the bets table, so that the database still opens. */
   | 'betsRead'
   | 'databaseWrite'
   | 'fileRead'
@@ -49,8 +47,7 @@ export function injectFaults(services: AppServices, getFaults: () => Faults): Ap
         if (sql === 'PRAGMA user_version' && getFaults().databaseSchema === 'newer') {
           return connection.getAllAsync<Row>(NEWER_SCHEMA_SQL, []);
         }
-        const readRows = () =>
-          runWithFault('databaseRead', () => connection.getAllAsync<Row>(sql, params));
+        const readRows = () => connection.getAllAsync<Row>(sql, params);
         return /\bbets\b/.test(sql) ? runWithFault('betsRead', readRows) : readRows();
       },
     };

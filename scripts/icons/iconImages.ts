@@ -13,7 +13,7 @@ const NAIL_HOLES = [
   { x: 212, y: 48 },
 ];
 
-/** Draws the horseshoe at the centre. At scale 1 it fits a circle of 72% of the icon's width. */
+/** Draws the horseshoe at the centre. At scale 1 it fits a circle of 73% of the icon's width. */
 function drawHorseshoe(color: string, scale: number): string {
   const holes = NAIL_HOLES.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="19" />`).join('');
   const half = `<path d="${HALF_PATH}" fill="white" stroke="white" stroke-width="22" stroke-linejoin="round" />${holes}`;
