@@ -8,14 +8,9 @@ import {
   STAKE_LIMITS,
 } from '@/domain/validation';
 
-import {
-  type CellResult,
-  createCellReader,
-  getCell,
-  memoizeReader,
-  type RowReader,
-} from './cellReader';
+import { type CellResult, getCell, parseCell, type RowReader } from './cellReader';
 import type { Column, ColumnIndexes } from './columns';
+import { memoizeReader } from './memoizeReader';
 
 /** stakeYen is net of refundYen, so it is 0 for a fully refunded ticket. */
 export interface TicketAmounts extends Amounts {
@@ -83,30 +78,31 @@ function subtractRefund(
     : { isValid: false, column: refundColumn, reason: 'unclearRefund' };
 }
 
-export function createAmountsReader(indexes: ColumnIndexes): RowReader<TicketAmounts> {
+function readAmountCells(
+  cells: readonly string[],
+  indexes: ColumnIndexes,
+): CellResult<TicketAmounts> {
+  const stake = parseCell(cells, indexes, 'stake', parseTotalStake);
+  if (!stake.isValid) {
+    return stake;
+  }
   const payoutColumn = 'payout' in indexes ? 'payout' : 'payoutOrRefund';
-  const readStake = createCellReader(indexes, 'stake', parseTotalStake);
-  const readPayout = createCellReader(indexes, payoutColumn, parsePayout);
-  const readRefund = createCellReader(indexes, 'refund', parsePayout);
+  const payout = parseCell(cells, indexes, payoutColumn, parsePayout);
+  if (!payout.isValid) {
+    return payout;
+  }
+  if (payoutColumn === 'payout') {
+    const refund = parseCell(cells, indexes, 'refund', parsePayout);
+    return refund.isValid
+      ? subtractRefund(stake.value, payout.value, refund.value, 'refund')
+      : refund;
+  }
+  const refundYen = findRefund(payout.value, cells, indexes);
+  return refundYen === null
+    ? { isValid: false, column: payoutColumn, reason: 'unclearRefund' }
+    : subtractRefund(stake.value, payout.value - refundYen, refundYen, payoutColumn);
+}
 
-  return memoizeReader(indexes, AMOUNT_COLUMNS, (cells) => {
-    const stake = readStake(cells);
-    if (!stake.isValid) {
-      return stake;
-    }
-    const payout = readPayout(cells);
-    if (!payout.isValid) {
-      return payout;
-    }
-    if (payoutColumn === 'payout') {
-      const refund = readRefund(cells);
-      return refund.isValid
-        ? subtractRefund(stake.value, payout.value, refund.value, 'refund')
-        : refund;
-    }
-    const refundYen = findRefund(payout.value, cells, indexes);
-    return refundYen === null
-      ? { isValid: false, column: payoutColumn, reason: 'unclearRefund' }
-      : subtractRefund(stake.value, payout.value - refundYen, refundYen, payoutColumn);
-  });
+export function createAmountsReader(indexes: ColumnIndexes): RowReader<TicketAmounts> {
+  return memoizeReader(indexes, AMOUNT_COLUMNS, (cells) => readAmountCells(cells, indexes));
 }

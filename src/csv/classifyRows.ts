@@ -3,7 +3,7 @@ import { processInBatches, type ProgressReporter, scaleProgress } from '@/domain
 
 import { compareBets, type ResultPair } from './compareBets';
 import type { ImportBet } from './importRecords';
-import { matchRaces, type Meetings } from './matchRaces';
+import { matchRaces, type RacesByDate } from './matchRaces';
 import type { TicketFile } from './readFiles';
 
 interface ClassifiedRows {
@@ -51,12 +51,12 @@ async function compareRows(
 }
 
 /**
- * Compares each of files with the bets in meetings and with the files before it. A file is never
+ * Compares each of files with the bets in racesByDate and with the files before it. A file is never
  * compared with itself, so its equal rows are separate tickets.
  */
 export async function classifyRows(
   files: readonly TicketFile[],
-  meetings: Meetings,
+  racesByDate: RacesByDate,
   areSameTickets: boolean,
   reportProgress: ProgressReporter,
 ): Promise<ClassifiedRows> {
@@ -70,7 +70,7 @@ export async function classifyRows(
       (index + 1) / files.length,
     );
     previousNewRows.forEach((row) => row.race.bets.push(row));
-    const rows = await matchRaces(file, meetings, scaleProgress(reportFile, 0, 0.4));
+    const rows = await matchRaces(file, racesByDate, scaleProgress(reportFile, 0, 0.4));
     const fileRows = await compareRows(rows, areSameTickets, scaleProgress(reportFile, 0.4, 1));
 
     allRows.newRows = allRows.newRows.concat(fileRows.newRows);

@@ -5,7 +5,7 @@ import type { ProgressReporter } from '@/domain/progress';
 import { classifyRows } from './classifyRows';
 import type { ResultPair } from './compareBets';
 import { collectChanges, type ImportChanges } from './importChanges';
-import { copyStoredRecords, getMeetingKey, type ImportBet } from './importRecords';
+import { copyStoredRecords, type ImportBet } from './importRecords';
 import { applyRaceNumber } from './matchRaces';
 import { listRaceQuestions, type RaceAnswers, type RaceQuestion } from './raceQuestions';
 import type { TicketFile } from './readFiles';
@@ -45,14 +45,14 @@ export async function createImportPreview(
   answers: ImportAnswers,
   reportProgress: ProgressReporter,
 ): Promise<ImportPreview> {
-  const meetings = groupBy(copyStoredRecords(stored), getMeetingKey);
+  const racesByDate = groupBy(copyStoredRecords(stored), (race) => race.date);
   await reportProgress(0);
   const raceQuestions = listRaceQuestions(files, stored, answers.raceNumbers);
-  raceQuestions.forEach((question) => applyRaceNumber(meetings, question));
+  raceQuestions.forEach((question) => applyRaceNumber(racesByDate, question));
 
   const { newRows, duplicateRows, resultPairs } = await classifyRows(
     files,
-    meetings,
+    racesByDate,
     answers.areSameTickets,
     reportProgress,
   );

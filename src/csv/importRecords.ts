@@ -18,11 +18,6 @@ export interface ImportBet extends Ticket {
   storedBet?: StoredBet;
 }
 
-/** A meeting is one day of racing at one course. Only races of one meeting can be the same race. */
-export function getMeetingKey({ date, courseId }: RaceDetails): string {
-  return date + courseId;
-}
-
 export function createImportRace(details: RaceDetails, storedRace: Race | null): ImportRace {
   const { date, courseId, raceNumber, name, grade, surface, distanceM } = details;
   const source = storedRace?.source ?? 'custom';

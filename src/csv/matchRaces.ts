@@ -1,23 +1,29 @@
+import type { IsoDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
 import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
 
-import { createImportRace, getMeetingKey, type ImportBet, type ImportRace } from './importRecords';
+import { createImportRace, type ImportBet, type ImportRace } from './importRecords';
 import type { RaceQuestion } from './raceQuestions';
 import type { TicketFile } from './readFiles';
 
-/** The stored races and those that the import creates, by getMeetingKey. */
-export type Meetings = Map<string, ImportRace[]>;
+/** The stored races and those that the import creates. */
+export type RacesByDate = Map<IsoDate, ImportRace[]>;
 
 /** Numbers a master race as the user confirmed. A custom race of that number counts as it too. */
-export function applyRaceNumber(meetings: Meetings, { race, raceNumber }: RaceQuestion): void {
-  const races = meetings.get(getMeetingKey(race)) ?? [];
+export function applyRaceNumber(
+  racesByDate: RacesByDate,
+  { race, raceNumber }: RaceQuestion,
+): void {
+  const races = racesByDate.get(race.date) ?? [];
   const masterRace = races.find(({ storedRace }) => storedRace === race);
   if (!masterRace || raceNumber === null) {
     return;
   }
-  const customRace = races.find((candidate) => candidate.raceNumber === raceNumber);
+  const customRace = races.find(
+    (other) => other.courseId === race.courseId && other.raceNumber === raceNumber,
+  );
   if (customRace) {
     masterRace.bets = masterRace.bets.concat(customRace.bets);
     races.splice(races.indexOf(customRace), 1);
@@ -26,82 +32,67 @@ export function applyRaceNumber(meetings: Meetings, { race, raceNumber }: RaceQu
 }
 
 /**
- * Returns true when file shows that description and race are two races, although findSameRace
- * matched them by name because only one has a number.
+ * Returns a check of two races that findSameRace matched by name, because only one has a number.
+ * The check is true when the other rows of file show that they are two races.
  */
-function isDistinctInFile(
-  description: RaceDetails,
-  race: ImportRace,
-  fileRaces: RaceDetails[],
-  file: TicketFile,
-) {
-  const unnumberedRace = description.raceNumber === null ? description : race;
-  const numbers = fileRaces
-    .filter((fileRace) => fileRace.raceNumber !== null && findSameRace(unnumberedRace, [fileRace]))
-    .map((fileRace) => fileRace.raceNumber);
-  const isListedSeparately =
-    file.hasExactRaces && race.source === 'custom' && numbers.includes(race.raceNumber);
-  return isListedSeparately || new Set(numbers).size > 1;
-}
+function createDistinctnessCheck(file: TicketFile) {
+  let fileRacesByDate: Map<IsoDate, RaceDetails[]> | undefined;
 
-function findRace(
-  description: RaceDetails,
-  races: ImportRace[],
-  fileRaces: RaceDetails[],
-  file: TicketFile,
-): ImportRace | null {
-  const race = findSameRace(description, races);
-  const isMatchByName = race !== null && race.raceNumber !== description.raceNumber;
-  return isMatchByName && isDistinctInFile(description, race, fileRaces, file) ? null : race;
+  return (fileRace: RaceDetails, race: ImportRace): boolean => {
+    fileRacesByDate ??= groupBy(file.races, ({ date }) => date);
+    const unnumberedRace = fileRace.raceNumber === null ? fileRace : race;
+    const numbersOfName = (fileRacesByDate.get(race.date) ?? [])
+      .filter((other) => other.raceNumber !== null && findSameRace(unnumberedRace, [other]))
+      .map((other) => other.raceNumber);
+    const isListedSeparately =
+      file.hasExactRaces && race.source === 'custom' && numbersOfName.includes(race.raceNumber);
+    return isListedSeparately || new Set(numbersOfName).size > 1;
+  };
 }
 
 /** A master race keeps the number only for the rest of this import. */
-function completeRace(race: ImportRace, description: RaceDetails): void {
+function completeRace(race: ImportRace, fileRace: RaceDetails): void {
   if (race.source === 'master') {
-    race.raceNumber ??= description.raceNumber;
+    race.raceNumber ??= fileRace.raceNumber;
   } else {
-    Object.assign(race, completeRaceDetails(race, description));
+    Object.assign(race, completeRaceDetails(race, fileRace));
   }
 }
 
-/** An unnumbered race is matched last, when every race that its name could fit is known. */
-function sortUnnumberedLast(races: RaceDetails[]): RaceDetails[] {
-  const unnumberedRaces = races.filter((race) => race.raceNumber === null);
-  return unnumberedRaces.length === 0
-    ? races
-    : [...races.filter((race) => race.raceNumber !== null), ...unnumberedRaces];
-}
-
-/** Returns the tickets of file as bets on the races in meetings, to which it adds any new race. */
+/** Returns the tickets of file as bets on the races in racesByDate, to which it adds new races. */
 export async function matchRaces(
   file: TicketFile,
-  meetings: Meetings,
+  racesByDate: RacesByDate,
   reportProgress: ProgressReporter,
 ): Promise<ImportBet[]> {
+  const areDistinct = createDistinctnessCheck(file);
   const matches = new Map<RaceDetails, ImportRace>();
 
-  function matchMeeting([meetingKey, fileRaces]: [string, RaceDetails[]]) {
-    const races = meetings.get(meetingKey) ?? [];
-    meetings.set(meetingKey, races);
-    sortUnnumberedLast(fileRaces).forEach((description) => {
-      let race = findRace(description, races, fileRaces, file);
-      if (race) {
-        completeRace(race, description);
-      } else {
-        race = createImportRace(description, null);
-        races.push(race);
-      }
-      matches.set(description, race);
-    });
+  function findOrAddRace(fileRace: RaceDetails): ImportRace {
+    const races = racesByDate.get(fileRace.date) ?? [];
+    const race = findSameRace(fileRace, races);
+    if (race && (race.raceNumber === fileRace.raceNumber || !areDistinct(fileRace, race))) {
+      completeRace(race, fileRace);
+      return race;
+    }
+    const newRace = createImportRace(fileRace, null);
+    races.push(newRace);
+    racesByDate.set(fileRace.date, races);
+    return newRace;
   }
 
-  const fileMeetings = [...groupBy(file.races, getMeetingKey)];
-  await processInBatches(fileMeetings, reportProgress, (batch) => batch.forEach(matchMeeting));
+  // An unnumbered race is matched last, when every race that its name could fit is known.
+  const orderedRaces = file.races
+    .filter((race) => race.raceNumber !== null)
+    .concat(file.races.filter((race) => race.raceNumber === null));
+  await processInBatches(orderedRaces, reportProgress, (batch) =>
+    batch.forEach((fileRace) => matches.set(fileRace, findOrAddRace(fileRace))),
+  );
 
   return file.tickets.map((ticket) => {
     const race = matches.get(ticket.race);
     if (!race) {
-      throw new Error(`file.races lacks the race of a ticket dated ${ticket.race.date}`);
+      throw new Error('A ticket has a race that is not in file.races');
     }
     return { ...ticket, race };
   });

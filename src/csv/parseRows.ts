@@ -5,9 +5,6 @@ import type { ProgressReporter } from '@/domain/progress';
 import type { Header } from './findHeader';
 import type { Refusal } from './refusal';
 
-/** rowNumber is the one that a spreadsheet shows: a line break within a cell does not count. */
-type RowHandler = (cells: readonly string[], rowNumber: number) => void;
-
 const MAX_ROW_COUNT = 200_000;
 /** The number of characters that are parsed between two progress reports. */
 const CHUNK_LENGTH = 50_000;
@@ -24,7 +21,7 @@ export function normalizeLineEndings(text: string): string {
 export function parseRows(
   text: string,
   header: Header,
-  handleRow: RowHandler,
+  handleRow: (cells: readonly string[]) => void,
   reportProgress: ProgressReporter,
 ): Promise<Refusal | null> {
   let rowCount = 0;
@@ -35,7 +32,7 @@ export function parseRows(
     if (errorRowIndex !== undefined) {
       return { reason: 'unclosedQuote', rowNumber: rowCount + errorRowIndex + 1 };
     }
-    data.forEach((cells, index) => handleRow(cells, rowCount + index + 1));
+    data.forEach(handleRow);
     rowCount += data.length;
     return rowCount - (header.rowIndex + 1) > MAX_ROW_COUNT
       ? { reason: 'tooManyRows', maxRowCount: MAX_ROW_COUNT }

@@ -4,7 +4,6 @@ import { listMasterRaces } from '@/domain/masterData';
 import type { Race, RaceDetails } from '@/domain/race';
 import { findSameRace, getTypedName } from '@/domain/raceIdentity';
 
-import { getMeetingKey } from './importRecords';
 import type { TicketFile } from './readFiles';
 import type { Ticket } from './ticketReader';
 
@@ -19,6 +18,11 @@ export interface RaceQuestion {
 
 /** The answers that the user gave, by master race id. */
 export type RaceAnswers = Readonly<Record<string, number | null>>;
+
+/** A meeting is one day of racing at one course. */
+function getMeetingKey({ date, courseId }: RaceDetails): string {
+  return `${date} ${courseId}`;
+}
 
 function isOnlyNumber(race: RaceDetails): boolean {
   return getTypedName(race) === '';

@@ -3,15 +3,10 @@ import type { RaceDetails } from '@/domain/race';
 import { createCustomRaceName, parseRaceNumber } from '@/domain/raceIdentity';
 import { parseRaceName } from '@/domain/validation';
 
-import {
-  type CellResult,
-  getCell,
-  memoizeLastRow,
-  memoizeReader,
-  type RowReader,
-} from './cellReader';
+import { type CellResult, getCell, parseCell, type RowReader } from './cellReader';
 import type { Column, ColumnIndexes } from './columns';
 import { unescapeFormula } from './formulaEscaping';
+import { memoizeLastRow, memoizeReader } from './memoizeReader';
 import {
   findGrade,
   findSurface,
@@ -27,13 +22,13 @@ function readIdentityCells(
   cells: readonly string[],
   indexes: ColumnIndexes,
 ): CellResult<Pick<RaceDetails, 'courseId' | 'raceNumber' | 'name'>> {
-  const course = parseCourse(getCell(cells, indexes.course));
+  const course = parseCell(cells, indexes, 'course', parseCourse);
   if (!course.isValid) {
-    return { ...course, column: 'course' };
+    return course;
   }
-  const statedNumber = parseOptionalRaceNumber(getCell(cells, indexes.raceNumber));
+  const statedNumber = parseCell(cells, indexes, 'raceNumber', parseOptionalRaceNumber);
   if (!statedNumber.isValid) {
-    return { ...statedNumber, column: 'raceNumber' };
+    return statedNumber;
   }
 
   const { courseId, foreignCourseName } = course.value;
@@ -54,9 +49,9 @@ function readConditionCells(
   cells: readonly string[],
   indexes: ColumnIndexes,
 ): CellResult<Pick<RaceDetails, 'grade' | 'surface' | 'distanceM'>> {
-  const distance = parseOptionalDistance(getCell(cells, indexes.distance));
+  const distance = parseCell(cells, indexes, 'distance', parseOptionalDistance);
   if (!distance.isValid) {
-    return { ...distance, column: 'distance' };
+    return distance;
   }
   const grade = findGrade(getCell(cells, indexes.grade));
   const surface = findSurface(getCell(cells, indexes.surface)) ?? distance.value.surface;

@@ -11,6 +11,7 @@ import { findSplitValue, isEmptyRow, isHeaderRow, isRepeatedHeader, isTotalRow }
 import { createTicketReader, type Ticket } from './ticketReader';
 
 export interface InvalidRow extends CellError {
+  /** As a spreadsheet shows it: a line break within a cell does not count. */
   rowNumber: number;
   /** The text that was rejected. */
   value: string;
@@ -24,8 +25,6 @@ export interface TicketRows {
   races: RaceDetails[];
   invalidRows: InvalidRow[];
 }
-
-const SPLIT_VALUE_ERROR = { isValid: false, column: 'note', reason: 'extraCells' } as const;
 
 function isIgnoredRow(cells: readonly string[], rowNumber: number, header: Header): boolean {
   return (
@@ -48,23 +47,34 @@ async function readRows(
   const races: RaceDetails[] = [];
   const invalidRows: InvalidRow[] = [];
   const headerRowNumbers: number[] = [];
+  let rowNumber = 0;
 
-  function readRow(cells: readonly string[], rowNumber: number) {
-    const splitValue = findSplitValue(cells, header);
-    const ticket = splitValue === null ? readTicket(cells) : SPLIT_VALUE_ERROR;
+  function rejectRow(cells: readonly string[], { column, reason }: CellError, value: string) {
+    if (isIgnoredRow(cells, rowNumber, header)) {
+      return;
+    }
+    const raceText = getCell(cells, indexes.raceName) || getCell(cells, indexes.raceNumber);
+    invalidRows.push({ rowNumber, column, value, reason, raceText });
+    if (isHeaderRow(cells, header)) {
+      headerRowNumbers.push(rowNumber);
+    }
+  }
+
+  function readRow(cells: readonly string[]) {
+    rowNumber += 1;
+    const splitValue = cells.length > header.cells.length && findSplitValue(cells, header);
+    if (splitValue) {
+      rejectRow(cells, { column: splitValue.column, reason: 'extraCells' }, splitValue.text);
+      return;
+    }
+    const ticket = readTicket(cells);
     if (ticket.isValid) {
       tickets.push(ticket.value);
-      if (ticket.value.race !== races.at(-1)) {
+      if (ticket.value.race !== races[races.length - 1]) {
         races.push(ticket.value.race);
       }
-    } else if (!isIgnoredRow(cells, rowNumber, header)) {
-      const { column, reason } = ticket;
-      const value = splitValue ?? getCell(cells, indexes[column]);
-      const raceText = getCell(cells, indexes.raceName) || getCell(cells, indexes.raceNumber);
-      invalidRows.push({ rowNumber, column, value, reason, raceText });
-      if (isHeaderRow(cells, header)) {
-        headerRowNumbers.push(rowNumber);
-      }
+    } else {
+      rejectRow(cells, ticket, getCell(cells, indexes[ticket.column]));
     }
   }
 

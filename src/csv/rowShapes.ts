@@ -2,13 +2,12 @@ import { foldText } from '@/domain/textFolding';
 import { parseYen } from '@/domain/validation';
 
 import { getCell } from './cellReader';
-import { mapColumns, normalizeHeader } from './columns';
+import { type Column, mapColumns, normalizeHeader } from './columns';
 import type { Header } from './findHeader';
 
 const TOTAL_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|sum|計):?$|[合小総累月年]計/;
 const DIGIT_PATTERN = /\d/;
-const LEADING_DIGITS_PATTERN = /^[¥￥\\]?[1-9]\d{0,2}$/;
-const DIGIT_GROUP_PATTERN = /^\d{3}円?$/;
+const GROUPED_NUMBER_PATTERN = /^\D*[1-9]\d{0,2},\d{3}円?$/;
 
 /** Returns true for an empty row, and for one that holds only a spreadsheet's unused formulas. */
 export function isEmptyRow(cells: readonly string[], { columnIndexes }: Header): boolean {
@@ -43,26 +42,26 @@ export function isHeaderRow(cells: readonly string[], { columnIndexes }: Header)
 }
 
 /**
- * Returns the text that an unquoted delimiter split over several cells, or null when there is none.
- * A payout of `10,500` without quotes would otherwise be read as 10.
+ * For a row with more cells than header, returns the value that an unquoted delimiter split, or null
+ * when the row only ends in empty cells. A payout of `10,500` would otherwise be read as 10.
  */
-export function findSplitValue(cells: readonly string[], header: Header): string | null {
-  const columnCount = header.cells.length;
-  if (cells.length <= columnCount) {
-    return null;
+export function findSplitValue(
+  cells: readonly string[],
+  header: Header,
+): { column: Column; text: string } | null {
+  const indexes = header.columnIndexes;
+  for (const column of ['stake', 'payout'] as const) {
+    const index = indexes[column];
+    // A stake of 500 before a payout of 800 is not a stake of 500,800.
+    if (index !== undefined && index + 1 !== indexes.payout) {
+      const text = cells.slice(index, index + 2).join(header.delimiter);
+      if (GROUPED_NUMBER_PATTERN.test(text)) {
+        return { column, text };
+      }
+    }
   }
-  const { stake, payout } = header.columnIndexes;
-  const amountIndex = [stake, payout].find(
-    (index) =>
-      index !== undefined &&
-      LEADING_DIGITS_PATTERN.test(getCell(cells, index)) &&
-      DIGIT_GROUP_PATTERN.test(getCell(cells, index + 1)) &&
-      // A stake of 500 may be followed by a payout of 800.
-      index + 1 !== payout,
-  );
-  if (amountIndex !== undefined && header.delimiter === ',') {
-    return cells.slice(amountIndex, amountIndex + 2).join(',');
-  }
-  const hasExtraText = cells.slice(columnCount).some((cell) => cell.trim() !== '');
-  return hasExtraText ? cells.slice(columnCount - 1).join(header.delimiter) : null;
+  const lastCells = cells.slice(header.cells.length - 1);
+  return lastCells.slice(1).some((cell) => cell.trim() !== '')
+    ? { column: 'note', text: lastCells.join(header.delimiter) }
+    : null;
 }

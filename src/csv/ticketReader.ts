@@ -5,9 +5,10 @@ import { parseNote } from '@/domain/validation';
 
 import { createAmountsReader, type TicketAmounts } from './amountCells';
 import { parseBetType } from './betTypeCell';
-import { createCellReader, getCell, memoizeReader, type RowReader } from './cellReader';
+import { createCellReader, getCell, type RowReader } from './cellReader';
 import type { ColumnIndexes } from './columns';
 import { unescapeFormula } from './formulaEscaping';
+import { memoizeReader } from './memoizeReader';
 import { createRaceReader } from './raceReader';
 
 /** The content of a valid row. */

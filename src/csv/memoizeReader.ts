@@ -1,0 +1,75 @@
+import type { Column, ColumnIndexes } from './columns';
+
+type Reader<Result> = (cells: readonly string[]) => Result;
+type RowComparator = (first: readonly string[], second: readonly string[]) => boolean;
+
+function getIndexes(columnIndexes: ColumnIndexes, columns: readonly Column[]): number[] {
+  return columns.flatMap((column) => columnIndexes[column] ?? []);
+}
+
+function memoizeByCell<Result>(index: number, readRow: Reader<Result>): Reader<Result> {
+  const resultsByCell = new Map<string | undefined, Result>();
+  return (cells) => {
+    let result = resultsByCell.get(cells[index]);
+    if (result === undefined) {
+      result = readRow(cells);
+      resultsByCell.set(cells[index], result);
+    }
+    return result;
+  };
+}
+
+/** Each index adds one level of maps, which is several times faster than joining cells to a key. */
+function memoizeByCells<Result>(
+  [index, ...otherIndexes]: number[],
+  readRow: Reader<Result>,
+): Reader<Result> {
+  if (index === undefined) {
+    const result = readRow([]);
+    return () => result;
+  }
+  if (otherIndexes.length === 0) {
+    return memoizeByCell(index, readRow);
+  }
+  const getReader = memoizeByCell(index, () => memoizeByCells(otherIndexes, readRow));
+  return (cells) => getReader(cells)(cells);
+}
+
+/**
+ * Returns a reader that calls readRow once for each distinct content of columns, which must be all
+ * the columns that readRow reads. A long history repeats a few hundred amounts and race names.
+ */
+export function memoizeReader<Result>(
+  columnIndexes: ColumnIndexes,
+  columns: readonly Column[],
+  readRow: Reader<Result>,
+): Reader<Result> {
+  return memoizeByCells(getIndexes(columnIndexes, columns), readRow);
+}
+
+/** Built once, because `indexes.every` would allocate a closure for each row of a file. */
+function createRowComparator([index, ...otherIndexes]: number[]): RowComparator {
+  if (index === undefined) {
+    return () => true;
+  }
+  const areOtherCellsEqual = createRowComparator(otherIndexes);
+  return (first, second) => first[index] === second[index] && areOtherCellsEqual(first, second);
+}
+
+/** Like memoizeReader, for content that repeats only in consecutive rows. */
+export function memoizeLastRow<Result>(
+  columnIndexes: ColumnIndexes,
+  columns: readonly Column[],
+  readRow: Reader<Result>,
+): Reader<Result> {
+  const areRowsEqual = createRowComparator(getIndexes(columnIndexes, columns));
+  let lastCells: readonly string[] = [];
+  let lastResult: Result | undefined;
+  return (cells) => {
+    if (lastResult === undefined || !areRowsEqual(cells, lastCells)) {
+      lastCells = cells;
+      lastResult = readRow(cells);
+    }
+    return lastResult;
+  };
+}
