@@ -1,6 +1,6 @@
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { radii } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 
 import { Chip } from './Chip';
 
@@ -11,12 +11,15 @@ interface ChipGridProps<Value> {
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
   columnCount: number;
+  /** A tile has its label on two lines. */
   shape?: 'pill' | 'tile';
 }
 
 const CELL_PADDING = 3;
+/** Below 100, so that floating-point error cannot wrap a full row. */
+const ROW_WIDTH_PERCENTAGE = 99.9;
 
-/** A radio group whose chips have equal widths. */
+/** A radio group of equal chips. A chip whose label needs more room widens, and its row wraps. */
 export function ChipGrid<Value extends string | number>({
   label,
   values,
@@ -26,18 +29,16 @@ export function ChipGrid<Value extends string | number>({
   columnCount,
   shape = 'pill',
 }: ChipGridProps<Value>) {
-  // The basis is rounded down so that pixel rounding cannot wrap a row early; growth fills the rest.
-  const cellWidthStyle: ViewStyle = {
-    flexBasis: `${Math.floor(99 / columnCount)}%`,
-    maxWidth: `${100 / columnCount}%`,
-  };
+  const isTile = shape === 'tile';
+  const minWidth: DimensionValue = `${ROW_WIDTH_PERCENTAGE / columnCount}%`;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {values.map((value) => (
-        <View key={value} style={[styles.cell, cellWidthStyle]}>
+        <View key={value} style={[styles.cell, isTile && styles.tileCell, { minWidth }]}>
           <Chip
-            label={getLabel(value)}
+            label={isTile ? getLabel(value).replace(' ', '\n') : getLabel(value)}
+            accessibilityLabel={getLabel(value)}
             isSelected={value === selectedValue}
             onPress={() => onSelect(value)}
             maxLineCount={2}
@@ -51,7 +52,8 @@ export function ChipGrid<Value extends string | number>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
-  chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: 2 },
+  cell: { padding: CELL_PADDING },
+  tileCell: { flexGrow: 1 },
+  chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: spacing.xs },
   tile: { minHeight: 48, borderRadius: radii.tile },
 });
