@@ -40,7 +40,7 @@ export function parseYen(text: string): number | null {
   return matchInteger(text, YEN_PATTERN);
 }
 
-export function checkLimits(
+function checkLimits(
   value: number,
   { min, max, step }: IntegerLimits,
 ): ParseResult<number, IntegerErrorReason> {
