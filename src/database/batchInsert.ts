@@ -1,6 +1,6 @@
 import type { SqlConnection, SqlValue } from './database';
 
-export const INSERT_BATCH_SIZE = 500;
+const INSERT_BATCH_SIZE = 500;
 
 export interface BatchStatement<Row> {
   /** valuesSql is `VALUES (?, ?), (?, ?), …`, with one tuple for each row of the batch. */
