@@ -11,7 +11,7 @@ test('finishes a deletion at the next launch when its 204 was lost', async ({ ap
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await app.setAuthSwitches({ shouldDropReply: true });
   await app.tapControl('Delete my account');
-  await app.waitForText('The server did not confirm the deletion.');
+  await app.waitForText('Deletion was not confirmed.');
   await app.setAuthSwitches({});
 
   await page.reload();

@@ -5,7 +5,7 @@ export const account: Translation<typeof english> = {
   opening: '記録を読み込んでいます',
   signIn: {
     headline: '勝ちパターンが見える',
-    description: '馬券の収支を、資産のように管理。\n記録はこの端末に保存されます。',
+    description: '馬券の収支を資産のように管理。\n記録はこの端末に保存されます。',
     login: 'パスキーでログイン',
     registration: 'アカウントを作成',
     resumeDeletion: '削除を再開',
@@ -17,7 +17,7 @@ export const account: Translation<typeof english> = {
       failed: 'パスキーで認証できませんでした。',
       offline: 'オフラインです。通信環境をご確認ください。',
       timeout: 'サーバーから応答がありません。',
-      unavailable: 'ただいまサーバーに接続できません。',
+      unavailable: 'サーバーに接続できませんでした。',
     },
     notices: {
       sessionExpired: 'ログインの有効期限が切れました。記録を開くには再度ログインしてください。',

@@ -39,7 +39,7 @@ it('offers an export first', async () => {
   const { user, services } = await renderAppWithBet();
   await openSetting(user, 'Delete account');
 
-  await pressButton(user, /^Export your 1 bet first/);
+  await pressButton(user, /^Export 1 bet first/);
 
   await screen.findByText('Last export started Jan 9');
   expect(services.fileExchange.shareCsv).toHaveBeenCalledWith(
@@ -54,7 +54,7 @@ it('keeps the button disabled until a running export has finished', async () => 
   await openSetting(user, 'Delete account');
   await fillField(user, 'Type DELETE to confirm', 'DELETE');
 
-  await pressButton(user, /^Export your 1 bet first/);
+  await pressButton(user, /^Export 1 bet first/);
 
   await screen.findByText(/^Preparing the file/);
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
@@ -77,7 +77,7 @@ it('shows the failure and keeps the bets when the server is unavailable', async 
 
   await submitDeletion(user);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^The server did not confirm/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Deletion was not confirmed/);
   expect(await listAllBets(database)).toHaveLength(1);
 });
 

@@ -7,20 +7,23 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import { getCoveredYears, MASTER_DATA_VERSION } from '@/domain/masterData';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 export function MasterDataRow() {
   const { t } = useTranslation();
-  const coverage = useMemo(
+  const coveredYears = useMemo(
     () => ({ central: getCoveredYears('central'), local: getCoveredYears('local') }),
     [],
   );
+  const coverageText = t('account.settings.coverage', coveredYears);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ListRow
       title={t('account.settings.masterData')}
-      subtitle={t('account.settings.coverage', coverage)}
+      subtitle={isNarrow ? `${MASTER_DATA_VERSION}\n${coverageText}` : coverageText}
       leading={<IconBadge icon={IconCalendar} color={colors.warning} />}
-      trailing={<AppText variant="label">{MASTER_DATA_VERSION}</AppText>}
+      trailing={!isNarrow && <AppText variant="label">{MASTER_DATA_VERSION}</AppText>}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useSignIn } from '@/hooks/useSignIn';
 import type { SessionNotice } from '@/services/session/sessionReducer';
 
@@ -28,6 +29,7 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
     cancelRegistration,
     resumeDeletion,
   } = useSignIn();
+  const isNarrow = useIsNarrowWindow();
   const activeCeremony = state.status === 'inProgress' ? state.ceremony : null;
   const isDisabled = !isSupported || activeCeremony !== null;
 
@@ -36,10 +38,10 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Racetrack />
         <View style={styles.introduction}>
-          <AppText role="heading" variant="title" align="center">
+          <AppText role="heading" variant={isNarrow ? 'subtitle' : 'title'} align="center">
             {t('account.signIn.headline')}
           </AppText>
-          <AppText variant="largeBody" align="center">
+          <AppText variant={isNarrow ? 'body' : 'largeBody'} align="center">
             {t('account.signIn.description')}
           </AppText>
         </View>

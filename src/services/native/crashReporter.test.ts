@@ -110,6 +110,13 @@ it('sends the names of the screens that preceded an error', async () => {
   expect(event.breadcrumbs).toMatchObject([{ message: 'Home' }, { message: 'Settings' }]);
 });
 
+it('tells Sentry not to store the IP address', async () => {
+  createCrashReporter(DSN).reportError(new Error('Render failed'));
+
+  const [event] = await getSentEvents();
+  expect(event.sdk.settings).toEqual({ infer_ip: 'never' });
+});
+
 it('sends nothing while no error occurs', async () => {
   createCrashReporter(DSN).recordScreen('Home');
   Sentry.captureEvent({ message: 'Not an error' });
