@@ -124,6 +124,6 @@ export const account: Translation<typeof english> = {
   },
   unexpectedError: {
     title: 'エラーが発生しました',
-    message: '予期しないエラーが発生しました。保存済みの記録に影響はありません。',
+    message: '保存済みの記録は残っています。もう一度お試しください。',
   },
 };
