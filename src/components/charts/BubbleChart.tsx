@@ -65,7 +65,7 @@ const CourseBubble = memo(function CourseBubble({ bubble, isSelected }: CourseBu
           x={(labelBox.left + labelBox.right) / 2}
           y={(labelBox.top + labelBox.bottom) / 2}
           text={label}
-          isSelected={isSelected}
+          isEmphasized={isSelected}
         />
       )}
     </>

@@ -1,30 +1,38 @@
-import { Text, type TextAnchor } from 'react-native-svg';
+import { type NumberProp, Text, type TextAnchor } from 'react-native-svg';
 
 import { colors, FONT_FAMILY } from '@/constants/theme';
 import { LABEL_FONT_SIZE } from '@/domain/charts/labelMetrics';
 
 /** Every prop is optional, because Victory supplies them when this is a tick label. */
 interface ChartLabelProps {
-  x?: number;
+  x?: NumberProp;
   /** The vertical centre of the text. */
   y?: number;
   text?: string;
   textAnchor?: TextAnchor;
-  isSelected?: boolean;
+  fontSize?: number;
+  isEmphasized?: boolean;
 }
 
-const CENTER_TO_BASELINE = LABEL_FONT_SIZE * 0.36;
+const CENTER_TO_BASELINE_EM = 0.36;
 
-export function ChartLabel({ x, y = 0, text, textAnchor = 'middle', isSelected }: ChartLabelProps) {
+export function ChartLabel({
+  x,
+  y = 0,
+  text,
+  textAnchor = 'middle',
+  fontSize = LABEL_FONT_SIZE,
+  isEmphasized,
+}: ChartLabelProps) {
   return (
     <Text
       x={x}
-      y={y + CENTER_TO_BASELINE}
+      y={y + fontSize * CENTER_TO_BASELINE_EM}
       textAnchor={textAnchor}
-      fill={isSelected ? colors.text : colors.secondaryText}
+      fill={isEmphasized ? colors.text : colors.secondaryText}
       fontFamily={FONT_FAMILY}
-      fontSize={LABEL_FONT_SIZE}
-      fontWeight="600"
+      fontSize={fontSize}
+      fontWeight={isEmphasized ? '700' : '600'}
     >
       {text}
     </Text>

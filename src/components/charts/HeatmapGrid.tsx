@@ -55,7 +55,12 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
             <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.heading}>
               {t(`common.distanceCategories.${category}`)}
             </AppText>
-            <AppText variant="tabLabel" color={colors.secondaryText} align="center">
+            <AppText
+              variant="tabLabel"
+              color={colors.secondaryText}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {t(`analysis.heatmap.distanceRanges.${category}`)}
             </AppText>
           </View>

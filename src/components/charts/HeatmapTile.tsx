@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 
-import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes } from '@/constants/theme';
 import { formatRate } from '@/domain/numberFormat';
+
+import { ChartLabel } from './ChartLabel';
 
 interface HeatmapTileProps {
   label: string;
@@ -16,8 +18,12 @@ interface HeatmapTileProps {
 
 /** A longer number does not fit in a tile. The header shows it in full. */
 const MAX_TILE_RATE = 999;
+/** The largest size at which `999.0%` fits a tile on a 320 pt screen. */
+const RATE_FONT_SIZE = 12.5;
 
 export function HeatmapTile({ label, rate, color, isSelected, onPress }: HeatmapTileProps) {
+  const text = rate !== null && rate > MAX_TILE_RATE ? `${MAX_TILE_RATE}%+` : formatRate(rate);
+
   return (
     <Touchable
       role="radio"
@@ -30,9 +36,15 @@ export function HeatmapTile({ label, rate, color, isSelected, onPress }: Heatmap
         { backgroundColor: color, borderColor: isSelected ? colors.selected : color },
       ]}
     >
-      <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.rate}>
-        {rate !== null && rate > MAX_TILE_RATE ? `${MAX_TILE_RATE}%+` : formatRate(rate)}
-      </AppText>
+      <Svg width="100%" height={sizes.touchTarget}>
+        <ChartLabel
+          x="50%"
+          y={sizes.touchTarget / 2}
+          text={text}
+          fontSize={RATE_FONT_SIZE}
+          isEmphasized
+        />
+      </Svg>
     </Touchable>
   );
 }
@@ -48,5 +60,4 @@ const styles = StyleSheet.create({
     // Grey already marks a disabled tile, and must match the legend.
     opacity: 1,
   },
-  rate: { fontSize: 13 },
 });

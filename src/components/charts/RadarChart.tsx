@@ -88,7 +88,7 @@ function SpokeOverlay({ spoke, isSelected }: { spoke: Spoke<unknown>; isSelected
           key={line.text}
           {...line}
           textAnchor={spoke.labelAnchor}
-          isSelected={isSelected}
+          isEmphasized={isSelected}
         />
       ))}
       {isSelected && <PointMarker point={spoke.hitRatePoint} color={RADAR_COLORS.hitRate} />}

@@ -59,6 +59,12 @@ it('labels all 26 courses when their return rates differ', () => {
   expect(layOutBubbles(results).bubbles.filter((bubble) => bubble.labelBox)).toHaveLength(26);
 });
 
+it('moves a label above its bubble when the break-even line would cross it', () => {
+  const [bubble] = layOutBubbles([[10_000, 102]]).bubbles;
+
+  expect(bubble.labelBox.bottom).toBeLessThan(bubble.y);
+});
+
 it('never lets two labels collide', () => {
   assertForAnyBubbles((bubbles) => {
     const boxes = bubbles.flatMap((bubble) => bubble.labelBox ?? []);

@@ -2,10 +2,10 @@ import { sortByStake } from '@/domain/analysis/ranking';
 import { findMinBy } from '@/domain/extremes';
 import { type BetTotals, sumTotals } from '@/domain/totals';
 
-import { type Axis, createRateAxis, getPlottedRate } from './axes';
+import { type Axis, BREAK_EVEN_RATE, createRateAxis, getPlottedRate } from './axes';
 import { findPlacement, type Placement } from './bubblePlacement';
 import { calculateDistance, type Point, type Size } from './geometry';
-import { estimateLabelWidth } from './labelMetrics';
+import { estimateLabelWidth, LABEL_HEIGHT } from './labelMetrics';
 import { createPlot, EDGE_PADDING, type Plot } from './plot';
 
 export interface Bubble<Group> extends Placement {
@@ -42,6 +42,7 @@ const MIN_RADIUS = 2;
 const MAX_AREA_FRACTION = 0.11;
 /** A bubble in this fraction at either end of the rate axis can extend past the plot. */
 const EDGE_FRACTION = 0.15;
+const OUTLINE_MARGIN = 3;
 /** The horizontal position has no meaning: it only keeps bubbles and labels apart. */
 const X_AXIS: Axis = { domain: [0, 1], ticks: [] };
 
@@ -69,16 +70,16 @@ function createBubblePlot(
   const yAxis = createRateAxis([Math.min(...rates), Math.max(...rates)]);
   const [minRate, maxRate] = yAxis.domain;
 
-  function getPaddingAt(edgeRate: number): number {
+  function getPaddingAt(edgeRate: number, margin: number): number {
     const edgeGroups = groups.filter(
       (group) => Math.abs(getPlottedRate(group) - edgeRate) < (maxRate - minRate) * EDGE_FRACTION,
     );
-    return Math.max(EDGE_PADDING, ...edgeGroups.map((group) => getRadius(group) + 2));
+    return Math.max(EDGE_PADDING, ...edgeGroups.map((group) => getRadius(group) + margin));
   }
 
   return createPlot(size, X_AXIS, yAxis, {
-    top: getPaddingAt(maxRate),
-    bottom: getPaddingAt(minRate),
+    top: getPaddingAt(maxRate, OUTLINE_MARGIN),
+    bottom: getPaddingAt(minRate, OUTLINE_MARGIN + LABEL_HEIGHT),
   });
 }
 
@@ -91,6 +92,7 @@ function arrangeBubbles<Group extends BetTotals>(
   const getRadius = createRadiusScale(groups, size, radiusFactor);
   const plot = createBubblePlot(groups, size, getRadius);
   const bounds = { ...plot.box, top: 0, right: size.width - 1, bottom: size.height };
+  const breakEvenY = plot.scaleY(BREAK_EVEN_RATE);
   const bubbles: Bubble<Group>[] = [];
 
   for (const [index, group] of sortByStake(groups).entries()) {
@@ -100,7 +102,10 @@ function arrangeBubbles<Group extends BetTotals>(
       y: plot.scaleY(getPlottedRate(group)),
       radius: getRadius(group),
     };
-    const placement = findPlacement(circle, estimateLabelWidth(label), bubbles, bounds);
+    const placement = findPlacement(circle, estimateLabelWidth(label), bubbles, {
+      bounds,
+      breakEvenY,
+    });
     bubbles.push({ group, label, ...placement });
   }
   return { plot, bubbles };

@@ -27,16 +27,18 @@ function listCandidates(circle: Circle, bounds: Box): Circle[] {
     .map((offset) => ({ x: x + offset, y, radius }));
 }
 
-/** Returns the label positions below, above, right of and left of circle. */
-function listLabelBoxes({ x, y, radius }: Circle, labelWidth: number): Box[] {
+/** Returns the positions below, above, right and left of circle, with those that cross lineY last. */
+function listLabelBoxes({ x, y, radius }: Circle, labelWidth: number, lineY: number): Box[] {
   const width = labelWidth + 2 * MIN_GAP;
   const offset = radius + MIN_GAP;
-  return [
+  const boxes = [
     { left: x - width / 2, top: y + offset },
     { left: x - width / 2, top: y - offset - LABEL_HEIGHT },
     { left: x + offset, top: y - LABEL_HEIGHT / 2 },
     { left: x - offset - width, top: y - LABEL_HEIGHT / 2 },
   ].map(({ left, top }) => ({ left, top, right: left + width, bottom: top + LABEL_HEIGHT }));
+  const isOnLine = ({ top, bottom }: Box) => top < lineY && lineY < bottom;
+  return [...boxes.filter((box) => !isOnLine(box)), ...boxes.filter(isOnLine)];
 }
 
 /**
@@ -47,7 +49,7 @@ export function findPlacement(
   circle: Circle,
   labelWidth: number,
   placements: readonly Placement[],
-  bounds: Box,
+  { bounds, breakEvenY }: { bounds: Box; breakEvenY: number },
 ): Placement {
   const neighbors = placements.filter(
     ({ y, radius }) =>
@@ -67,7 +69,7 @@ export function findPlacement(
   for (const candidate of candidates) {
     const labelBox =
       getClearance(candidate) >= MIN_GAP &&
-      listLabelBoxes(candidate, labelWidth).find(isLabelBoxFree);
+      listLabelBoxes(candidate, labelWidth, breakEvenY).find(isLabelBoxFree);
     if (labelBox) {
       return { ...candidate, labelBox };
     }

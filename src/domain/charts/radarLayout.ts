@@ -56,8 +56,10 @@ export function createRadarLayout<Group extends BetTotals>(
   size: Size,
   getLabel: (group: Group) => string,
 ): RadarLayout<Group> {
-  const words = groups.flatMap((group) => getLabel(group).split(' '));
-  const maxWordWidth = Math.max(...words.map(estimateLabelWidth));
+  const sideWords = groups
+    .filter((_, index) => getLabelAnchor(index / groups.length) !== 'middle')
+    .flatMap((group) => getLabel(group).split(' '));
+  const maxWordWidth = Math.max(0, ...sideWords.map(estimateLabelWidth));
   const center = { x: size.width / 2, y: size.height / 2 };
   const radius = Math.min(center.x - maxWordWidth, center.y - LABEL_HEIGHT - 2) - LABEL_GAP;
   const outerRing = { ...center, radius };

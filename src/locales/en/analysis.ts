@@ -110,7 +110,7 @@ export const analysis = {
     summary_one: 'Heatmap of {{count}} course by short, medium and long distance.',
     summary_other: 'Heatmap of {{count}} courses by short, medium and long distance.',
     metric: 'Heatmap value',
-    distanceRanges: { short: '≤ 1,600 m', medium: '1,601–2,200', long: '> 2,200 m' },
+    distanceRanges: { short: '≤1,600 m', medium: '≤2,200 m', long: '2,201 m+' },
     noBets: 'No bets',
     page: 'Courses {{first}}–{{last}} of {{total}}',
     previousPage: 'Previous courses',
@@ -133,9 +133,9 @@ export const analysis = {
   completeRaces: {
     title: 'Add distances',
     remaining: '{{races}} left',
-    hint: 'Tap the surface and the distance. The next race follows.',
+    hint: 'Tap a surface and a distance to save.',
     skip: 'Skip',
-    saved: '{{race}}: {{surface}} {{distance}}',
+    saved: 'Saved: {{surface}} {{distance}}',
     saveFailed: 'Could not save the race. Try again.',
     finished: {
       title: 'Every race has a distance',

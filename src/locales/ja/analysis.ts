@@ -128,9 +128,9 @@ export const analysis: Translation<typeof english> = {
   completeRaces: {
     title: '距離を入力',
     remaining: '残り{{races}}',
-    hint: '芝・ダートと距離を選ぶと、次のレースに進みます。',
+    hint: '芝・ダートと距離を選ぶと保存されます',
     skip: 'スキップ',
-    saved: '{{race}}：{{surface}}{{distance}}',
+    saved: '{{surface}}{{distance}}で保存',
     saveFailed: '保存できませんでした。もう一度お試しください。',
     finished: {
       title: '距離の入力が完了しました',

@@ -1,19 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
 
 import { ChartDragContext } from '@/components/charts/ChartDragContext';
-import { PeriodChips } from '@/components/period/PeriodChips';
-import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { spacing } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePeriod } from '@/hooks/usePeriod';
 
+import { AnalysisHeader } from './AnalysisHeader';
 import { BetTypesView } from './betTypes/BetTypesView';
 import { CoursesView } from './courses/CoursesView';
 import { EfficiencyView } from './efficiency/EfficiencyView';
@@ -31,8 +25,6 @@ const VIEWS = [
 
 export function AnalysisScreen() {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
-  const { period } = usePeriod();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [index, setIndex] = useState(0);
@@ -41,19 +33,7 @@ export function AnalysisScreen() {
 
   return (
     <Screen>
-      <TabHeader
-        title={t('common.tabs.Analysis')}
-        trailing={
-          period.kind === 'custom' && (
-            <AppText variant="caption" align="right" style={styles.dateRange}>
-              {formatDateRange(period.dateRange)}
-            </AppText>
-          )
-        }
-      />
-      <View style={styles.periods}>
-        <PeriodChips />
-      </View>
+      <AnalysisHeader />
       <ChartDragContext value={setIsDraggingChart}>
         <TabView
           lazy
@@ -72,8 +52,3 @@ export function AnalysisScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  dateRange: { flexShrink: 1 },
-  periods: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-});

@@ -24,7 +24,13 @@ export function ChartHeader({ values }: { values: PointValues }) {
       onPress={() => showBets(values.scope)}
     >
       <View style={styles.titleRow}>
-        <AppText variant="heading" numberOfLines={1} style={styles.text}>
+        <AppText
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+          style={styles.text}
+        >
           {values.title}
         </AppText>
         <AppText

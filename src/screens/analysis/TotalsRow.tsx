@@ -40,6 +40,7 @@ export function TotalsRow({
   const showBets = useShowBets();
   const color = getProfitColor(calculateProfit(totals));
   const fillWidth = Math.min(getGroupReturnRate(totals) / MAX_BAR_RATE, 1) * BAR_WIDTH;
+  const hasBar = figures.returnRate.length <= MAX_RATE_LENGTH_WITH_BAR;
   const label = t('analysis.table.rowLabel', { title, ...figures });
 
   return (
@@ -49,10 +50,10 @@ export function TotalsRow({
       style={styles.row}
     >
       <View style={styles.line}>
-        <AppText variant="label" style={styles.text}>
+        <AppText variant="label" numberOfLines={hasBar ? 2 : 1} style={styles.text}>
           {title}
         </AppText>
-        {figures.returnRate.length <= MAX_RATE_LENGTH_WITH_BAR && (
+        {hasBar && (
           <View style={styles.bar}>
             <View style={[styles.fill, { width: fillWidth, backgroundColor: color }]} />
             <View style={styles.breakEvenMark} />
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
     height: 12,
     backgroundColor: colors.text,
   },
-  rate: { minWidth: 60, paddingLeft: spacing.xs },
+  rate: { flexShrink: 0, minWidth: 60, paddingLeft: spacing.xs },
 });

@@ -36,7 +36,7 @@ export function CompleteRaceForm({ race, header, onSkip }: CompleteRaceFormProps
   const parsedDistance = parseDistance(distanceText);
   const distanceM = parsedDistance.isValid ? parsedDistance.value : null;
   const raceDetails = [
-    formatDate(race.date, 'full'),
+    formatDate(race.date, 'yearMonthDay'),
     getRacecourse(race.courseId).name[language],
     t('common.betCount', { count: race.betCount }),
   ];

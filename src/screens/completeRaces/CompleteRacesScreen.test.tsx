@@ -31,7 +31,7 @@ it('accepts the distance before the surface', async () => {
   await selectOption(user, '1,200');
   await selectOption(user, 'Turf');
 
-  expect(await screen.findByText('Nakayama 1R: Turf 1,200 m')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved: Turf 1,200 m')).toBeOnTheScreen();
 });
 
 it('counts a completed race in the heatmap', async () => {
@@ -46,7 +46,7 @@ it('counts a completed race in the heatmap', async () => {
 });
 
 it.each([
-  ['1150', 'Nakayama 1R: Dirt 1,150 m'],
+  ['1150', 'Saved: Dirt 1,150 m'],
   ['50', /200 m.*5,000 m/],
 ])('answers Save with a typed distance of %s by showing %s', async (distanceText, expectedText) => {
   const { user } = await renderCompleteRaces([1]);

@@ -9,7 +9,7 @@ import { useToast } from '@/hooks/useToast';
 /** Returns a function that saves the surface and distance of race, and offers Undo in a toast. */
 export function useCompleteRace(race: Race): (surface: Surface, distanceM: number) => void {
   const { t } = useTranslation();
-  const { language, formatDistance } = useFormatters();
+  const { formatDistance } = useFormatters();
   const showToast = useToast();
   // The callbacks of mutate do not run once the next race's form has replaced this one.
   const { mutateAsync: updateRace } = useSaveCustomRace(race.id);
@@ -27,7 +27,6 @@ export function useCompleteRace(race: Race): (surface: Surface, distanceM: numbe
     showToast({
       tone: 'success',
       message: t('analysis.completeRaces.saved', {
-        race: race.name[language],
         surface: t(`common.surfaces.${surface}`),
         distance: formatDistance(distanceM),
       }),

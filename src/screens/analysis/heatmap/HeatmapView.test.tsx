@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 
 import { RACECOURSES } from '@/domain/masterData';
 import { findChartHeader, renderAnalysis, repeatBet } from '@test/analysisActions';
@@ -9,6 +10,10 @@ const LONG_BET = { race: { courseId: 'tokyo', raceNumber: 2, distanceM: 2400 }, 
 
 function findCell(title) {
   return screen.findByRole('radio', { name: new RegExp(`^${title},`) });
+}
+
+async function findCellText(title) {
+  return (await findCell(title)).findByType(SvgText).props.children;
 }
 
 it('acceptance 7: bets at 1,400 m and 2,400 m colour the short and long cells and leave the medium cell grey', async () => {
@@ -22,7 +27,7 @@ it('acceptance 7: bets at 1,400 m and 2,400 m colour the short and long cells an
 it('shows "—" in a cell with no stake', async () => {
   await renderAnalysis('Heatmap', [SHORT_BET]);
 
-  expect(await findCell('Tokyo · Medium')).toHaveTextContent('—');
+  expect(await findCellText('Tokyo · Medium')).toBe('—');
 });
 
 it('shows the values of a pressed cell in the header', async () => {
@@ -38,7 +43,7 @@ it('switches the cells to the hit rate', async () => {
 
   await selectOption(user, 'Hit rate');
 
-  expect(await findCell('Tokyo · Short')).toHaveTextContent('100.0%');
+  expect(await findCellText('Tokyo · Short')).toBe('100.0%');
 });
 
 it.each(['Strongest: Tokyo · Short', 'Weakest: Tokyo · Long'])(

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HeatmapMetric } from '@/components/charts/heatmapMetrics';
 import { Chip } from '@/components/ui/Chip';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 
 interface MetricToggleProps {
   selectedMetric: HeatmapMetric;
@@ -32,6 +32,6 @@ export function MetricToggle({ selectedMetric, onSelect }: MetricToggleProps) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.chip },
-  segment: { flex: 1 },
+  segment: { flex: 1, paddingHorizontal: spacing.xs },
   unselectedSegment: { backgroundColor: 'transparent' },
 });
