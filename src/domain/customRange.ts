@@ -1,4 +1,4 @@
-import { type DateRange, type IsoDate, shiftDate } from './dates';
+import { areRangesEqual, type DateRange, type IsoDate, shiftDate } from './dates';
 import { getMonthRange, getYearRange } from './period';
 
 export const RANGE_PRESETS = ['lastWeek', 'lastMonth', 'lastYear'] as const;
@@ -17,11 +17,9 @@ export function getPresetRange(preset: RangePreset, today: IsoDate): DateRange {
 
 /** Returns the preset whose range equals dateRange, or null. */
 export function findRangePreset(dateRange: DateRange, today: IsoDate): RangePreset | null {
-  const matchingPreset = RANGE_PRESETS.find((preset) => {
-    const { startDate, endDate } = getPresetRange(preset, today);
-    return startDate === dateRange.startDate && endDate === dateRange.endDate;
-  });
-  return matchingPreset ?? null;
+  return (
+    RANGE_PRESETS.find((preset) => areRangesEqual(dateRange, getPresetRange(preset, today))) ?? null
+  );
 }
 
 /** Sets one bound of dateRange to date. When the bounds would cross, the other one moves too. */

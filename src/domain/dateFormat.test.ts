@@ -20,9 +20,21 @@ describe('formatDateRange', () => {
     );
   });
 
+  it('shows a whole month by its name', () => {
+    expect(formatDateRange({ startDate: '2026-12-01', endDate: '2026-12-31' }, 'en')).toBe(
+      'December 2026',
+    );
+  });
+
+  it('shows a whole year by its number', () => {
+    expect(formatDateRange({ startDate: '2026-01-01', endDate: '2026-12-31' }, 'ja')).toBe(
+      '2026年',
+    );
+  });
+
   it.each([
     ['en', 'Jan 4 – Dec 29, 2026'],
-    ['ja', '2026年1月4日〜12月29日'],
+    ['ja', '2026/1/4〜12/29'],
   ])('shows a shared year once in %s', (language, expected) => {
     expect(formatDateRange({ startDate: '2026-01-04', endDate: '2026-12-29' }, language)).toBe(
       expected,
@@ -31,7 +43,7 @@ describe('formatDateRange', () => {
 
   it.each([
     ['en', 'Dec 27, 2026 – Jan 9, 2027'],
-    ['ja', '2026年12月27日〜2027年1月9日'],
+    ['ja', '2026/12/27〜2027/1/9'],
   ])('shows both years when they differ in %s', (language, expected) => {
     expect(formatDateRange({ startDate: '2026-12-27', endDate: '2027-01-09' }, language)).toBe(
       expected,

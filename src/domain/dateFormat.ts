@@ -2,8 +2,9 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
-import { type DateRange, type IsoDate, toLocalDate } from './dates';
+import { areRangesEqual, type DateRange, type IsoDate, toLocalDate } from './dates';
 import type { Language } from './language';
+import { getMonthRange, getYearRange } from './period';
 
 const DATE_LOCALES = { en: enUS, ja };
 
@@ -11,6 +12,8 @@ const DATE_PATTERNS = {
   full: { en: 'EEE, MMM d, yyyy', ja: 'yyyy年M月d日(E)' },
   yearMonthDay: { en: 'MMM d, yyyy', ja: 'yyyy年M月d日' },
   monthDay: { en: 'MMM d', ja: 'M月d日' },
+  compactYearMonthDay: { en: 'MMM d, yyyy', ja: 'yyyy/M/d' },
+  compactMonthDay: { en: 'MMM d', ja: 'M/d' },
   weekdayMonthDay: { en: 'EEE, MMM d', ja: 'M月d日(E)' },
   yearMonth: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
   year: { en: 'yyyy', ja: 'yyyy年' },
@@ -27,14 +30,28 @@ export function formatDate(date: IsoDate, style: DateStyle, language: Language):
   });
 }
 
-/** Formats a range, with the year once when both dates share it: `Jan 4 – Dec 29, 2026`. */
-export function formatDateRange({ startDate, endDate }: DateRange, language: Language): string {
-  if (startDate === endDate) {
-    return formatDate(startDate, 'yearMonthDay', language);
+/** Returns the style that names dateRange when it is exactly one day, month or year, or null. */
+function findUnitStyle(dateRange: DateRange): DateStyle | null {
+  if (dateRange.startDate === dateRange.endDate) {
+    return 'yearMonthDay';
+  }
+  if (areRangesEqual(dateRange, getMonthRange(dateRange.startDate))) {
+    return 'yearMonth';
+  }
+  return areRangesEqual(dateRange, getYearRange(dateRange.startDate)) ? 'year' : null;
+}
+
+/** Formats dateRange briefly: `2026`, `December 2026` or `Jan 4 – Dec 29, 2026`. */
+export function formatDateRange(dateRange: DateRange, language: Language): string {
+  const { startDate, endDate } = dateRange;
+  const unitStyle = findUnitStyle(dateRange);
+  if (unitStyle) {
+    return formatDate(startDate, unitStyle, language);
   }
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  const shortStyle = isSameYear ? 'monthDay' : 'yearMonthDay';
+  const longStyle = 'compactYearMonthDay';
+  const shortStyle = isSameYear ? 'compactMonthDay' : longStyle;
   return language === 'ja'
-    ? `${formatDate(startDate, 'yearMonthDay', 'ja')}〜${formatDate(endDate, shortStyle, 'ja')}`
-    : `${formatDate(startDate, shortStyle, 'en')} – ${formatDate(endDate, 'yearMonthDay', 'en')}`;
+    ? `${formatDate(startDate, longStyle, 'ja')}〜${formatDate(endDate, shortStyle, 'ja')}`
+    : `${formatDate(startDate, shortStyle, 'en')} – ${formatDate(endDate, longStyle, 'en')}`;
 }

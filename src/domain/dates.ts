@@ -41,3 +41,7 @@ export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
 export function isDateInRange(date: IsoDate, { startDate, endDate }: DateRange): boolean {
   return date >= startDate && date <= endDate;
 }
+
+export function areRangesEqual(first: DateRange, second: DateRange): boolean {
+  return first.startDate === second.startDate && first.endDate === second.endDate;
+}

@@ -2,7 +2,7 @@ import type { Language } from './language';
 
 export const MINUS_SIGN = '−';
 /** Shown in place of a rate whose denominator is 0. */
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 // English and Japanese use the same digit grouping and decimal point.
 const integerFormat = new Intl.NumberFormat('en-US');

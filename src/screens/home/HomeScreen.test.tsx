@@ -88,9 +88,7 @@ describe('the period', () => {
     await selectOption(user, 'Last year');
     await pressButton(user, 'Apply');
 
-    expect(
-      await screen.findByRole('button', { name: 'Period: Jan 1 – Dec 31, 2026' }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Period: 2026' })).toBeOnTheScreen();
   });
 
   it('is shared with Bets', async () => {
