@@ -39,6 +39,18 @@ describe('the question', () => {
     expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
   });
 
+  it('gives a number to only one of two master races at a meeting', async () => {
+    const text = createCsv('2027-11-03,大井,11,win,100,0,');
+    const raceNumbers = { '2027-jbc-classic': 11, '2027-jbc-sprint': 11 };
+
+    const { raceQuestions } = await previewCsv(database, text, {
+      today: '2027-11-03',
+      raceNumbers,
+    });
+
+    expect(raceQuestions.filter(({ raceNumber }) => raceNumber === 11)).toHaveLength(1);
+  });
+
   it('is asked once for several files', async () => {
     const { raceQuestions } = await previewCsv(database, [
       createMeetingCsv(11),

@@ -112,7 +112,7 @@ defineScenario('import-results-question', PENDING_BETS, (context) =>
 defineScenario('import-results-answered', PENDING_BETS, async (context) => {
   await previewFiles(context, JRA_SUNDAY);
   await context.app.tapControl(context.t('csv.results.same'));
-  await context.page.getByText(context.t('csv.results.answer')).scrollIntoViewIfNeeded();
+  await context.page.getByLabel(context.t('csv.results.answer')).scrollIntoViewIfNeeded();
 });
 
 defineScenario('import-refused', EMPTY_ACCOUNT, async (context) => {

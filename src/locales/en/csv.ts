@@ -35,7 +35,7 @@ export const csv = {
       '{{count, number}} rows look like bets you already logged, before or after their results. The same ticket counts once, with its result.',
     same: 'Same tickets',
     new: 'New bets',
-    answer: 'Bets you already logged',
+    answer: 'Logged bets',
     deleted: '{{amount}} refunded: the bet is deleted',
   },
   groups: {
@@ -98,7 +98,7 @@ export const csv = {
     import_other: '{{count, number}} bets imported',
     update_one: '{{count, number}} bet updated',
     update_other: '{{count, number}} bets updated',
-    message: 'Your totals and charts are up to date.',
+    message: 'Your charts are up to date.',
     viewBets: 'View bets',
   },
   failed: {

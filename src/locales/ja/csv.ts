@@ -62,7 +62,7 @@ export const csv: Translation<typeof english> = {
   refund: '返還 {{amount}}',
   summary: {
     title: '追加される内容',
-    nothing: '新しく取り込む馬券はありません',
+    nothing: '新しい馬券はありません',
     masterRaceBets_other: '重賞の馬券が{{count, number}}件。',
     customRaceBets_other: 'その他のレースの馬券が{{count, number}}件。',
     newRaces_other: '{{count, number}}レースを新規登録。',

@@ -65,7 +65,7 @@ export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps) {
               ]}
             >
               <AppText
-                variant={isCompact ? 'figure' : 'largeFigure'}
+                variant={isCompact || isNarrow ? 'figure' : 'largeFigure'}
                 color={rowCount > 0 ? GROUP_COLORS[group] : colors.secondaryText}
               >
                 {formatInteger(rowCount)}
