@@ -1,13 +1,14 @@
 /** One loader for each analysis view. Each returns null when no bet matches filter. */
 
 import { assessWinImpact } from '@/domain/analysis/biggestWin';
-import { createHeatmapRows, type HeatmapCell, sumByDistance } from '@/domain/analysis/heatmap';
+import { createHeatmapRows, sumByDistance } from '@/domain/analysis/heatmap';
 import { createProfitSeries, findMaxDrawdown, sumByMonth } from '@/domain/analysis/profitSeries';
 import { compareGroups, getGroupReturnRate } from '@/domain/analysis/ranking';
 import { compareStakes, sumByStakeBand } from '@/domain/analysis/stakeBands';
 import { BET_TYPES, type BetFilter } from '@/domain/bet';
 import { findMaxBy, findMinBy } from '@/domain/extremes';
-import { calculateProfit, sumTotals } from '@/domain/totals';
+import { SURFACES } from '@/domain/race';
+import { type BetTotals, calculateProfit, sumTotals } from '@/domain/totals';
 
 import { countRacesWithoutDistance, findBiggestWin } from './analysisQueries';
 import type { Database } from './database';
@@ -82,23 +83,32 @@ export async function loadCourseReport(database: Database, filter: BetFilter) {
   };
 }
 
+function hasAnyBet({ betCount }: BetTotals): boolean {
+  return betCount > 0;
+}
+
 export async function loadHeatmapReport(database: Database, filter: BetFilter) {
-  const groups = await groupTotals(database, 'courseAndDistance', filter);
+  const groups = await groupTotals(database, 'raceConditions', filter);
   if (groups.length === 0) {
     return null;
   }
-  const cells = groups.filter((group): group is HeatmapCell => group.distanceCategory !== null);
-  const rows = createHeatmapRows(cells);
-  const surfaceGroups = await groupTotals(database, 'surface', filter);
+  const rows = createHeatmapRows(
+    groups.flatMap(({ distanceCategory, ...group }) =>
+      distanceCategory ? { ...group, distanceCategory } : [],
+    ),
+  );
+  const cells = rows.flatMap((row) => row.cells).filter(hasAnyBet);
+  const surfaces = SURFACES.map((surface) => ({
+    surface,
+    ...sumTotals(groups.filter((group) => group.surface === surface)),
+  }));
   return {
     cells,
     rows,
     defaultCell: findMaxBy(rows[0]?.cells ?? [], ({ stakeYen }) => stakeYen),
     comparison: compareGroups(cells, getGroupReturnRate),
-    distances: sumByDistance(cells).filter(({ betCount }) => betCount > 0),
-    surfaces: surfaceGroups.flatMap(({ surface, ...totals }) =>
-      surface ? { surface, ...totals } : [],
-    ),
+    distances: sumByDistance(cells).filter(hasAnyBet),
+    surfaces: surfaces.filter(hasAnyBet),
     withoutDistance: {
       raceCount: await countRacesWithoutDistance(database, filter),
       ...sumTotals(groups.filter(({ distanceCategory }) => distanceCategory === null)),

@@ -68,19 +68,11 @@ describe('groupTotals', () => {
       ],
     ],
     [
-      'surface',
+      'raceConditions',
       [
-        { surface: null, stakeYen: 800 },
-        { surface: 'dirt', stakeYen: 400 },
-        { surface: 'turf', stakeYen: 300 },
-      ],
-    ],
-    [
-      'courseAndDistance',
-      [
-        { courseId: 'nakayama', distanceCategory: null, stakeYen: 800 },
-        { courseId: 'nakayama', distanceCategory: 'long', stakeYen: 300 },
-        { courseId: 'tokyo', distanceCategory: 'short', stakeYen: 400 },
+        { courseId: 'nakayama', distanceCategory: null, surface: null, stakeYen: 800 },
+        { courseId: 'nakayama', distanceCategory: 'long', surface: 'turf', stakeYen: 300 },
+        { courseId: 'tokyo', distanceCategory: 'short', surface: 'dirt', stakeYen: 400 },
       ],
     ],
   ])('groups by %s in ascending order', async (groupKey, expected) => {
@@ -102,9 +94,7 @@ describe('groupTotals', () => {
     const race = await addTestRace(database, { distanceM });
     await addTestBet(database, { raceId: race.id });
 
-    expect(await groupTotals(database, 'courseAndDistance', {})).toMatchObject([
-      { distanceCategory },
-    ]);
+    expect(await groupTotals(database, 'raceConditions', {})).toMatchObject([{ distanceCategory }]);
   });
 });
 
@@ -143,7 +133,7 @@ describe('on a generated history with a deleted bet', () => {
     await deleteBet(database, history.bets.at(-1).id);
   });
 
-  it.each(['date', 'betType', 'course', 'surface', 'courseAndDistance'])(
+  it.each(['date', 'betType', 'course', 'raceConditions'])(
     'the groups by %s add up to the totals',
     async (groupKey) => {
       const groups = await groupTotals(database, groupKey, filter);

@@ -13,8 +13,11 @@ interface GroupFields {
   date: { date: IsoDate };
   betType: { betType: BetType };
   course: { courseId: string };
-  surface: { surface: Surface | null };
-  courseAndDistance: { courseId: string; distanceCategory: DistanceCategory | null };
+  raceConditions: {
+    courseId: string;
+    distanceCategory: DistanceCategory | null;
+    surface: Surface | null;
+  };
 }
 
 export type GroupKey = keyof GroupFields;
@@ -48,10 +51,9 @@ const GROUPINGS: Record<GroupKey, Grouping> = {
   date: { subtotalKeySql: 'race_date', fields: { date: 'race_date' } },
   betType: { subtotalKeySql: 'bet_type', fields: { betType: 'bet_type' } },
   course: { ...BY_RACE, fields: { courseId: 'course_id' } },
-  surface: { ...BY_RACE, fields: { surface: 'surface' } },
-  courseAndDistance: {
+  raceConditions: {
     ...BY_RACE,
-    fields: { courseId: 'course_id', distanceCategory: DISTANCE_CATEGORY_SQL },
+    fields: { courseId: 'course_id', distanceCategory: DISTANCE_CATEGORY_SQL, surface: 'surface' },
   },
 };
 
