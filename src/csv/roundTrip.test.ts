@@ -40,8 +40,14 @@ it('restores the heatmap of a custom 1,400 m dirt race', async () => {
 
   const restoredDatabase = await restoreIntoEmptyAccount(database);
 
-  expect(await groupTotals(restoredDatabase, 'courseAndDistance', {})).toMatchObject([
-    { courseId: 'nakayama', distanceCategory: 'short', stakeYen: 1000, payoutYen: 2500 },
+  expect(await groupTotals(restoredDatabase, 'raceConditions', {})).toMatchObject([
+    {
+      courseId: 'nakayama',
+      surface: 'dirt',
+      distanceCategory: 'short',
+      stakeYen: 1000,
+      payoutYen: 2500,
+    },
   ]);
 });
 
