@@ -40,10 +40,14 @@ export function parseCourse(text: string): ParseResult<CourseCell, 'required' | 
     : { isValid: true, value: { courseId, foreignCourseName: '' } };
 }
 
+export function findRaceNumber(text: string): number | null {
+  return parseRaceNumber(text.replace(ZERO_FRACTION_PATTERN, ''));
+}
+
 export function parseOptionalRaceNumber(
   text: string,
 ): ParseResult<number | null, 'notARaceNumber'> {
-  const raceNumber = parseRaceNumber(text.replace(ZERO_FRACTION_PATTERN, ''));
+  const raceNumber = findRaceNumber(text);
   return raceNumber !== null || isBlank(text)
     ? { isValid: true, value: raceNumber }
     : { isValid: false, reason: 'notARaceNumber' };

@@ -9,6 +9,7 @@ import { unescapeFormula } from './formulaEscaping';
 import { memoizeLastRow, memoizeReader } from './memoizeReader';
 import {
   findGrade,
+  findRaceNumber,
   findSurface,
   parseCourse,
   parseOptionalDistance,
@@ -33,7 +34,9 @@ function readIdentityCells(
 
   const { courseId, foreignCourseName } = course.value;
   const nameText = unescapeFormula(getCell(cells, indexes.raceName));
-  const numberInName = parseRaceNumber(nameText);
+  // A file's only race column may be numeric. Beside a number column, `11.0` is a typed name.
+  const numberInName =
+    'raceNumber' in indexes ? parseRaceNumber(nameText) : findRaceNumber(nameText);
   const raceNumber = statedNumber.value ?? numberInName;
   const isOnlyNumber = numberInName !== null && numberInName === raceNumber;
   const fullName = parseRaceName(`${foreignCourseName} ${isOnlyNumber ? '' : nameText}`);

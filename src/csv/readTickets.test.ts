@@ -49,6 +49,7 @@ describe('a valid row', () => {
   it.each([
     [{ race_name: '中山9R' }, { raceNumber: 9, name: { en: 'Nakayama 9R', ja: '中山9R' } }],
     [{ レース: '9' }, { raceNumber: 9, name: { en: 'Arima Kinen' } }],
+    [{ race_name: '9.0' }, { raceNumber: 9, name: { ja: '中山9R' } }],
     [{ race_number: '9.0' }, { raceNumber: 9 }],
     [{ race_number: '-' }, { raceNumber: null }],
     [{ course: '東京（芝）' }, { courseId: 'tokyo' }],

@@ -81,6 +81,7 @@ it.each([
 it.each([
   ['an unnumbered race', [{ raceNumber: null, name: '葉牡丹賞', surface: null, distanceM: null }]],
   ['a race named like another number', [{ raceNumber: 5, name: '11R' }]],
+  ['a race named like a decimal', [{ raceNumber: null, name: '11.0' }]],
   ['a race named like a formula', [{ name: '=SUM(A1)' }]],
   ['a race named like a total row', [{ raceNumber: null, name: '合計' }]],
   ['a race named like the master race of its day', [{ name: '有馬記念' }]],
