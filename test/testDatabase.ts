@@ -4,6 +4,7 @@ import { listBets } from '@/database/betQueries';
 import { addBet } from '@/database/betWrites';
 import type { Database, DatabaseDependencies, SqlConnection } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
+import { selectRaces } from '@/database/raceRows';
 import { addCustomRace } from '@/database/raceWrites';
 import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
 import type { Race, RaceDetails } from '@/domain/race';
@@ -63,4 +64,16 @@ export function addTestRace(database: Database, options: TestRaceOptions = {}): 
 export async function listAllBets(database: Database, filter: BetFilter = {}): Promise<Bet[]> {
   const { bets } = await listBets(database, filter, { limit: 1_000_000 });
   return bets;
+}
+
+export async function getBet(database: Database, betId: string): Promise<Bet | null> {
+  const bets = await listAllBets(database);
+  return bets.find((bet) => bet.id === betId) ?? null;
+}
+
+export async function getRace(database: Database, raceId: string): Promise<Race | null> {
+  const races = await database.runQuery((connection) =>
+    selectRaces(connection, 'id = ?', [raceId]),
+  );
+  return races[0] ?? null;
 }

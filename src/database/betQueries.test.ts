@@ -1,6 +1,6 @@
 import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
 
-import { hasBets, listBets, matchesFilter } from './betQueries';
+import { hasBets, listBets } from './betQueries';
 import { deleteBet } from './betWrites';
 
 let database;
@@ -114,17 +114,5 @@ describe('hasBets', () => {
     await addTestBet(database);
 
     expect(await hasBets(database)).toBe(true);
-  });
-});
-
-describe('matchesFilter', () => {
-  it.each([
-    ['win', true],
-    ['trio', false],
-  ])('for a win bet and the bet type %s returns %s', async (betType, expected) => {
-    const betId = await addTestBet(database, { betType: 'win' });
-    await addTestBet(database, { betType: 'trio' });
-
-    expect(await matchesFilter(database, betId, { betType })).toBe(expected);
   });
 });

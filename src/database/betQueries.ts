@@ -39,35 +39,12 @@ function toCursor({ date, createdAtMs, betKey }: BetRow): BetCursor {
   return { date, createdAtMs, betKey };
 }
 
-/** Returns null when the bet does not exist or is deleted. */
-export async function getBet(database: Database, betId: string): Promise<Bet | null> {
-  const [row] = await selectRows<BetRow>(
-    database,
-    `${SELECT_BETS_SQL} WHERE bets.id = ? AND bets.deleted_at IS NULL`,
-    [betId],
-  );
-  return row ? toBet(row) : null;
-}
-
 export async function hasBets(database: Database): Promise<boolean> {
   const rows = await selectRows(
     database,
     'SELECT 1 FROM bets WHERE deleted_at IS NULL LIMIT 1',
     [],
   );
-  return rows.length > 0;
-}
-
-export async function matchesFilter(
-  database: Database,
-  betId: string,
-  filter: BetFilter,
-): Promise<boolean> {
-  const condition = buildFilterSql(filter);
-  const rows = await selectRows(database, `SELECT 1 FROM bets WHERE id = ? AND ${condition.sql}`, [
-    betId,
-    ...condition.params,
-  ]);
   return rows.length > 0;
 }
 

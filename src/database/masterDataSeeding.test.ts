@@ -1,10 +1,16 @@
 import { listMasterRaces } from '@/domain/masterData';
 import { generateSampleHistory, insertSampleHistory } from '@dev/sampleHistory/sampleHistory';
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  getBet,
+  getRace,
+  listAllBets,
+} from '@test/testDatabase';
 
-import { getBet } from './betQueries';
 import { seedMasterData } from './masterDataSeeding';
-import { getRace, listRacesOnDate } from './raceQueries';
+import { listRacesOnDate } from './raceQueries';
 import { groupTotals } from './totalsQueries';
 
 const masterRaces = listMasterRaces();

@@ -4,11 +4,16 @@ import { listMasterRaces, MASTER_DATA_VERSION } from '@/domain/masterData';
 import { createDatabaseFile } from '@test/databaseFile';
 import { createFaultInjector } from '@test/faultInjection';
 import { openSqliteConnection } from '@test/sqliteConnection';
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  getRace,
+  listAllBets,
+} from '@test/testDatabase';
 
 import { deleteBet } from './betWrites';
 import { NewerSchemaError } from './migrations';
-import { getRace } from './raceQueries';
 import { selectRaces } from './raceRows';
 
 let file;

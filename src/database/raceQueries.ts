@@ -28,13 +28,6 @@ function toRaceWithBetCount(row: RaceRowWithBetCount): RaceWithBetCount {
   return { ...toRace(row), betCount: row.betCount };
 }
 
-export async function getRace(database: Database, raceId: string): Promise<Race | null> {
-  const [race] = await database.runQuery((connection) =>
-    selectRaces(connection, 'id = ?', [raceId]),
-  );
-  return race ?? null;
-}
-
 /** Returns the race of a raceKey from listRaceTotals. */
 export async function getRaceByKey(database: Database, raceKey: number): Promise<Race | null> {
   const [race] = await database.runQuery((connection) =>

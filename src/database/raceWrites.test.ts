@@ -3,12 +3,12 @@ import {
   addTestRace,
   createTestDatabase,
   createTestRaceDetails,
+  getBet,
+  getRace,
   listAllBets,
 } from '@test/testDatabase';
 
-import { getBet } from './betQueries';
 import { deleteBet, restoreBet } from './betWrites';
-import { getRace } from './raceQueries';
 import { updateCustomRace } from './raceWrites';
 import { groupTotals } from './totalsQueries';
 
