@@ -8,6 +8,8 @@ import type { Bet, BetFilter } from '@/domain/bet';
 import { useDatabase } from './useDatabase';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
+export const BET_PAGES_KEY = 'betPages';
+
 const PAGE_SIZE = 50;
 const LATEST_BET_COUNT = 5;
 
@@ -37,7 +39,7 @@ export function usePagedBets(filter: BetFilter) {
   const database = useDatabase();
 
   return useInfiniteQuery({
-    queryKey: ['betPages', filter],
+    queryKey: [BET_PAGES_KEY, filter],
     queryFn: ({ pageParam }) => listBets(database, filter, { cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null as BetCursor | null,
     getNextPageParam: (page) => page.nextCursor,
