@@ -23,7 +23,7 @@ function createPlatformProject(platform) {
     moduleNameMapper,
     testMatch: ['<rootDir>/(src|dev)/**/*.test.tsx', `${NATIVE_ADAPTER_DIRECTORY}/**/*.test.ts`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeLibraries.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-const SAMPLE_DIRECTORY = path.resolve(__dirname, '../test/csvSamples');
+const SAMPLE_DIRECTORY = path.resolve(__dirname, '../test/fixtures/csv');
 
 function runPreview(...fileNames) {
   return spawnSync('npm', ['run', '-s', 'preview-import', '--', ...fileNames], {

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
-import { openBetForm, openTab, saveBet } from '@test/userActions';
+import { renderApp } from '@test/screens/renderApp';
+import { openBetForm, openTab, saveBet } from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
 
 afterEach(() => onlineManager.setOnline(true));
 

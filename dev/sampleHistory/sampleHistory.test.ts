@@ -2,7 +2,7 @@ import { getTotals } from '@/database/totalsQueries';
 import { listMasterRaces } from '@/domain/masterData';
 import { findSameRace } from '@/domain/raceIdentity';
 import { calculateProfit, calculateReturnRate } from '@/domain/totals';
-import { createTestDatabase, listAllBets } from '@test/testDatabase';
+import { createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { DEMO_HISTORY_OPTIONS, generateSampleHistory, insertSampleHistory } from './sampleHistory';
 

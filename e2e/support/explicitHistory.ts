@@ -3,18 +3,23 @@ import { randomUUID } from 'node:crypto';
 import type { BetDetails } from '@/domain/bet';
 import type { Race } from '@/domain/race';
 import type { SampleHistory } from '@dev/sampleHistory/sampleHistory';
-import { createTestRaceDetails } from '@test/testDatabase';
+import {
+  createTestBetDetails,
+  createTestRaceDetails,
+  DEFAULT_RACE_ID,
+  type TestRaceOptions,
+} from '@test/database/testDatabase';
 
 /** By default, a lost ¥1,000 win bet on the 2026 Arima Kinen. */
 export interface ExplicitBet extends Partial<BetDetails> {
   /** A master race's id, or a custom race. Bets with equal custom races share one. */
-  race?: string | Parameters<typeof createTestRaceDetails>[0];
+  race?: string | TestRaceOptions;
 }
 
 export function createExplicitHistory(explicitBets: ExplicitBet[]): SampleHistory {
   const customRaces = new Map<string, Race>();
 
-  function getRaceId(race: ExplicitBet['race'] = '2026-arima-kinen'): string {
+  function getRaceId(race: ExplicitBet['race'] = DEFAULT_RACE_ID): string {
     if (typeof race === 'string') {
       return race;
     }
@@ -25,15 +30,10 @@ export function createExplicitHistory(explicitBets: ExplicitBet[]): SampleHistor
     return customRace.id;
   }
 
-  const bets = explicitBets.map(
-    ({ race, betType = 'win', stakeYen = 1000, payoutYen = 0, note = '' }) => ({
-      id: randomUUID(),
-      raceId: getRaceId(race),
-      betType,
-      stakeYen,
-      payoutYen,
-      note,
-    }),
-  );
+  const bets = explicitBets.map(({ race, ...details }) => ({
+    id: randomUUID(),
+    raceId: getRaceId(race),
+    ...createTestBetDetails(details),
+  }));
   return { customRaces: [...customRaces.values()], bets };
 }

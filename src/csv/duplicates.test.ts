@@ -1,6 +1,6 @@
 import { deleteBet } from '@/database/betWrites';
-import { createCsv, importCsv, previewCsv } from '@test/csvImport';
-import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { createCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 const LOSING_ROW = '2026-12-27,中山,有馬記念,win,500,0,';
 

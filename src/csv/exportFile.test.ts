@@ -1,6 +1,6 @@
 import { deleteBet } from '@/database/betWrites';
-import { exportCsv } from '@test/csvImport';
-import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+import { exportCsv } from '@test/csv/csvPipeline';
+import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
 let database;
 

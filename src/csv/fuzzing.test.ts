@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { parsePayout } from '@/domain/validation';
-import { EXPORT_HEADER, JRA_HEADER, readCsv, readSample } from '@test/csvImport';
+import { EXPORT_HEADER, JRA_HEADER, readCsv, readSample } from '@test/csv/csvPipeline';
 
 import { parseTotalStake } from './amountCells';
 import { DATE_ORDERS, parseDate } from './dateCell';

@@ -1,5 +1,5 @@
-import { JRA_HEADER, previewCsv, readCsv, readSample } from '@test/csvImport';
-import { createTestDatabase } from '@test/testDatabase';
+import { JRA_HEADER, previewCsv, readCsv, readSample } from '@test/csv/csvPipeline';
+import { createTestDatabase } from '@test/database/testDatabase';
 
 const COMBINED_HEADER = JRA_HEADER.replace('払戻金額,返還金額', '払戻／返還金額');
 

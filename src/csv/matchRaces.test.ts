@@ -1,5 +1,5 @@
-import { importCsv, previewCsv } from '@test/csvImport';
-import { addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { importCsv, previewCsv } from '@test/csv/csvPipeline';
+import { addTestRace, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 /** Returns a file with one bet on 2026-12-27 for each `course,number,name,distance`. */
 function createRaceCsv(...raceCells) {

@@ -1,5 +1,10 @@
-import { createCsv, importCsv, previewCsv } from '@test/csvImport';
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { createCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  listAllBets,
+} from '@test/database/testDatabase';
 
 const FAIRY_STAKES_ID = '2027-fairy-stakes';
 

@@ -1,7 +1,7 @@
 import Encoding from 'encoding-japanese';
 
 import { ignoreProgress } from '@/domain/progress';
-import { createCsv, EXPORT_HEADER, JRA_HEADER, readContents, readCsv } from '@test/csvImport';
+import { createCsv, EXPORT_HEADER, JRA_HEADER, readContents, readCsv } from '@test/csv/csvPipeline';
 
 import { readFiles } from './readFiles';
 

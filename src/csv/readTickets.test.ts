@@ -1,4 +1,4 @@
-import { createCsv, readCsv } from '@test/csvImport';
+import { createCsv, readCsv } from '@test/csv/csvPipeline';
 
 const DEFAULT_CELLS = {
   date: '2026-12-27',

@@ -1,5 +1,5 @@
-import { EXPORT_HEADER, importCsv, previewCsv } from '@test/csvImport';
-import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { EXPORT_HEADER, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 /** Returns a file of ¥1,000 win bets on the 2026 Arima Kinen, the race of addTestBet. */
 function createResults(...results) {

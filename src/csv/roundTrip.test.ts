@@ -7,8 +7,13 @@ import { LANGUAGES } from '@/domain/language';
 import { listMasterRaces } from '@/domain/masterData';
 import { GRADES, SURFACES } from '@/domain/race';
 import { parseNote, parseRaceName } from '@/domain/validation';
-import { exportCsv, importCsv, previewCsv } from '@test/csvImport';
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { exportCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  listAllBets,
+} from '@test/database/testDatabase';
 
 /** Replaces each id by the index of the race's first bet, which shows which bets share a race. */
 async function listComparableBets(database) {

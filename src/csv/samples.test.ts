@@ -1,7 +1,7 @@
 import { getTotals } from '@/database/totalsQueries';
-import { importCsv, previewCsv, readSample } from '@test/csvImport';
-import expectedResults from '@test/csvSamples/expected.json';
-import { createTestDatabase } from '@test/testDatabase';
+import { importCsv, previewCsv, readSample } from '@test/csv/csvPipeline';
+import { createTestDatabase } from '@test/database/testDatabase';
+import expectedResults from '@test/fixtures/csv/expected.json';
 
 describe.each(Object.entries(expectedResults))('%s', (fileName, expected) => {
   it('gives the expected preview', async () => {

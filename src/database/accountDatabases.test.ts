@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { openSqliteConnection } from '@test/sqliteConnection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
 
 import { createAccountDatabases } from './accountDatabases';
 

@@ -4,7 +4,7 @@ import { BET_TYPES } from '@/domain/bet';
 import { shiftDate } from '@/domain/dates';
 import { RACECOURSES } from '@/domain/masterData';
 import { calculateProfit, sumTotals } from '@/domain/totals';
-import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
 import {
   loadBetTypeReport,

@@ -1,4 +1,9 @@
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  listAllBets,
+} from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
 

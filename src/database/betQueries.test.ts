@@ -1,4 +1,4 @@
-import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { hasBets, listBets } from './betQueries';
 import { deleteBet } from './betWrites';

@@ -1,4 +1,4 @@
-import { addTestBet, createTestDatabase, getBet, listAllBets } from '@test/testDatabase';
+import { addTestBet, createTestDatabase, getBet, listAllBets } from '@test/database/testDatabase';
 
 import { hasBets } from './betQueries';
 import { addBet, deleteBet, insertBets, restoreBet, updateBet } from './betWrites';

@@ -1,13 +1,18 @@
 import { ignoreProgress } from '@/domain/progress';
-import { EXPORT_HEADER, previewCsv } from '@test/csvImport';
+import { EXPORT_HEADER, previewCsv } from '@test/csv/csvPipeline';
 import {
   createFaultInjector,
   dumpDatabase,
   INJECTED_FAULT_MESSAGE,
   simulateFullDisk,
-} from '@test/faultInjection';
-import { openSqliteConnection } from '@test/sqliteConnection';
-import { addTestBet, addTestRace, createTestDatabase, listAllBets } from '@test/testDatabase';
+} from '@test/database/faultInjection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
+import {
+  addTestBet,
+  addTestRace,
+  createTestDatabase,
+  listAllBets,
+} from '@test/database/testDatabase';
 
 import { writeImport } from './importWrites';
 import { getTotals } from './totalsQueries';

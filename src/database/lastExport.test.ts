@@ -1,4 +1,4 @@
-import { createTestDatabase } from '@test/testDatabase';
+import { createTestDatabase } from '@test/database/testDatabase';
 
 import { getLastExportTimeMs, recordExportStart } from './lastExport';
 

@@ -7,7 +7,7 @@ import {
   getBet,
   getRace,
   listAllBets,
-} from '@test/testDatabase';
+} from '@test/database/testDatabase';
 
 import { seedMasterData } from './masterDataSeeding';
 import { listRacesOnDate } from './raceQueries';

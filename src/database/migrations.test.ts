@@ -1,10 +1,10 @@
 import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createDatabaseFile } from '@test/databaseFile';
-import { dumpDatabase } from '@test/faultInjection';
-import { openSqliteConnection } from '@test/sqliteConnection';
-import { createTestDatabase, listAllBets } from '@test/testDatabase';
+import { createDatabaseFile } from '@test/database/databaseFile';
+import { dumpDatabase } from '@test/database/faultInjection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { getLastExportTimeMs } from './lastExport';
 import { migrateSchema } from './migrations';

@@ -1,16 +1,16 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { listMasterRaces, MASTER_DATA_VERSION } from '@/domain/masterData';
-import { createDatabaseFile } from '@test/databaseFile';
-import { createFaultInjector } from '@test/faultInjection';
-import { openSqliteConnection } from '@test/sqliteConnection';
+import { createDatabaseFile } from '@test/database/databaseFile';
+import { createFaultInjector } from '@test/database/faultInjection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
 import {
   addTestBet,
   addTestRace,
   createTestDatabase,
   getRace,
   listAllBets,
-} from '@test/testDatabase';
+} from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
 import { NewerSchemaError } from './migrations';

@@ -1,6 +1,6 @@
-import { createFaultInjector, simulateFullDisk } from '@test/faultInjection';
-import { openSqliteConnection } from '@test/sqliteConnection';
-import { addTestBet, createTestDatabase, listAllBets } from '@test/testDatabase';
+import { createFaultInjector, simulateFullDisk } from '@test/database/faultInjection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { insertBets } from './betWrites';
 import { getTotals } from './totalsQueries';

@@ -1,4 +1,4 @@
-import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
 import {

@@ -6,7 +6,7 @@ import {
   getBet,
   getRace,
   listAllBets,
-} from '@test/testDatabase';
+} from '@test/database/testDatabase';
 
 import { deleteBet, restoreBet } from './betWrites';
 import { updateCustomRace } from './raceWrites';

@@ -1,6 +1,6 @@
 import { sumTotals } from '@/domain/totals';
 import { generateSampleHistory, insertSampleHistory } from '@dev/sampleHistory/sampleHistory';
-import { addTestBet, addTestRace, createTestDatabase } from '@test/testDatabase';
+import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
 import { getRaceByKey } from './raceQueries';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
-import { openTab, pressButton } from '@test/userActions';
+import { addTestBet } from '@test/database/testDatabase';
+import { renderApp } from '@test/screens/renderApp';
+import { openTab, pressButton } from '@test/screens/userActions';
 
 async function renderSettings() {
   const app = await renderApp({ seedDatabase: (database) => addTestBet(database) });

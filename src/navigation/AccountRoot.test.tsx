@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { relaunchApp, renderAppWithBet } from '@test/accountActions';
-import { advanceTime, launchApp } from '@test/renderApp';
-import { createSignedInServices } from '@test/testSessions';
-import { pressButton } from '@test/userActions';
+import { advanceTime, launchApp, relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
+import { createSignedInServices } from '@test/services/testSessions';
 
 jest.mock('expo-splash-screen');
 

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { DAY_MS } from '@/domain/dates';
-import { renderAppWithBet, signOut, submitDeletion } from '@test/accountActions';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
-import { createTestSession } from '@test/testServices';
-import { shiftClock } from '@test/testSessions';
-import { pressButton } from '@test/userActions';
+import { addTestBet } from '@test/database/testDatabase';
+import { signOut, submitDeletion } from '@test/screens/accountActions';
+import { advanceTime, renderApp, renderAppWithBet } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
+import { createTestSession } from '@test/services/testServices';
+import { shiftClock } from '@test/services/testSessions';
 
 const EXPIRED_MESSAGE = 'Your session has expired. Sign in to unlock your records.';
 

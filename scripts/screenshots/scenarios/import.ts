@@ -1,4 +1,4 @@
-import { createCsv, type FileContent, JRA_HEADER, readSample } from '@test/csvImport';
+import { createCsv, type FileContent, JRA_HEADER, readSample } from '@test/csv/csvPipeline';
 
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 

@@ -1,4 +1,4 @@
-import { createDailyTotals, createTestTotals } from '@test/testTotals';
+import { createDailyTotals, createTestTotals } from '@test/domain/testTotals';
 
 import { createProfitSeries, findMaxDrawdown, sumByMonth } from './profitSeries';
 

@@ -1,4 +1,4 @@
-import { createTestTotals } from '@test/testTotals';
+import { createTestTotals } from '@test/domain/testTotals';
 
 import { compareGroups, getGroupReturnRate, sortByReturnRate } from './ranking';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { RACECOURSES } from '@/domain/masterData';
-import { createTestTotals } from '@test/testTotals';
+import { createTestTotals } from '@test/domain/testTotals';
 
 import { createBubbleLayout, findTappedBubbleGroup } from './bubbleLayout';
 import { hasBoxOverlap, isBoxInside } from './geometry';

@@ -1,5 +1,5 @@
 import { createProfitSeries } from '@/domain/analysis/profitSeries';
-import { createDailyTotals, createTestTotals } from '@test/testTotals';
+import { createDailyTotals, createTestTotals } from '@test/domain/testTotals';
 
 import {
   createProfitPlot,

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { findChartHeader, renderAnalysis } from '@test/analysisActions';
-import { createCsv } from '@test/csvImport';
-import { openImport } from '@test/csvUserActions';
-import { openBetForm, openTab, pressButton, saveBet, selectOption } from '@test/userActions';
+import { createCsv } from '@test/csv/csvPipeline';
+import { findChartHeader, renderAnalysis } from '@test/screens/analysisActions';
+import { openImport } from '@test/screens/importActions';
+import {
+  openBetForm,
+  openTab,
+  pressButton,
+  saveBet,
+  selectOption,
+} from '@test/screens/userActions';
 
 const VIEW_TITLES = ['Profit', 'Bet types', 'Efficiency', 'Courses', 'Heatmap'];
 const WINNING_BET = { payoutYen: 2500 };

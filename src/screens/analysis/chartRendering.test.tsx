@@ -3,7 +3,7 @@ import { Line } from 'react-native-svg';
 import { VictoryAxis, VictoryPolarAxis } from 'victory-native';
 
 import { shiftDate } from '@/domain/dates';
-import { drawChart, renderAnalysis, stepChart } from '@test/analysisActions';
+import { drawChart, renderAnalysis, stepChart } from '@test/screens/analysisActions';
 
 /** Returns one bet a day until 2026-12-27. Even and odd days differ in type, course and result. */
 function createDailyBets(dayCount) {

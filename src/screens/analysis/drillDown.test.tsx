@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { findChartHeader, renderAnalysis } from '@test/analysisActions';
-import { pressButton } from '@test/userActions';
+import { findChartHeader, renderAnalysis } from '@test/screens/analysisActions';
+import { pressButton } from '@test/screens/userActions';
 
 // The two bets differ in every grouping: month, bet type, stake band, course, distance and surface.
 const BETS = [

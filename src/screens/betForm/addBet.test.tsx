@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTotals } from '@/database/totalsQueries';
-import { simulateFullDisk } from '@test/faultInjection';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
-import { createTestServices } from '@test/testServices';
+import { simulateFullDisk } from '@test/database/faultInjection';
+import { addTestBet } from '@test/database/testDatabase';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
 import {
   fillField,
   openBetForm,
@@ -12,7 +11,8 @@ import {
   pressButton,
   saveBet,
   selectOption,
-} from '@test/userActions';
+} from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
 
 async function renderBetForm(options) {
   const app = await renderApp(options);

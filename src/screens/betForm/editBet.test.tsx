@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
-import { fillField, openTab, pressButton, selectOption } from '@test/userActions';
+import { addTestBet } from '@test/database/testDatabase';
+import { renderApp } from '@test/screens/renderApp';
+import { fillField, openTab, pressButton, selectOption } from '@test/screens/userActions';
 
 async function seedDatabase(database) {
   await addTestBet(database, { raceId: '2026-hopeful-stakes', stakeYen: 500, payoutYen: 800 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
+import { addTestBet } from '@test/database/testDatabase';
+import { renderApp } from '@test/screens/renderApp';
 import {
   fillField,
   openBetForm,
@@ -10,7 +10,7 @@ import {
   saveBet,
   selectOption,
   selectPeriod,
-} from '@test/userActions';
+} from '@test/screens/userActions';
 
 async function addThreeBets(database) {
   await addTestBet(database, { betType: 'win', stakeYen: 5000, payoutYen: 12_500 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { addTestBet, addTestRace } from '@test/testDatabase';
-import { createTestServices } from '@test/testServices';
-import { openRaceDay, pressButton } from '@test/userActions';
+import { addTestBet, addTestRace } from '@test/database/testDatabase';
+import { renderApp } from '@test/screens/renderApp';
+import { openRaceDay, pressButton } from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
 
 async function renderRaceDay(date, options) {
   const app = await renderApp(options);

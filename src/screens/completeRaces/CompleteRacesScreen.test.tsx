@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderAnalysis } from '@test/analysisActions';
-import { fillField, pressButton, selectOption } from '@test/userActions';
+import { renderAnalysis } from '@test/screens/analysisActions';
+import { fillField, pressButton, selectOption } from '@test/screens/userActions';
 
 async function renderCompleteRaces(raceNumbers) {
   const bets = raceNumbers.map((raceNumber) => ({

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSetting, renderAppWithBet, submitDeletion } from '@test/accountActions';
-import { advanceTime } from '@test/renderApp';
-import { listAllBets } from '@test/testDatabase';
-import { createApiError } from '@test/testSessions';
-import { fillField, pressButton } from '@test/userActions';
+import { listAllBets } from '@test/database/testDatabase';
+import { openSetting, submitDeletion } from '@test/screens/accountActions';
+import { advanceTime, renderAppWithBet } from '@test/screens/renderApp';
+import { fillField, pressButton } from '@test/screens/userActions';
+import { createApiError } from '@test/services/testSessions';
 
 const DELETED_MESSAGE = 'Your account and records are deleted.';
 

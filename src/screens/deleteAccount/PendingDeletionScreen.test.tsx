@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/dates';
-import { relaunchApp, renderAppWithBet, submitDeletion } from '@test/accountActions';
-import { createApiError, shiftClock } from '@test/testSessions';
-import { pressButton } from '@test/userActions';
+import { submitDeletion } from '@test/screens/accountActions';
+import { relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
+import { createApiError, shiftClock } from '@test/services/testSessions';
 
 async function relaunchAfterLostResponse() {
   const { user, services } = await renderAppWithBet();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderAppWithBet } from '@test/accountActions';
-import { pressButton } from '@test/userActions';
+import { renderAppWithBet } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
 
 const RENDER_ERROR = new Error('Injected render failure');
 

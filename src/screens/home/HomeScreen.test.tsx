@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@test/renderApp';
-import { addTestBet } from '@test/testDatabase';
-import { createTestServices } from '@test/testServices';
-import { openTab, pickDate, pressButton, selectOption, selectPeriod } from '@test/userActions';
+import { addTestBet } from '@test/database/testDatabase';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import {
+  openTab,
+  pickDate,
+  pressButton,
+  selectOption,
+  selectPeriod,
+} from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
 
 async function seedDatabase(database) {
   await addTestBet(database, { raceId: '2025-arima-kinen', stakeYen: 4000 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCsv } from '@test/csvImport';
-import { openImport, setPickedFiles } from '@test/csvUserActions';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { listAllBets } from '@test/testDatabase';
-import { createTestServices, TEST_USER_ID } from '@test/testServices';
-import { pressButton } from '@test/userActions';
+import { createCsv } from '@test/csv/csvPipeline';
+import { listAllBets } from '@test/database/testDatabase';
+import { openImport, setPickedFiles } from '@test/screens/importActions';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
+import { createTestServices, TEST_USER_ID } from '@test/services/testServices';
 
 const VALID_TEXT = createCsv('2026-12-27,Nakayama,9R,win,1000,2500,');
 

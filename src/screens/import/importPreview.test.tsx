@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCsv, readSample } from '@test/csvImport';
-import { openImport, setPickedFiles } from '@test/csvUserActions';
-import { renderApp } from '@test/renderApp';
-import { addTestBet, addTestRace, listAllBets } from '@test/testDatabase';
-import { createTestServices } from '@test/testServices';
-import { openTab, pressButton, selectOption } from '@test/userActions';
+import { createCsv, readSample } from '@test/csv/csvPipeline';
+import { addTestBet, addTestRace, listAllBets } from '@test/database/testDatabase';
+import { openImport, setPickedFiles } from '@test/screens/importActions';
+import { renderApp } from '@test/screens/renderApp';
+import { openTab, pressButton, selectOption } from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
 
 const VALID_ROW = '2026-12-27,Nakayama,Arima Kinen,win,1000,2500,';
 const INVALID_ROW = '2026-04-05,Hanshin,Osaka Hai,win,abc,0,';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { addTestBet, addTestRace } from '@test/testDatabase';
+import { addTestBet, addTestRace } from '@test/database/testDatabase';
+import { renderApp } from '@test/screens/renderApp';
 import {
   fillField,
   openRaceDay,
@@ -9,7 +9,7 @@ import {
   pressButton,
   saveBet,
   selectOption,
-} from '@test/userActions';
+} from '@test/screens/userActions';
 
 async function addBetsOnCustomRace(database) {
   const race = await addTestRace(database);

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/dates';
 import { MASTER_DATA_VERSION } from '@/domain/masterData';
-import { openSetting, relaunchApp, renderAppWithBet } from '@test/accountActions';
-import { renderApp } from '@test/renderApp';
-import { shiftClock } from '@test/testSessions';
-import { openTab, pressButton } from '@test/userActions';
+import { openSetting } from '@test/screens/accountActions';
+import { relaunchApp, renderApp, renderAppWithBet } from '@test/screens/renderApp';
+import { openTab, pressButton } from '@test/screens/userActions';
+import { shiftClock } from '@test/services/testSessions';
 
 it('shows the master data version and its coverage', async () => {
   const { user } = await renderApp();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { SqlConnection } from '@/database/database';
-import { signOut } from '@test/accountActions';
-import { createDatabaseFile } from '@test/databaseFile';
-import { advanceTime, launchApp } from '@test/renderApp';
-import { openSqliteConnection } from '@test/sqliteConnection';
-import { createSignedInServices } from '@test/testSessions';
-import { fillField, openBetForm, pressButton } from '@test/userActions';
+import { createDatabaseFile } from '@test/database/databaseFile';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { signOut } from '@test/screens/accountActions';
+import { advanceTime, launchApp } from '@test/screens/renderApp';
+import { fillField, openBetForm, pressButton } from '@test/screens/userActions';
+import { createSignedInServices } from '@test/services/testSessions';
 
 const INSERT_DELAY_MS = 60_000;
 

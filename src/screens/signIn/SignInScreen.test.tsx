@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { PasskeyError } from '@/services/passkeyClient';
-import { relaunchApp, renderAppWithBet, signOut } from '@test/accountActions';
-import { launchApp } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
-import { createApiError } from '@test/testSessions';
-import { pressButton } from '@test/userActions';
+import { signOut } from '@test/screens/accountActions';
+import { launchApp, relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
+import { pressButton } from '@test/screens/userActions';
+import { createTestServices } from '@test/services/testServices';
+import { createApiError } from '@test/services/testSessions';
 
 it('acceptance 1: a new account shows "No bets yet" on Home', async () => {
   const { user } = await launchApp();

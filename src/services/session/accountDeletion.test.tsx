@@ -1,5 +1,5 @@
-import type { TestServices } from '@test/testServices';
-import { createApiError, createSignedInServices, launchStore } from '@test/testSessions';
+import type { TestServices } from '@test/services/testServices';
+import { createApiError, createSignedInServices, launchStore } from '@test/services/testSessions';
 
 import { deleteAccount } from './accountDeletion';
 import { listDeletions, readSession } from './sessionStorage';

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@/domain/dates';
-import { createTestSession, type TestServices } from '@test/testServices';
+import { createTestSession, type TestServices } from '@test/services/testServices';
 import {
   createApiError,
   createSignedInServices,
   launchStore,
   shiftClock,
-} from '@test/testSessions';
+} from '@test/services/testSessions';
 
 import { deleteAccount, keepAccount } from './accountDeletion';
 import { refreshSessionIfDue } from './sessionRefresh';

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/domain/dates';
-import { createTestServices } from '@test/testServices';
-import { createSignedInServices, launchStore, shiftClock } from '@test/testSessions';
+import { createTestServices } from '@test/services/testServices';
+import { createSignedInServices, launchStore, shiftClock } from '@test/services/testSessions';
 
 import { readSession } from './sessionStorage';
 

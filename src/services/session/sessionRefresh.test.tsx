@@ -1,11 +1,11 @@
 import { DAY_MS } from '@/domain/dates';
-import { createTestSession } from '@test/testServices';
+import { createTestSession } from '@test/services/testServices';
 import {
   createApiError,
   createSignedInServices,
   launchStore,
   shiftClock,
-} from '@test/testSessions';
+} from '@test/services/testSessions';
 
 import { refreshSessionIfDue } from './sessionRefresh';
 import { readSession } from './sessionStorage';

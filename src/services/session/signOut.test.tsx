@@ -1,4 +1,4 @@
-import { createApiError, createSignedInServices, launchStore } from '@test/testSessions';
+import { createApiError, createSignedInServices, launchStore } from '@test/services/testSessions';
 
 import { signOut } from './signOut';
 

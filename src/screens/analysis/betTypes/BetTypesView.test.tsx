@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { drawChart, findChartHeader, renderAnalysis, stepChart } from '@test/analysisActions';
+import {
+  drawChart,
+  findChartHeader,
+  renderAnalysis,
+  stepChart,
+} from '@test/screens/analysisActions';
 
 const BETS = [
   { betType: 'trifecta', stakeYen: 3600 },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { drawChart, renderAnalysis, repeatBet } from '@test/analysisActions';
+import { drawChart, renderAnalysis, repeatBet } from '@test/screens/analysisActions';
 
 const TOKYO_RACE_ID = '2026-japan-cup';
 

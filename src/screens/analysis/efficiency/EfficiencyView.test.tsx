@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { drawChart, renderAnalysis, repeatBet, stepChart } from '@test/analysisActions';
+import { drawChart, renderAnalysis, repeatBet, stepChart } from '@test/screens/analysisActions';
 
 const BETS = [
   { raceId: '2026-japan-cup', stakeYen: 500 },

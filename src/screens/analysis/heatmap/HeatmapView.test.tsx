@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
 import { RACECOURSES } from '@/domain/masterData';
-import { findChartHeader, renderAnalysis, repeatBet } from '@test/analysisActions';
-import { pressButton, selectOption } from '@test/userActions';
+import { findChartHeader, renderAnalysis, repeatBet } from '@test/screens/analysisActions';
+import { pressButton, selectOption } from '@test/screens/userActions';
 
 const SHORT_BET = { race: { courseId: 'tokyo', raceNumber: 1, distanceM: 1400 }, payoutYen: 2500 };
 const LONG_BET = { race: { courseId: 'tokyo', raceNumber: 2, distanceM: 2400 }, stakeYen: 600 };

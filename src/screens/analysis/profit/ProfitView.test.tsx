@@ -6,8 +6,8 @@ import {
   renderAnalysis,
   repeatBet,
   stepChart,
-} from '@test/analysisActions';
-import { pressButton } from '@test/userActions';
+} from '@test/screens/analysisActions';
+import { pressButton } from '@test/screens/userActions';
 
 const BETS = [
   { race: { date: '2026-11-29' }, stakeYen: 1000, payoutYen: 6000 },

@@ -1,7 +1,6 @@
 import type { DatabaseFiles } from '@/services/appServices';
-
-import { createFaultInjector, type FaultInjector } from './faultInjection';
-import { openSqliteConnection } from './sqliteConnection';
+import { createFaultInjector, type FaultInjector } from '@test/database/faultInjection';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
 
 export interface TestDatabaseFiles extends DatabaseFiles {
   /** Returns the injector in front of the database of userId, creating the database if needed. */

@@ -1,7 +1,8 @@
-import type { FileContent } from './csvImport';
+import type { FileContent } from '@test/csv/csvPipeline';
+import type { TestServices } from '@test/services/testServices';
+
+import { openSetting } from './accountActions';
 import type { User } from './renderApp';
-import type { TestServices } from './testServices';
-import { openTab, pressButton } from './userActions';
 
 /** Makes the file picker return contentsByName. */
 export function setPickedFiles(
@@ -25,6 +26,5 @@ export async function openImport(
   content: FileContent,
 ): Promise<void> {
   setPickedFiles(services, { 'bets.csv': content });
-  await openTab(user, 'Settings');
-  await pressButton(user, /^Import CSV/);
+  await openSetting(user, 'Import CSV');
 }

@@ -4,15 +4,9 @@ import { type Locale, useLocales } from 'expo-localization';
 import { App } from '@/App';
 import type { Database } from '@/database/database';
 import type { Language } from '@/domain/language';
-import { storeSession } from '@/services/session/sessionStorage';
-
-import { createTestDatabase } from './testDatabase';
-import {
-  createTestServices,
-  createTestSession,
-  TEST_USER_ID,
-  type TestServices,
-} from './testServices';
+import { addTestBet, createTestDatabase } from '@test/database/testDatabase';
+import { createTestServices, TEST_USER_ID, type TestServices } from '@test/services/testServices';
+import { storeTestSession } from '@test/services/testSessions';
 
 export type User = ReturnType<typeof userEvent.setup>;
 
@@ -31,7 +25,7 @@ export function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Launches the app under fake timers. To relaunch, unmount it and pass the same services. */
+/** Launches the app under fake timers. */
 export async function launchApp({
   services = createTestServices(),
   language = 'en',
@@ -49,17 +43,26 @@ export async function renderApp({
   language,
   seedDatabase,
 }: RenderOptions = {}) {
-  const { clock, databaseFiles, secureStorage } = services;
+  const { clock, databaseFiles } = services;
   const connection = await databaseFiles.openConnection(TEST_USER_ID);
   const database = await createTestDatabase({ connection, getTimeMs: clock.getTimeMs });
   await seedDatabase?.(database);
-  await storeSession(secureStorage, {
-    ...createTestSession(clock),
-    refreshedAtMs: clock.getTimeMs(),
-  });
+  await storeTestSession(services);
 
   const { user } = await launchApp({ services, language });
   await screen.findAllByRole('tab');
   await advanceTime(0);
   return { user, services, database, faultInjector: databaseFiles.getFaultInjector(TEST_USER_ID) };
+}
+
+/** Launches the app signed in to an account with one bet, on the Arima Kinen. */
+export async function renderAppWithBet() {
+  const renderResult = await renderApp({ seedDatabase: addTestBet });
+  await screen.findByText('Arima Kinen');
+  return renderResult;
+}
+
+export async function relaunchApp(services: TestServices): Promise<void> {
+  screen.unmount();
+  await launchApp({ services });
 }

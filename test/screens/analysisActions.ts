@@ -1,15 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Database } from '@/database/database';
+import {
+  addTestBet,
+  addTestRace,
+  type TestBetOptions,
+  type TestRaceOptions,
+} from '@test/database/testDatabase';
 
 import { advanceTime, renderApp } from './renderApp';
-import { addTestBet, addTestRace } from './testDatabase';
 import { openTab } from './userActions';
 
 /** A bet on a custom race when race is given, and otherwise as in addTestBet. */
-type TestBet = NonNullable<Parameters<typeof addTestBet>[1]> & {
-  race?: Parameters<typeof addTestRace>[1];
-};
+type TestBet = TestBetOptions & { race?: TestRaceOptions };
 
 async function addTestBets(database: Database, bets: readonly TestBet[]): Promise<void> {
   for (const { race, ...bet } of bets) {

@@ -4,6 +4,7 @@ import { DAY_MS } from '@/domain/dates';
 import type { AppServices, Clock, FileExchange, SecureStorage } from '@/services/appServices';
 import type { AuthApi } from '@/services/authApi';
 import type { PasskeyClient } from '@/services/passkeyClient';
+import { TEST_TIME_MS } from '@test/database/testDatabase';
 
 import { createTestDatabaseFiles } from './testDatabaseFiles';
 import { TestDatePicker } from './TestDatePicker';
@@ -60,11 +61,11 @@ function createFileExchange(): FileExchange {
 }
 
 /**
- * Returns the services of a fresh install at noon on 2027-01-09 in Japan. Every call succeeds until a
- * test changes its mock, as in `services.authApi.verifyLogin.mockRejectedValue(error)`.
+ * Returns the services of a fresh install at TEST_TIME_MS. Every call succeeds until a test
+ * changes its mock, as in `services.authApi.verifyLogin.mockRejectedValue(error)`.
  */
 export function createTestServices() {
-  const clock = { getTimeMs: jest.fn(() => Date.parse('2027-01-09T12:00:00+09:00')) };
+  const clock = { getTimeMs: jest.fn(() => TEST_TIME_MS) };
   return {
     passkeyClient: jest.mocked(createPasskeyClient()),
     authApi: jest.mocked(createAuthApi(clock)),

@@ -10,15 +10,19 @@ import {
   type TestServices,
 } from './testServices';
 
-/** Returns the services of a device on which TEST_USER_ID has just signed in. */
-export async function createSignedInServices(): Promise<TestServices> {
-  const services = createTestServices();
-  const { clock, databaseFiles, secureStorage } = services;
-  await databaseFiles.openConnection(TEST_USER_ID);
-  await storeSession(secureStorage, {
+/** Stores a session of TEST_USER_ID that was issued at the clock's current time. */
+export function storeTestSession({ clock, secureStorage }: TestServices): Promise<void> {
+  return storeSession(secureStorage, {
     ...createTestSession(clock),
     refreshedAtMs: clock.getTimeMs(),
   });
+}
+
+/** Returns the services of a device on which TEST_USER_ID has just signed in. */
+export async function createSignedInServices(): Promise<TestServices> {
+  const services = createTestServices();
+  await services.databaseFiles.openConnection(TEST_USER_ID);
+  await storeTestSession(services);
   return services;
 }
 

@@ -13,32 +13,39 @@ import { createRaceReference } from '@/domain/raceIdentity';
 import { openSqliteConnection } from './sqliteConnection';
 
 type TestDatabaseOptions = Partial<DatabaseDependencies> & { connection?: SqlConnection };
-type TestBetOptions = Partial<BetDetails> & { raceId?: string };
-type TestRaceOptions = Partial<Omit<RaceDetails, 'name'>> & { name?: string };
+export type TestBetOptions = Partial<BetDetails> & { raceId?: string };
+export type TestRaceOptions = Partial<Omit<RaceDetails, 'name'>> & { name?: string };
 
-const DEFAULT_TIME_MS = Date.parse('2027-01-09T12:00:00+09:00');
+export const DEFAULT_RACE_ID = '2026-arima-kinen';
 
-/** Opens a migrated and seeded database: by default in memory, at noon on 2027-01-09 in Japan. */
+/** The initial time of every injected clock. */
+export const TEST_TIME_MS = Date.parse('2027-01-09T12:00:00+09:00');
+
+/** Opens a migrated and seeded database: by default in memory, at TEST_TIME_MS. */
 export function createTestDatabase({
   connection = openSqliteConnection(),
   createUuid = randomUUID,
-  getTimeMs = () => DEFAULT_TIME_MS,
+  getTimeMs = () => TEST_TIME_MS,
 }: TestDatabaseOptions = {}): Promise<Database> {
   return openDatabase(connection, { createUuid, getTimeMs });
 }
 
-/** Adds a bet and returns its id: by default a lost ¥1,000 win bet on the 2026 Arima Kinen. */
+/** Returns the details of a bet: by default a lost ¥1,000 win bet. */
+export function createTestBetDetails({
+  betType = 'win',
+  stakeYen = 1000,
+  payoutYen = 0,
+  note = '',
+}: Partial<BetDetails>): BetDetails {
+  return { betType, stakeYen, payoutYen, note };
+}
+
+/** Adds a bet with the defaults of createTestBetDetails, and returns its id. */
 export function addTestBet(
   database: Database,
-  {
-    raceId = '2026-arima-kinen',
-    betType = 'win',
-    stakeYen = 1000,
-    payoutYen = 0,
-    note = '',
-  }: TestBetOptions = {},
+  { raceId = DEFAULT_RACE_ID, ...details }: TestBetOptions = {},
 ): Promise<string> {
-  return addBet(database, raceId, { betType, stakeYen, payoutYen, note });
+  return addBet(database, raceId, createTestBetDetails(details));
 }
 
 /** Returns the details of a custom race: by default Nakayama 9R on 2026-12-27, dirt, 1,800 m. */

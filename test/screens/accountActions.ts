@@ -1,21 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, renderApp, type User } from './renderApp';
-import { addTestBet } from './testDatabase';
-import type { TestServices } from './testServices';
+import type { User } from './renderApp';
 import { fillField, openTab, pressButton } from './userActions';
-
-/** Launches the app signed in to an account with one bet, on the Arima Kinen. */
-export async function renderAppWithBet() {
-  const renderResult = await renderApp({ seedDatabase: addTestBet });
-  await screen.findByText('Arima Kinen');
-  return renderResult;
-}
-
-export async function relaunchApp(services: TestServices): Promise<void> {
-  screen.unmount();
-  await launchApp({ services });
-}
 
 /** Goes from any tab to Settings, and presses the row with title. */
 export async function openSetting(user: User, title: string): Promise<void> {

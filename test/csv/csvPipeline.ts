@@ -24,7 +24,7 @@ export function createCsv(...lines: string[]): string {
 }
 
 export function readSample(fileName: string): Buffer {
-  return readFileSync(path.join(__dirname, 'csvSamples', fileName));
+  return readFileSync(path.join(__dirname, '../fixtures/csv', fileName));
 }
 
 export function readContents(contents: FileContent[], today = TODAY) {
