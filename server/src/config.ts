@@ -5,6 +5,16 @@ const IOS_APP_ID_PATTERN = /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/;
 const ANDROID_PACKAGE_PATTERN = /^[a-z]\w*(\.[a-z]\w*)+$/i;
 const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 
+/** Loopback and private ranges: a reverse proxy connects from one, and no internet client can. */
+const PRIVATE_NETWORKS = [
+  '127.0.0.0/8',
+  '10.0.0.0/8',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+  '::1',
+  'fc00::/7',
+];
+
 /** Returns a schema for a comma-separated list. message describes the whole list. */
 function createListSchema(itemSchema: z.ZodType<string, string>, message: string) {
   return z
@@ -32,7 +42,7 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: createListSchema(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
     'expected comma-separated IP addresses or CIDR ranges',
-  ).default([]),
+  ).default(PRIVATE_NETWORKS),
   RATE_LIMIT_PER_MINUTE: z.coerce.number('expected a positive integer').int().min(1).default(120),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'expected info, warn, error or silent')

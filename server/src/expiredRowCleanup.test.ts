@@ -28,6 +28,19 @@ it('deletes only the expired sessions at start-up', async () => {
   expect(rows).toEqual([{ user_id: userId }]);
 });
 
+it.each([
+  ['2027-01-01T00:00:59Z', 1],
+  ['2027-01-01T00:01:00Z', 0],
+])('at a start-up at %s, keeps %d of the request counts of midnight', async (time, rowCount) => {
+  const client = await startTestServer();
+  await client.getLoginOptions();
+  setTime(time);
+
+  await startTestServer();
+
+  expect(await getDatabase().queryRows('SELECT 1 FROM request_counts')).toHaveLength(rowCount);
+});
+
 it('deletes expired rows again every 10 minutes', async () => {
   const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
   const client = await startTestServer();

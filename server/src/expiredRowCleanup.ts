@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from './context';
 import { deleteExpiredChallenges } from './database/challenges';
+import { deleteExpiredRequestCounts } from './database/requestCounts';
 import { deleteExpiredSessions } from './database/sessions';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
@@ -12,6 +13,7 @@ export function scheduleExpiredRowCleanup(app: FastifyInstance, context: Context
     try {
       await deleteExpiredChallenges(context);
       await deleteExpiredSessions(context);
+      await deleteExpiredRequestCounts(context);
     } catch (error) {
       app.log.warn({ err: error }, 'Failed to delete expired rows');
     }

@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import type { Config } from './config';
@@ -8,6 +7,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { handleError } from './errorHandler';
 import { ApiError } from './errors';
 import { scheduleExpiredRowCleanup } from './expiredRowCleanup';
+import { registerRateLimit } from './rateLimit';
 import { registerAuthRoutes } from './routes/authRoutes';
 import { registerPublicRoutes } from './routes/publicRoutes';
 
@@ -35,15 +35,8 @@ export async function startServer(config: Config, clock: Clock): Promise<Running
   const database = openDatabase(config.DATABASE_URL, app.log);
   app.addHook('onClose', database.close);
 
-  // The counters are per instance: in PostgreSQL they would turn a flood into database writes.
-  await app.register(rateLimit, {
-    max: config.RATE_LIMIT_PER_MINUTE,
-    timeWindow: '1 minute',
-    errorResponseBuilder: (_request, { max }) =>
-      new ApiError('rate_limited', `The client exceeded ${max} requests per minute`),
-  });
-
   const context: Context = { config, database, clock };
+  await registerRateLimit(app, context);
   registerAuthRoutes(app, context);
   registerPublicRoutes(app, context);
   scheduleExpiredRowCleanup(app, context);
