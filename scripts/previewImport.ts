@@ -2,8 +2,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createImportPreview, type ImportPreview, INITIAL_ANSWERS } from '@/csv/importPreview';
-import { readFiles } from '@/csv/readFiles';
+import { readFiles } from '@/csv/file/readFiles';
+import {
+  createImportPreview,
+  type ImportPreview,
+  INITIAL_ANSWERS,
+} from '@/csv/preview/importPreview';
 import { getDateInJapan } from '@/domain/dates';
 import { listMasterRaces } from '@/domain/masterData';
 import { ignoreProgress } from '@/domain/progress';

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
+import { findHeader } from '@/csv/file/findHeader';
+import { parseTotalStake } from '@/csv/rows/amountCells';
+import { DATE_ORDERS, parseDate } from '@/csv/rows/dateCell';
 import { parsePayout } from '@/domain/validation';
 import { EXPORT_HEADER, JRA_HEADER, readCsv, readSample } from '@test/csv/csvPipeline';
-
-import { parseTotalStake } from './amountCells';
-import { DATE_ORDERS, parseDate } from './dateCell';
-import { findHeader } from './findHeader';
 
 const SEED = 20270109;
 const SAMPLE_OPTIONS = { seed: SEED, numRuns: 5000 };

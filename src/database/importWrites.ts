@@ -1,5 +1,5 @@
-import type { ImportChanges } from '@/csv/importChanges';
-import type { ImportBet, ImportRace } from '@/csv/importRecords';
+import type { ImportChanges } from '@/csv/preview/importChanges';
+import type { ImportBet, ImportRace } from '@/csv/preview/importRecords';
 import { processInBatches, type ProgressReporter, scaleProgress } from '@/domain/progress';
 import type { Race } from '@/domain/race';
 

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { ImportChanges } from '@/csv/importChanges';
+import { type ImportFiles, readFiles, type RefusedFile } from '@/csv/file/readFiles';
+import type { ImportChanges } from '@/csv/preview/importChanges';
 import {
   createImportPreview,
   type ImportAnswers,
   type ImportPreview,
   INITIAL_ANSWERS,
-} from '@/csv/importPreview';
-import type { RaceAnswers } from '@/csv/raceQuestions';
-import { type ImportFiles, readFiles, type RefusedFile } from '@/csv/readFiles';
+} from '@/csv/preview/importPreview';
+import type { RaceAnswers } from '@/csv/preview/raceQuestions';
 import { writeImport } from '@/database/importWrites';
 import { readStoredRecords } from '@/database/storedRecords';
 import { scaleProgress } from '@/domain/progress';

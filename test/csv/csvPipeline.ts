@@ -2,8 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { formatExportFile } from '@/csv/exportFile';
-import { createImportPreview, type ImportAnswers, INITIAL_ANSWERS } from '@/csv/importPreview';
-import { readFiles } from '@/csv/readFiles';
+import { readFiles } from '@/csv/file/readFiles';
+import {
+  createImportPreview,
+  type ImportAnswers,
+  INITIAL_ANSWERS,
+} from '@/csv/preview/importPreview';
 import type { Database } from '@/database/database';
 import { writeImport } from '@/database/importWrites';
 import { readStoredRecords } from '@/database/storedRecords';

@@ -6,7 +6,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
-import type { ImportPreview } from '@/csv/importPreview';
+import type { ImportPreview } from '@/csv/preview/importPreview';
 import type { PreviewStep } from '@/hooks/useCsvImport';
 
 interface AnswersCardProps {

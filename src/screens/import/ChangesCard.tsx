@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
-import type { ImportPreview } from '@/csv/importPreview';
+import type { ImportPreview } from '@/csv/preview/importPreview';
 
 import { AddedFigures } from './AddedFigures';
 import { getMainChange } from './mainChange';

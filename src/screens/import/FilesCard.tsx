@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
-import type { ImportFiles } from '@/csv/readFiles';
+import type { ImportFiles } from '@/csv/file/readFiles';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { FileRow } from './FileRow';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { playSaveHaptic } from '@/components/ui/haptics';
 import { colors } from '@/constants/theme';
-import type { ImportChanges } from '@/csv/importChanges';
+import type { ImportChanges } from '@/csv/preview/importChanges';
 import { ALL_TIME } from '@/domain/period';
 import { usePeriod } from '@/hooks/usePeriod';
 import { useRootNavigation } from '@/hooks/useRootNavigation';

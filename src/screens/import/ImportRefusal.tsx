@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { colors } from '@/constants/theme';
-import type { RefusedFile } from '@/csv/readFiles';
+import type { RefusedFile } from '@/csv/file/readFiles';
 import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
 
 import { FileRow } from './FileRow';

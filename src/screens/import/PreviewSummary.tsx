@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { colors } from '@/constants/theme';
-import type { ImportPreview } from '@/csv/importPreview';
-import type { ImportFiles } from '@/csv/readFiles';
+import type { ImportFiles } from '@/csv/file/readFiles';
+import type { ImportPreview } from '@/csv/preview/importPreview';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PreviewStep } from '@/hooks/useCsvImport';
 

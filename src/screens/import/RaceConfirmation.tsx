@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import type { RaceAnswers, RaceQuestion } from '@/csv/raceQuestions';
+import type { RaceAnswers, RaceQuestion } from '@/csv/preview/raceQuestions';
 import type { Race } from '@/domain/race';
 
 import { QuestionHeader } from './QuestionHeader';

@@ -5,7 +5,7 @@ import { RaceBadge } from '@/components/RaceBadge';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
-import type { RaceQuestion } from '@/csv/raceQuestions';
+import type { RaceQuestion } from '@/csv/preview/raceQuestions';
 import { getRacecourse } from '@/domain/masterData';
 import { useFormatters } from '@/hooks/useFormatters';
 

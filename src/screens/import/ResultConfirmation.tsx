@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import type { ResultPair } from '@/csv/compareBets';
+import type { ResultPair } from '@/csv/preview/compareBets';
 
 import { QuestionHeader } from './QuestionHeader';
 import { ResultPairRow } from './ResultPairRow';

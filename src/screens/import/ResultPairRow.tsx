@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/constants/theme';
-import type { ResultPair } from '@/csv/compareBets';
+import type { ResultPair } from '@/csv/preview/compareBets';
 import { calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
 

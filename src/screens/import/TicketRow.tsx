@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RaceBadge } from '@/components/RaceBadge';
 import { AppText } from '@/components/ui/AppText';
 import { getProfitColor, spacing } from '@/constants/theme';
-import type { Ticket } from '@/csv/ticketReader';
+import type { Ticket } from '@/csv/rows/ticketReader';
 import { formatProfit } from '@/domain/numberFormat';
 import { useFormatters } from '@/hooks/useFormatters';
 

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { Column } from '@/csv/columns';
-import type { InvalidRow } from '@/csv/readTickets';
-import type { Refusal } from '@/csv/refusal';
+import type { Column } from '@/csv/file/columns';
+import type { Refusal } from '@/csv/file/refusal';
+import type { InvalidRow } from '@/csv/rows/readTickets';
 import {
   DISTANCE_LIMITS,
   type IntegerLimits,

@@ -1,4 +1,4 @@
-import type { ImportChanges } from '@/csv/importChanges';
+import type { ImportChanges } from '@/csv/preview/importChanges';
 
 interface MainChange {
   kind: 'import' | 'update';

@@ -1,6 +1,6 @@
-import type { ResultPair } from '@/csv/compareBets';
-import type { ImportPreview } from '@/csv/importPreview';
-import type { ImportBet } from '@/csv/importRecords';
+import type { ResultPair } from '@/csv/preview/compareBets';
+import type { ImportPreview } from '@/csv/preview/importPreview';
+import type { ImportBet } from '@/csv/preview/importRecords';
 
 export type RowGroup = 'valid' | 'duplicate' | 'invalid' | 'result' | 'refunded';
 export type GroupRow = ImportBet | ResultPair | ImportPreview['invalidRows'][number];

@@ -1,6 +1,6 @@
+import type { Column, ColumnIndexes } from '@/csv/file/columns';
 import type { IntegerErrorReason, ParseResult } from '@/domain/validation';
 
-import type { Column, ColumnIndexes } from './columns';
 import { memoizeReader } from './memoizeReader';
 
 type CellErrorReason =

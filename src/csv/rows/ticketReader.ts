@@ -1,3 +1,5 @@
+import type { ColumnIndexes } from '@/csv/file/columns';
+import { unescapeFormula } from '@/csv/formulaEscaping';
 import type { BetDetails } from '@/domain/bet';
 import type { IsoDate } from '@/domain/dates';
 import type { RaceDetails } from '@/domain/race';
@@ -6,8 +8,6 @@ import { parseNote } from '@/domain/validation';
 import { createAmountsReader, type TicketAmounts } from './amountCells';
 import { parseBetType } from './betTypeCell';
 import { createCellReader, getCell, type RowReader } from './cellReader';
-import type { ColumnIndexes } from './columns';
-import { unescapeFormula } from './formulaEscaping';
 import { memoizeReader } from './memoizeReader';
 import { createRaceReader } from './raceReader';
 

@@ -1,9 +1,9 @@
+import { type Column, mapColumns, normalizeHeader } from '@/csv/file/columns';
+import type { Header } from '@/csv/file/findHeader';
 import { foldText } from '@/domain/textFolding';
 import { parseYen } from '@/domain/validation';
 
 import { getCell } from './cellReader';
-import { type Column, mapColumns, normalizeHeader } from './columns';
-import type { Header } from './findHeader';
 
 const TOTAL_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|sum|計):?$|[合小総累月年]計/;
 const DIGIT_PATTERN = /\d/;

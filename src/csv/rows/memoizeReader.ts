@@ -1,4 +1,4 @@
-import type { Column, ColumnIndexes } from './columns';
+import type { Column, ColumnIndexes } from '@/csv/file/columns';
 
 type Reader<Result> = (cells: readonly string[]) => Result;
 type RowComparator = (first: readonly string[], second: readonly string[]) => boolean;

@@ -1,3 +1,4 @@
+import type { TicketFile } from '@/csv/file/readFiles';
 import type { IsoDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
@@ -6,7 +7,6 @@ import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
 
 import { createImportRace, type ImportBet, type ImportRace } from './importRecords';
 import type { RaceQuestion } from './raceQuestions';
-import type { TicketFile } from './readFiles';
 
 /** The stored races and those that the import creates. */
 export type RacesByDate = Map<IsoDate, ImportRace[]>;

@@ -1,11 +1,11 @@
+import type { Column, ColumnIndexes } from '@/csv/file/columns';
+import { unescapeFormula } from '@/csv/formulaEscaping';
 import type { IsoDate } from '@/domain/dates';
 import type { RaceDetails } from '@/domain/race';
 import { createCustomRaceName, parseRaceNumber } from '@/domain/raceIdentity';
 import { parseRaceName } from '@/domain/validation';
 
 import { type CellResult, getCell, parseCell, type RowReader } from './cellReader';
-import type { Column, ColumnIndexes } from './columns';
-import { unescapeFormula } from './formulaEscaping';
 import { memoizeLastRow, memoizeReader } from './memoizeReader';
 import {
   findGrade,

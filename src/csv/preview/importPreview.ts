@@ -1,3 +1,5 @@
+import type { TicketFile } from '@/csv/file/readFiles';
+import type { InvalidRow } from '@/csv/rows/readTickets';
 import type { StoredRecords } from '@/database/storedRecords';
 import { groupBy } from '@/domain/groupBy';
 import type { ProgressReporter } from '@/domain/progress';
@@ -8,8 +10,6 @@ import { collectChanges, type ImportChanges } from './importChanges';
 import { copyStoredRecords, type ImportBet } from './importRecords';
 import { applyRaceNumber } from './matchRaces';
 import { listRaceQuestions, type RaceAnswers, type RaceQuestion } from './raceQuestions';
-import type { TicketFile } from './readFiles';
-import type { InvalidRow } from './readTickets';
 
 export interface ImportAnswers {
   raceNumbers: RaceAnswers;

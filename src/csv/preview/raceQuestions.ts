@@ -1,11 +1,10 @@
+import type { TicketFile } from '@/csv/file/readFiles';
+import type { Ticket } from '@/csv/rows/ticketReader';
 import type { StoredBet, StoredRecords } from '@/database/storedRecords';
 import { groupBy } from '@/domain/groupBy';
 import { listMasterRaces } from '@/domain/masterData';
 import type { Race, RaceDetails } from '@/domain/race';
 import { findSameRace, getTypedName } from '@/domain/raceIdentity';
-
-import type { TicketFile } from './readFiles';
-import type { Ticket } from './ticketReader';
 
 /** Asks which of the files' numbered races is a master race that has no number. */
 export interface RaceQuestion {

@@ -1,11 +1,11 @@
+import { RACE_DETAIL_HEADERS } from '@/csv/exportFile';
+import { readTickets, type TicketRows } from '@/csv/rows/readTickets';
 import type { DateRange, IsoDate } from '@/domain/dates';
 import { type ProgressReporter, scaleProgress } from '@/domain/progress';
 
 import { decodeText } from './decodeText';
-import { RACE_DETAIL_HEADERS } from './exportFile';
 import { findHeader } from './findHeader';
 import { normalizeLineEndings } from './parseRows';
-import { readTickets, type TicketRows } from './readTickets';
 import { type FileResult, type Refusal, refuseFile } from './refusal';
 
 export interface SourceFile {

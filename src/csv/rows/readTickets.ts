@@ -1,12 +1,12 @@
+import type { Header } from '@/csv/file/findHeader';
+import { parseRows } from '@/csv/file/parseRows';
+import { type FileResult, refuseFile } from '@/csv/file/refusal';
 import type { IsoDate } from '@/domain/dates';
 import { type ProgressReporter, scaleProgress } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
 
 import { type CellError, createCellReader, getCell, type RowReader } from './cellReader';
 import { DATE_ORDERS, type DateOrder, inferDateOrders, parseDate } from './dateCell';
-import type { Header } from './findHeader';
-import { parseRows } from './parseRows';
-import { type FileResult, refuseFile } from './refusal';
 import { findSplitValue, isEmptyRow, isHeaderRow, isRepeatedHeader, isTotalRow } from './rowShapes';
 import { createTicketReader, type Ticket } from './ticketReader';
 

@@ -1,7 +1,6 @@
+import type { Ticket } from '@/csv/rows/ticketReader';
 import type { StoredBet, StoredRecords } from '@/database/storedRecords';
 import type { Race, RaceDetails } from '@/domain/race';
-
-import type { Ticket } from './ticketReader';
 
 /** A race as it will be after the import. Building a preview mutates it. */
 export interface ImportRace extends Omit<Race, 'id'> {

@@ -1,3 +1,4 @@
+import type { Column, ColumnIndexes } from '@/csv/file/columns';
 import type { Amounts } from '@/domain/totals';
 import {
   type IntegerErrorReason,
@@ -9,7 +10,6 @@ import {
 } from '@/domain/validation';
 
 import { type CellResult, getCell, parseCell, type RowReader } from './cellReader';
-import type { Column, ColumnIndexes } from './columns';
 import { memoizeReader } from './memoizeReader';
 
 /** stakeYen is net of refundYen, so it is 0 for a fully refunded ticket. */

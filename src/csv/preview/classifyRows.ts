@@ -1,10 +1,10 @@
+import type { TicketFile } from '@/csv/file/readFiles';
 import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter, scaleProgress } from '@/domain/progress';
 
 import { compareBets, type ResultPair } from './compareBets';
 import type { ImportBet } from './importRecords';
 import { matchRaces, type RacesByDate } from './matchRaces';
-import type { TicketFile } from './readFiles';
 
 interface ClassifiedRows {
   /** The rows that are no known bet, fully refunded ones included. */
