@@ -15,8 +15,8 @@ const SPECIFIC_HEADERS = {
   payout: 'payout payoutyen 払戻 払戻金 払戻金額 払戻額 払戻し 払い戻し 払い戻し金 回収額 回収金額',
   refund: 'refund 返還金額 返還額 返還金',
   note: 'note notes memo メモ',
+  selection: '馬/組番 買い目 買目',
   // JRA's download
-  selection: '馬/組番',
   outcome: '的中/返還',
   dividend: '払戻単価',
   payoutOrRefund: '払戻/返還金額',
@@ -40,15 +40,29 @@ interface ColumnMapping {
  */
 const GENERIC_HEADERS: Partial<Record<Column, string>> = {
   date: '購入日 投票日 日時 日にち',
-  course: 'track 場所 会場 開催 場 コース',
+  course: 'track 場所 会場 開催 場',
   raceName: 'race レース',
   raceNumber: 'race レース',
-  surface: '馬場 コース',
   betType: 'type 種別 種類 馬券',
   stake: 'amount totalamount totalstake wager 金額 合計金額 投資 購入',
   payout: 'return returns winnings 回収',
   note: 'comment comments remarks 備考 コメント',
 };
+
+/**
+ * The tiers of headers, from the most to the least certain. `コース` is the surface when another
+ * column holds the racecourse, and `馬場` is then the going.
+ */
+const HEADER_TIERS: Partial<Record<Column, string>>[] = [
+  SPECIFIC_HEADERS,
+  GENERIC_HEADERS,
+  { course: 'コース', surface: 'コース' },
+  { surface: '馬場' },
+];
+
+/** Beside a count of combinations and a total, the stake column may hold the stake of only one. */
+const COUNT_HEADER = '点数';
+const TOTAL_HEADERS = ['合計', '合計額', '合計金額', '小計'];
 
 const COLUMNS = Object.keys(SPECIFIC_HEADERS) as Column[];
 const REQUIRED_COLUMNS: Column[] = ['date', 'course', 'raceName', 'betType', 'stake', 'payout'];
@@ -72,7 +86,7 @@ function isAvailable(column: Column, columnIndexes: ColumnIndexes): boolean {
 export function mapColumns(cells: readonly string[]): ColumnMapping {
   const unusedHeaders = new Map(cells.map(normalizeHeader).entries());
   const columnIndexes: ColumnIndexes = {};
-  const repeatedColumns: Column[] = [];
+  const repeatedColumns = new Set<Column>();
 
   function assignColumn(column: Column, spellings: string[]) {
     const matches = [...unusedHeaders].filter(([, header]) => spellings.includes(header));
@@ -83,15 +97,22 @@ export function mapColumns(cells: readonly string[]): ColumnMapping {
     columnIndexes[column] = index;
     unusedHeaders.delete(index);
     if (matches.length > 1 && REQUIRED_COLUMNS.includes(column)) {
-      repeatedColumns.push(column);
+      repeatedColumns.add(column);
     }
   }
 
-  for (const headers of [SPECIFIC_HEADERS, GENERIC_HEADERS]) {
+  for (const headers of HEADER_TIERS) {
     for (const column of COLUMNS) {
       assignColumn(column, headers[column]?.split(' ') ?? []);
     }
   }
+  const otherHeaders = [...unusedHeaders.values()];
+  if (
+    otherHeaders.includes(COUNT_HEADER) &&
+    otherHeaders.some((header) => TOTAL_HEADERS.includes(header))
+  ) {
+    repeatedColumns.add('stake');
+  }
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !isAvailable(column, columnIndexes));
-  return { columnIndexes, missingColumns, repeatedColumns };
+  return { columnIndexes, missingColumns, repeatedColumns: [...repeatedColumns] };
 }

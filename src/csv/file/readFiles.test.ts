@@ -42,6 +42,16 @@ describe('a file that was saved another way', () => {
       'total rows',
       createCsv(WIN_ROW, '2026-12-27,,,小計,1000,2500,', TRIO_ROW, 'Total,,,,1600,2500,'),
     ],
+    [
+      'summary rows',
+      createCsv(
+        WIN_ROW,
+        TRIO_ROW,
+        '合　計,,,2,1600,2500,',
+        '平均,,,,800,1250,',
+        'Total (2 bets),,,,1600,2500,',
+      ),
+    ],
     ['a repeated header', createCsv(WIN_ROW, `\uFEFF${EXPORT_HEADER}`, TRIO_ROW)],
     ['an extra column', mapCells((cells) => ['jockey', ...cells])],
     ['reordered columns', mapCells((cells) => cells.reverse())],
@@ -111,6 +121,11 @@ describe('a refused file', () => {
     [
       'two stake columns',
       CLEAN_TEXT.replace('note', '購入金額'),
+      { reason: 'repeatedColumn', columns: ['stake'] },
+    ],
+    [
+      'a stake beside a count of combinations and a total',
+      '日付,競馬場,R,式別,金額,点数,合計,払戻\n2025/6/1,東京,5,馬連,100,6,600,0',
       { reason: 'repeatedColumn', columns: ['stake'] },
     ],
     ['a second table', createCsv(WIN_ROW, JRA_HEADER), { reason: 'secondHeader', rowNumber: 3 }],

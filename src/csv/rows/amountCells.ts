@@ -26,6 +26,8 @@ const AMOUNT_COLUMNS: Column[] = [
   'outcome',
 ];
 const VALUE_SEPARATOR_PATTERN = /[/／]/;
+/** Excel's accounting format writes 0 as `¥ -`. */
+const ACCOUNTING_ZERO_PATTERN = /^[¥￥\\]\s*-$/;
 const HIT_LABEL = '的中';
 const REFUND_LABEL = '返還';
 /** A dividend is the payout for this stake. */
@@ -42,6 +44,10 @@ export function parseTotalStake(text: string): ParseResult<number, IntegerErrorR
   return unitYen && totalYen && totalYen % unitYen === 0 && otherTexts.length === 0
     ? parseStake(totalText)
     : { isValid: false, reason: 'notANumber' };
+}
+
+function parsePayoutCell(text: string): ParseResult<number, IntegerErrorReason> {
+  return parsePayout(text.replace(ACCOUNTING_ZERO_PATTERN, ''));
 }
 
 function listYenValues(text: string): number[] {
@@ -87,12 +93,12 @@ function readAmountCells(
     return stake;
   }
   const payoutColumn = 'payout' in indexes ? 'payout' : 'payoutOrRefund';
-  const payout = parseCell(cells, indexes, payoutColumn, parsePayout);
+  const payout = parseCell(cells, indexes, payoutColumn, parsePayoutCell);
   if (!payout.isValid) {
     return payout;
   }
   if (payoutColumn === 'payout') {
-    const refund = parseCell(cells, indexes, 'refund', parsePayout);
+    const refund = parseCell(cells, indexes, 'refund', parsePayoutCell);
     return refund.isValid
       ? subtractRefund(stake.value, payout.value, refund.value, 'refund')
       : refund;

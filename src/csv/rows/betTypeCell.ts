@@ -8,6 +8,7 @@ interface BetTypeCell {
 }
 
 const WORD_SEPARATOR_PATTERN = /[\s_-]/g;
+const ABBREVIATED_TYPE_PATTERN = /^[\s・+&/、,]*[単複]/;
 
 /** The English names are the codes with other separators. */
 const BET_TYPES_BY_ENGLISH_NAME = new Map<string, BetType>([
@@ -30,9 +31,11 @@ const JAPANESE_NAMES: [name: string, betType: BetType][] = [
   ['三連単', 'trifecta'],
 ];
 
-/** `単勝＋複勝` is two bets, and NAR's `枠連単` and `馬連単` are not quinellas. */
+/** `単勝＋複勝` and `3連複・単` are two bets, and NAR's `枠連単` and `馬連単` are not quinellas. */
 function changesBetType(suffix: string): boolean {
-  return suffix.startsWith('単') || JAPANESE_NAMES.some(([name]) => suffix.includes(name));
+  return (
+    ABBREVIATED_TYPE_PATTERN.test(suffix) || JAPANESE_NAMES.some(([name]) => suffix.includes(name))
+  );
 }
 
 /** Reads a code or a name. Only a Japanese name may be followed by a method. */

@@ -16,11 +16,15 @@ const MONTH_NAMES =
     ' ',
   );
 
-const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
-const TIME_PATTERN = /(?:t|,?\s+)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]m|jst)?$/;
+const REIWA_YEAR_PATTERN = /^(?:令和|r)\s*(\d{1,2}|元)/;
+const REIWA_YEAR_OFFSET = 2018;
+
+const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d))$/;
+const TIME_PATTERN =
+  /(?:t|,?\s+(?:at )?)?(?:午[前後]\s*)?\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|時(?:\d+分)?(?:\d+秒)?)(?:\s*(?:[ap]m|jst))?/;
 const WEEKDAY_PATTERN =
-  /\([月火水木金土日祝曜・]+\)|[月火水木金土日]曜日?|\s[月火水木金土日]$|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,)]*/;
-const YEAR_FIRST_PATTERN = /^(\d{4})\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})日?$/;
+  /\([月火水木金土日祝曜・]+\)|[月火水木金土日]曜日?|[月火水木金土日]$|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,)]*/;
+const YEAR_FIRST_PATTERN = /^(\d{4})\s*[-/.年]\s*(\d{1,2}|[a-z]{3,})\s*[-/.月]\s*(\d{1,2})日?$/;
 const UNSEPARATED_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 // To a spreadsheet JRA's `20261227` is a number, which it may save as `20,261,227.00`.
 const NUMBER_FORMAT_PATTERN = /,(?=\d{3})|\.0+$/g;
@@ -29,8 +33,14 @@ const DAY_AND_MONTH_NAME_PATTERN =
 const MONTH_NAME_AND_DAY_PATTERN = /^([a-z]{3,})[\s./-]*(\d{1,2})(?:st|nd|rd|th)?[\s,/-]+(\d{4})$/;
 const UNORDERED_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{1,2})$/;
 
-function removeWeekdayAndTime(text: string): string {
-  return foldText(text).trim().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '').trim();
+function convertReiwaYear(_match: string, eraYear: string): string {
+  return String(REIWA_YEAR_OFFSET + (eraYear === '元' ? 1 : Number(eraYear)));
+}
+
+/** Removes a weekday and a time, and converts a year of the Reiwa era. */
+function normalizeDateText(text: string): string {
+  const dateText = foldText(text).replace(TIME_PATTERN, '').trim();
+  return dateText.replace(WEEKDAY_PATTERN, '').replace(REIWA_YEAR_PATTERN, convertReiwaYear).trim();
 }
 
 /** month is a number or the start of an English name. A year of two digits is from 2000 on. */
@@ -76,7 +86,7 @@ function readUnorderedDate(dateText: string): DateReadings | null {
 export function inferDateOrders(texts: Iterable<string>): readonly DateOrder[] {
   let dateOrders: readonly DateOrder[] = DATE_ORDERS;
   for (const text of texts) {
-    const readings = readUnorderedDate(removeWeekdayAndTime(text));
+    const readings = readUnorderedDate(normalizeDateText(text));
     if (readings && DATE_ORDERS.some((order) => readings[order])) {
       dateOrders = dateOrders.filter((order) => readings[order]);
     }
@@ -89,13 +99,13 @@ function listPossibleDates(text: string, dateOrders: readonly DateOrder[]): (Iso
   if (plainDate) {
     return [plainDate];
   }
-  const instantDate = INSTANT_PATTERN.exec(text)?.[1];
+  const [, instantDate, time] = INSTANT_PATTERN.exec(text) ?? [];
   if (instantDate !== undefined) {
     // Midnight in Japan is written as 15:00Z of the day before.
-    const timestampMs = readOrderedDate(instantDate) ? Date.parse(text) : NaN;
+    const timestampMs = readOrderedDate(instantDate) ? Date.parse(`${instantDate}T${time}`) : NaN;
     return Number.isNaN(timestampMs) ? [] : [getDateInJapan(timestampMs)];
   }
-  const dateText = removeWeekdayAndTime(text);
+  const dateText = normalizeDateText(text);
   const readings = readUnorderedDate(dateText);
   return readings ? dateOrders.map((order) => readings[order]) : [readOrderedDate(dateText)];
 }

@@ -1,11 +1,6 @@
 import type { Column, ColumnIndexes } from '@/csv/file/columns';
 
 type Reader<Result> = (cells: readonly string[]) => Result;
-type RowComparator = (first: readonly string[], second: readonly string[]) => boolean;
-
-function getIndexes(columnIndexes: ColumnIndexes, columns: readonly Column[]): number[] {
-  return columns.flatMap((column) => columnIndexes[column] ?? []);
-}
 
 function memoizeByCell<Result>(index: number, readRow: Reader<Result>): Reader<Result> {
   const resultsByCell = new Map<string | undefined, Result>();
@@ -44,32 +39,6 @@ export function memoizeReader<Result>(
   columns: readonly Column[],
   readRow: Reader<Result>,
 ): Reader<Result> {
-  return memoizeByCells(getIndexes(columnIndexes, columns), readRow);
-}
-
-/** Built once, because `indexes.every` would allocate a closure for each row of a file. */
-function createRowComparator([index, ...otherIndexes]: number[]): RowComparator {
-  if (index === undefined) {
-    return () => true;
-  }
-  const areOtherCellsEqual = createRowComparator(otherIndexes);
-  return (first, second) => first[index] === second[index] && areOtherCellsEqual(first, second);
-}
-
-/** Like memoizeReader, for content that repeats only in consecutive rows. */
-export function memoizeLastRow<Result>(
-  columnIndexes: ColumnIndexes,
-  columns: readonly Column[],
-  readRow: Reader<Result>,
-): Reader<Result> {
-  const areRowsEqual = createRowComparator(getIndexes(columnIndexes, columns));
-  let lastCells: readonly string[] = [];
-  let lastResult: Result | undefined;
-  return (cells) => {
-    if (lastResult === undefined || !areRowsEqual(cells, lastCells)) {
-      lastCells = cells;
-      lastResult = readRow(cells);
-    }
-    return lastResult;
-  };
+  const indexes = columns.flatMap((column) => columnIndexes[column] ?? []);
+  return memoizeByCells(indexes, readRow);
 }

@@ -2,18 +2,20 @@ import type { Column, ColumnIndexes } from '@/csv/file/columns';
 import { unescapeFormula } from '@/csv/formulaEscaping';
 import type { IsoDate } from '@/domain/dates';
 import type { RaceDetails } from '@/domain/race';
-import { createCustomRaceName, parseRaceNumber } from '@/domain/raceIdentity';
+import { createCustomRaceName } from '@/domain/raceIdentity';
 import { parseRaceName } from '@/domain/validation';
 
 import { type CellResult, getCell, parseCell, type RowReader } from './cellReader';
-import { memoizeLastRow, memoizeReader } from './memoizeReader';
+import { memoizeReader } from './memoizeReader';
 import {
+  combineRaceCells,
   findGrade,
-  findRaceNumber,
   findSurface,
+  findDistance,
   parseCourse,
   parseOptionalDistance,
   parseOptionalRaceNumber,
+  splitRaceText,
 } from './raceCells';
 
 const IDENTITY_COLUMNS: Column[] = ['course', 'raceNumber', 'raceName'];
@@ -33,13 +35,12 @@ function readIdentityCells(
   }
 
   const { courseId, foreignCourseName } = course.value;
-  const nameText = unescapeFormula(getCell(cells, indexes.raceName));
-  // A file's only race column may be numeric. Beside a number column, `11.0` is a typed name.
-  const numberInName =
-    'raceNumber' in indexes ? parseRaceNumber(nameText) : findRaceNumber(nameText);
-  const raceNumber = statedNumber.value ?? numberInName;
-  const isOnlyNumber = numberInName !== null && numberInName === raceNumber;
-  const fullName = parseRaceName(`${foreignCourseName} ${isOnlyNumber ? '' : nameText}`);
+  const raceText = unescapeFormula(getCell(cells, indexes.raceName));
+  const { raceNumber, nameText } =
+    'raceNumber' in indexes
+      ? combineRaceCells(statedNumber.value, raceText)
+      : splitRaceText(raceText);
+  const fullName = parseRaceName(`${foreignCourseName} ${nameText}`);
   if (!fullName.isValid && (fullName.reason === 'tooLong' || raceNumber === null)) {
     return { ...fullName, column: 'raceName' in indexes ? 'raceName' : 'raceNumber' };
   }
@@ -57,11 +58,28 @@ function readConditionCells(
     return distance;
   }
   const grade = findGrade(getCell(cells, indexes.grade));
-  const surface = findSurface(getCell(cells, indexes.surface)) ?? distance.value.surface;
-  return { isValid: true, value: { grade, surface, distanceM: distance.value.distanceM } };
+  // Either column can hold both, as `芝1600`.
+  const surfaceText = getCell(cells, indexes.surface);
+  const surface = findSurface(surfaceText) ?? findSurface(getCell(cells, indexes.distance));
+  const distanceM = distance.value ?? findDistance(surfaceText);
+  return { isValid: true, value: { grade, surface, distanceM } };
 }
 
-/** Returns a reader of a row's race. Consecutive rows with equal race cells get the same object. */
+/** Returns a check of whether two rows have the same text in every column that describes a race. */
+export function createRaceComparator(indexes: ColumnIndexes) {
+  // A column that the file lacks compares the date again.
+  const { date = 0, course = date, raceNumber = date, raceName = date } = indexes;
+  const { grade = date, surface = date, distance = date } = indexes;
+  return (first: readonly string[], second: readonly string[]): boolean =>
+    first[raceName] === second[raceName] &&
+    first[raceNumber] === second[raceNumber] &&
+    first[date] === second[date] &&
+    first[course] === second[course] &&
+    first[grade] === second[grade] &&
+    first[surface] === second[surface] &&
+    first[distance] === second[distance];
+}
+
 export function createRaceReader(
   indexes: ColumnIndexes,
   readDate: RowReader<IsoDate>,
@@ -73,7 +91,7 @@ export function createRaceReader(
     readConditionCells(cells, indexes),
   );
 
-  return memoizeLastRow(indexes, [...IDENTITY_COLUMNS, 'date', ...CONDITION_COLUMNS], (cells) => {
+  return (cells) => {
     const date = readDate(cells);
     if (!date.isValid) {
       return date;
@@ -92,5 +110,5 @@ export function createRaceReader(
       isValid: true,
       value: { date: date.value, courseId, raceNumber, name, grade, surface, distanceM },
     };
-  });
+  };
 }

@@ -28,7 +28,7 @@ describe('a valid row', () => {
     expect((await readRow({ stake })).tickets).toMatchObject([{ stakeYen }]);
   });
 
-  it.each(['', '-', '―'])('has the payout %j read as 0', async (payout) => {
+  it.each(['', '-', '―', '¥ -'])('has the payout %j read as 0', async (payout) => {
     expect((await readRow({ payout })).tickets).toMatchObject([{ payoutYen: 0 }]);
   });
 
@@ -57,6 +57,20 @@ describe('a valid row', () => {
       { course: 'Sha Tin (Hong Kong)', race_name: '8R' },
       { courseId: 'overseas', raceNumber: 8, name: { en: 'Sha Tin (Hong Kong)' } },
     ],
+    [{ race_name: '中山9R 葉牡丹賞' }, { raceNumber: 9, name: { ja: '葉牡丹賞' } }],
+    [{ race_name: '１１Ｒ有馬記念' }, { raceNumber: 11, name: { ja: '有馬記念' } }],
+    [{ race_name: '3歳未勝利（5R）' }, { raceNumber: 5, name: { ja: '3歳未勝利' } }],
+    [{ race_name: '3rd Autumn Cup' }, { raceNumber: null, name: { en: '3rd Autumn Cup' } }],
+    [{ course: '地方（大井）' }, { courseId: 'oi' }],
+    [{ course: '5回中山8日' }, { courseId: 'nakayama' }],
+    [{ course: '東　京' }, { courseId: 'tokyo' }],
+    [{ course: 'Tokyo Racecourse' }, { courseId: 'tokyo' }],
+    [
+      { 馬場: '良', コース: '芝1600' },
+      { surface: 'turf', distanceM: 1600 },
+    ],
+    [{ 距離: '芝・右 1600m(外)' }, { surface: 'turf', distanceM: 1600 }],
+    [{ 距離: '障3000' }, { surface: null, distanceM: 3000 }],
     [{ 距離: 'ダ1200m' }, { surface: 'dirt', distanceM: 1200 }],
     [
       { grade: 'JpnⅢ', surface: '芝' },
@@ -76,6 +90,12 @@ describe('a valid row', () => {
     );
 
     expect(tickets).toMatchObject([{ race: { date: '2026-12-27' } }]);
+  });
+
+  it('keeps its 買い目 before its note', async () => {
+    expect((await readRow({ 買い目: '3-7', note: '本線' })).tickets).toMatchObject([
+      { note: '3-7 本線' },
+    ]);
   });
 
   it('may have a note of 200 emoji', async () => {
@@ -103,6 +123,7 @@ describe('an invalid row', () => {
     ['date', '6/1/2025', 'ambiguousDate'],
     ['date', '', 'required'],
     ['course', 'Ascot', 'unknownCourse'],
+    ['course', '東亰（芝）', 'unknownCourse'],
     ['race_name', '', 'required'],
     ['race_number', '13', 'notARaceNumber'],
     ['distance_m', '16000', 'tooLarge'],
@@ -110,6 +131,7 @@ describe('an invalid row', () => {
     ['bet_type', '枠単', 'unknownBetType'],
     ['bet_type', '枠連単', 'unknownBetType'],
     ['bet_type', 'トリプル馬単', 'unknownBetType'],
+    ['bet_type', '3連複・単', 'unknownBetType'],
     ['bet_type', '単勝＋複勝', 'unknownBetType'],
   ])('with the %s %j has the reason %s', async (header, value, reason) => {
     expect(await readRow({ [header]: value })).toMatchObject({
@@ -148,9 +170,12 @@ describe('an invalid row', () => {
     ]);
   });
 
-  it('is not taken for a total row because of its note', async () => {
-    expect((await readRow({ bet_type: 'WIN5', note: '合計' })).invalidRows).toHaveLength(1);
-  });
+  it.each(['WIN5', ''])(
+    'with the bet type %j is no total row because of its note',
+    async (text) => {
+      expect((await readRow({ bet_type: text, note: '合計3点' })).invalidRows).toHaveLength(1);
+    },
+  );
 
   it('is listed when it has only amounts, as below a merged cell', async () => {
     expect((await readCsv(createCsv(',,,,500,0,'))).invalidRows).toMatchObject([

@@ -1,11 +1,12 @@
 import { type Column, mapColumns, normalizeHeader } from '@/csv/file/columns';
 import type { Header } from '@/csv/file/findHeader';
 import { foldText } from '@/domain/textFolding';
-import { parseYen } from '@/domain/validation';
+import { isBlank, parseYen } from '@/domain/validation';
 
 import { getCell } from './cellReader';
 
-const TOTAL_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|sum|計):?$|[合小総累月年]計/;
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand |sub-?)?totals?|sum|average)\b|^計:?$|[合小総累月年集]\s*計|平均|回収率|的中率/;
 const DIGIT_PATTERN = /\d/;
 const GROUPED_NUMBER_PATTERN = /^\D*[1-9]\d{0,2},\d{3}円?$/;
 
@@ -18,11 +19,20 @@ export function isEmptyRow(cells: readonly string[], { columnIndexes }: Header):
   );
 }
 
+function isTotalLabel(cell: string): boolean {
+  return TOTAL_LABEL_PATTERN.test(foldText(cell).trim());
+}
+
 /** A row that has a bet type is a ticket, even when its race name or note is `合計`. */
 export function isTotalRow(cells: readonly string[], { columnIndexes }: Header): boolean {
   const betTypeText = getCell(cells, columnIndexes.betType);
-  const labelCells = betTypeText === '' ? cells : [betTypeText];
-  return labelCells.some((cell) => TOTAL_LABEL_PATTERN.test(foldText(cell).trim()));
+  // A total row may count the tickets in this column.
+  if (!isBlank(betTypeText) && parseYen(betTypeText) === null) {
+    return isTotalLabel(betTypeText);
+  }
+  // A ticket that only lacks its bet type must be listed, whatever its note says.
+  const noteIndex = getCell(cells, columnIndexes.course) === '' ? undefined : columnIndexes.note;
+  return cells.some((cell, index) => index !== noteIndex && isTotalLabel(cell));
 }
 
 /** Files that were joined into one repeat their header. */

@@ -7,9 +7,9 @@ import { parseNote } from '@/domain/validation';
 
 import { createAmountsReader, type TicketAmounts } from './amountCells';
 import { parseBetType } from './betTypeCell';
-import { createCellReader, getCell, type RowReader } from './cellReader';
+import { type CellResult, createCellReader, getCell, type RowReader } from './cellReader';
 import { memoizeReader } from './memoizeReader';
-import { createRaceReader } from './raceReader';
+import { createRaceComparator, createRaceReader } from './raceReader';
 
 /** The content of a valid row. */
 export interface Ticket extends BetDetails, TicketAmounts {
@@ -36,6 +36,7 @@ function createTypeAndNoteReader(
   });
 }
 
+/** Consecutive rows with equal race cells get the same race object. */
 export function createTicketReader(
   indexes: ColumnIndexes,
   readDate: RowReader<IsoDate>,
@@ -43,9 +44,15 @@ export function createTicketReader(
   const readRace = createRaceReader(indexes, readDate);
   const readAmounts = createAmountsReader(indexes);
   const readTypeAndNote = createTypeAndNoteReader(indexes);
+  const haveSameRace = createRaceComparator(indexes);
+  let raceCells: readonly string[] = [];
+  let race: CellResult<RaceDetails> | undefined;
 
   return (cells) => {
-    const race = readRace(cells);
+    if (!race || !haveSameRace(cells, raceCells)) {
+      raceCells = cells;
+      race = readRace(cells);
+    }
     if (!race.isValid) {
       return race;
     }
