@@ -8,7 +8,6 @@ import { createHttpAuthApi } from '@/services/httpAuthApi';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDatabaseFiles } from './browser/databaseFiles';
 import { browserFileExchange } from './browser/fileExchange';
-import { loadBrowserFonts } from './browser/fonts';
 import { browserSecureStorage } from './browser/secureStorage';
 import { getDevControls } from './controls';
 import { createDemoDatabaseFiles } from './demoAccount';
@@ -57,9 +56,6 @@ export async function createDevServices(showChooser: ShowChooser): Promise<AppSe
     crashReporter: noOpCrashReporter,
   };
 
-  if (IS_BROWSER) {
-    await loadBrowserFonts();
-  }
   if (shouldSignIn) {
     await storeDemoSession(services);
   }

@@ -1,16 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { submitDeletion } from './support/accountSteps';
 import { test } from './support/fixtures';
 
 test.use({ expectedConsoleError: /net::ERR_/ });
 
 test('finishes a deletion at the next launch when its 204 was lost', async ({ app, page }) => {
   await app.launchApp({ bets: [{ race: '2026-arima-kinen' }] });
-  await app.tapControl('Settings', 'tab');
-  await app.tapControl(/^Delete account,/);
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await app.waitForText('Arima Kinen');
   await app.setAuthSwitches({ shouldDropReply: true });
-  await app.tapControl('Delete my account');
+  await submitDeletion(app, page);
   await app.waitForText('Deletion was not confirmed.');
   await app.setAuthSwitches({});
 

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { createAccount, signOut } from './support/accountSteps';
 import { test } from './support/fixtures';
 
 test('an export restores the totals in a new account', async ({ app, page }) => {
@@ -9,20 +10,11 @@ test('an export restores the totals in a new account', async ({ app, page }) => 
       { race: { raceNumber: 9 }, stakeYen: 300 },
     ],
   });
-  const download = page.waitForEvent('download');
-  await app.tapControl('Export');
-  const filePath = await (await download).path();
+  const filePath = await app.downloadFile('Export');
+  await signOut(app);
+  await createAccount(app, { hasOtherRecords: true });
 
-  await app.tapControl('Settings', 'tab');
-  await app.tapControl(/^Sign out/);
-  await app.tapControl('Sign out');
-  await app.tapControl('Create account');
-  await app.tapControl('Create a new account');
-  await app.tapControl(/^Hanasa /);
-
-  const chooser = page.waitForEvent('filechooser');
-  await app.tapControl('Import CSV');
-  await (await chooser).setFiles(filePath);
+  await app.pickFiles('Import CSV', filePath);
   await app.tapControl('Import 2 bets');
   await app.tapControl('Done');
 
@@ -37,9 +29,7 @@ test.describe('on a phone in Los Angeles', () => {
     await app.launchApp({ bets: [], now: '2027-01-01T08:30:00+09:00' });
     const buffer = Buffer.from('date,course,race,type,stake,payout\n2027-01-01,川崎,1R,win,100,0');
 
-    const chooser = page.waitForEvent('filechooser');
-    await app.tapControl('Import CSV');
-    await (await chooser).setFiles({ name: 'bets.csv', mimeType: 'text/csv', buffer });
+    await app.pickFiles('Import CSV', { name: 'bets.csv', mimeType: 'text/csv', buffer });
     await app.tapControl('Import 1 bet');
     await app.tapControl('Done');
 

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { AppDriver } from './appDriver';
 
 /** Goes from Sign-in to the empty Home of a new account. */
@@ -23,4 +25,12 @@ export async function signOut(app: AppDriver): Promise<void> {
   await app.tapControl(/^Sign out,/);
   await app.tapControl('Sign out');
   await app.waitForText('Continue with passkey');
+}
+
+/** Goes from any tab to Delete account, types DELETE and submits. */
+export async function submitDeletion(app: AppDriver, page: Page): Promise<void> {
+  await app.tapControl('Settings', 'tab');
+  await app.tapControl(/^Delete account,/);
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await app.tapControl('Delete my account');
 }

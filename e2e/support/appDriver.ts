@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { SCOPE_HEADER, type Switches } from '@dev/authServer/switches';
 import type { DevControls } from '@dev/controls';
@@ -12,6 +12,7 @@ import { authServerUrl } from './servers';
 const DEFAULT_NOW = '2026-12-29T18:00:00+09:00';
 
 type LiveControls = Pick<DevControls, 'now' | 'faults'>;
+type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
 export interface LaunchOptions extends LiveControls {
   isSignedIn?: boolean;
@@ -67,5 +68,27 @@ export function createAppDriver(page: Page) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   }
 
-  return { launchApp, setControls, setAuthSwitches, tapControl, waitForText };
+  /** Taps the button that opens the file dialog, and picks files in it. */
+  async function pickFiles(buttonName: string | RegExp, files: PickedFiles): Promise<void> {
+    const fileChooser = page.waitForEvent('filechooser');
+    await tapControl(buttonName);
+    await (await fileChooser).setFiles(files);
+  }
+
+  /** Taps the button that exports, and returns the path of the downloaded file. */
+  async function downloadFile(buttonName: string | RegExp): Promise<string> {
+    const download = page.waitForEvent('download');
+    await tapControl(buttonName);
+    return (await download).path();
+  }
+
+  return {
+    launchApp,
+    setControls,
+    setAuthSwitches,
+    tapControl,
+    waitForText,
+    pickFiles,
+    downloadFile,
+  };
 }
