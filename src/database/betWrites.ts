@@ -7,6 +7,8 @@ import type { Database, SqlConnection, SqlValue } from './database';
 export interface NewBet extends BetDetails {
   id: string;
   raceId: string;
+  /** The refund of which stakeYen is net. Only an import knows it. */
+  refundYen?: number;
 }
 
 /** Inserts bets in order, all with one createdAtMs. Rejects when a raceId does not exist. */
@@ -18,14 +20,15 @@ export function insertBets(
   return runInBatches(connection, bets, {
     // With LEFT JOIN an unknown raceId violates NOT NULL. An inner join would drop the bet.
     createSql: (valuesSql) => `
-      WITH new_bets (id, race_id, bet_type, stake_yen, payout_yen, note, folded_note, created_at)
-        AS (${valuesSql})
+      WITH new_bets (
+        id, race_id, bet_type, stake_yen, payout_yen, note, folded_note, refund_yen, created_at
+      ) AS (${valuesSql})
       INSERT INTO bets (
         id, race_date, race_key, bet_type, stake_yen, payout_yen, note, folded_note,
-        created_at, updated_at
+        refund_yen, created_at, updated_at
       )
       SELECT new_bets.id, date, race_key, bet_type, stake_yen, payout_yen, note, folded_note,
-        created_at, created_at
+        refund_yen, created_at, created_at
       FROM new_bets LEFT JOIN races ON races.id = race_id`,
     getParams: (bet) => [
       bet.id,
@@ -35,6 +38,7 @@ export function insertBets(
       bet.payoutYen,
       bet.note,
       foldText(bet.note),
+      bet.refundYen ?? 0,
       createdAtMs,
     ],
   });

@@ -6,7 +6,8 @@ import type { Race } from '@/domain/race';
 import { runInBatches } from './batchInsert';
 import { insertBets, type NewBet } from './betWrites';
 import type { Database, SqlConnection } from './database';
-import { upsertRaces } from './raceWrites';
+import { mergeCustomRace, upsertRaces } from './raceWrites';
+import { insertRefundedTickets } from './refundedTickets';
 import { getRevision } from './storedRecords';
 
 function updateAmounts(
@@ -16,11 +17,12 @@ function updateAmounts(
 ) {
   return runInBatches(connection, bets, {
     createSql: (valuesSql) => `
-      WITH results (id, stake_yen, payout_yen, time_ms) AS (${valuesSql})
+      WITH results (id, stake_yen, payout_yen, refund_yen, time_ms) AS (${valuesSql})
       UPDATE bets
-      SET stake_yen = results.stake_yen, payout_yen = results.payout_yen, updated_at = time_ms
+      SET stake_yen = results.stake_yen, payout_yen = results.payout_yen,
+        refund_yen = results.refund_yen, updated_at = time_ms
       FROM results WHERE bets.id = results.id`,
-    getParams: (bet) => [bet.id, bet.stakeYen, bet.payoutYen, timeMs],
+    getParams: (bet) => [bet.id, bet.stakeYen, bet.payoutYen, bet.refundYen, timeMs],
   });
 }
 
@@ -31,6 +33,16 @@ function deleteBets(connection: SqlConnection, betIds: string[], timeMs: number)
       UPDATE bets SET deleted_at = time_ms, updated_at = time_ms
       FROM refunds WHERE bets.id = refunds.id`,
     getParams: (betId) => [betId, timeMs],
+  });
+}
+
+function moveBets(connection: SqlConnection, bets: NewBet[], timeMs: number) {
+  return runInBatches(connection, bets, {
+    createSql: (valuesSql) => `
+      WITH moves (id, race_id, time_ms) AS (${valuesSql})
+      UPDATE bets SET race_date = races.date, race_key = races.race_key, updated_at = time_ms
+      FROM moves JOIN races ON races.id = race_id WHERE bets.id = moves.id`,
+    getParams: (bet) => [bet.id, bet.raceId, timeMs],
   });
 }
 
@@ -54,19 +66,12 @@ export function writeImport(
     return raceId;
   }
 
-  function toCustomRace(race: ImportRace): Race {
-    return { ...race, id: getRaceId(race), source: 'custom' };
+  function toRace(race: ImportRace): Race {
+    return { ...race, id: getRaceId(race) };
   }
 
-  function toNewBet({ race, betType, stakeYen, payoutYen, note }: ImportBet): NewBet {
-    return {
-      id: database.createUuid(),
-      raceId: getRaceId(race),
-      betType,
-      stakeYen,
-      payoutYen,
-      note,
-    };
+  function toBet(bet: ImportBet): NewBet {
+    return { ...bet, id: bet.storedBet?.id ?? database.createUuid(), raceId: getRaceId(bet.race) };
   }
 
   return database.runTransaction(async (connection) => {
@@ -84,10 +89,15 @@ export function writeImport(
       updateAmounts(connection, batch, timeMs),
     );
     await processInBatches(races, scaleProgress(reportProgress, 0.05, 0.25), (batch) =>
-      upsertRaces(connection, batch.map(toCustomRace)),
+      upsertRaces(connection, batch.map(toRace)),
     );
+    await moveBets(connection, changes.movedBets.map(toBet), timeMs);
+    for (const { customRaceId, masterRaceId } of changes.mergedRaces) {
+      await mergeCustomRace(connection, customRaceId, masterRaceId);
+    }
+    await insertRefundedTickets(connection, changes.refundedTickets);
     await processInBatches(changes.addedBets, scaleProgress(reportProgress, 0.25, 1), (batch) =>
-      insertBets(connection, batch.map(toNewBet), timeMs),
+      insertBets(connection, batch.map(toBet), timeMs),
     );
   });
 }

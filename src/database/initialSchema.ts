@@ -26,6 +26,8 @@ const BETS_TABLE_SQL = `CREATE TABLE bets (
   )),
   stake_yen INTEGER NOT NULL CHECK (stake_yen BETWEEN 100 AND 10000000 AND stake_yen % 100 = 0),
   payout_yen INTEGER NOT NULL CHECK (payout_yen BETWEEN 0 AND 1000000000 AND payout_yen % 10 = 0),
+  -- The refund that an import subtracted from stake_yen. It identifies the ticket in an older file.
+  refund_yen INTEGER NOT NULL DEFAULT 0 CHECK (refund_yen >= 0),
   note TEXT NOT NULL CHECK (length(note) <= 200),
   folded_note TEXT NOT NULL,
   created_at INTEGER NOT NULL,
@@ -33,6 +35,17 @@ const BETS_TABLE_SQL = `CREATE TABLE bets (
   deleted_at INTEGER,
   -- race_date lets lists and totals skip the join. The cascade keeps it equal to the race's date.
   FOREIGN KEY (race_date, race_key) REFERENCES races (date, race_key) ON UPDATE CASCADE
+) STRICT`;
+
+// A ticket describes its race instead of referring to it, because a race with no bets is purged.
+const REFUNDED_TICKETS_TABLE_SQL = `CREATE TABLE refunded_tickets (
+  date TEXT NOT NULL,
+  course_id TEXT NOT NULL,
+  race_number INTEGER,
+  name_en TEXT NOT NULL,
+  name_ja TEXT NOT NULL,
+  bet_type TEXT NOT NULL,
+  refund_yen INTEGER NOT NULL CHECK (refund_yen > 0)
 ) STRICT`;
 
 const MASTER_META_TABLE_SQL = `CREATE TABLE master_meta (
@@ -54,6 +67,7 @@ const LAST_EXPORT_TABLE_SQL = `CREATE TABLE last_export (
 export const INITIAL_SCHEMA_STATEMENTS = [
   RACES_TABLE_SQL,
   BETS_TABLE_SQL,
+  REFUNDED_TICKETS_TABLE_SQL,
   MASTER_META_TABLE_SQL,
   LAST_EXPORT_TABLE_SQL,
   'CREATE UNIQUE INDEX races_by_date ON races (date, race_key)',

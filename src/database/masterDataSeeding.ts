@@ -41,6 +41,20 @@ async function mergeIntoMasterRaces(
   }
 }
 
+/** Gives each unnumbered race its stored number, which the user confirmed in an import. */
+async function addConfirmedNumbers(
+  connection: SqlConnection,
+  races: readonly Race[],
+): Promise<Race[]> {
+  const storedRaces = await selectRaces(connection, "source = 'master'", []);
+  const storedRacesById = new Map(storedRaces.map((race) => [race.id, race]));
+  return races.map((race) => {
+    const storedRace = storedRacesById.get(race.id);
+    const isSameMeeting = storedRace?.date === race.date && storedRace.courseId === race.courseId;
+    return isSameMeeting ? { ...race, raceNumber: race.raceNumber ?? storedRace.raceNumber } : race;
+  });
+}
+
 /**
  * Inserts and updates master races, and removes none. A custom race that now equals a master race
  * is merged into it. Call it in a transaction.
@@ -50,8 +64,9 @@ export async function seedMasterData(
   { version, races }: MasterData,
   timeMs: number,
 ): Promise<void> {
-  await upsertRaces(connection, races);
-  await mergeIntoMasterRaces(connection, races);
+  const numberedRaces = await addConfirmedNumbers(connection, races);
+  await upsertRaces(connection, numberedRaces);
+  await mergeIntoMasterRaces(connection, numberedRaces);
   await connection.runAsync(
     'INSERT OR REPLACE INTO master_meta (id, version, updated_at) VALUES (1, ?, ?)',
     [version, timeMs],

@@ -5,10 +5,12 @@ import type { Race } from '@/domain/race';
 
 import type { Database, SqlConnection } from './database';
 import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
+import { type RefundedTicket, selectRefundedTickets } from './refundedTickets';
 
 export interface StoredBet extends BetDetails {
   id: string;
   raceId: string;
+  refundYen: number;
 }
 
 /** A consistent copy of an account's races and bets. */
@@ -16,6 +18,7 @@ export interface StoredRecords {
   races: Race[];
   /** Oldest first, without deleted bets. */
   bets: StoredBet[];
+  refundedTickets: RefundedTicket[];
   /** The value of getRevision when the copy was made. */
   revision: number;
 }
@@ -38,7 +41,7 @@ const RACES_QUERY: PagedQuery = {
 // Unlike a join, the subquery does not run for the rows that OFFSET skips.
 const BETS_QUERY: PagedQuery = {
   columnsSql: `id, bet_type AS betType, stake_yen AS stakeYen, payout_yen AS payoutYen, note,
-    (SELECT id FROM races WHERE races.race_key = bets.race_key) AS raceId`,
+    refund_yen AS refundYen, (SELECT id FROM races WHERE races.race_key = bets.race_key) AS raceId`,
   sourceSql: 'bets WHERE deleted_at IS NULL AND race_date BETWEEN ? AND ?',
   orderSql: 'race_date, created_at, bet_key',
 };
@@ -86,6 +89,8 @@ export function readStoredRecords(
     const reportBets = scaleProgress(reportProgress, 0.3, 1);
     const raceRows = await selectInPages<RaceRow>(connection, RACES_QUERY, dateRange, reportRaces);
     const bets = await selectInPages<StoredBet>(connection, BETS_QUERY, dateRange, reportBets);
-    return { races: raceRows.map(toRace), bets, revision: await getRevision(connection) };
+    const refundedTickets = await selectRefundedTickets(connection, dateRange);
+    const revision = await getRevision(connection);
+    return { races: raceRows.map(toRace), bets, refundedTickets, revision };
   });
 }

@@ -31,7 +31,9 @@ type ImportState =
   | { status: 'done'; changes: ImportChanges };
 
 function findStep(earliestStep: PreviewStep, preview: ImportPreview): PreviewStep {
-  if (earliestStep === 'races' && preview.raceQuestions.length > 0) {
+  // A number that an earlier import confirmed is not asked for again. The summary leads back to it.
+  const hasOpenQuestion = preview.raceQuestions.some(({ race }) => race.raceNumber === null);
+  if (earliestStep === 'races' && hasOpenQuestion) {
     return 'races';
   }
   return earliestStep !== 'summary' && preview.resultPairs.length > 0 ? 'results' : 'summary';

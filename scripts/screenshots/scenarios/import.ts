@@ -38,7 +38,7 @@ async function previewFiles(context: ScenarioContext, files: Record<string, File
 async function confirmImport(context: ScenarioContext, databaseWrite?: 'hang' | 'fail') {
   await previewFiles(context, JRA_SUNDAY);
   await context.app.setControls({ faults: { databaseWrite } });
-  await context.app.tapControl(context.t('csv.confirm.import', { count: 12 }));
+  await context.app.tapControl(context.t('csv.confirm.addedBets', { count: 12 }));
 }
 
 defineScenario(

@@ -3,8 +3,8 @@ import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter, scaleProgress } from '@/domain/progress';
 
 import { compareBets, type ResultPair } from './compareBets';
-import type { ImportBet } from './importRecords';
-import { matchRaces, type RacesByDate } from './matchRaces';
+import type { ImportBet, RacesByDate } from './importRecords';
+import { matchRaces } from './matchRaces';
 
 interface ClassifiedRows {
   /** The rows that are no known bet, fully refunded ones included. */
@@ -13,8 +13,8 @@ interface ClassifiedRows {
   resultPairs: ResultPair[];
 }
 
-function applyResult({ bet, after }: ResultPair): void {
-  bet.refundYen += bet.stakeYen - after.stakeYen;
+function applyResult({ row, bet, after }: ResultPair): void {
+  bet.refundYen = Math.max(bet.refundYen, row.refundYen);
   bet.stakeYen = after.stakeYen;
   bet.payoutYen = after.payoutYen;
 }
@@ -38,7 +38,7 @@ async function compareRows(
     (batch) => {
       for (const [race, raceRows] of batch) {
         const comparison = compareBets(raceRows, race.bets);
-        comparison.duplicateRows.forEach((row) => duplicateRows.push(row));
+        comparison.duplicatePairs.forEach(({ row }) => duplicateRows.push(row));
         comparison.resultPairs.forEach((pair) => resultPairs.push(pair));
       }
     },

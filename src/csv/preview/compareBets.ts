@@ -13,12 +13,13 @@ export interface ResultPair {
   after: Amounts;
 }
 
+type Pair = Pick<ResultPair, 'row' | 'bet'>;
+
 interface Comparison {
-  duplicateRows: ImportBet[];
+  duplicatePairs: Pair[];
   resultPairs: ResultPair[];
 }
 
-type Pair = Pick<ResultPair, 'row' | 'bet'>;
 type KeyGetter = (bet: ImportBet) => string;
 
 /** Limits the rows and the bets that may be paired. */
@@ -39,6 +40,16 @@ function getNetStakeKey({ betType, stakeYen, refundYen }: ImportBet): string {
 function getDuplicateKey(bet: ImportBet): string {
   return `${getNetStakeKey(bet)} ${bet.payoutYen}`;
 }
+
+/**
+ * What a row and a bet may share besides their amounts, from the strongest evidence to none. A partly
+ * refunded ticket fits two stakes, so it must not take the bet of a ticket that has no refund.
+ */
+const EVIDENCE = {
+  sameNote: ({ note, refundYen }) => note || `refund ${refundYen}`,
+  sameRefund: ({ refundYen }) => `refund ${refundYen}`,
+  none: () => '',
+} satisfies Record<string, KeyGetter>;
 
 /** A fully refunded ticket is settled, so its row never deletes a bet that has a payout. */
 function mayBePending({ stakeYen, payoutYen }: ImportBet): boolean {
@@ -63,10 +74,15 @@ export function compareBets(rows: readonly ImportBet[], bets: readonly ImportBet
   const unpairedRows = new Set(rows);
   const unpairedBets = new Set(bets);
 
-  function takePairsByKey(getKey: KeyGetter, { acceptsRow, acceptsBet }: PairFilter): Pair[] {
+  function takePairs(
+    getAmountsKey: KeyGetter,
+    getEvidence: KeyGetter,
+    { acceptsRow, acceptsBet }: PairFilter,
+  ): Pair[] {
     if (unpairedRows.size === 0 || unpairedBets.size === 0) {
       return [];
     }
+    const getKey = (bet: ImportBet) => `${getAmountsKey(bet)} ${getEvidence(bet)}`;
     // Reversed, so that pop returns the oldest bet.
     const betsByKey = groupBy([...unpairedBets].filter(acceptsBet).reverse(), getKey);
     const pairs: Pair[] = [];
@@ -81,18 +97,23 @@ export function compareBets(rows: readonly ImportBet[], bets: readonly ImportBet
     return pairs;
   }
 
-  function takePairs(getKey: KeyGetter, filter: PairFilter): Pair[] {
-    const sameNotePairs = takePairsByKey((bet) => `${getKey(bet)} ${bet.note}`, filter);
-    return sameNotePairs.concat(takePairsByKey(getKey, filter));
+  function takeDuplicates(getEvidence: KeyGetter): Pair[] {
+    return takePairs(getDuplicateKey, getEvidence, ANY_PAIR);
   }
 
-  const duplicateRows = takePairs(getDuplicateKey, ANY_PAIR).map(({ row }) => row);
-  const resultPairs = [
-    ...takePairs(getGrossStakeKey, PENDING_BET),
-    // A bet that was stored between a scratch and the race is already net of the refund.
-    ...takePairs(getNetStakeKey, PENDING_BET),
-    ...takePairs(getGrossStakeKey, PENDING_ROW),
-    ...takePairs(getNetStakeKey, PENDING_ROW),
-  ];
-  return { duplicateRows, resultPairs: resultPairs.map(toResultPair) };
+  function takeResults(getEvidence: KeyGetter): Pair[] {
+    return [
+      ...takePairs(getGrossStakeKey, getEvidence, PENDING_BET),
+      // A bet that was logged between a scratch and the race is already net of the refund.
+      ...takePairs(getNetStakeKey, getEvidence, PENDING_BET),
+      ...takePairs(getGrossStakeKey, getEvidence, PENDING_ROW),
+      ...takePairs(getNetStakeKey, getEvidence, PENDING_ROW),
+    ];
+  }
+
+  const duplicates = takeDuplicates(EVIDENCE.sameNote).concat(takeDuplicates(EVIDENCE.sameRefund));
+  const results = takeResults(EVIDENCE.sameNote).concat(takeResults(EVIDENCE.sameRefund));
+  const duplicatePairs = duplicates.concat(takeDuplicates(EVIDENCE.none));
+  const resultPairs = results.concat(takeResults(EVIDENCE.none)).map(toResultPair);
+  return { duplicatePairs, resultPairs };
 }

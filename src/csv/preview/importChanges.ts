@@ -1,26 +1,39 @@
+import type { TicketAmounts } from '@/csv/rows/amountCells';
+import type { RefundedTicket } from '@/database/refundedTickets';
 import type { Amounts } from '@/domain/totals';
 
 import type { ResultPair } from './compareBets';
 import type { ImportBet, ImportRace } from './importRecords';
+import type { RaceCorrections } from './raceAnswers';
 
-interface BetUpdate extends Amounts {
+interface BetUpdate extends TicketAmounts {
   id: string;
 }
 
 /** Everything that an import writes. The preview and the write both read it. */
-export interface ImportChanges {
-  /** The revision of the stored records from which the changes were worked out. */
+export interface ImportChanges extends RaceCorrections {
+  /** The revision of the stored records from which the changes were computed. */
   revision: number;
   addedBets: ImportBet[];
   updatedBets: BetUpdate[];
   deletedBetIds: string[];
+  /** The fully refunded tickets that are not stored yet, those of deletedBetIds included. */
+  refundedTickets: RefundedTicket[];
   newRaces: ImportRace[];
-  /** Stored custom races to which the files add a number, name, grade, surface or distance. */
+  /** Stored races to which the files add a number, name, grade, surface or distance. */
   completedRaces: ImportRace[];
   /** The number of addedBets that are on master races. */
   masterRaceBetCount: number;
   /** The change in the account's total stake and payout. */
   addedAmounts: Amounts;
+}
+
+interface ChangeSources {
+  revision: number;
+  storedRaces: ImportRace[];
+  corrections: RaceCorrections;
+  newRows: ImportBet[];
+  resultPairs: ResultPair[];
 }
 
 function isCompleted(race: ImportRace): boolean {
@@ -35,40 +48,53 @@ function isCompleted(race: ImportRace): boolean {
   );
 }
 
-export function collectChanges(
-  addedBets: ImportBet[],
-  resultPairs: readonly ResultPair[],
-  revision: number,
-): ImportChanges {
+/** Returns the stored bets whose amounts resultPairs changed, and adds the differences to totals. */
+function collectChangedBets(resultPairs: ResultPair[], totals: Amounts) {
+  const changedBets: (ImportBet & BetUpdate)[] = [];
+  for (const bet of new Set(resultPairs.map((pair) => pair.bet))) {
+    const { storedBet, stakeYen, payoutYen } = bet;
+    if (storedBet && (stakeYen !== storedBet.stakeYen || payoutYen !== storedBet.payoutYen)) {
+      totals.stakeYen += stakeYen - storedBet.stakeYen;
+      totals.payoutYen += payoutYen - storedBet.payoutYen;
+      changedBets.push({ ...bet, id: storedBet.id });
+    }
+  }
+  return changedBets;
+}
+
+export function collectChanges(sources: ChangeSources): ImportChanges {
+  const { revision, storedRaces, corrections, newRows, resultPairs } = sources;
+  const addedBets: ImportBet[] = [];
+  const refundedRows: ImportBet[] = [];
   const addedAmounts = { stakeYen: 0, payoutYen: 0 };
-  const customRaces = new Set<ImportRace>();
+  const races = new Set(corrections.movedBets.map((bet) => bet.race));
   let masterRaceBetCount = 0;
-  addedBets.forEach(({ race, stakeYen, payoutYen }) => {
-    addedAmounts.stakeYen += stakeYen;
-    addedAmounts.payoutYen += payoutYen;
-    if (race.source === 'master') {
+  newRows.forEach((row) => {
+    if (row.stakeYen === 0) {
+      refundedRows.push(row);
+      return;
+    }
+    addedBets.push(row);
+    addedAmounts.stakeYen += row.stakeYen;
+    addedAmounts.payoutYen += row.payoutYen;
+    if (row.race.source === 'master') {
       masterRaceBetCount += 1;
     } else {
-      customRaces.add(race);
+      races.add(row.race);
     }
   });
 
-  const changedBets: BetUpdate[] = [];
-  for (const { storedBet, stakeYen, payoutYen } of new Set(resultPairs.map(({ bet }) => bet))) {
-    if (storedBet && (stakeYen !== storedBet.stakeYen || payoutYen !== storedBet.payoutYen)) {
-      addedAmounts.stakeYen += stakeYen - storedBet.stakeYen;
-      addedAmounts.payoutYen += payoutYen - storedBet.payoutYen;
-      changedBets.push({ id: storedBet.id, stakeYen, payoutYen });
-    }
-  }
-
+  const changedBets = collectChangedBets(resultPairs, addedAmounts);
+  const deletedBets = changedBets.filter((bet) => bet.stakeYen === 0);
   return {
+    ...corrections,
     revision,
     addedBets,
     updatedBets: changedBets.filter((bet) => bet.stakeYen > 0),
-    deletedBetIds: changedBets.filter((bet) => bet.stakeYen === 0).map((bet) => bet.id),
-    newRaces: [...customRaces].filter((race) => race.storedRace === null),
-    completedRaces: [...customRaces].filter(isCompleted),
+    deletedBetIds: deletedBets.map((bet) => bet.id),
+    refundedTickets: refundedRows.concat(deletedBets),
+    newRaces: [...races].filter((race) => race.storedRace === null),
+    completedRaces: storedRaces.filter(isCompleted),
     masterRaceBetCount,
     addedAmounts,
   };

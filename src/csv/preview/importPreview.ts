@@ -7,8 +7,8 @@ import type { ProgressReporter } from '@/domain/progress';
 import { classifyRows } from './classifyRows';
 import type { ResultPair } from './compareBets';
 import { collectChanges, type ImportChanges } from './importChanges';
-import { copyStoredRecords, type ImportBet } from './importRecords';
-import { applyRaceNumber } from './matchRaces';
+import { addRefundedTicket, copyStoredRecords, type ImportBet } from './importRecords';
+import { applyRaceAnswers } from './raceAnswers';
 import { listRaceQuestions, type RaceAnswers, type RaceQuestion } from './raceQuestions';
 
 export interface ImportAnswers {
@@ -38,17 +38,19 @@ function hasStake(row: ImportBet): boolean {
   return row.stakeYen > 0;
 }
 
-/** Works out what importing files changes in stored, which must cover their dates. */
+/** Computes what importing files changes in stored, which must cover their dates. */
 export async function createImportPreview(
   files: readonly TicketFile[],
   stored: StoredRecords,
   answers: ImportAnswers,
   reportProgress: ProgressReporter,
 ): Promise<ImportPreview> {
-  const racesByDate = groupBy(copyStoredRecords(stored), (race) => race.date);
+  const storedRaces = copyStoredRecords(stored);
+  const racesByDate = groupBy(storedRaces, (race) => race.date);
   await reportProgress(0);
   const raceQuestions = listRaceQuestions(files, stored, answers.raceNumbers);
-  raceQuestions.forEach((question) => applyRaceNumber(racesByDate, question));
+  const corrections = applyRaceAnswers(racesByDate, raceQuestions);
+  stored.refundedTickets.forEach((ticket) => addRefundedTicket(racesByDate, ticket));
 
   const { newRows, duplicateRows, resultPairs } = await classifyRows(
     files,
@@ -65,6 +67,12 @@ export async function createImportPreview(
     invalidRows: files.flatMap(({ name, invalidRows }) =>
       invalidRows.map((row) => ({ ...row, fileName: name })),
     ),
-    changes: collectChanges(newRows.filter(hasStake), resultPairs, stored.revision),
+    changes: collectChanges({
+      revision: stored.revision,
+      storedRaces,
+      corrections,
+      newRows,
+      resultPairs,
+    }),
   };
 }

@@ -1,6 +1,9 @@
 import type { Ticket } from '@/csv/rows/ticketReader';
+import type { RefundedTicket } from '@/database/refundedTickets';
 import type { StoredBet, StoredRecords } from '@/database/storedRecords';
+import type { IsoDate } from '@/domain/dates';
 import type { Race, RaceDetails } from '@/domain/race';
+import { findSameRace } from '@/domain/raceIdentity';
 
 /** A race as it will be after the import. Building a preview mutates it. */
 export interface ImportRace extends Omit<Race, 'id'> {
@@ -17,7 +20,12 @@ export interface ImportBet extends Ticket {
   storedBet?: StoredBet;
 }
 
-export function createImportRace(details: RaceDetails, storedRace: Race | null): ImportRace {
+/** The stored races and those that the import creates. */
+export type RacesByDate = Map<IsoDate, ImportRace[]>;
+
+const UNKNOWN_CONDITIONS = { grade: null, surface: null, distanceM: null };
+
+function createImportRace(details: RaceDetails, storedRace: Race | null): ImportRace {
   const { date, courseId, raceNumber, name, grade, surface, distanceM } = details;
   const source = storedRace?.source ?? 'custom';
   return {
@@ -34,13 +42,33 @@ export function createImportRace(details: RaceDetails, storedRace: Race | null):
   };
 }
 
+/** Adds a custom race. It is written only if it has a bet after the import. */
+export function addImportRace(racesByDate: RacesByDate, details: RaceDetails): ImportRace {
+  const race = createImportRace(details, null);
+  const races = racesByDate.get(race.date);
+  if (races) {
+    races.push(race);
+  } else {
+    racesByDate.set(race.date, [race]);
+  }
+  return race;
+}
+
 /** Returns a mutable copy of each stored race, with its bets. */
 export function copyStoredRecords({ races, bets }: StoredRecords): ImportRace[] {
   const racesById = new Map(races.map((race) => [race.id, createImportRace(race, race)]));
   for (const storedBet of bets) {
-    const { raceId, betType, stakeYen, payoutYen, note } = storedBet;
+    const { raceId, betType, stakeYen, payoutYen, refundYen, note } = storedBet;
     const race = racesById.get(raceId);
-    race?.bets.push({ race, betType, stakeYen, payoutYen, refundYen: 0, note, storedBet });
+    race?.bets.push({ race, betType, stakeYen, payoutYen, refundYen, note, storedBet });
   }
   return [...racesById.values()];
+}
+
+/** Adds ticket as a bet with no stake, which a row from before the refund can then match. */
+export function addRefundedTicket(racesByDate: RacesByDate, ticket: RefundedTicket): void {
+  const race =
+    findSameRace(ticket.race, racesByDate.get(ticket.race.date) ?? []) ??
+    addImportRace(racesByDate, { ...ticket.race, ...UNKNOWN_CONDITIONS });
+  race.bets.push({ ...ticket, race, stakeYen: 0, payoutYen: 0, note: '' });
 }

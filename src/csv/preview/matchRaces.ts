@@ -5,31 +5,7 @@ import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
 import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
 
-import { createImportRace, type ImportBet, type ImportRace } from './importRecords';
-import type { RaceQuestion } from './raceQuestions';
-
-/** The stored races and those that the import creates. */
-export type RacesByDate = Map<IsoDate, ImportRace[]>;
-
-/** Numbers a master race as the user confirmed. A custom race of that number counts as it too. */
-export function applyRaceNumber(
-  racesByDate: RacesByDate,
-  { race, raceNumber }: RaceQuestion,
-): void {
-  const races = racesByDate.get(race.date) ?? [];
-  const masterRace = races.find(({ storedRace }) => storedRace === race);
-  if (!masterRace || raceNumber === null) {
-    return;
-  }
-  const customRace = races.find(
-    (other) => other.courseId === race.courseId && other.raceNumber === raceNumber,
-  );
-  if (customRace) {
-    masterRace.bets = masterRace.bets.concat(customRace.bets);
-    races.splice(races.indexOf(customRace), 1);
-  }
-  masterRace.raceNumber = raceNumber;
-}
+import { addImportRace, type ImportBet, type ImportRace, type RacesByDate } from './importRecords';
 
 /**
  * Returns a check of two races that findSameRace matched by name, because only one has a number.
@@ -50,7 +26,7 @@ function createDistinctnessCheck(file: TicketFile) {
   };
 }
 
-/** A master race keeps the number only for the rest of this import. */
+/** A master race takes only a number that it lacks. */
 function completeRace(race: ImportRace, fileRace: RaceDetails): void {
   if (race.source === 'master') {
     race.raceNumber ??= fileRace.raceNumber;
@@ -69,16 +45,12 @@ export async function matchRaces(
   const matches = new Map<RaceDetails, ImportRace>();
 
   function findOrAddRace(fileRace: RaceDetails): ImportRace {
-    const races = racesByDate.get(fileRace.date) ?? [];
-    const race = findSameRace(fileRace, races);
+    const race = findSameRace(fileRace, racesByDate.get(fileRace.date) ?? []);
     if (race && (race.raceNumber === fileRace.raceNumber || !areDistinct(fileRace, race))) {
       completeRace(race, fileRace);
       return race;
     }
-    const newRace = createImportRace(fileRace, null);
-    races.push(newRace);
-    racesByDate.set(fileRace.date, races);
-    return newRace;
+    return addImportRace(racesByDate, fileRace);
   }
 
   // An unnumbered race is matched last, when every race that its name could fit is known.

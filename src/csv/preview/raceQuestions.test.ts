@@ -1,8 +1,11 @@
-import { createCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import { seedMasterData } from '@/database/masterDataSeeding';
+import { listMasterRaces } from '@/domain/masterData';
+import { createCsv, exportCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
 import {
   addTestBet,
   addTestRace,
   createTestDatabase,
+  getRace,
   listAllBets,
 } from '@test/database/testDatabase';
 
@@ -44,6 +47,14 @@ describe('the question', () => {
     expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
   });
 
+  it('preselects the number whose ticket is stored on the unnumbered race', async () => {
+    await addTestBet(database, { raceId: FAIRY_STAKES_ID, note: 'horse 0' });
+
+    const { raceQuestions } = await previewCsv(database, createMeetingCsv(10, 11));
+
+    expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
+  });
+
   it('gives a number to only one of two master races at a meeting', async () => {
     const text = createCsv('2027-11-03,大井,11,win,100,0,');
     const raceNumbers = { '2027-jbc-classic': 11, '2027-jbc-sprint': 11 };
@@ -71,11 +82,11 @@ describe('the question', () => {
 });
 
 describe('the answer', () => {
-  it('puts the bets of that number on the master race, which stays unnumbered', async () => {
+  it('puts the bets of that number on the master race, which keeps the number', async () => {
     await importCsv(database, createMeetingCsv(10), { raceNumbers: { [FAIRY_STAKES_ID]: 10 } });
 
     expect(await listAllBets(database)).toMatchObject([
-      { race: { id: FAIRY_STAKES_ID, raceNumber: null } },
+      { race: { id: FAIRY_STAKES_ID, raceNumber: 10 } },
     ]);
   });
 
@@ -94,6 +105,25 @@ describe('the answer', () => {
     expect((await previewCsv(database, createMeetingCsv(11))).duplicateRows).toHaveLength(1);
   });
 
+  it('moves the bets of a custom race of that number to the master race', async () => {
+    const race = await addTestRace(database, { date: '2027-01-10', raceNumber: 11 });
+    await addTestBet(database, { raceId: race.id });
+
+    await importCsv(database, createMeetingCsv(11));
+
+    expect(await listAllBets(database)).toMatchObject([{ race: { id: FAIRY_STAKES_ID } }]);
+  });
+
+  it('makes an export from before that move all duplicates', async () => {
+    const race = await addTestRace(database, { date: '2027-01-10', raceNumber: 11 });
+    await addTestBet(database, { raceId: race.id });
+    const exportText = await exportCsv(database);
+
+    await importCsv(database, createMeetingCsv(11));
+
+    expect((await previewCsv(database, exportText)).duplicateRows).toHaveLength(1);
+  });
+
   it('fills in the payout of a bet that was logged on the master race', async () => {
     await addTestBet(database, { raceId: FAIRY_STAKES_ID });
 
@@ -101,6 +131,47 @@ describe('the answer', () => {
 
     expect(await listAllBets(database)).toMatchObject([
       { race: { id: FAIRY_STAKES_ID }, payoutYen: 2500 },
+    ]);
+  });
+});
+
+describe('a number that an earlier import confirmed', () => {
+  beforeEach(() => importCsv(database, createMeetingCsv(10, 11)));
+
+  it('leads to the master race when the user logs it', async () => {
+    const race = await addTestRace(database, { date: '2027-01-10', raceNumber: 11 });
+
+    expect(race.id).toBe(FAIRY_STAKES_ID);
+  });
+
+  it('is not questioned by a file of other races', async () => {
+    expect((await previewCsv(database, createMeetingCsv(9))).raceQuestions).toEqual([]);
+  });
+
+  it.each([
+    ['survives a master-data update that has no number', null, 11],
+    ['yields to the number of a master-data update', 9, 9],
+  ])('%s', async (_description, raceNumber, expectedNumber) => {
+    const race = { ...listMasterRaces().find(({ id }) => id === FAIRY_STAKES_ID), raceNumber };
+
+    await database.runTransaction((connection) =>
+      seedMasterData(connection, { version: '2099.01', races: [race] }, 0),
+    );
+
+    expect((await getRace(database, FAIRY_STAKES_ID)).raceNumber).toBe(expectedNumber);
+  });
+
+  it.each([
+    [10, 'master'],
+    [null, 'custom'],
+  ])('is corrected to %j with each ticket on its own race', async (raceNumber, source) => {
+    await importCsv(database, createMeetingCsv(10, 11), {
+      raceNumbers: { [FAIRY_STAKES_ID]: raceNumber },
+    });
+
+    expect(await listAllBets(database)).toMatchObject([
+      { note: 'horse 1', race: { raceNumber: 11, source: 'custom' } },
+      { note: 'horse 0', race: { raceNumber: 10, source } },
     ]);
   });
 });

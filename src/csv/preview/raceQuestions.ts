@@ -6,9 +6,12 @@ import { listMasterRaces } from '@/domain/masterData';
 import type { Race, RaceDetails } from '@/domain/race';
 import { findSameRace, getTypedName } from '@/domain/raceIdentity';
 
-/** Asks which of the files' numbered races is a master race that has no number. */
+/** Asks which of the files' numbered races is a race that the master data leaves unnumbered. */
 export interface RaceQuestion {
+  /** It has a raceNumber when an earlier import confirmed one. */
   race: Race;
+  /** The files' tickets at its meeting that have a race number and no race name. */
+  tickets: Ticket[];
   /** The possible answers, ascending. */
   raceNumbers: number[];
   /** The user's answer, or else the preselected one. Null means none of them. */
@@ -27,12 +30,10 @@ function isOnlyNumber(race: RaceDetails): boolean {
   return getTypedName(race) === '';
 }
 
-function listRaceNumbers(tickets: Ticket[], masterRaces: Race[]): number[] {
-  const numbers = tickets.flatMap(({ race }) =>
-    isOnlyNumber(race) ? (race.raceNumber ?? []) : [],
-  );
+function listRaceNumbers(tickets: Ticket[], settledRaces: Race[]): number[] {
+  const numbers = tickets.flatMap(({ race }) => race.raceNumber ?? []);
   return [...new Set(numbers)]
-    .filter((number) => !masterRaces.some((race) => race.raceNumber === number))
+    .filter((number) => !settledRaces.some((race) => race.raceNumber === number))
     .sort((first, second) => first - second);
 }
 
@@ -47,7 +48,7 @@ function isStoredTicket({ betType, stakeYen, note }: Ticket, storedBets: StoredB
 
 /**
  * Returns previousNumber, unless tickets give race another number: by naming it, or by being stored
- * on it already. Importing a file again must not put its tickets on a second race.
+ * on it already, as in an account that was restored from an export with no race numbers.
  */
 function suggestRaceNumber(
   race: Race,
@@ -79,34 +80,49 @@ export function listRaceQuestions(
   stored: StoredRecords,
   answers: RaceAnswers,
 ): RaceQuestion[] {
-  const masterRaces = stored.races.filter((race) => race.source === 'master');
-  const unnumberedRaces = masterRaces.filter((race) => race.raceNumber === null);
-  const dates = new Set(unnumberedRaces.map((race) => race.date));
-  const datedTickets = files
-    .filter((file) => !file.hasExactRaces)
-    .flatMap((file) => file.tickets.filter(({ race }) => dates.has(race.date)));
-  if (datedTickets.length === 0) {
+  const fileTickets = files.filter((file) => !file.hasExactRaces).flatMap((file) => file.tickets);
+  if (fileTickets.length === 0) {
     return [];
   }
 
-  const ticketsByMeeting = groupBy(datedTickets, ({ race }) => getMeetingKey(race));
+  const bundledNumbers = new Map(listMasterRaces().map((race) => [race.id, race.raceNumber]));
+  const masterRaces = stored.races.filter((race) => race.source === 'master');
+  const unnumberedRaces = masterRaces.filter((race) => bundledNumbers.get(race.id) === null);
+  const dates = new Set(unnumberedRaces.map((race) => race.date));
+  const datedTickets = fileTickets.filter(({ race }) => dates.has(race.date));
   const masterRacesByMeeting = groupBy(masterRaces, getMeetingKey);
   const betsByRaceId = groupBy(stored.bets, (bet) => bet.raceId);
-  const numbersByRaceId = new Map(listMasterRaces().map((race) => [race.id, race.raceNumber]));
 
-  return [...groupBy(unnumberedRaces, getMeetingKey)].flatMap(([meetingKey, races]) => {
-    const tickets = ticketsByMeeting.get(meetingKey) ?? [];
-    const raceNumbers = listRaceNumbers(tickets, masterRacesByMeeting.get(meetingKey) ?? []);
+  function getRaceNumber(race: Race, meetingTickets: Ticket[]): number | null {
+    const answer = answers[race.id];
+    if (answer !== undefined) {
+      return answer;
+    }
+    const previousNumber = bundledNumbers.get(getPreviousYearId(race)) ?? null;
+    const storedBets = betsByRaceId.get(race.id) ?? [];
+    return race.raceNumber ?? suggestRaceNumber(race, previousNumber, meetingTickets, storedBets);
+  }
+
+  const ticketsByMeeting = groupBy(datedTickets, ({ race }) => getMeetingKey(race));
+  return [...ticketsByMeeting].flatMap(([meetingKey, meetingTickets]) => {
+    const tickets = meetingTickets.filter(({ race }) => isOnlyNumber(race));
+    const meetingRaces = masterRacesByMeeting.get(meetingKey) ?? [];
+    // A confirmed number can be corrected, but only with the file that has its tickets.
+    const openRaces = meetingRaces.filter(
+      ({ id, raceNumber }) =>
+        bundledNumbers.get(id) === null &&
+        (raceNumber === null || tickets.some(({ race }) => race.raceNumber === raceNumber)),
+    );
+    const settledRaces = meetingRaces.filter((race) => !openRaces.includes(race));
+    const raceNumbers = listRaceNumbers(tickets, settledRaces);
     const unusedNumbers = new Set<number | null>(raceNumbers);
+    // Confirmed races come first, so that no suggestion takes their number.
+    openRaces.sort((first, second) => (second.raceNumber ?? 0) - (first.raceNumber ?? 0));
 
-    return (raceNumbers.length === 0 ? [] : races).map((race) => {
-      const previousNumber = numbersByRaceId.get(getPreviousYearId(race)) ?? null;
-      const answer = answers[race.id];
-      const number =
-        answer === undefined
-          ? suggestRaceNumber(race, previousNumber, tickets, betsByRaceId.get(race.id) ?? [])
-          : answer;
-      return { race, raceNumbers, raceNumber: unusedNumbers.delete(number) ? number : null };
+    return (raceNumbers.length === 0 ? [] : openRaces).map((race) => {
+      const number = getRaceNumber(race, meetingTickets);
+      const raceNumber = unusedNumbers.delete(number) ? number : null;
+      return { race, tickets, raceNumbers, raceNumber };
     });
   });
 }

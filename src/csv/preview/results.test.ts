@@ -86,6 +86,31 @@ describe('a bet that was logged before the race', () => {
   });
 });
 
+it('deletes one of two equal bets when the file with its refund is imported twice', async () => {
+  await addTestBet(database);
+  await addTestBet(database);
+
+  await importCsv(database, createResults({ refund: 1000 }));
+  await importCsv(database, createResults({ refund: 1000 }));
+
+  expect(await listAllBets(database)).toHaveLength(1);
+});
+
+it('does not take a partly refunded ticket for the logged bet that has its net stake', async () => {
+  await addTestBet(database, { stakeYen: 1000 });
+  await addTestBet(database, { stakeYen: 600 });
+
+  await importCsv(
+    database,
+    `${createResults({ refund: 400 })}\n2026-12-27,中山,11R,win,600,900,,0`,
+  );
+
+  expect(await listAllBets(database)).toMatchObject([
+    { stakeYen: 600, payoutYen: 900 },
+    { stakeYen: 600, payoutYen: 0 },
+  ]);
+});
+
 describe('a bet that already has its payout', () => {
   beforeEach(() => addTestBet(database, { payoutYen: 2500 }));
 

@@ -12,7 +12,7 @@ import { spacing } from '@/constants/theme';
 import type { ImportPreview } from '@/csv/preview/importPreview';
 
 import { AddedFigures } from './AddedFigures';
-import { getMainChange } from './mainChange';
+import { findMainChange } from './mainChange';
 
 function countChanges({ changes, duplicateRows }: ImportPreview) {
   return [
@@ -20,8 +20,11 @@ function countChanges({ changes, duplicateRows }: ImportPreview) {
     { key: 'customRaceBets', count: changes.addedBets.length - changes.masterRaceBetCount },
     { key: 'newRaces', count: changes.newRaces.length },
     { key: 'completedRaces', count: changes.completedRaces.length },
+    { key: 'mergedRaces', count: changes.mergedRaces.length },
+    { key: 'movedBets', count: changes.movedBets.length },
     { key: 'updatedBets', count: changes.updatedBets.length },
     { key: 'deletedBets', count: changes.deletedBetIds.length },
+    { key: 'refunds', count: changes.refundedTickets.length - changes.deletedBetIds.length },
     { key: 'duplicates', count: duplicateRows.length },
   ] as const;
 }
@@ -34,7 +37,7 @@ export function ChangesCard({ preview }: { preview: ImportPreview }) {
     .map(({ key, count }) => t(`csv.summary.${key}`, { count }))
     .join(t('csv.summary.sentenceSeparator'));
 
-  if (getMainChange(preview.changes).betCount === 0) {
+  if (!findMainChange(preview.changes)) {
     return (
       <ListCard>
         <ListRow

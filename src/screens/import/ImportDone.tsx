@@ -13,13 +13,13 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { AddedFigures } from './AddedFigures';
 import { ImportStatus } from './ImportStatus';
-import { getMainChange } from './mainChange';
+import { findMainChange } from './mainChange';
 
 export function ImportDone({ changes }: { changes: ImportChanges }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { setPeriod } = usePeriod();
-  const { kind, betCount } = getMainChange(changes);
+  const { kind, count } = findMainChange(changes) ?? { kind: 'addedBets', count: 0 };
   useEffect(() => playSaveHaptic(), []);
 
   function showBets() {
@@ -32,7 +32,7 @@ export function ImportDone({ changes }: { changes: ImportChanges }) {
     <ImportStatus
       icon={IconCheck}
       color={colors.profit}
-      title={t(`csv.done.${kind}`, { count: betCount })}
+      title={t(`csv.done.${kind}`, { count })}
       message={t('csv.done.message')}
       details={
         <Card>

@@ -16,7 +16,7 @@ import { AnswersCard } from './AnswersCard';
 import { ChangesCard } from './ChangesCard';
 import { FilesCard } from './FilesCard';
 import { GroupTabs } from './GroupTabs';
-import { getMainChange } from './mainChange';
+import { findMainChange } from './mainChange';
 import { PreviewRow } from './PreviewRow';
 import { getInitialGroup, getRowGroups } from './rowGroups';
 import { SegmentList } from './SegmentList';
@@ -49,7 +49,7 @@ export function PreviewSummary({
   const rows = groups[group];
   const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
   const hasSeveralFiles = files.ticketFiles.length > 1;
-  const { kind, betCount } = getMainChange(preview.changes);
+  const mainChange = findMainChange(preview.changes);
   const heading = t(`csv.groups.${group}.heading`, { count: rows.length });
   useAnnouncement(heading);
 
@@ -88,8 +88,11 @@ export function PreviewSummary({
         }
       />
       <ScreenFooter>
-        {betCount > 0 ? (
-          <Button label={t(`csv.confirm.${kind}`, { count: betCount })} onPress={onImport} />
+        {mainChange ? (
+          <Button
+            label={t(`csv.confirm.${mainChange.kind}`, { count: mainChange.count })}
+            onPress={onImport}
+          />
         ) : (
           <Button label={t('common.actions.done')} onPress={onClose} />
         )}

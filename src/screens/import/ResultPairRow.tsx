@@ -17,9 +17,13 @@ export function ResultPairRow({ pair: { row, before, after } }: { pair: ResultPa
     return `${t(`common.figures.${figure}`)} ${formatYen(beforeYen)}${change}`;
   }
 
+  const refundText =
+    before.stakeYen === 0
+      ? t('csv.refund', { amount: formatYen(row.stakeYen) })
+      : t('csv.results.deleted', { amount: formatYen(before.stakeYen) });
   const amountsText =
     after.stakeYen === 0
-      ? t('csv.results.deleted', { amount: formatYen(before.stakeYen) })
+      ? refundText
       : [
           describeAmount('stake', before.stakeYen, after.stakeYen),
           describeAmount('payout', before.payoutYen, after.payoutYen),

@@ -1,17 +1,17 @@
 import type { ImportChanges } from '@/csv/preview/importChanges';
 
 interface MainChange {
-  kind: 'import' | 'update';
-  betCount: number;
+  kind: 'addedBets' | 'changedBets' | 'changedRaces' | 'refunds';
+  count: number;
 }
 
-/** Returns the change that a button or a title names. A betCount of 0 means that there is none. */
-export function getMainChange({
-  addedBets,
-  updatedBets,
-  deletedBetIds,
-}: ImportChanges): MainChange {
-  return addedBets.length > 0
-    ? { kind: 'import', betCount: addedBets.length }
-    : { kind: 'update', betCount: updatedBets.length + deletedBetIds.length };
+/** Returns the change that a button or a title names, or null when there is nothing to write. */
+export function findMainChange(changes: ImportChanges): MainChange | null {
+  const candidates: MainChange[] = [
+    { kind: 'addedBets', count: changes.addedBets.length },
+    { kind: 'changedBets', count: changes.updatedBets.length + changes.deletedBetIds.length },
+    { kind: 'changedRaces', count: changes.completedRaces.length },
+    { kind: 'refunds', count: changes.refundedTickets.length },
+  ];
+  return candidates.find(({ count }) => count > 0) ?? null;
 }
