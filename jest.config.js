@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -14,7 +16,7 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'victory',
 ];
 
-/** Screen tests and native adapter tests run once for each platform. */
+/** Screen and native adapter tests run for each platform, unless named like `*.ios.test.tsx`. */
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -22,8 +24,12 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper,
     testMatch: ['<rootDir>/(src|dev)/**/*.test.tsx', `${NATIVE_ADAPTER_DIRECTORY}/**/*.test.ts`],
+    testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeLibraries.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeLibraries.ts',
+      '<rootDir>/test/setup/consoleProblems.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -34,6 +40,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Screen tests take a worker's heap to 2 GB, which is Node's limit on a small machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

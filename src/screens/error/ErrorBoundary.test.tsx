@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderAppWithBet } from '@test/screens/renderApp';
 import { pressButton } from '@test/screens/userActions';
+import { allowConsoleError } from '@test/setup/consoleProblems';
 
 const RENDER_ERROR = new Error('Injected render failure');
 
@@ -11,11 +12,10 @@ async function renderFailedScreen() {
     throw RENDER_ERROR;
   };
   // React logs every error that a boundary catches.
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  allowConsoleError(/Injected render failure/);
   await pressButton(user, 'New bet');
   await pressButton(user, /^Race date:/);
   await screen.findByRole('heading', { name: 'Something went wrong' });
-  consoleError.mockRestore();
   return { user, services };
 }
 

@@ -1,5 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
+import { allowConsoleError } from '@test/setup/consoleProblems';
+
 import { createCrashReporter } from './crashReporter';
 
 // Sentry starts an interval on import, which would keep Jest from exiting.
@@ -91,7 +93,7 @@ it('sends an unhandled promise rejection without its message', async () => {
   createCrashReporter(DSN);
   const { onUnhandled } = enablePromiseRejectionTracker.mock.lastCall[0];
   // In development, Sentry also logs the rejection.
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  allowConsoleError(/Possible Unhandled Promise Rejection/);
 
   onUnhandled(1, new RangeError(MARKED_TEXT));
 
