@@ -6,7 +6,7 @@ it("accepts the app's sources and a library's own dev directory", () => {
   expect(() => assertProductionSources(sources)).not.toThrow();
 });
 
-it.each(['/dev/demoAccount.ts', '/test/testDatabase.ts', '/src/domain/dates.test.ts'])(
+it.each(['/dev/demoAccount.ts', '/test/database/testDatabase.ts', '/src/domain/dates.test.ts'])(
   'rejects a bundle that contains %s',
   (source) => {
     expect(() => assertProductionSources(['/index.ts', source])).toThrow(

@@ -15,19 +15,19 @@ export function createAccountDatabases(
 ): AccountDatabases {
   const databasesByUserId = new Map<string, Promise<Database>>();
 
-  async function close(userId: string): Promise<void> {
+  async function closeAccountDatabase(userId: string): Promise<void> {
     // A database that failed to open has closed its connection already.
     const database = await databasesByUserId.get(userId)?.catch(() => undefined);
     await database?.close();
   }
 
-  function open(userId: string): Promise<Database> {
-    const database = close(userId)
+  function openAccountDatabase(userId: string): Promise<Database> {
+    const database = closeAccountDatabase(userId)
       .then(() => openConnection(userId))
       .then((connection) => openDatabase(connection, dependencies));
     databasesByUserId.set(userId, database);
     return database;
   }
 
-  return { open, close };
+  return { open: openAccountDatabase, close: closeAccountDatabase };
 }
