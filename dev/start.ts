@@ -8,9 +8,10 @@ console.log(`
 Starting Hanasa with stand-in passkeys.
 
   In a browser  http://localhost:${APP_PORT}
-  On a phone    scan Expo's QR code with the development build (see docs/development.md)
+  On a phone    scan the QR code with a development build, or press s for Expo Go
+                (see docs/development.md)
 
-Ctrl-C stops both servers.
+The first load compiles the app, which can take a minute. Ctrl-C stops both servers.
 `);
 
 const { result } = concurrently(
