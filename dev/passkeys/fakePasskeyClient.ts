@@ -5,6 +5,8 @@ import {
   PasskeyError,
   type PasskeyErrorReason,
 } from '@/services/passkeyClient';
+import { getUserHandle } from '@/services/session/orphanedRecords';
+import { deriveUserId } from '@dev/authServer/userId';
 import { getDemoCredentialId } from '@dev/demoAccount';
 
 import { addPasskey, type FakePasskey, listPasskeys } from './passkeyStore';
@@ -34,6 +36,7 @@ export function createLoginCredential(credentialId: string): LoginCredential {
       clientDataJSON: CANNED_BYTES,
       authenticatorData: CANNED_BYTES,
       signature: CANNED_BYTES,
+      userHandle: getUserHandle(deriveUserId(credentialId)),
     },
   };
 }

@@ -1,19 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { formatExportFile, getExportFileName } from '@/csv/exportFile';
 import { getLastExportTimeMs, recordExportStart } from '@/database/lastExport';
-import { readStoredRecords } from '@/database/storedRecords';
 import { getDateInJapan, type IsoDate } from '@/domain/dates';
-import { scaleProgress } from '@/domain/progress';
 
 import { useDatabase } from './useDatabase';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useLanguage } from './useLanguage';
-import { TaskCancelledError, useLongTask } from './useLongTask';
-import { useServices } from './useServices';
+import { useExportSharing } from './useExportSharing';
+import { TaskCancelledError } from './useLongTask';
 import { useToast } from './useToast';
-import { useToday } from './useToday';
 
 interface CsvExport {
   exportCsv: () => void;
@@ -30,25 +25,19 @@ const EXPORT_MUTATION_KEY = ['export'];
 /** Exports every bet through the share sheet. An empty account or a failure shows a toast. */
 export function useCsvExport(): CsvExport {
   const { t } = useTranslation();
-  const { fileExchange } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const language = useLanguage();
-  const today = useToday();
   const showToast = useToast();
-  const { progress, startTask } = useLongTask();
+  const { progress, shareExport } = useExportSharing();
   const { data: lastExportTimeMs } = useDatabaseQuery(LAST_EXPORT_QUERY_KEY, getLastExportTimeMs);
 
   async function shareBets() {
-    const reportProgress = startTask();
-    const records = await readStoredRecords(database, scaleProgress(reportProgress, 0, 0.6));
-    if (records.bets.length === 0) {
+    if ((await shareExport(database)) === 'empty') {
       showToast({ message: t('csv.export.empty'), tone: 'info' });
       return;
     }
-    const text = await formatExportFile(records, language, scaleProgress(reportProgress, 0.6, 1));
-    await fileExchange.shareCsv(getExportFileName(today), text);
-    await recordExportStart(database);
+    // The export has succeeded, even when a full disk prevents recording its date.
+    await recordExportStart(database).catch(() => undefined);
     await queryClient.invalidateQueries({ queryKey: LAST_EXPORT_QUERY_KEY });
   }
 

@@ -40,7 +40,7 @@ export function useSignIn() {
     isSupported: passkeyClient.isSupported(),
     startCeremony: (ceremony: Ceremony) => void runCeremony(ceremony),
     requestRegistration: () => void requestRegistration(),
-    cancelRegistration: () => setState({ status: 'idle' }),
+    resetState: () => setState({ status: 'idle' }),
     resumeDeletion: () => void launchSession(store),
   };
 }

@@ -1,5 +1,6 @@
 import { SessionProvider, useSessionState } from '@/hooks/useSession';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { OrphanedRecordsScreen } from '@/screens/deleteAccount/OrphanedRecordsScreen';
 import { PendingDeletionScreen } from '@/screens/deleteAccount/PendingDeletionScreen';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
@@ -19,6 +20,8 @@ function SessionSwitch() {
       return <SignInScreen sessionNotice={state.notice} />;
     case 'deletionPending':
       return <PendingDeletionScreen />;
+    case 'recordsOrphaned':
+      return <OrphanedRecordsScreen userId={state.userId} />;
     case 'signedIn':
       return <AccountRoot key={state.session.userId} session={state.session} />;
   }

@@ -32,7 +32,7 @@ export function createHttpAuthApi(baseUrl: string): AuthApi {
       if (error instanceof AuthApiError) {
         throw error;
       }
-      // On a phone an aborted fetch does not reject with AbortError, so the signal decides.
+      // The error of a cancelled request differs between platforms, so the signal decides.
       const reason = controller.signal.aborted ? 'timeout' : 'unavailable';
       throw new AuthApiError(reason, `${request.path} failed: ${reason}`, { cause: error });
     } finally {

@@ -47,7 +47,7 @@ function createPasskeyClient(): PasskeyClient {
   return {
     isSupported: jest.fn(() => true),
     create: jest.fn().mockResolvedValue({ id: 'credential-1' }),
-    get: jest.fn().mockResolvedValue({ id: 'credential-1' }),
+    get: jest.fn().mockResolvedValue({ id: 'credential-1', response: {} }),
   };
 }
 

@@ -2,6 +2,8 @@ import type { Switches } from '@dev/authServer/switches';
 
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
+const LOST_RESPONSE = { expectedConsoleError: /net::ERR_/ };
+
 async function openSetting({ app, t }: ScenarioContext, title: string): Promise<void> {
   await app.tapControl(t('common.tabs.Settings'), 'tab');
   await app.tapControl(new RegExp(`^${title},`));
@@ -18,6 +20,14 @@ async function submitDeletion(context: ScenarioContext, switches: Switches = {})
   await typeConfirmation(context);
   await app.setAuthSwitches(switches);
   await app.tapControl(t('account.deletion.submit'));
+}
+
+async function relaunchAfterLostResponse(context: ScenarioContext): Promise<void> {
+  const { app, page, t } = context;
+  await submitDeletion(context, { shouldDropReply: true });
+  await app.waitForText(t('account.deletion.failures.unavailable'));
+  await page.reload();
+  await app.waitForText(t('account.pendingDeletion.title'));
 }
 
 defineScenario('settings-exported', {}, async (context) => {
@@ -89,18 +99,23 @@ defineScenario(
   },
 );
 
-defineScenario(
-  'settings-deletion-pending',
-  { expectedConsoleError: /net::ERR_/ },
-  async (context) => {
-    const { app, page, t } = context;
-    await submitDeletion(context, { shouldDropReply: true });
-    await app.waitForText(t('account.deletion.failures.unavailable'));
-    await page.reload();
-    await app.tapControl(t('account.pendingDeletion.finish'));
-    await app.waitForText(t('account.deletion.failures.unavailable'));
-  },
-);
+defineScenario('settings-deletion-pending', LOST_RESPONSE, relaunchAfterLostResponse);
+
+defineScenario('settings-deletion-pending-failed', LOST_RESPONSE, async (context) => {
+  const { app, t } = context;
+  await relaunchAfterLostResponse(context);
+  await app.tapControl(t('account.pendingDeletion.finish'));
+  await app.waitForText(t('account.deletion.failures.unavailable'));
+});
+
+defineScenario('settings-deletion-pending-unlocked', LOST_RESPONSE, async (context) => {
+  const { app, t } = context;
+  await relaunchAfterLostResponse(context);
+  await app.setAuthSwitches({});
+  await app.tapControl(t('account.pendingDeletion.unlock'));
+  await app.tapControl(/^Demo account/);
+  await app.downloadFile(t('account.settings.exportCsv'));
+});
 
 defineScenario(
   'settings-deletion-wipe-failed',

@@ -106,8 +106,14 @@ export const account = {
     title: 'Deletion did not finish',
     message:
       'You asked to delete an account, but no confirmation arrived. Finishing erases its records.',
+    unlock: 'Unlock to export',
     finish: 'Finish deleting',
     keep: 'Do not delete now',
+  },
+  orphanedRecords: {
+    title: 'This account is deleted',
+    message: 'Its bets are still on this phone. Export them to import into a new account.',
+    empty: 'This account had no bets.',
   },
   databaseFailures: {
     unreadable: {

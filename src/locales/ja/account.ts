@@ -107,8 +107,14 @@ export const account: Translation<typeof english> = {
   pendingDeletion: {
     title: '削除が完了していません',
     message: 'アカウントの削除が途中で止まっています。削除を完了すると、記録は元に戻せません。',
+    unlock: '認証して書き出す',
     finish: '削除を完了する',
     keep: '今は削除しない',
+  },
+  orphanedRecords: {
+    title: '削除済みのアカウント',
+    message: '記録はこの端末に残っています。書き出すと、新しいアカウントに取り込めます。',
+    empty: '馬券の記録はありません。',
   },
   databaseFailures: {
     unreadable: {

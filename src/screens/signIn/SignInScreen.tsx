@@ -21,14 +21,8 @@ const NOTICE_AREA_HEIGHT = 86;
 
 export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice | null }) {
   const { t } = useTranslation();
-  const {
-    state,
-    isSupported,
-    startCeremony,
-    requestRegistration,
-    cancelRegistration,
-    resumeDeletion,
-  } = useSignIn();
+  const { state, isSupported, startCeremony, requestRegistration, resetState, resumeDeletion } =
+    useSignIn();
   const isNarrow = useIsNarrowWindow();
   const activeCeremony = state.status === 'inProgress' ? state.ceremony : null;
   const isDisabled = !isSupported || activeCeremony !== null;
@@ -78,7 +72,7 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
       <ExistingRecordsSheet
         isOpen={state.status === 'confirmingRegistration'}
         onSelect={startCeremony}
-        onClose={cancelRegistration}
+        onClose={resetState}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import {
   type PasskeyErrorReason,
 } from '@/services/passkeyClient';
 
-/** react-native-passkey rejects with a plain `{ error, message }` object. */
+/** The library's rejection is no Error: it is an object whose `error` field holds a code. */
 function getErrorReason(rejection: unknown): PasskeyErrorReason {
   const code = rejection instanceof Object && 'error' in rejection ? rejection.error : undefined;
   switch (code) {

@@ -14,12 +14,15 @@ export type SessionState =
   | { status: 'launching' }
   | { status: 'signedOut'; notice: SessionNotice | null }
   | { status: 'signedIn'; session: StoredSession }
-  | { status: 'deletionPending'; deletion: AccountDeletion };
+  | { status: 'deletionPending'; deletion: AccountDeletion }
+  /** The passkey of a deleted account has unlocked its records, for export only. */
+  | { status: 'recordsOrphaned'; userId: string };
 
 export type SessionAction =
   | { type: 'sessionStarted' | 'sessionRefreshed'; session: StoredSession }
   | { type: 'sessionEnded'; notice: SessionNotice | null }
-  | { type: 'pendingDeletionFound'; deletion: AccountDeletion };
+  | { type: 'pendingDeletionFound'; deletion: AccountDeletion }
+  | { type: 'orphanedRecordsFound'; userId: string };
 
 export function reduceSession(state: SessionState, action: SessionAction): SessionState {
   switch (action.type) {
@@ -33,5 +36,7 @@ export function reduceSession(state: SessionState, action: SessionAction): Sessi
       return state.status === 'signedIn'
         ? state
         : { status: 'deletionPending', deletion: action.deletion };
+    case 'orphanedRecordsFound':
+      return { status: 'recordsOrphaned', userId: action.userId };
   }
 }

@@ -1,7 +1,7 @@
-import type { AppServices } from '@/services/appServices';
 import { AuthApiError, type Session } from '@/services/authApi';
 import { PasskeyError, type PasskeyErrorReason } from '@/services/passkeyClient';
 
+import { offerOrphanedRecords } from './orphanedRecords';
 import { getRequestFailure, type RequestFailure } from './requestFailure';
 import { removeDeletion, storeSession } from './sessionStorage';
 import type { SessionStore } from './sessionStore';
@@ -9,16 +9,23 @@ import type { SessionStore } from './sessionStore';
 export type Ceremony = 'login' | 'registration';
 export type SignInFailure = RequestFailure | PasskeyErrorReason | 'unknownCredential';
 
-async function runCeremony(
-  { authApi, passkeyClient }: AppServices,
-  ceremony: Ceremony,
-): Promise<Session> {
-  if (ceremony === 'registration') {
-    const options = await authApi.getRegistrationOptions();
-    return authApi.verifyRegistration(await passkeyClient.create(options));
+async function runRegistration({ services }: SessionStore): Promise<Session> {
+  const { authApi, passkeyClient } = services;
+  const credential = await passkeyClient.create(await authApi.getRegistrationOptions());
+  return authApi.verifyRegistration(credential);
+}
+
+async function runLogin(store: SessionStore): Promise<Session> {
+  const { authApi, passkeyClient } = store.services;
+  const credential = await passkeyClient.get(await authApi.getLoginOptions());
+  try {
+    return await authApi.verifyLogin(credential);
+  } catch (error) {
+    if (getSignInFailure(error) === 'unknownCredential') {
+      await offerOrphanedRecords(store, credential);
+    }
+    throw error;
   }
-  const options = await authApi.getLoginOptions();
-  return authApi.verifyLogin(await passkeyClient.get(options));
 }
 
 function getSignInFailure(error: unknown): SignInFailure {
@@ -30,15 +37,15 @@ function getSignInFailure(error: unknown): SignInFailure {
 
 /** Runs a passkey ceremony and starts its session. Returns the failure, or null on success. */
 export async function signIn(
-  { services, dispatch }: SessionStore,
+  store: SessionStore,
   ceremony: Ceremony,
 ): Promise<SignInFailure | null> {
-  const { clock, networkStatus, secureStorage } = services;
+  const { clock, networkStatus, secureStorage } = store.services;
   try {
     if (await networkStatus.isOffline()) {
       return 'offline';
     }
-    const issuedSession = await runCeremony(services, ceremony);
+    const issuedSession = await (ceremony === 'login' ? runLogin(store) : runRegistration(store));
     const session = { ...issuedSession, refreshedAtMs: clock.getTimeMs() };
     // A storage failure must not lock the user out: it only costs a sign-in at the next launch.
     await Promise.allSettled([
@@ -46,7 +53,7 @@ export async function signIn(
       // The account exists, so an earlier attempt to delete it had no effect.
       removeDeletion(secureStorage, session.userId),
     ]);
-    dispatch({ type: 'sessionStarted', session });
+    store.dispatch({ type: 'sessionStarted', session });
     return null;
   } catch (error) {
     return getSignInFailure(error);
