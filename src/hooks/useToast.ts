@@ -8,11 +8,17 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowToast = (toast: Toast) => void;
+/** Null hides the current toast. */
+type SetToast = (toast: Toast | null) => void;
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export const ToastContext = createContext<SetToast | null>(null);
 
 /** Returns a function that shows a toast in place of the current one. */
-export function useToast(): ShowToast {
+export function useToast(): (toast: Toast) => void {
   return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+export function useHideToast(): () => void {
+  const setToast = useRequiredContext(ToastContext, 'ToastProvider');
+  return () => setToast(null);
 }

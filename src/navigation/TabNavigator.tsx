@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useHideToast } from '@/hooks/useToast';
 import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
 import { BetsScreen } from '@/screens/bets/BetsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -11,8 +12,15 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  const hideToast = useHideToast();
+
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      // An Undo must not outlive its screen: after an import it could restore a duplicate.
+      screenListeners={{ blur: hideToast }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Bets" component={BetsScreen} />
       <Tab.Screen name="Analysis" component={AnalysisScreen} />

@@ -1,7 +1,9 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,6 +11,7 @@ import type { Toast } from '@/hooks/useToast';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
 const TONE_STYLES = {
@@ -18,13 +21,17 @@ const TONE_STYLES = {
 };
 
 interface NoticeProps extends Toast {
+  onClose?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A one-line status with an optional action. A screen reader announces it when it appears. */
-export function Notice({ message, tone, action, style }: NoticeProps) {
+export function Notice({ message, tone, action, onClose, style }: NoticeProps) {
+  const { t } = useTranslation();
   const { ToneIcon, color } = TONE_STYLES[tone];
-  useAnnouncement(message);
+  useAnnouncement(
+    action ? t('common.messageWithAction', { message, action: action.label }) : message,
+  );
 
   return (
     <Card style={[styles.notice, style]}>
@@ -33,6 +40,16 @@ export function Notice({ message, tone, action, style }: NoticeProps) {
         {message}
       </AppText>
       {action && <TextButton {...action} />}
+      {onClose && (
+        <View style={styles.closeButton}>
+          <IconButton
+            variant="plain"
+            icon={IconX}
+            label={t('common.actions.dismiss')}
+            onPress={onClose}
+          />
+        </View>
+      )}
     </Card>
   );
 }
@@ -46,4 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   message: { flex: 1, paddingVertical: spacing.gap },
+  closeButton: { marginLeft: -spacing.sm, marginRight: -spacing.gap },
 });

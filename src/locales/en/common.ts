@@ -7,6 +7,7 @@ export const common = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     hideKeyboard: 'Hide keyboard',
     retry: 'Try again',
@@ -20,6 +21,7 @@ export const common = {
     Settings: 'Settings',
     newBet: 'New bet',
   },
+  messageWithAction: '{{message}}, button available: {{action}}',
   loading: 'Loading',
   loadFailed: {
     title: 'Could not load your records',

@@ -10,6 +10,7 @@ export const common: Translation<typeof english> = {
     close: '閉じる',
     continue: '次へ',
     delete: '削除',
+    dismiss: 'メッセージを閉じる',
     done: '完了',
     hideKeyboard: 'キーボードを閉じる',
     retry: '再試行',
@@ -17,6 +18,7 @@ export const common: Translation<typeof english> = {
     undo: '元に戻す',
   },
   tabs: { Home: 'ホーム', Bets: '馬券', Analysis: '分析', Settings: '設定', newBet: '新しい馬券' },
+  messageWithAction: '{{message}}、「{{action}}」ボタンがあります',
   loading: '読み込み中',
   loadFailed: {
     title: '記録を読み込めませんでした',
