@@ -1,10 +1,19 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FormScrollContext } from './FormScrollContext';
 
 export interface FieldProps {
   label: string;
@@ -12,6 +21,13 @@ export interface FieldProps {
   errorMessage?: string;
   /** Controls that fill in the field. They follow the error. */
   shortcuts?: ReactNode;
+  /** react-hook-form calls focus on the first invalid field, which scrolls its error into view. */
+  ref?: Ref<{ focus: () => void }>;
+}
+
+interface FieldWithControlProps extends PropsWithChildren<FieldProps> {
+  /** The input among children, if any, that focus moves to. */
+  inputRef?: RefObject<TextInput | null>;
 }
 
 /** A form control with its label and hint above it, and its error below. */
@@ -20,16 +36,30 @@ export function Field({
   hint,
   errorMessage,
   shortcuts,
+  ref,
+  inputRef,
   children,
-}: PropsWithChildren<FieldProps>) {
+}: FieldWithControlProps) {
+  const scrollToField = use(FormScrollContext);
+  const viewRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      if (viewRef.current) {
+        scrollToField?.(viewRef.current);
+      }
+      inputRef?.current?.focus();
+    },
+  }));
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View style={styles.labels}>
         <AppText variant="label">{label}</AppText>
         {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
       </View>
       {children}
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      {errorMessage !== undefined && <FieldError fieldLabel={label} message={errorMessage} />}
       {shortcuts}
     </View>
   );

@@ -6,8 +6,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
-export function FieldError({ message }: { message: string }) {
-  useAnnouncement(message);
+export function FieldError({ fieldLabel, message }: { fieldLabel: string; message: string }) {
+  useAnnouncement(`${fieldLabel}: ${message}`);
 
   return (
     <View style={styles.row}>

@@ -1,9 +1,10 @@
 import IconKeyboardHide from '@tabler/icons-react-native/IconKeyboardHide';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
@@ -11,9 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 
+import { FormScrollContext } from './FormScrollContext';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
+
+/** The distance from the caret to the footer. It fits the field's error or its first shortcuts. */
+const CARET_CLEARANCE = 72;
 
 interface FormScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -26,16 +31,30 @@ export function FormScreen({ header, footer, children }: FormScreenProps) {
   const bottomInset = useSafeAreaInsets().bottom;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldsRef = useRef<View>(null);
+
+  function scrollToField(fieldView: View) {
+    if (fieldsRef.current) {
+      // An animation would compete with the scrolling that follows the keyboard.
+      fieldView.measureLayout(fieldsRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y, animated: false }),
+      );
+    }
+  }
 
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - bottomInset + spacing.xl}
+        ref={scrollViewRef}
+        bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       >
-        <View style={styles.fields}>{children}</View>
+        <View ref={fieldsRef} style={styles.fields}>
+          <FormScrollContext value={scrollToField}>{children}</FormScrollContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <ScreenFooter
@@ -43,7 +62,7 @@ export function FormScreen({ header, footer, children }: FormScreenProps) {
           style={[styles.footer, isKeyboardVisible && styles.opaqueFooter]}
         >
           <View style={styles.actions}>{footer}</View>
-          {/* The iOS number pad has no return key. */}
+          {/* No key on the numeric keyboard of iOS dismisses it. */}
           {isKeyboardVisible && (
             <IconButton
               label={t('common.actions.hideKeyboard')}

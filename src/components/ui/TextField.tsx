@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { colors, type TextVariant } from '@/constants/theme';
 
@@ -8,7 +8,7 @@ import { Field, type FieldProps } from './Field';
 import { FieldFrame } from './FieldFrame';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<AppTextInputProps, 'variant' | 'onFocus' | 'onBlur'> {
+  extends FieldProps, Omit<AppTextInputProps, 'ref' | 'variant' | 'onFocus' | 'onBlur'> {
   textVariant?: TextVariant;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -19,20 +19,30 @@ export function TextField({
   hint,
   errorMessage,
   shortcuts,
+  ref,
   textVariant = 'heading',
   leading,
   trailing,
   ...inputProps
 }: TextFieldProps) {
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage} shortcuts={shortcuts}>
+    <Field
+      ref={ref}
+      inputRef={inputRef}
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      shortcuts={shortcuts}
+    >
       <FieldFrame
         style={[isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}
       >
         {leading}
         <AppTextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           variant={textVariant}
