@@ -9,8 +9,6 @@ import { getDistanceCategory, type Surface } from '@/domain/race';
 import { DISTANCE_LIMITS, parseDistance } from '@/domain/validation';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const MAX_COLUMN_COUNT = 5;
-
 interface DistanceFieldProps extends Pick<TextFieldProps, 'ref'> {
   /** With surface, selects the shortcuts. */
   courseId: string;
@@ -35,8 +33,6 @@ export function DistanceField({
   const { formatDistance } = useFormatters();
   const parsedDistance = parseDistance(text);
   const distanceM = parsedDistance.isValid ? parsedDistance.value : null;
-  const commonDistances = getCommonDistances(courseId, surface);
-  const rowCount = Math.ceil(commonDistances.length / MAX_COLUMN_COUNT);
   const errorMessage = t('entry.errors.distanceRange', {
     min: formatDistance(DISTANCE_LIMITS.min),
     max: formatDistance(DISTANCE_LIMITS.max),
@@ -67,11 +63,11 @@ export function DistanceField({
       shortcuts={
         <ChipGrid
           label={t('entry.raceForm.commonDistances')}
-          values={commonDistances}
+          values={getCommonDistances(courseId, surface)}
           selectedValue={distanceM}
           getLabel={formatInteger}
           onSelect={selectShortcut}
-          columnCount={Math.ceil(commonDistances.length / rowCount)}
+          maxColumnCount={5}
         />
       }
     />

@@ -1,28 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChipGrid } from '@/components/ui/ChipGrid';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldProps } from '@/components/ui/Field';
 import { type Surface, SURFACES } from '@/domain/race';
 
-interface SurfaceFieldProps {
+interface SurfaceFieldProps extends Pick<FieldProps, 'ref'> {
   surface: Surface | null;
   onChange: (surface: Surface) => void;
   isInvalid?: boolean;
 }
 
-export function SurfaceField({ surface, onChange, isInvalid = false }: SurfaceFieldProps) {
+export function SurfaceField({ surface, onChange, isInvalid = false, ref }: SurfaceFieldProps) {
   const { t } = useTranslation();
   const label = t('entry.raceForm.surface');
 
   return (
-    <Field label={label} errorMessage={isInvalid ? t('entry.errors.surfaceRequired') : undefined}>
+    <Field
+      ref={ref}
+      label={label}
+      errorMessage={isInvalid ? t('entry.errors.surfaceRequired') : undefined}
+    >
       <ChipGrid
         label={label}
         values={SURFACES}
         selectedValue={surface}
         getLabel={(value) => t(`common.surfaces.${value}`)}
         onSelect={onChange}
-        columnCount={SURFACES.length}
+        maxColumnCount={SURFACES.length}
       />
     </Field>
   );

@@ -40,7 +40,7 @@ export function CustomRangeForm({ onApplied }: { onApplied: () => void }) {
         selectedValue={findRangePreset(dateRange, today)}
         getLabel={(preset) => t(`common.period.${preset}`)}
         onSelect={(preset) => setDateRange(getPresetRange(preset, today))}
-        columnCount={RANGE_PRESETS.length}
+        maxColumnCount={RANGE_PRESETS.length}
       />
       {RANGE_BOUNDS.map((bound) => (
         <Field key={bound} label={t(`common.period.${bound}`)}>

@@ -67,13 +67,16 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
+    // A label that does not fit beside the icon moves below it, so that both stay centred.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  regular: { minHeight: sizes.button, paddingHorizontal: spacing.card, gap: spacing.sm },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.gap, gap: 6 },
+  regular: { minHeight: sizes.button, paddingHorizontal: spacing.card, columnGap: spacing.sm },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.gap, columnGap: 6 },
   busy: { opacity: 1 },
   label: { flexShrink: 1 },
 });

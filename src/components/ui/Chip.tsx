@@ -1,5 +1,5 @@
 import type { Icon } from '@tabler/icons-react-native';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type TextProps, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -17,6 +17,7 @@ interface ChipProps {
   leadingIcon?: Icon;
   trailingIcon?: Icon;
   maxLineCount?: number;
+  onLabelLayout?: TextProps['onLayout'];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function Chip({
   leadingIcon: LeadingIcon,
   trailingIcon: TrailingIcon,
   maxLineCount = 1,
+  onLabelLayout,
   style,
 }: ChipProps) {
   const color = isSelected ? colors.inverseText : colors.text;
@@ -43,7 +45,6 @@ export function Chip({
       aria-checked={isSelected}
       label={accessibilityLabel}
       onPress={handlePress}
-      hitSlop={2}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {LeadingIcon && (
@@ -56,6 +57,7 @@ export function Chip({
         color={color}
         align="center"
         numberOfLines={maxLineCount}
+        onLayout={onLabelLayout}
         style={styles.label}
       >
         {label}

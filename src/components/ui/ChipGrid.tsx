@@ -1,6 +1,7 @@
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useState } from 'react';
+import { type DimensionValue, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
 
 import { Chip } from './Chip';
 
@@ -10,39 +11,58 @@ interface ChipGridProps<Value> {
   selectedValue: Value | null;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
-  columnCount: number;
+  maxColumnCount: number;
   /** A tile has its label on two lines. */
   shape?: 'pill' | 'tile';
 }
 
 const CELL_PADDING = 3;
+const CHIP_PADDING = 2;
 /** Below 100, so that floating-point error cannot wrap a full row. */
 const ROW_WIDTH_PERCENTAGE = 99.9;
 
-/** A radio group of equal chips. A chip whose label needs more room widens, and its row wraps. */
+/** A radio group of equal chips, spread evenly over as few rows as its widest label allows. */
 export function ChipGrid<Value extends string | number>({
   label,
   values,
   selectedValue,
   getLabel,
   onSelect,
-  columnCount,
+  maxColumnCount,
   shape = 'pill',
 }: ChipGridProps<Value>) {
   const isTile = shape === 'tile';
+  const [gridWidth, setGridWidth] = useState(Infinity);
+  const [maxLabelWidth, setMaxLabelWidth] = useState(0);
+  const minChipWidth = Math.max(sizes.touchTarget, maxLabelWidth + 2 * CHIP_PADDING);
+  const fittingChipCount = Math.max(1, Math.floor(gridWidth / (minChipWidth + 2 * CELL_PADDING)));
+  const rowCount = Math.ceil(values.length / Math.min(maxColumnCount, fittingChipCount));
+  const columnCount = Math.ceil(values.length / rowCount);
+  // With no upper bound on a cell, each label reports its unwrapped width.
   const minWidth: DimensionValue = `${ROW_WIDTH_PERCENTAGE / columnCount}%`;
 
+  function handleLabelLayout(event: LayoutChangeEvent) {
+    const { width } = event.nativeEvent.layout;
+    setMaxLabelWidth((previousWidth) => Math.max(previousWidth, width));
+  }
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}
+      style={styles.grid}
+    >
       {values.map((value) => (
-        <View key={value} style={[styles.cell, isTile && styles.tileCell, { minWidth }]}>
+        <View key={value} style={[styles.cell, { minWidth }]}>
           <Chip
             label={isTile ? getLabel(value).replace(' ', '\n') : getLabel(value)}
             accessibilityLabel={getLabel(value)}
             isSelected={value === selectedValue}
             onPress={() => onSelect(value)}
             maxLineCount={2}
-            style={[styles.chip, shape === 'tile' && styles.tile]}
+            onLabelLayout={handleLabelLayout}
+            style={[styles.chip, isTile && styles.tile]}
           />
         </View>
       ))}
@@ -53,7 +73,6 @@ export function ChipGrid<Value extends string | number>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
-  tileCell: { flexGrow: 1 },
-  chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: spacing.xs },
+  chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: CHIP_PADDING },
   tile: { minHeight: 48, borderRadius: radii.tile },
 });

@@ -20,7 +20,7 @@ export function BetTypeField() {
         selectedValue={field.value}
         getLabel={(betType) => t(`common.betTypes.${betType}`)}
         onSelect={field.onChange}
-        columnCount={4}
+        maxColumnCount={4}
       />
     </Field>
   );

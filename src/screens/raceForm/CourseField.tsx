@@ -75,7 +75,7 @@ export function CourseField({ courseId, suggestedCourseIds, onChange }: CourseFi
               selectedValue={courseId}
               getLabel={getCourseName}
               onSelect={selectCourse}
-              columnCount={3}
+              maxColumnCount={3}
             />
           </Field>
         ))}

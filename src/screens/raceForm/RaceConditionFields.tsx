@@ -17,6 +17,7 @@ export function RaceConditionFields() {
         name="surface"
         render={({ field, fieldState }) => (
           <SurfaceField
+            ref={field.ref}
             surface={field.value}
             onChange={field.onChange}
             isInvalid={fieldState.invalid}

@@ -76,7 +76,7 @@ export function RaceIdentityFields({ suggestedCourseIds }: { suggestedCourseIds:
                 raceNumber === numberField.value ? null : raceNumber,
               )
             }
-            columnCount={6}
+            maxColumnCount={6}
           />
         }
       />
