@@ -1,6 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 export interface DiscardGuard {
   isConfirming: boolean;
@@ -20,7 +19,6 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     if (isDisabledRef.current) {
       navigation.dispatch(data.action);
     } else {
-      Keyboard.dismiss();
       setPendingAction(data.action);
     }
   });

@@ -1,6 +1,8 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackCardInterpolationProps } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
@@ -14,9 +16,24 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParams>();
 
+/** Unlike `animation: 'none'`, a cross-fade keeps the swipe-back gesture of iOS. */
+function getCrossFadeStyle({ current }: StackCardInterpolationProps) {
+  return { cardStyle: { opacity: current.progress } };
+}
+
 export function RootNavigator() {
+  const cardStyleInterpolator = useReducedMotion() ? getCrossFadeStyle : undefined;
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: styles.card, cardStyleInterpolator }}
+      layout={({ state, children }) => (
+        <>
+          {children}
+          <DoubleTapGuard key={state.routes[state.index]?.key} />
+        </>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ChooseRace" component={ChooseRaceScreen} />
       <Stack.Screen name="RaceForm" component={RaceFormScreen} />

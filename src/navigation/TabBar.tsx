@@ -27,9 +27,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     navigation.navigate(routeName, undefined, { merge: true });
   }
 
+  function openTab(name: keyof TabParams) {
+    // useScrollToTop listens for this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    openRoute(name);
+  }
+
   function renderTab(name: keyof TabParams) {
     const isSelected = state.routeNames[state.index] === name;
-    return <TabButton name={name} isSelected={isSelected} onPress={() => openRoute(name)} />;
+    return <TabButton name={name} isSelected={isSelected} onPress={() => openTab(name)} />;
   }
 
   return (

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes } from '@/constants/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps extends PropsWithChildren {
@@ -42,6 +43,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
         <SheetPanel title={title} onClose={onClose}>
           {children}
         </SheetPanel>
+        <DoubleTapGuard key={title} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,14 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   useEffect(() => {
     offsetY.set(withTiming(0, TIMING_CONFIG));
   }, [offsetY]);
+
+  // The keyboard would cover the sheet. After a swipe-back that a sheet interrupts, the stack
+  // navigator focuses the previous input again.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type PropsWithChildren, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -7,9 +8,12 @@ import { useTabBarHeight } from '@/hooks/useTabBarHeight';
 /** The body of a tab screen. It scrolls under the tab bar and ends clear of it. */
 export function TabScrollView({ children }: PropsWithChildren) {
   const paddingBottom = useTabBarHeight() + spacing.screen;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

@@ -1,7 +1,6 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -26,11 +25,6 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
   const deleteBet = useDeleteBet();
   const restoreBet = useRestoreBet();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function openConfirmation() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
 
   // Runs after this component unmounts, when the callbacks of `mutate` would no longer fire.
   function undoDeletion() {
@@ -68,7 +62,7 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
         icon={IconTrash}
         label={t('common.actions.delete')}
         isBusy={deleteBet.isPending}
-        onPress={openConfirmation}
+        onPress={() => setIsConfirming(true)}
         style={style}
       />
       <ConfirmSheet

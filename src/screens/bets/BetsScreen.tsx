@@ -1,5 +1,4 @@
 import IconSearch from '@tabler/icons-react-native/IconSearch';
-import IconX from '@tabler/icons-react-native/IconX';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -30,12 +29,10 @@ export function BetsScreen() {
         />
       ) : (
         <TabHeader
-          title={<SearchField onSearch={(searchText) => updateParams({ searchText })} />}
-          trailing={
-            <IconButton
-              icon={IconX}
-              label={t('bets.search.close')}
-              onPress={() => updateParams({ searchText: undefined })}
+          title={
+            <SearchField
+              onSearch={(searchText) => updateParams({ searchText })}
+              onClose={() => updateParams({ searchText: undefined })}
             />
           }
         />
