@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, getProfitColor, spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
+import type { DateStyle } from '@/domain/dateFormat';
 import { formatProfit } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,18 +16,23 @@ import { RaceBadge } from './RaceBadge';
 
 interface BetRowProps {
   bet: Bet;
+  dateStyle?: DateStyle;
   isHighlighted?: boolean;
 }
 
 /** One bet in a list. Pressing it opens the bet for editing. */
-export const BetRow = memo(function BetRow({ bet, isHighlighted = false }: BetRowProps) {
+export const BetRow = memo(function BetRow({
+  bet,
+  dateStyle = 'monthDay',
+  isHighlighted = false,
+}: BetRowProps) {
   const { t } = useTranslation();
   const { language, formatDate, formatYen } = useFormatters();
   const navigation = useRootNavigation();
   const profitYen = calculateProfit(bet);
   const text = {
     race: bet.race.name[language],
-    date: formatDate(bet.race.date, 'monthDay'),
+    date: formatDate(bet.race.date, dateStyle),
     betType: t(`common.betTypes.${bet.betType}`),
     stake: formatYen(bet.stakeYen),
     payout: formatYen(bet.payoutYen),

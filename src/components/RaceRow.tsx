@@ -1,6 +1,7 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import type { RaceWithBetCount } from '@/database/raceQueries';
@@ -20,14 +21,12 @@ export function RaceRow({ race, isSelected = false, onPress }: RaceRowProps) {
   const { t } = useTranslation();
   const name = race.name[useLanguage()];
   const isNumberInName = parseRaceNumber(name) !== null;
-  const subtitle = [
+  const subtitle = joinDetails([
     race.raceNumber !== null && !isNumberInName && `${race.raceNumber}R`,
     useRaceConditions(race),
     race.betCount > 0 && t('entry.race.loggedBetCount', { count: race.betCount }),
     race.betCount === 0 && race.source === 'custom' && t('entry.race.addedByUser'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <ListRow

@@ -2,37 +2,49 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { addBet, deleteBet, restoreBet, updateBet } from '@/database/betWrites';
 import type { Bet, BetDetails } from '@/domain/bet';
-import type { Race } from '@/domain/race';
 
-import { BET_PAGES_KEY } from './useBetQueries';
+import { patchBetPages, resetBetPages } from './betPageCache';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
-interface SaveBetVariables {
-  /** Undefined adds a new bet. */
-  betId: string | undefined;
-  race: Race;
+interface BetAddition {
+  raceId: string;
   details: BetDetails;
 }
 
-export function useSaveBet() {
+interface BetUpdate {
+  previousBet: Bet;
+  updatedBet: Bet;
+}
+
+/** The mutation's result is the id of the new bet. */
+export function useAddBet() {
   const queryClient = useQueryClient();
 
+  return useDatabaseMutation(async (database, { raceId, details }: BetAddition) => {
+    const betId = await addBet(database, raceId, details);
+    // The list leaves its scroll position to show a new bet, so its loaded pages need no refetch.
+    resetBetPages(queryClient);
+    return betId;
+  });
+}
+
+export function useUpdateBet() {
   return useDatabaseMutation(
-    async (database, { betId, race, details }: SaveBetVariables): Promise<Bet> => {
-      if (betId === undefined) {
-        const id = await addBet(database, race.id, details);
-        // The list leaves its scroll position to show a new bet, so its loaded pages need no refetch.
-        void queryClient.resetQueries({ queryKey: [BET_PAGES_KEY] });
-        return { ...details, race, id };
-      }
-      await updateBet(database, betId, race.id, details);
-      return { ...details, race, id: betId };
-    },
+    (database, { updatedBet }: BetUpdate) =>
+      updateBet(database, updatedBet.id, updatedBet.race.id, updatedBet),
+    (queryClient, { previousBet, updatedBet }) =>
+      previousBet.race.id === updatedBet.race.id
+        ? patchBetPages(queryClient, (bets) =>
+            bets.map((bet) => (bet.id === updatedBet.id ? updatedBet : bet)),
+          )
+        : [],
   );
 }
 
 export function useDeleteBet() {
-  return useDatabaseMutation(deleteBet);
+  return useDatabaseMutation(deleteBet, (queryClient, betId) =>
+    patchBetPages(queryClient, (bets) => bets.filter((bet) => bet.id !== betId)),
+  );
 }
 
 export function useRestoreBet() {

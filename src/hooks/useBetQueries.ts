@@ -1,14 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { type BetCursor, type BetPage, hasBets, listBets } from '@/database/betQueries';
 import { groupTotals } from '@/database/totalsQueries';
 import type { Bet, BetFilter } from '@/domain/bet';
 
+import { createBetPagesKey, removeOtherBetPages } from './betPageCache';
 import { useDatabase } from './useDatabase';
 import { useDatabaseQuery } from './useDatabaseQuery';
-
-export const BET_PAGES_KEY = 'betPages';
 
 const PAGE_SIZE = 50;
 const LATEST_BET_COUNT = 5;
@@ -37,14 +42,20 @@ function flattenPages({ pages }: InfiniteData<BetPage>): Bet[] {
 /** Returns the bets of the pages that are loaded so far, newest first. */
 export function usePagedBets(filter: BetFilter) {
   const database = useDatabase();
+  const queryClient = useQueryClient();
+
+  // Another filter starts at the top of the list, so only the current one keeps its pages.
+  useEffect(() => removeOtherBetPages(queryClient, filter), [queryClient, filter]);
 
   return useInfiniteQuery({
-    queryKey: [BET_PAGES_KEY, filter],
+    queryKey: createBetPagesKey(filter),
     queryFn: ({ pageParam }) => listBets(database, filter, { cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null as BetCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
+    // Without its pages the list would lose its scroll position while another screen is open.
+    gcTime: Infinity,
   });
 }

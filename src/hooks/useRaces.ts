@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import {
   countRacesByDate,
   findLatestRaceDate,
@@ -9,6 +11,7 @@ import { suggestCourseIds } from '@/domain/courseSuggestions';
 import { type DateRange, type IsoDate, shiftDate } from '@/domain/dates';
 import type { RaceDetails } from '@/domain/race';
 
+import { useDatabase } from './useDatabase';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -25,17 +28,24 @@ export function useRaceCounts(dateRange: DateRange) {
   );
 }
 
+/** Reads once for each form: a cached result would become its initial course before the refetch. */
 export function useSuggestedCourseIds(date: IsoDate) {
-  return useDatabaseQuery(['suggestedCourseIds', date], async (database) =>
-    suggestCourseIds({
-      racesOnDate: await listRacesOnDate(database, date),
-      racesOnAdjacentDates: [
-        ...(await listRacesOnDate(database, shiftDate(date, 1))),
-        ...(await listRacesOnDate(database, shiftDate(date, -1))),
-      ],
-      recentCourseIds: await listRecentCourseIds(database),
-    }),
-  );
+  const database = useDatabase();
+
+  return useQuery({
+    queryKey: ['suggestedCourseIds', date],
+    queryFn: async () =>
+      suggestCourseIds({
+        racesOnDate: await listRacesOnDate(database, date),
+        racesOnAdjacentDates: [
+          ...(await listRacesOnDate(database, shiftDate(date, 1))),
+          ...(await listRacesOnDate(database, shiftDate(date, -1))),
+        ],
+        recentCourseIds: await listRecentCourseIds(database),
+      }),
+    staleTime: 'static',
+    gcTime: 0,
+  });
 }
 
 /** Updates the custom race with raceId, or adds one when raceId is undefined. */

@@ -8,6 +8,7 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import { colors } from '@/constants/theme';
 import type { Database } from '@/database/database';
 import { DatabaseProvider } from '@/hooks/useDatabase';
+import { EntryDateProvider } from '@/hooks/useEntryDate';
 import { PeriodProvider } from '@/hooks/usePeriod';
 import { useServices } from '@/hooks/useServices';
 
@@ -34,16 +35,18 @@ export function SignedInApp({ database }: { database: Database }) {
   return (
     <DatabaseProvider database={database}>
       <PeriodProvider>
-        <ToastProvider>
-          <NavigationContainer
-            ref={navigationRef}
-            theme={NAVIGATION_THEME}
-            onReady={recordCurrentScreen}
-            onStateChange={recordCurrentScreen}
-          >
-            <RootNavigator />
-          </NavigationContainer>
-        </ToastProvider>
+        <EntryDateProvider>
+          <ToastProvider>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={NAVIGATION_THEME}
+              onReady={recordCurrentScreen}
+              onStateChange={recordCurrentScreen}
+            >
+              <RootNavigator />
+            </NavigationContainer>
+          </ToastProvider>
+        </EntryDateProvider>
       </PeriodProvider>
     </DatabaseProvider>
   );

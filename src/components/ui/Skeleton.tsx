@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,29 +8,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
-import { Badge } from './Badge';
-import { Card } from './Card';
+import { SkeletonCard, type SkeletonCardProps } from './SkeletonCard';
 
 const PULSE_DURATION_MS = 800;
 const MIN_OPACITY = 0.6;
-const ROW_HEIGHT = 60;
 
-function SkeletonRow() {
-  return (
-    <View style={styles.row}>
-      <Badge color={colors.text} />
-      <View style={styles.lines}>
-        <View style={[styles.line, styles.titleLine]} />
-        <View style={[styles.line, styles.captionLine]} />
-      </View>
-    </View>
-  );
-}
-
-/** A pulsing placeholder with one card for each of cardHeights. */
-export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
+/** A pulsing placeholder for content that is loading. */
+export function Skeleton({ cards }: { cards: readonly SkeletonCardProps[] }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -46,12 +32,8 @@ export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
       aria-label={t('common.loading')}
       style={[styles.skeleton, pulseStyle]}
     >
-      {cardHeights.map((height, index) => (
-        <Card key={index} style={[styles.card, { height }]}>
-          {Array.from({ length: Math.max(1, Math.floor(height / ROW_HEIGHT)) }, (_, rowIndex) => (
-            <SkeletonRow key={rowIndex} />
-          ))}
-        </Card>
+      {cards.map((card, index) => (
+        <SkeletonCard key={index} {...card} />
       ))}
     </Animated.View>
   );
@@ -59,10 +41,4 @@ export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.gap },
-  card: { justifyContent: 'space-around', paddingVertical: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  lines: { flex: 1, gap: spacing.sm },
-  line: { borderRadius: radii.pill, backgroundColor: colors.secondaryButton },
-  titleLine: { width: '64%', height: 14 },
-  captionLine: { width: '40%', height: 10 },
 });

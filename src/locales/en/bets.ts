@@ -19,7 +19,7 @@ export const bets = {
   },
   emptyPeriod: {
     title: 'No bets in this period',
-    message: 'Your other bets are still here. Choose a longer period to see them.',
+    message: 'Choose a longer period to see your other bets.',
     showAllTime: 'Show all time',
   },
   noMatch: {

@@ -14,11 +14,11 @@ export const entry = {
     notListedHint: 'Enter any other race yourself',
     latestRaceDay: 'Latest race day: {{date}}',
     noRaces: {
-      title: 'No graded race on this day',
+      title: 'No graded races',
       message: 'Choose another day, or enter the race yourself below.',
     },
     outOfRange: {
-      title: 'Outside the race calendar',
+      title: 'Outside the calendar',
       message:
         'Graded races are listed for {{firstYear}}–{{lastYear}}. Enter this race yourself below.',
     },
@@ -71,7 +71,7 @@ export const entry = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message: 'Your entry has not been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

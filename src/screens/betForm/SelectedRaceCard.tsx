@@ -4,16 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { RaceBadge } from '@/components/RaceBadge';
 import { AppText } from '@/components/ui/AppText';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { getShortDateStyle } from '@/domain/dateFormat';
 import { getRacecourse } from '@/domain/masterData';
 import type { Race } from '@/domain/race';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRaceConditions } from '@/hooks/useRaceConditions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToday } from '@/hooks/useToday';
 
 /** The race of the bet, with links to choose another race and to correct a custom race. */
 export function SelectedRaceCard({ race }: { race: Race }) {
@@ -21,13 +24,14 @@ export function SelectedRaceCard({ race }: { race: Race }) {
   const { language, formatDate } = useFormatters();
   const navigation = useRootNavigation();
   const conditions = useRaceConditions(race);
+  const dateText = formatDate(race.date, getShortDateStyle(race.date, useToday()));
   const courseName = getRacecourse(race.courseId).name[language];
 
   return (
     <ListCard>
       <ListRow
         title={race.name[language]}
-        subtitle={`${formatDate(race.date, 'monthDay')} · ${courseName} · ${conditions}`}
+        subtitle={joinDetails([dateText, courseName, conditions])}
         leading={<RaceBadge grade={race.grade} />}
         trailing={
           <TextButton

@@ -152,6 +152,14 @@ describe('Save and add another', () => {
     expect((await getTotals(database, {})).betCount).toBe(1);
   });
 
+  it('returns to the Bets list on Done, with no further ticket', async () => {
+    const { user } = await saveFirstTicket();
+
+    await pressButton(user, 'Done');
+
+    expect(await screen.findByLabelText('Bets 1')).toBeOnTheScreen();
+  });
+
   it('saves an equal ticket with one more tap', async () => {
     const { user, database } = await saveFirstTicket();
 

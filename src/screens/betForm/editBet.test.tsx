@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addTestBet } from '@test/database/testDatabase';
 import { renderApp } from '@test/screens/renderApp';
@@ -73,6 +73,18 @@ describe('deleting a bet', () => {
 
     expect(await screen.findByLabelText('Profit +300')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Arima Kinen/ })).not.toBeOnTheScreen();
+  });
+
+  // On iOS a Modal is dismissed by its native view, which must outlive the request.
+  it('closes the confirmation while the form is still mounted', async () => {
+    const { user } = await renderEditForm();
+    await pressButton(user, 'Delete');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete bet' }));
+    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+    await screen.findByRole('alert', { name: 'Bet deleted' });
+
+    expect(headings).toEqual(['Edit bet']);
   });
 
   it('keeps the bet on Cancel', async () => {

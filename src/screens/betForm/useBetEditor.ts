@@ -9,8 +9,9 @@ import type { Bet, BetDetails } from '@/domain/bet';
 import { type BetFormInput, betFormSchema } from '@/domain/formSchemas';
 import { formatInteger } from '@/domain/numberFormat';
 import type { Race } from '@/domain/race';
-import { useSaveBet } from '@/hooks/useBetMutations';
+import { useAddBet, useUpdateBet } from '@/hooks/useBetMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEntryDate } from '@/hooks/useEntryDate';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSaveStatus } from '@/hooks/useSaveStatus';
 import { useToast } from '@/hooks/useToast';
@@ -28,10 +29,12 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const showToast = useToast();
-  const saveBet = useSaveBet();
+  const { setEntryDate } = useEntryDate();
+  const addBet = useAddBet();
+  const updateBet = useUpdateBet();
   const { saveStatus, runSave } = useSaveStatus();
   const [lastAction, setLastAction] = useState<SaveAction>('save');
-  const [savedBetCount, setSavedBetCount] = useState(0);
+  const [savedBets, setSavedBets] = useState<Bet[]>([]);
   const form = useForm({
     resolver: zodResolver(betFormSchema),
     defaultValues: bet ? toFormInput(bet) : NEW_BET_INPUT,
@@ -40,23 +43,38 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   const discardGuard = useDiscardGuard(form.formState.isDirty || isRaceChanged);
 
   function showInBetList(savedBet: Bet) {
-    discardGuard.disableGuard();
     navigation.popTo('Tabs', { screen: 'Bets', params: { savedBet }, merge: true });
+  }
+
+  function closeForm(savedBet: Bet) {
+    discardGuard.disableGuard();
+    showInBetList(savedBet);
     showToast({ tone: 'success', message: t('entry.betForm.savedToast') });
   }
 
   function prepareNextBet(savedBet: Bet) {
     form.reset(toFormInput({ ...savedBet, payoutYen: 0, note: '' }));
-    setSavedBetCount((count) => count + 1);
+    setSavedBets((previousBets) => [...previousBets, savedBet]);
     AccessibilityInfo.announceForAccessibility(t('entry.betForm.savedToast'));
+  }
+
+  async function writeBet(details: BetDetails): Promise<Bet> {
+    if (bet) {
+      const updatedBet = { ...bet, ...details, race };
+      await updateBet.mutateAsync({ previousBet: bet, updatedBet });
+      return updatedBet;
+    }
+    const id = await addBet.mutateAsync({ raceId: race.id, details });
+    setEntryDate(race.date);
+    return { ...details, race, id };
   }
 
   async function saveDetails(details: BetDetails, action: SaveAction) {
     setLastAction(action);
-    const savedBet = await saveBet.mutateAsync({ betId: bet?.id, race, details });
+    const savedBet = await writeBet(details);
     playSaveHaptic();
     if (action === 'save') {
-      showInBetList(savedBet);
+      closeForm(savedBet);
     } else {
       prepareNextBet(savedBet);
     }
@@ -66,7 +84,7 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
     void form.handleSubmit((details) => runSave(() => saveDetails(details, action)))();
   }
 
-  return { form, discardGuard, saveStatus, lastAction, savedBetCount, submitForm };
+  return { form, discardGuard, saveStatus, lastAction, savedBets, submitForm, showInBetList };
 }
 
 export type BetEditor = ReturnType<typeof useBetEditor>;

@@ -18,6 +18,13 @@ import { EmptyBetList } from './EmptyBetList';
 import { useBetListFilter } from './useBetListFilter';
 import { useSavedBetReveal } from './useSavedBetReveal';
 
+const SKELETON_CARDS = [
+  { shape: 'figures', height: 69 },
+  { shape: 'rows', height: 126 },
+  { shape: 'rows', height: 190 },
+  { shape: 'rows', height: 126 },
+] as const;
+
 export function BetList() {
   const { filter, filterKey } = useBetListFilter();
   const betsQuery = usePagedBets(filter);
@@ -51,9 +58,7 @@ export function BetList() {
   const bets = betsQuery.data;
   if (!bets?.length) {
     return (
-      <TabScrollView>
-        {bets ? <EmptyBetList /> : <Skeleton cardHeights={[70, 126, 190, 126]} />}
-      </TabScrollView>
+      <TabScrollView>{bets ? <EmptyBetList /> : <Skeleton cards={SKELETON_CARDS} />}</TabScrollView>
     );
   }
 

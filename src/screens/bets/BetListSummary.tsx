@@ -11,7 +11,7 @@ export function BetListSummary({ dailyTotals }: { dailyTotals: BetTotals[] | und
   const { t } = useTranslation();
 
   if (!dailyTotals) {
-    return <Skeleton cardHeights={[69]} />;
+    return <Skeleton cards={[{ shape: 'figures', height: 69 }]} />;
   }
   const totals = sumTotals(dailyTotals);
   const profitYen = calculateProfit(totals);

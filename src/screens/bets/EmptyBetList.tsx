@@ -41,7 +41,7 @@ export function EmptyBetList() {
   }
 
   return (
-    <QueryContent query={hasBetsQuery} skeletonHeights={[320]}>
+    <QueryContent query={hasBetsQuery} skeletonCards={[{ shape: 'rows', height: 320 }]}>
       {renderState}
     </QueryContent>
   );

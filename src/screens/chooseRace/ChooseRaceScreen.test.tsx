@@ -2,8 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace } from '@test/database/testDatabase';
 import { renderApp } from '@test/screens/renderApp';
-import { openRaceDay, pressButton } from '@test/screens/userActions';
+import {
+  openBetForm,
+  openRaceDay,
+  pressButton,
+  saveBet,
+  selectOption,
+} from '@test/screens/userActions';
 import { createTestServices } from '@test/services/testServices';
+import { shiftClock } from '@test/services/testSessions';
 
 async function renderRaceDay(date, options) {
   const app = await renderApp(options);
@@ -86,3 +93,38 @@ it('returns to today on "Today"', async () => {
 
   expect(await screen.findByRole('radio', { name: /^Sat, Jan 9/ })).toBeChecked();
 });
+
+describe('the day strip', () => {
+  it('stays in position when an inner day is selected', async () => {
+    const { user } = await renderRaceDay('2026-12-26');
+
+    await selectOption(user, /^Thu, Dec 24/);
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Wed, Dec 23/);
+  });
+
+  it('is centred on its first day when that day is selected', async () => {
+    const { user } = await renderRaceDay('2026-12-26');
+
+    await selectOption(user, /^Wed, Dec 23/);
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Sun, Dec 20/);
+  });
+});
+
+it.each([
+  { elapsedMinutes: 9, expectedDate: 'Sun, Dec 27, 2026' },
+  { elapsedMinutes: 10, expectedDate: 'Sat, Jan 9, 2027' },
+])(
+  'opens on $expectedDate, $elapsedMinutes minutes after a bet on Dec 27 was added',
+  async ({ elapsedMinutes, expectedDate }) => {
+    const { user, services } = await renderApp();
+    await openBetForm(user);
+    await saveBet(user);
+
+    shiftClock(services, elapsedMinutes * 60_000);
+    await pressButton(user, 'New bet');
+
+    expect(screen.getByRole('button', { name: `Race date: ${expectedDate}` })).toBeOnTheScreen();
+  },
+);

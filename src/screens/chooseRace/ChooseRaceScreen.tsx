@@ -2,7 +2,6 @@ import IconPencilPlus from '@tabler/icons-react-native/IconPencilPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DateField } from '@/components/DateField';
 import { QueryContent } from '@/components/QueryContent';
@@ -12,11 +11,11 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, spacing } from '@/constants/theme';
-import type { IsoDate } from '@/domain/dates';
-import { centerStripRange, updateStripRange } from '@/domain/dayStrip';
 import type { Race } from '@/domain/race';
+import { useEntryDate } from '@/hooks/useEntryDate';
 import { useRaceDay } from '@/hooks/useRaces';
 import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -29,15 +28,11 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
   const { t } = useTranslation();
   const today = useToday();
   const currentRace = route.params?.currentRace;
-  const [date, setDate] = useState(currentRace?.date ?? today);
-  const [stripRange, setStripRange] = useState(() => centerStripRange(date, today));
+  const { getEntryDate } = useEntryDate();
+  const [selectedDate, setSelectedDate] = useState(() => currentRace?.date ?? getEntryDate());
+  // With no selection, the date advances with today.
+  const date = selectedDate ?? today;
   const raceDayQuery = useRaceDay(date);
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.screen;
-
-  function selectDate(selectedDate: IsoDate) {
-    setDate(selectedDate);
-    setStripRange(updateStripRange(stripRange, selectedDate, today));
-  }
 
   function selectRace(race: Race) {
     // Returns to the bet form when one is open, and opens one otherwise.
@@ -54,31 +49,41 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
           !currentRace && <AppText variant="caption">{t('entry.step', { step: 1 })}</AppText>
         }
       />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <DateField
           label={t('entry.chooseRace.date')}
           date={date}
-          onChange={selectDate}
+          onChange={setSelectedDate}
           trailing={
             date !== today && (
               <Chip
                 label={t('entry.chooseRace.today')}
-                onPress={() => selectDate(today)}
+                onPress={() => setSelectedDate(undefined)}
                 style={styles.todayChip}
               />
             )
           }
         />
-        <DayStrip dateRange={stripRange} selectedDate={date} onSelect={selectDate} />
-        <QueryContent query={raceDayQuery} skeletonHeights={[140]}>
+        <DayStrip selectedDate={date} onSelect={setSelectedDate} />
+        <QueryContent query={raceDayQuery} skeletonCards={[{ shape: 'rows', height: 140 }]}>
           {({ races, latestRaceDate }) =>
             races.length === 0 ? (
-              <NoRacesCard date={date} latestRaceDate={latestRaceDate} onSelectDate={selectDate} />
+              <NoRacesCard
+                date={date}
+                latestRaceDate={latestRaceDate}
+                onSelectDate={setSelectedDate}
+              />
             ) : (
               <RacesByCourse races={races} selectedRaceId={currentRace?.id} onSelect={selectRace} />
             )
           }
         </QueryContent>
+      </ScrollView>
+      <ScreenFooter>
         <ListCard style={styles.notListedCard}>
           <ListRow
             title={t('entry.raceForm.addTitle')}
@@ -87,13 +92,15 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
             onPress={() => navigation.navigate('RaceForm', { date })}
           />
         </ListCard>
-      </ScrollView>
+      </ScreenFooter>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  // The footer follows a short list directly, and stays on screen below a long one.
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   todayChip: { borderRadius: 11 },
-  notListedCard: { marginTop: spacing.sm, borderStyle: 'dashed', borderColor: colors.strongBorder },
+  notListedCard: { borderStyle: 'dashed', borderColor: colors.strongBorder },
 });

@@ -1,32 +1,46 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { playSelectionHaptic } from '@/components/ui/haptics';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, spacing } from '@/constants/theme';
-import { type DateRange, type IsoDate, shiftDate } from '@/domain/dates';
-import { STRIP_DAY_COUNT } from '@/domain/dayStrip';
-import { useFormatters } from '@/hooks/useFormatters';
+import { sizes, spacing } from '@/constants/theme';
+import { type IsoDate, shiftDate } from '@/domain/dates';
+import { listStripDates } from '@/domain/dayStrip';
 import { useRaceCounts } from '@/hooks/useRaces';
+import { useToday } from '@/hooks/useToday';
 
-const MAX_DOT_COUNT = 3;
-const DOT_SIZE = 5;
+import { DayButton } from './DayButton';
+
+const MAX_DAY_COUNT = 7;
+const DAY_GAP = spacing.xs;
 
 interface DayStripProps {
-  dateRange: DateRange;
   selectedDate: IsoDate;
   onSelect: (date: IsoDate) => void;
 }
 
-/** A week of days, with a dot for each race. */
-export function DayStrip({ dateRange, selectedDate, onSelect }: DayStripProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const raceCountsByDate = useRaceCounts(dateRange).data;
-  const dates = Array.from({ length: STRIP_DAY_COUNT }, (_, index) =>
-    shiftDate(dateRange.startDate, index),
+function countFittingDays(windowWidth: number): number {
+  const stripWidth = windowWidth - 2 * spacing.screen;
+  return Math.min(
+    MAX_DAY_COUNT,
+    Math.floor((stripWidth + DAY_GAP) / (sizes.touchTarget + DAY_GAP)),
   );
+}
+
+/** Up to a week of days. It moves only when selectedDate is at one of its ends or outside it. */
+export function DayStrip({ selectedDate, onSelect }: DayStripProps) {
+  const today = useToday();
+  const dayCount = countFittingDays(useWindowDimensions().width);
+  const [centerDate, setCenterDate] = useState(selectedDate);
+  const dates = listStripDates(centerDate, today, dayCount);
+  // The days beyond both ends already have their dots when the strip moves.
+  const raceCountsByDate = useRaceCounts({
+    startDate: shiftDate(centerDate, -dayCount),
+    endDate: shiftDate(centerDate, dayCount),
+  }).data;
+
+  if (selectedDate !== centerDate && !dates.slice(1, -1).includes(selectedDate)) {
+    setCenterDate(selectedDate);
+  }
 
   function selectDate(date: IsoDate) {
     playSelectionHaptic();
@@ -35,48 +49,19 @@ export function DayStrip({ dateRange, selectedDate, onSelect }: DayStripProps) {
 
   return (
     <View role="radiogroup" style={styles.strip}>
-      {dates.map((date) => {
-        const raceCount = raceCountsByDate?.[date] ?? 0;
-        const isSelected = date === selectedDate;
-        const textColor = isSelected ? colors.inverseText : undefined;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            label={`${formatDate(date, 'weekdayMonthDay')}, ${t('common.raceCount', { count: raceCount })}`}
-            onPress={() => selectDate(date)}
-            hitSlop={3}
-            style={[styles.day, isSelected && styles.selected]}
-          >
-            <AppText variant="caption" color={textColor}>
-              {formatDate(date, 'weekday')}
-            </AppText>
-            <AppText variant="figure" color={textColor}>
-              {formatDate(date, 'day')}
-            </AppText>
-            <View style={styles.dots}>
-              {Array.from({ length: Math.min(raceCount, MAX_DOT_COUNT) }, (_, index) => (
-                <View key={index} style={styles.dot} />
-              ))}
-            </View>
-          </Touchable>
-        );
-      })}
+      {dates.map((date) => (
+        <DayButton
+          key={date}
+          date={date}
+          raceCount={raceCountsByDate?.[date] ?? 0}
+          isSelected={date === selectedDate}
+          onPress={() => selectDate(date)}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 6 },
-  day: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderRadius: radii.tile,
-    backgroundColor: colors.chip,
-  },
-  selected: { backgroundColor: colors.selected },
-  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginTop: 3 },
-  dot: { width: DOT_SIZE, borderRadius: radii.pill, backgroundColor: colors.accent },
+  strip: { flexDirection: 'row', gap: DAY_GAP },
 });

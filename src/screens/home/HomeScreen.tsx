@@ -12,6 +12,13 @@ import { HomeActions } from './HomeActions';
 import { LatestBets } from './LatestBets';
 import { PeriodSummary } from './PeriodSummary';
 
+const LATEST_BETS_SKELETON_CARD = { shape: 'rows', height: 320 } as const;
+const SKELETON_CARDS = [
+  { shape: 'chart', height: 136 },
+  { shape: 'figures', height: 69 },
+  LATEST_BETS_SKELETON_CARD,
+] as const;
+
 export function HomeScreen() {
   const { dateRange } = usePeriod();
   const isAccountEmpty = useHasBets().data === false;
@@ -22,7 +29,7 @@ export function HomeScreen() {
     <Screen>
       <TabHeader title={<Wordmark fontSize={15} />} trailing={<PeriodSelector />} />
       <TabScrollView>
-        <QueryContent query={dailyTotalsQuery} skeletonHeights={[136, 70, 320]}>
+        <QueryContent query={dailyTotalsQuery} skeletonCards={SKELETON_CARDS}>
           {(dailyTotals) => (
             <>
               <PeriodSummary dailyTotals={dailyTotals} />
@@ -31,7 +38,7 @@ export function HomeScreen() {
               ) : (
                 <>
                   <HomeActions />
-                  <QueryContent query={latestBetsQuery} skeletonHeights={[320]}>
+                  <QueryContent query={latestBetsQuery} skeletonCards={[LATEST_BETS_SKELETON_CARD]}>
                     {(bets) => <LatestBets bets={bets} />}
                   </QueryContent>
                 </>

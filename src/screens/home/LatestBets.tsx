@@ -8,11 +8,14 @@ import { ListCard } from '@/components/ui/ListCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
+import { getShortDateStyle } from '@/domain/dateFormat';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToday } from '@/hooks/useToday';
 
 export function LatestBets({ bets }: { bets: Bet[] }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const today = useToday();
 
   if (bets.length === 0) {
     return <EmptyPeriodState />;
@@ -31,7 +34,7 @@ export function LatestBets({ bets }: { bets: Bet[] }) {
       </View>
       <ListCard>
         {bets.map((bet) => (
-          <BetRow key={bet.id} bet={bet} />
+          <BetRow key={bet.id} bet={bet} dateStyle={getShortDateStyle(bet.race.date, today)} />
         ))}
       </ListCard>
     </View>

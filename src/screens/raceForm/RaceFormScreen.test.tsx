@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace } from '@test/database/testDatabase';
-import { renderApp } from '@test/screens/renderApp';
+import { advanceTime, renderApp } from '@test/screens/renderApp';
 import {
   fillField,
   openRaceDay,
@@ -38,6 +38,21 @@ describe('adding a race', () => {
     expect(
       await screen.findByRole('button', { name: /^Nakayama 9R, Dec 27, Win/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('preselects the course of the race that was logged just before', async () => {
+    const { user } = await renderRaceForm();
+    for (const option of ['Hanshin', '9R', 'Dirt', '1,800']) {
+      await selectOption(user, option);
+    }
+    await pressButton(user, 'Continue');
+    await saveBet(user);
+    await advanceTime(1000);
+
+    await pressButton(user, 'New bet');
+    await pressButton(user, /^Race not listed/);
+
+    expect(await screen.findByRole('radio', { name: 'Hanshin' })).toBeChecked();
   });
 
   it('leads to the master race when its number is chosen', async () => {

@@ -10,6 +10,12 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 import { RaceForm } from './RaceForm';
 
+const SKELETON_CARDS = [
+  { shape: 'text', height: 72 },
+  { shape: 'text', height: 184 },
+  { shape: 'text', height: 72 },
+] as const;
+
 /** Loads the course suggestions, the first of which is the form's initial course. */
 export function RaceFormScreen({ navigation, route }: RootScreenProps<'RaceForm'>) {
   const { t } = useTranslation();
@@ -30,7 +36,7 @@ export function RaceFormScreen({ navigation, route }: RootScreenProps<'RaceForm'
         {suggestionsQuery.isError ? (
           <LoadFailure onRetry={() => void suggestionsQuery.refetch()} />
         ) : (
-          <Skeleton cardHeights={[72, 184, 72]} />
+          <Skeleton cards={SKELETON_CARDS} />
         )}
       </FormScreen>
     );

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+
+const OLDEST_ROW = { name: /^Japan Cup/ };
+
+async function scrollToOldestBet(page) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('button', OLDEST_ROW)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.launchApp({ bets: [{ race: '2026-japan-cup' }, ...Array(130).fill({})] });
+  await app.tapControl('Bets', 'tab');
+});
+
+test('scrolling loads the pages up to the oldest bet', async ({ page }) => {
+  await scrollToOldestBet(page);
+
+  await expect(page.getByRole('heading', { name: 'Sun, Nov 29, 2026' })).toBeInViewport();
+});
+
+test('the list keeps its scroll position after an edit on its last page', async ({ app, page }) => {
+  await scrollToOldestBet(page);
+
+  await app.tapControl(OLDEST_ROW.name);
+  await app.tapControl('+100');
+  await app.tapControl('Save');
+
+  await expect(page.getByText('¥1,100 → ¥0')).toBeInViewport();
+  await expect(page.getByLabel('Bets 131')).toBeAttached();
+});
+
+test('a tap on the selected tab scrolls to the top', async ({ app, page }) => {
+  await scrollToOldestBet(page);
+
+  await app.tapControl('Bets', 'tab');
+
+  await expect(page.getByLabel('Bets 131')).toBeInViewport();
+});
+
+test('a tap on the "Bet saved" toast opens the bet below it', async ({ app, page }) => {
+  await page.getByLabel('Bets 131').waitFor();
+  await page
+    .getByRole('button', { name: /^Arima Kinen/ })
+    .first()
+    .tap();
+  await app.tapControl('Save');
+  const { x, y } = await page.getByRole('alert').boundingBox();
+  await page.getByRole('tab', { name: 'Bets' }).tap({ trial: true });
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByRole('heading', { name: 'Edit bet' })).toBeVisible();
+});
