@@ -1,27 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/dates';
 import { addTestBet } from '@test/database/testDatabase';
 import { signOut, submitDeletion } from '@test/screens/accountActions';
 import { advanceTime, renderApp, renderAppWithBet } from '@test/screens/renderApp';
+import { returnToForeground } from '@test/screens/systemEvents';
 import { pressButton } from '@test/screens/userActions';
 import { createTestSession } from '@test/services/testServices';
 import { shiftClock } from '@test/services/testSessions';
 
 const EXPIRED_MESSAGE = 'Your session has expired. Sign in to unlock your records.';
-
-const appStateListeners = new Set<(appState: 'active') => void>();
-
-jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => appStateListeners.delete(listener) };
-});
-
-async function returnToForeground() {
-  act(() => [...appStateListeners].forEach((listener) => listener('active')));
-  await advanceTime(0);
-}
 
 describe('a session', () => {
   it('is refreshed on return to the foreground after a day', async () => {
