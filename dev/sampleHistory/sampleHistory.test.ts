@@ -1,4 +1,4 @@
-import { getTotals } from '@/database/totalsQueries';
+import { getTotals, groupTotals } from '@/database/totalsQueries';
 import { listMasterRaces } from '@/domain/masterData';
 import { findSameRace } from '@/domain/raceIdentity';
 import { calculateProfit, calculateReturnRate } from '@/domain/totals';
@@ -35,6 +35,15 @@ describe('generateSampleHistory', () => {
     expect(latestBet.race.date).toBe('2026-12-27');
   });
 
+  it('bets only at the given courses', async () => {
+    const database = await createDatabaseWithHistory({ courseIds: ['tokyo', 'oi'] });
+
+    expect(await groupTotals(database, 'course', {})).toMatchObject([
+      { courseId: 'oi' },
+      { courseId: 'tokyo' },
+    ]);
+  });
+
   it('creates no custom race that is the same as another race', () => {
     const { customRaces } = generateSampleHistory(options);
     const allRaces = [...listMasterRaces(), ...customRaces];
@@ -47,13 +56,22 @@ describe('generateSampleHistory', () => {
 
     expect(Math.abs(calculateReturnRate(totals) - 77)).toBeLessThan(5);
   });
+});
 
-  it.each(['2027-01-09', '2027-08-15', '2030-03-01'])(
-    'gives the demo account a profit of 34,600 on %s',
-    async (today) => {
-      const database = await createDatabaseWithHistory({ ...DEMO_HISTORY_OPTIONS, today });
+describe.each(['2027-01-09', '2027-08-15', '2030-03-01'])('the demo history on %s', (today) => {
+  let database;
 
-      expect(calculateProfit(await getTotals(database, {}))).toBe(34_600);
-    },
-  );
+  beforeAll(async () => {
+    database = await createDatabaseWithHistory({ ...DEMO_HISTORY_OPTIONS, today });
+  });
+
+  it('has a profit of 53,340', async () => {
+    expect(calculateProfit(await getTotals(database, {}))).toBe(53_340);
+  });
+
+  it('has enough bets at each of its courses to compare them', async () => {
+    const courses = await groupTotals(database, 'course', {});
+
+    expect(courses.filter((course) => course.betCount < 10)).toEqual([]);
+  });
 });

@@ -4,15 +4,20 @@ import { upsertRaces } from '@/database/raceWrites';
 import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
 
+import { limitToCourses, listRaceDays } from './raceDays';
 import { createRandom } from './random';
-import { generateBetRaces } from './sampleRaces';
-import { generateTicket } from './sampleTickets';
+import { pickRaces } from './sampleRaces';
+import { generateTicketGroups } from './sampleTickets';
 
 export interface SampleHistoryOptions {
   seed: number;
   betCount: number;
-  /** The history ends on the last race day before this date. */
+  /** The history covers the race days before this date. */
   today: IsoDate;
+  /** The courses that the bettor follows. Defaults to every course. */
+  courseIds?: readonly string[];
+  /** Multiplies the probability of a hit. The default, 1, returns JRA's payout rates. */
+  hitRateFactor?: number;
 }
 
 export interface SampleHistory {
@@ -21,8 +26,13 @@ export interface SampleHistory {
   bets: NewBet[];
 }
 
-/** The demo account: a year whose profit line falls, recovers and ends modestly positive. */
-export const DEMO_HISTORY_OPTIONS = { seed: 2245, betCount: 300 };
+/** The demo account. Its seed gives a year that starts with losses and ends modestly positive. */
+export const DEMO_HISTORY_OPTIONS = {
+  seed: 73_688,
+  betCount: 300,
+  courseIds: ['tokyo', 'nakayama', 'kyoto', 'hanshin', 'chukyo', 'oi'],
+  hitRateFactor: 1.5,
+};
 
 /** The rate of a heavy bettor. A larger history spans more than one year. */
 const MAX_BETS_PER_YEAR = 2000;
@@ -32,18 +42,20 @@ export function generateSampleHistory({
   seed,
   betCount,
   today,
+  courseIds,
+  hitRateFactor = 1,
 }: SampleHistoryOptions): SampleHistory {
-  const raceRandom = createRandom(seed);
-  const ticketRandom = createRandom(seed + 1);
+  const random = createRandom(seed);
+  const ticketGroups = generateTicketGroups(random, betCount, hitRateFactor);
   const dayCount = Math.round(365 * Math.max(1, betCount / MAX_BETS_PER_YEAR));
-  const betRaces = generateBetRaces(raceRandom, { betCount, dayCount, today });
+  const allRaceDays = listRaceDays(today, dayCount);
+  const raceDays = courseIds ? limitToCourses(allRaceDays, courseIds) : allRaceDays;
+  const races = pickRaces(random, raceDays, ticketGroups.length).reverse();
   return {
-    customRaces: [...new Set(betRaces)].filter((race) => race.source === 'custom'),
-    bets: betRaces.map((race) => ({
-      ...generateTicket(ticketRandom),
-      id: raceRandom.nextUuid(),
-      raceId: race.id,
-    })),
+    customRaces: [...new Set(races)].filter((race) => race.source === 'custom'),
+    bets: races.flatMap(({ id: raceId }, index) =>
+      (ticketGroups[index] ?? []).map((ticket) => ({ ...ticket, id: random.nextUuid(), raceId })),
+    ),
   };
 }
 

@@ -27,6 +27,7 @@ const WEIGHTED_BET_TYPES = BET_TYPES.flatMap((betType) =>
   Array<BetType>(PROFILES[betType].weight).fill(betType),
 );
 const STAKES_YEN = [300, 500, 500, 600, 1000, 1000, 1000, 1200, 1500, 2000, 2000, 3000, 5000];
+const MAX_TICKETS_PER_RACE = 4;
 const LOG_ODDS_STANDARD_DEVIATION = 0.7;
 const NOTE_PROBABILITY = 0.25;
 const FIELD_SIZE = 16;
@@ -54,15 +55,31 @@ function generateSelection(random: Random, betType: BetType): string {
     : [...numbers].sort((left, right) => left - right).join('-');
 }
 
-export function generateTicket(random: Random): BetDetails {
+function generateTicket(random: Random, hitRateFactor: number): BetDetails {
   const betType = random.pickElement(WEIGHTED_BET_TYPES);
   const profile = PROFILES[betType];
   const stakeYen = random.pickElement(STAKES_YEN);
-  const isHit = random.nextBoolean(profile.hitProbability);
+  const isHit = random.nextBoolean(profile.hitProbability * hitRateFactor);
   return {
     betType,
     stakeYen,
     payoutYen: isHit ? generatePayout(random, stakeYen, profile) : 0,
     note: random.nextBoolean(NOTE_PROBABILITY) ? generateSelection(random, betType) : '',
   };
+}
+
+/** Returns ticketCount tickets, in one group for each race. */
+export function generateTicketGroups(
+  random: Random,
+  ticketCount: number,
+  hitRateFactor: number,
+): BetDetails[][] {
+  const groups: BetDetails[][] = [];
+  let remainingCount = ticketCount;
+  while (remainingCount > 0) {
+    const groupSize = Math.min(random.nextInteger(1, MAX_TICKETS_PER_RACE), remainingCount);
+    groups.push(Array.from({ length: groupSize }, () => generateTicket(random, hitRateFactor)));
+    remainingCount -= groupSize;
+  }
+  return groups;
 }
