@@ -65,8 +65,8 @@ describe.each(['2027-01-09', '2027-08-15', '2030-03-01'])('the demo history on %
     database = await createDatabaseWithHistory({ ...DEMO_HISTORY_OPTIONS, today });
   });
 
-  it('has a profit of 53,340', async () => {
-    expect(calculateProfit(await getTotals(database, {}))).toBe(53_340);
+  it('has a profit of 49,440', async () => {
+    expect(calculateProfit(await getTotals(database, {}))).toBe(49_440);
   });
 
   it('has enough bets at each of its courses to compare them', async () => {

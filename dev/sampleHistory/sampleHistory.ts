@@ -28,7 +28,7 @@ export interface SampleHistory {
 
 /** The demo account. Its seed gives a year that starts with losses and ends modestly positive. */
 export const DEMO_HISTORY_OPTIONS = {
-  seed: 73_688,
+  seed: 18_716,
   betCount: 300,
   courseIds: ['tokyo', 'nakayama', 'kyoto', 'hanshin', 'chukyo', 'oi'],
   hitRateFactor: 1.5,
