@@ -8,28 +8,35 @@ import { SurfaceField } from '@/components/SurfaceField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { RaceWithBetCount } from '@/database/raceQueries';
 import { getRacecourse } from '@/domain/masterData';
 import type { Surface } from '@/domain/race';
 import { parseDistance } from '@/domain/validation';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { useCompleteRace } from './useCompleteRace';
-
 interface CompleteRaceFormProps {
   race: RaceWithBetCount;
   header: ReactNode;
+  /** The result of the previous save. It replaces the hint. */
+  notice: ReactNode;
+  onComplete: (surface: Surface, distanceM: number) => void;
   onSkip: () => void;
 }
 
 /** Saves as soon as a tap completes both values. Only a typed distance needs the Save button. */
-export function CompleteRaceForm({ race, header, onSkip }: CompleteRaceFormProps) {
+export function CompleteRaceForm({
+  race,
+  header,
+  notice,
+  onComplete,
+  onSkip,
+}: CompleteRaceFormProps) {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
-  const completeRace = useCompleteRace(race);
   const [surface, setSurface] = useState(race.surface);
   const [distanceText, setDistanceText] = useState('');
   const [hasPressedSave, setHasPressedSave] = useState(false);
@@ -43,7 +50,7 @@ export function CompleteRaceForm({ race, header, onSkip }: CompleteRaceFormProps
 
   function saveIfComplete(nextSurface: Surface | null, nextDistanceM: number | null) {
     if (nextSurface !== null && nextDistanceM !== null) {
-      completeRace(nextSurface, nextDistanceM);
+      onComplete(nextSurface, nextDistanceM);
     }
   }
 
@@ -61,21 +68,28 @@ export function CompleteRaceForm({ race, header, onSkip }: CompleteRaceFormProps
     <FormScreen
       header={header}
       footer={
-        <View style={styles.actions}>
-          <Button
-            label={t('analysis.completeRaces.skip')}
-            variant="secondary"
-            onPress={onSkip}
-            style={styles.action}
-          />
-          <Button label={t('common.actions.save')} onPress={submitForm} style={styles.action} />
-        </View>
+        <>
+          {notice ?? (
+            <AppText variant="caption" color={colors.text} align="center">
+              {t('analysis.completeRaces.hint')}
+            </AppText>
+          )}
+          <View style={styles.actions}>
+            <Button
+              label={t('analysis.completeRaces.skip')}
+              variant="secondary"
+              onPress={onSkip}
+              style={styles.action}
+            />
+            <Button label={t('common.actions.save')} onPress={submitForm} style={styles.action} />
+          </View>
+        </>
       }
     >
       <ListCard>
         <ListRow
           title={race.name[language]}
-          subtitle={raceDetails.join(' · ')}
+          subtitle={joinDetails(raceDetails)}
           leading={<RaceBadge grade={race.grade} />}
         />
       </ListCard>
@@ -92,9 +106,6 @@ export function CompleteRaceForm({ race, header, onSkip }: CompleteRaceFormProps
         onShortcutPress={(shortcutDistanceM) => saveIfComplete(surface, shortcutDistanceM)}
         isInvalid={hasPressedSave && distanceM === null}
       />
-      <AppText variant="caption" align="center">
-        {t('analysis.completeRaces.hint')}
-      </AppText>
     </FormScreen>
   );
 }

@@ -45,17 +45,25 @@ it('counts a completed race in the heatmap', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each([
-  ['1150', 'Saved: Dirt 1,150 m'],
-  ['50', /200 m.*5,000 m/],
-])('answers Save with a typed distance of %s by showing %s', async (distanceText, expectedText) => {
-  const { user } = await renderCompleteRaces([1]);
-  await selectOption(user, 'Dirt');
+describe('with a typed distance', () => {
+  async function saveDirtDistance(distanceText) {
+    const { user } = await renderCompleteRaces([1]);
+    await selectOption(user, 'Dirt');
+    await fillField(user, 'Distance', distanceText);
+    await pressButton(user, 'Save');
+  }
 
-  await fillField(user, 'Distance', distanceText);
-  await pressButton(user, 'Save');
+  it('saves 1,150 m, which has no shortcut', async () => {
+    await saveDirtDistance('1150');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await screen.findByText('Saved: Dirt 1,150 m')).toBeOnTheScreen();
+  });
+
+  it('states the limits for 50 m', async () => {
+    await saveDirtDistance('50');
+
+    expect(await screen.findByText(/200 m.*5,000 m/)).toBeOnTheScreen();
+  });
 });
 
 it('returns to the race on Undo', async () => {
@@ -82,7 +90,7 @@ it('keeps the selection when saving fails', async () => {
   faultInjector.failOnSql(/INSERT INTO races/);
 
   await selectDirt1200(user);
-  await screen.findByText('Could not save the race. Try again.');
+  await screen.findByText('Could not save. Try again.');
 
   expect(screen.getByRole('radio', { name: '1,200' })).toBeChecked();
 });

@@ -1,6 +1,9 @@
 import { countRacesWithoutDistance } from '@/database/analysisQueries';
 import { listRacesWithoutDistance } from '@/database/raceQueries';
+import { updateCustomRace } from '@/database/raceWrites';
+import type { Race } from '@/domain/race';
 
+import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePeriod } from './usePeriod';
 
@@ -15,4 +18,8 @@ export function useNextIncompleteRace(skippedCount: number) {
     });
     return { race, raceCount: await countRacesWithoutDistance(database, filter) };
   });
+}
+
+export function useUpdateRace() {
+  return useDatabaseMutation((database, race: Race) => updateCustomRace(database, race.id, race));
 }

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playSaveHaptic } from '@/components/ui/haptics';
+import type { Race, Surface } from '@/domain/race';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUpdateRace } from '@/hooks/useIncompleteRaces';
+import type { Toast } from '@/hooks/useToast';
+
+/** Saves the surface and distance of a race. status is the latest result, with Undo on success. */
+export function useRaceCompletion() {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { mutate: updateRace } = useUpdateRace();
+  const [status, setStatus] = useState<Toast | null>(null);
+
+  function clearStatus() {
+    setStatus(null);
+  }
+
+  function showFailure() {
+    setStatus({ tone: 'error', message: t('analysis.completeRaces.saveFailed') });
+  }
+
+  function restoreRace(race: Race) {
+    updateRace(race, { onSuccess: clearStatus, onError: showFailure });
+  }
+
+  function completeRace(race: Race, surface: Surface, distanceM: number) {
+    function showSuccess() {
+      playSaveHaptic();
+      setStatus({
+        tone: 'success',
+        message: t('analysis.completeRaces.saved', {
+          surface: t(`common.surfaces.${surface}`),
+          distance: formatDistance(distanceM),
+        }),
+        action: { label: t('common.actions.undo'), onPress: () => restoreRace(race) },
+      });
+    }
+
+    updateRace({ ...race, surface, distanceM }, { onSuccess: showSuccess, onError: showFailure });
+  }
+
+  return { status, clearStatus, completeRace };
+}
