@@ -107,11 +107,22 @@ it("ends the profit line at Home's profit", () =>
     );
   }));
 
-it('gives each stake band the totals of the bets that its filter selects', () =>
+// Except for a stake band, the fields that identify a group are also its filter.
+it.each([
+  ['month', loadProfitReport, (report) => report.months],
+  ['bet type', loadBetTypeReport, (report) => report.betTypes],
+  ['stake band', loadEfficiencyReport, (report) => report.stakeBands],
+  ['course', loadCourseReport, (report) => report.courses],
+  ['heatmap cell', loadHeatmapReport, (report) => report.cells],
+  ['distance', loadHeatmapReport, (report) => report.distances],
+  ['surface', loadHeatmapReport, (report) => report.surfaces],
+])('gives each %s the totals of the bets that its filter selects', (_, loadReport, getGroups) =>
   assertForAnyHistory(async (filter) => {
-    const report = await loadEfficiencyReport(database, filter);
+    const report = await loadReport(database, filter);
 
-    for (const { stakeRange, ...totals } of report?.stakeBands ?? []) {
-      expect(await getTotals(database, { ...filter, raceStakeRange: stakeRange })).toEqual(totals);
+    for (const group of report ? getGroups(report) : []) {
+      const groupFilter = { ...filter, ...group, raceStakeRange: group.stakeRange };
+      expect(group).toMatchObject(await getTotals(database, groupFilter));
     }
-  }));
+  }),
+);

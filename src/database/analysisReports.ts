@@ -1,7 +1,7 @@
 /** One loader for each analysis view. Each returns null when no bet matches filter. */
 
 import { assessWinImpact } from '@/domain/analysis/biggestWin';
-import { createHeatmapRows, sumByDistance } from '@/domain/analysis/heatmap';
+import { createHeatmapRows, findDefaultCell, sumByDistance } from '@/domain/analysis/heatmap';
 import { createProfitSeries, findMaxDrawdown, sumByMonth } from '@/domain/analysis/profitSeries';
 import { compareGroups, getGroupReturnRate } from '@/domain/analysis/ranking';
 import { compareStakes, sumByStakeBand } from '@/domain/analysis/stakeBands';
@@ -105,7 +105,7 @@ export async function loadHeatmapReport(database: Database, filter: BetFilter) {
   return {
     cells,
     rows,
-    defaultCell: findMaxBy(rows[0]?.cells ?? [], ({ stakeYen }) => stakeYen),
+    defaultCell: findDefaultCell(rows),
     comparison: compareGroups(cells, getGroupReturnRate),
     distances: sumByDistance(cells).filter(hasAnyBet),
     surfaces: surfaces.filter(hasAnyBet),

@@ -10,9 +10,14 @@ import { getTableHeading, openView, selectView, VIEW_KEYS } from '../analysisSte
 import { defineScenario } from '../defineScenario';
 
 const TWENTY_YEAR_HISTORY = { betCount: 40_000, seed: 1 };
+const JANUARY_NOW = '2027-01-09T12:00:00+09:00';
 
 for (const viewKey of VIEW_KEYS) {
   defineScenario(`analysis-${viewKey}-demo`, {}, (context) => openView(context, viewKey));
+
+  defineScenario(`analysis-${viewKey}-demo-in-january`, { now: JANUARY_NOW }, (context) =>
+    openView(context, viewKey),
+  );
 
   defineScenario(`analysis-${viewKey}-no-bets`, { bets: [] }, async (context) => {
     await selectView(context, viewKey);
@@ -52,6 +57,19 @@ for (const viewKey of ['courses', 'heatmap'] as const) {
 defineScenario(
   'analysis-betTypes-two-axes',
   { bets: [{ payoutYen: 4200 }, {}, { betType: 'trio', payoutYen: 800 }] },
+  (context) => openView(context, 'betTypes'),
+);
+
+defineScenario(
+  'analysis-betTypes-three-axes',
+  {
+    bets: [
+      { payoutYen: 4200 },
+      {},
+      { betType: 'place', payoutYen: 1300 },
+      { betType: 'trio', payoutYen: 800 },
+    ],
+  },
   (context) => openView(context, 'betTypes'),
 );
 

@@ -3,14 +3,14 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, getProfitColor } from '@/constants/theme';
 import type { GroupTotals } from '@/database/totalsQueries';
-import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/axes';
 import {
   type Bubble,
+  type BubbleLayout,
   createBubbleLayout,
   findTappedBubbleGroup,
 } from '@/domain/charts/bubbleLayout';
 import type { Size } from '@/domain/charts/geometry';
-import type { Plot } from '@/domain/charts/plot';
+import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/rateAxis';
 import { createTrianglesPath } from '@/domain/charts/svgPaths';
 import { getRacecourse } from '@/domain/masterData';
 import { calculateProfit } from '@/domain/totals';
@@ -34,10 +34,12 @@ interface CourseBubbleProps {
   isSelected: boolean;
 }
 
-const AxesLayer = memo(function AxesLayer({ plot }: { plot: Plot }) {
+const AxesLayer = memo(function AxesLayer({ plot, bubbles }: BubbleLayout<CourseTotals>) {
+  const labelBoxes = bubbles.flatMap(({ labelBox }) => labelBox ?? []);
+
   return (
     <Svg {...plot.size}>
-      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} />
+      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} labelBoxes={labelBoxes} />
     </Svg>
   );
 });
@@ -83,7 +85,7 @@ export function BubbleChart({ size, courses, selection }: BubbleChartProps) {
   return (
     <ChartTouchArea
       size={size}
-      staticLayer={<AxesLayer plot={plot} />}
+      staticLayer={<AxesLayer plot={plot} bubbles={bubbles} />}
       onTouch={(target) => selection.selectItem(findTappedBubbleGroup(bubbles, target))}
     >
       {bubbles.map((bubble) => (

@@ -21,7 +21,8 @@ export function ChartFrame({ height, children, ...viewProps }: ChartFrameProps) 
   return (
     <View
       style={{ height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      // react-native-svg truncates a fractional width, which would clip the right edge.
+      onLayout={(event) => setWidth(Math.floor(event.nativeEvent.layout.width))}
       {...viewProps}
     >
       {width > 0 && <Animated.View entering={FADE_IN}>{children(size)}</Animated.View>}

@@ -12,6 +12,7 @@ interface ChartLabelProps {
   textAnchor?: TextAnchor;
   fontSize?: number;
   isEmphasized?: boolean;
+  color?: string;
 }
 
 const CENTER_TO_BASELINE_EM = 0.36;
@@ -23,13 +24,14 @@ export function ChartLabel({
   textAnchor = 'middle',
   fontSize = LABEL_FONT_SIZE,
   isEmphasized,
+  color = isEmphasized ? colors.text : colors.secondaryText,
 }: ChartLabelProps) {
   return (
     <Text
       x={x}
       y={y + fontSize * CENTER_TO_BASELINE_EM}
       textAnchor={textAnchor}
-      fill={isEmphasized ? colors.text : colors.secondaryText}
+      fill={color}
       fontFamily={FONT_FAMILY}
       fontSize={fontSize}
       fontWeight={isEmphasized ? '700' : '600'}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import { getCellKey, type HeatmapCell, type HeatmapRow } from '@/domain/analysis/heatmap';
-import { formatRate } from '@/domain/numberFormat';
 import { DISTANCE_CATEGORIES } from '@/domain/race';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 
-import { getHeatmapColor, HEATMAP_METRICS, type HeatmapMetric } from './heatmapMetrics';
+import type { HeatmapMetric } from './heatmapMetrics';
 import { HeatmapTile } from './HeatmapTile';
 import type { Selection } from './useSelection';
 
@@ -25,26 +25,9 @@ const COURSE_COLUMN_WIDTHS = { en: 74, ja: 48 };
 
 export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridProps) {
   const { t } = useTranslation();
-  const { getCourseLabel, getCellLabel } = useAnalysisLabels();
+  const { getCourseLabel } = useAnalysisLabels();
   const courseColumnStyle = { width: COURSE_COLUMN_WIDTHS[useLanguage()] };
-
-  function renderTile(cell: HeatmapCell) {
-    const rate = HEATMAP_METRICS[metric].calculateRate(cell);
-    const valueText =
-      rate === null
-        ? t('analysis.heatmap.noBets')
-        : `${formatRate(rate)}, ${t('common.betCount', { count: cell.betCount })}`;
-    return (
-      <HeatmapTile
-        key={cell.distanceCategory}
-        label={`${getCellLabel(cell)}, ${valueText}`}
-        rate={rate}
-        color={getHeatmapColor(rate, metric)}
-        isSelected={getCellKey(cell) === getCellKey(selection.item)}
-        onPress={() => selection.selectItem(cell)}
-      />
-    );
-  }
+  const rangesKey = useIsNarrowWindow() ? 'narrowDistanceRanges' : 'distanceRanges';
 
   return (
     <View style={styles.grid}>
@@ -61,7 +44,7 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
               numberOfLines={1}
               adjustsFontSizeToFit
             >
-              {t(`analysis.heatmap.distanceRanges.${category}`)}
+              {t(`analysis.heatmap.${rangesKey}.${category}`)}
             </AppText>
           </View>
         ))}
@@ -76,7 +59,15 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
           >
             {getCourseLabel(courseId)}
           </AppText>
-          {cells.map(renderTile)}
+          {cells.map((cell) => (
+            <HeatmapTile
+              key={cell.distanceCategory}
+              cell={cell}
+              metric={metric}
+              isSelected={getCellKey(cell) === getCellKey(selection.item)}
+              onPress={() => selection.selectItem(cell)}
+            />
+          ))}
         </View>
       ))}
     </View>

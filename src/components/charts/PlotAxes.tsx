@@ -2,11 +2,19 @@ import { VictoryAxis } from 'victory-native';
 
 import { colors } from '@/constants/theme';
 import type { Axis } from '@/domain/charts/axes';
+import type { Box } from '@/domain/charts/geometry';
 import { LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
 import { type Plot, TICK_LABEL_GAP } from '@/domain/charts/plot';
 
 import { ChartLabel } from './ChartLabel';
-import { GridLine, Hidden } from './victoryParts';
+import { GridLine, HiddenPart } from './victoryParts';
+
+interface PlotAxesProps {
+  plot: Plot;
+  breakEvenValue: number;
+  /** The labels inside the plot, which no grid line may cross. */
+  labelBoxes?: readonly Box[];
+}
 
 function getTickProps({ ticks }: Axis) {
   return {
@@ -16,7 +24,7 @@ function getTickProps({ ticks }: Axis) {
 }
 
 /** Tick labels and horizontal grid lines. The line at breakEvenValue is dashed. */
-export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue: number }) {
+export function PlotAxes({ plot, breakEvenValue, labelBoxes = [] }: PlotAxesProps) {
   const { size, box, xAxis, yAxis } = plot;
   const padding = { ...box, right: size.width - box.right, bottom: size.height - box.bottom };
   const sharedProps = {
@@ -24,8 +32,8 @@ export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue:
     padding,
     domain: { x: xAxis.domain, y: yAxis.domain },
     standalone: false,
-    axisComponent: <Hidden />,
-    tickComponent: <Hidden />,
+    axisComponent: <HiddenPart />,
+    tickComponent: <HiddenPart />,
     tickLabelComponent: <ChartLabel />,
   };
 
@@ -37,7 +45,8 @@ export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue:
         dependentAxis
         orientation="left"
         offsetX={padding.left}
-        gridComponent={<GridLine breakEvenValue={breakEvenValue} />}
+        gridComponent={<GridLine breakEvenValue={breakEvenValue} labelBoxes={labelBoxes} />}
+        // Victory renders gridComponent only when the grid style has a stroke.
         style={{ grid: { stroke: colors.border }, tickLabels: { padding: TICK_LABEL_GAP } }}
       />
       {xAxis.ticks.length > 0 && (
@@ -46,7 +55,7 @@ export function PlotAxes({ plot, breakEvenValue }: { plot: Plot; breakEvenValue:
           {...getTickProps(xAxis)}
           orientation="bottom"
           offsetY={padding.bottom}
-          gridComponent={<Hidden />}
+          gridComponent={<HiddenPart />}
           style={{ tickLabels: { padding: TICK_LABEL_GAP + LABEL_HEIGHT / 2 } }}
         />
       )}

@@ -2,19 +2,19 @@ import { Circle, Path } from 'react-native-svg';
 import { VictoryPolarAxis } from 'victory-native';
 
 import { colors } from '@/constants/theme';
-import { BREAK_EVEN_RATE } from '@/domain/charts/axes';
 import {
   getPolarPoint,
+  getScaleLabelPoint,
   MAX_RADAR_RETURN_RATE,
   type RadarLayout,
 } from '@/domain/charts/radarLayout';
+import { BREAK_EVEN_RATE } from '@/domain/charts/rateAxis';
 import { createPolygonPath } from '@/domain/charts/svgPaths';
 
 import { ChartLabel } from './ChartLabel';
-import { BREAK_EVEN_STROKE, GridLine, Hidden } from './victoryParts';
+import { BREAK_EVEN_STROKE, HiddenPart, SpokeLine } from './victoryParts';
 
 const RING_RATES = [BREAK_EVEN_RATE, 200, MAX_RADAR_RETURN_RATE];
-const SCALE_LABEL_OFFSET = { x: 9, y: 23 };
 
 function Ring({
   layout: { outerRing, spokes, isPolygon },
@@ -56,17 +56,16 @@ export function RadarGrid({ layout }: { layout: RadarLayout<unknown> }) {
         domain={{ x: [0, 2 * Math.PI] }}
         tickValues={layout.spokes.map(({ angle }) => angle)}
         style={{ grid: { stroke: colors.strongBorder } }}
-        gridComponent={<GridLine />}
-        circularAxisComponent={<Hidden />}
-        tickComponent={<Hidden />}
-        tickLabelComponent={<Hidden />}
+        gridComponent={<SpokeLine />}
+        circularAxisComponent={<HiddenPart />}
+        tickComponent={<HiddenPart />}
+        tickLabelComponent={<HiddenPart />}
       />
       {RING_RATES.map((rate) => (
         <Ring key={rate} layout={layout} rate={rate} />
       ))}
       <ChartLabel
-        x={x + SCALE_LABEL_OFFSET.x}
-        y={y - radius + SCALE_LABEL_OFFSET.y}
+        {...getScaleLabelPoint(layout)}
         text={`${MAX_RADAR_RETURN_RATE}%`}
         textAnchor="start"
       />

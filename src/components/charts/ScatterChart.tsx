@@ -3,8 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import { applyOpacity, colors, getProfitColor } from '@/constants/theme';
 import type { RaceTotals } from '@/database/totalsQueries';
-import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/axes';
 import type { Size } from '@/domain/charts/geometry';
+import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/rateAxis';
 import {
   createScatterLayout,
   findTappedPoint,

@@ -1,3 +1,4 @@
+import { findMaxBy } from '@/domain/extremes';
 import { groupBy } from '@/domain/groupBy';
 import { DISTANCE_CATEGORIES, type DistanceCategory } from '@/domain/race';
 import { type BetTotals, sumTotals } from '@/domain/totals';
@@ -48,6 +49,11 @@ export function createHeatmapRows(cells: readonly HeatmapCell[]): HeatmapRow[] {
     ...sumTotals(courseCells),
   }));
   return sortByStake(rows);
+}
+
+/** Returns the cell that is selected when rows appear: the most staked one of the first row. */
+export function findDefaultCell(rows: readonly HeatmapRow[]): HeatmapCell | undefined {
+  return findMaxBy(rows[0]?.cells ?? [], ({ stakeYen }) => stakeYen);
 }
 
 /** Returns one page of rowCount rows. The last page overlaps the one before, so that it is full. */

@@ -49,7 +49,17 @@ describe('compareGroups', () => {
         { betCount: 10, payoutYen: 900 },
         { betCount: 9, payoutYen: 90_000 },
       ]),
-    ).toMatchObject({ best: { payoutYen: 900 }, hasExcludedGroups: true });
+    ).toMatchObject({ best: { payoutYen: 900 }, hasExcludedOutlier: true });
+  });
+
+  it('reports no outlier when the excluded group is between the best and the worst', () => {
+    const comparison = compareReturnRates([
+      { betCount: 10 },
+      { betCount: 10, payoutYen: 900 },
+      { betCount: 9, payoutYen: 500 },
+    ]);
+
+    expect(comparison.hasExcludedOutlier).toBe(false);
   });
 
   it('names no best group when the results are equal', () => {

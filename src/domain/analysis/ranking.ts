@@ -8,7 +8,13 @@ import {
 
 export type Comparison<Group> =
   | { kind: 'tooFewBets' | 'equal' }
-  | { kind: 'different'; best: Group; worst: Group; hasExcludedGroups: boolean };
+  | {
+      kind: 'different';
+      best: Group;
+      worst: Group;
+      /** True when a group with too few bets is above best or below worst. */
+      hasExcludedOutlier: boolean;
+    };
 
 /** The number of bets that each side of a comparison needs. */
 export const MIN_COMPARISON_BET_COUNT = 10;
@@ -16,6 +22,14 @@ export const MIN_COMPARISON_BET_COUNT = 10;
 /** Returns the return rate of a group that has a stake, as every group of bets does. */
 export function getGroupReturnRate(group: Amounts): number {
   return calculateReturnRate(group) ?? 0;
+}
+
+export function getOutcome(group: Amounts): 'gain' | 'even' | 'loss' {
+  const profitYen = calculateProfit(group);
+  if (profitYen === 0) {
+    return 'even';
+  }
+  return profitYen > 0 ? 'gain' : 'loss';
 }
 
 /** Returns a copy of groups, highest return rate first. The profit decides between equal rates. */
@@ -50,6 +64,8 @@ export function compareGroups<Group extends BetTotals>(
     kind: 'different',
     best,
     worst,
-    hasExcludedGroups: eligibleGroups.length < groups.length,
+    hasExcludedOutlier: groups
+      .map(getValue)
+      .some((value) => value > getValue(best) || value < getValue(worst)),
   };
 }

@@ -1,12 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  createAmountAxis,
-  createLogAmountAxis,
-  createRateAxis,
-  getPlottedRate,
-  isAboveRateAxis,
-} from './axes';
+import { createAmountAxis, createLogAmountAxis } from './axes';
 
 function getLabels(axis) {
   return axis.ticks.map((tick) => tick.label);
@@ -21,6 +15,10 @@ describe('createAmountAxis', () => {
       '40k',
       '60k',
     ]);
+  });
+
+  it('ends at an amount that barely passes a tick, instead of at the next tick', () => {
+    expect(createAmountAxis([-50_000, 4_950_000], 'en').domain).toEqual([-50_000, 5_000_000]);
   });
 
   it('counts in 万 in Japanese', () => {
@@ -67,37 +65,5 @@ describe('createLogAmountAxis', () => {
       '100k',
       '1M',
     ]);
-  });
-});
-
-describe('the return-rate axis', () => {
-  it('has a break-even tick between its round ticks', () => {
-    expect(getLabels(createRateAxis([0, 650]))).toEqual([
-      '0%',
-      '100%',
-      '200%',
-      '400%',
-      '600%',
-      '800%',
-    ]);
-  });
-
-  it('reaches past break-even when every bet lost', () => {
-    expect(createRateAxis([0, 0]).domain).toEqual([0, 125]);
-  });
-
-  it('starts above 0% when no rate is near it', () => {
-    expect(createRateAxis([65, 90]).domain).toEqual([60, 110]);
-  });
-
-  it('plots a ¥100 ticket that paid ¥5,000,000 at 1,000%', () => {
-    expect(getPlottedRate({ stakeYen: 100, payoutYen: 5_000_000 })).toBe(1000);
-  });
-
-  it.each([
-    [10_000, false],
-    [10_010, true],
-  ])('treats a payout of %i on ¥1,000 as above the axis: %s', (payoutYen, expected) => {
-    expect(isAboveRateAxis({ stakeYen: 1000, payoutYen })).toBe(expected);
   });
 });

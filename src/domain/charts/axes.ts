@@ -1,6 +1,5 @@
 import type { Language } from '@/domain/language';
 import { formatInteger, MINUS_SIGN } from '@/domain/numberFormat';
-import { type Amounts, calculateReturnRate } from '@/domain/totals';
 
 import type { Interval } from './geometry';
 import { estimateLabelWidth } from './labelMetrics';
@@ -15,15 +14,11 @@ export interface Axis {
   ticks: Tick[];
 }
 
-export const BREAK_EVEN_RATE = 100;
-/** The return-rate axis ends here, so that one large payout does not flatten the other points. */
-export const MAX_AXIS_RATE = 1000;
-
-/** Keeps the break-even line off the ends of the axis. */
-const BREAK_EVEN_MARGIN = 10;
 const MIN_AMOUNT_SPAN_YEN = 100;
 const MAX_INTERVAL_COUNT = 5;
 const MIN_LABEL_GAP = 8;
+/** An outer tick that is farther than this fraction of a step from the data only wastes space. */
+const MAX_UNUSED_STEP_FRACTION = 0.75;
 
 const AMOUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
   en: [
@@ -59,22 +54,34 @@ export function listMultiples(step: number, [start, end]: Interval): number[] {
   return Array.from({ length: count }, (_, index) => (firstFactor + index) * step);
 }
 
+export function getTickStep([min, max]: Interval): number {
+  return getRoundStep((max - min) / MAX_INTERVAL_COUNT);
+}
+
 /** Returns evenly spaced round values that enclose the interval. */
-function listRoundValues([min, max]: Interval): number[] {
-  const step = getRoundStep((max - min) / MAX_INTERVAL_COUNT);
+export function listRoundValues([min, max]: Interval): number[] {
+  const step = getTickStep([min, max]);
   return listMultiples(step, [Math.floor(min / step) * step, Math.ceil(max / step) * step]);
 }
 
-function createAxis(values: number[], formatLabel: (value: number) => string): Axis {
+export function createAxis(values: number[], formatLabel: (value: number) => string): Axis {
   return {
     domain: [Math.min(...values), Math.max(...values)],
     ticks: values.map((value) => ({ value, label: formatLabel(value) })),
   };
 }
 
+/** Returns an axis that encloses the amounts. Each end is the next tick, if that is near enough. */
 export function createAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
-  const values = listRoundValues([minYen, Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN)]);
-  return createAxis(values, (amountYen) => formatTickAmount(amountYen, language));
+  const endYen = Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN);
+  const marginYen = getTickStep([minYen, endYen]) * MAX_UNUSED_STEP_FRACTION;
+  const values = listRoundValues([minYen, endYen]).filter(
+    (value) => value >= minYen - marginYen && value <= endYen + marginYen,
+  );
+  return {
+    domain: [Math.min(minYen, ...values), Math.max(endYen, ...values)],
+    ticks: values.map((value) => ({ value, label: formatTickAmount(value, language) })),
+  };
 }
 
 /** The domain and tick values of this axis are base-10 exponents. */
@@ -95,25 +102,4 @@ export function fitTicksToWidth(axis: Axis, availableWidth: number): Axis {
   return requiredWidth <= availableWidth
     ? axis
     : { ...axis, ticks: ticks.filter((_, index) => index % 2 === 0) };
-}
-
-/** Returns an axis that encloses the rates and break-even, up to MAX_AXIS_RATE. */
-export function createRateAxis([minRate, maxRate]: Interval): Axis {
-  const roundRates = listRoundValues([
-    Math.min(minRate, BREAK_EVEN_RATE - BREAK_EVEN_MARGIN),
-    Math.min(Math.max(maxRate, BREAK_EVEN_RATE + BREAK_EVEN_MARGIN), MAX_AXIS_RATE),
-  ]);
-  const rates = [...new Set([...roundRates, BREAK_EVEN_RATE])].sort(
-    (first, second) => first - second,
-  );
-  return createAxis(rates, (rate) => `${formatInteger(rate)}%`);
-}
-
-/** Returns the return rate at which amounts are drawn: at most MAX_AXIS_RATE. */
-export function getPlottedRate(amounts: Amounts): number {
-  return Math.min(calculateReturnRate(amounts) ?? 0, MAX_AXIS_RATE);
-}
-
-export function isAboveRateAxis(amounts: Amounts): boolean {
-  return (calculateReturnRate(amounts) ?? 0) > MAX_AXIS_RATE;
 }

@@ -95,11 +95,21 @@ it('never clips a bubble', () => {
 describe('findTappedBubbleGroup', () => {
   const bubbles = [
     { group: 'large', x: 100, y: 100, radius: 30 },
-    { group: 'small', x: 110, y: 100, radius: 5 },
+    {
+      group: 'small',
+      x: 110,
+      y: 100,
+      radius: 5,
+      labelBox: { left: 90, right: 130, top: 132, bottom: 146 },
+    },
   ];
 
   it('selects a small bubble that lies inside a large one', () => {
     expect(findTappedBubbleGroup(bubbles, { x: 108, y: 100 })).toBe('small');
+  });
+
+  it('selects the course of a tapped label, although another bubble is nearer', () => {
+    expect(findTappedBubbleGroup(bubbles, { x: 100, y: 135 })).toBe('small');
   });
 
   it('selects the nearest outline when the tap is outside every bubble', () => {

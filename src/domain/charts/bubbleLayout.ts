@@ -1,12 +1,13 @@
-import { sortByStake } from '@/domain/analysis/ranking';
+import { sortByReturnRate, sortByStake } from '@/domain/analysis/ranking';
 import { findMinBy } from '@/domain/extremes';
 import { type BetTotals, sumTotals } from '@/domain/totals';
 
-import { type Axis, BREAK_EVEN_RATE, createRateAxis, getPlottedRate } from './axes';
+import type { Axis } from './axes';
 import { findPlacement, type Placement } from './bubblePlacement';
-import { calculateDistance, type Point, type Size } from './geometry';
+import { calculateDistance, isPointInBox, type Point, type Size } from './geometry';
 import { estimateLabelWidth, LABEL_HEIGHT } from './labelMetrics';
 import { createPlot, EDGE_PADDING, type Plot } from './plot';
+import { BREAK_EVEN_RATE, createRateAxis, getPlottedRate } from './rateAxis';
 
 export interface Bubble<Group> extends Placement {
   group: Group;
@@ -21,25 +22,28 @@ export interface BubbleLayout<Group> {
 
 interface Arrangement {
   radiusFactor: number;
-  /** Gathers the bubbles around the centre instead of spacing them evenly. */
-  isPacked: boolean;
+  /** Puts bubbles with similar rates far apart, instead of ordering all bubbles by stake. */
+  isStaggered: boolean;
 }
 
-const PREFERRED_ARRANGEMENT: Arrangement = { radiusFactor: 1, isPacked: false };
+const PREFERRED_ARRANGEMENT: Arrangement = { radiusFactor: 1, isStaggered: false };
 /** Tried in this order while a bubble has no room for its label. */
 const DENSER_ARRANGEMENTS: Arrangement[] = [
-  { radiusFactor: 0.85, isPacked: false },
-  { radiusFactor: 0.7, isPacked: false },
-  { radiusFactor: 0.7, isPacked: true },
-  { radiusFactor: 0.55, isPacked: false },
-  { radiusFactor: 0.55, isPacked: true },
+  { radiusFactor: 0.85, isStaggered: false },
+  { radiusFactor: 0.8, isStaggered: true },
+  { radiusFactor: 0.65, isStaggered: false },
+  { radiusFactor: 0.6, isStaggered: true },
+  { radiusFactor: 0.45, isStaggered: true },
+  { radiusFactor: 0.45, isStaggered: false },
 ];
+/** The fractional parts of its multiples are spread evenly, and consecutive ones are far apart. */
+const GOLDEN_RATIO = 1.618;
 
 const MAX_RADIUS = 32;
 /** A bubble whose proportional radius is smaller would be invisible. */
 const MIN_RADIUS = 2;
 /** The largest fraction of the chart's area that all bubbles cover together. */
-const MAX_AREA_FRACTION = 0.11;
+const MAX_AREA_FRACTION = 0.14;
 /** A bubble in this fraction at either end of the rate axis can extend past the plot. */
 const EDGE_FRACTION = 0.15;
 const OUTLINE_MARGIN = 3;
@@ -66,13 +70,13 @@ function createBubblePlot(
   size: Size,
   getRadius: (group: BetTotals) => number,
 ): Plot {
-  const rates = groups.map(getPlottedRate);
-  const yAxis = createRateAxis([Math.min(...rates), Math.max(...rates)]);
+  const yAxis = createRateAxis(groups, { startsAtZero: false });
   const [minRate, maxRate] = yAxis.domain;
 
   function getPaddingAt(edgeRate: number, margin: number): number {
     const edgeGroups = groups.filter(
-      (group) => Math.abs(getPlottedRate(group) - edgeRate) < (maxRate - minRate) * EDGE_FRACTION,
+      (group) =>
+        Math.abs(getPlottedRate(group, yAxis) - edgeRate) < (maxRate - minRate) * EDGE_FRACTION,
     );
     return Math.max(EDGE_PADDING, ...edgeGroups.map((group) => getRadius(group) + margin));
   }
@@ -87,19 +91,23 @@ function arrangeBubbles<Group extends BetTotals>(
   groups: readonly Group[],
   size: Size,
   getLabel: (group: Group) => string,
-  { radiusFactor, isPacked }: Arrangement,
+  { radiusFactor, isStaggered }: Arrangement,
 ): BubbleLayout<Group> {
   const getRadius = createRadiusScale(groups, size, radiusFactor);
   const plot = createBubblePlot(groups, size, getRadius);
   const bounds = { ...plot.box, top: 0, right: size.width - 1, bottom: size.height };
   const breakEvenY = plot.scaleY(BREAK_EVEN_RATE);
+  const groupsByRate = sortByReturnRate(groups);
   const bubbles: Bubble<Group>[] = [];
 
   for (const [index, group] of sortByStake(groups).entries()) {
     const label = getLabel(group);
+    const xFraction = isStaggered
+      ? (groupsByRate.indexOf(group) * GOLDEN_RATIO + 0.5) % 1
+      : (index + 0.5) / groups.length;
     const circle = {
-      x: plot.scaleX(isPacked ? 0.5 : (index + 0.5) / groups.length),
-      y: plot.scaleY(getPlottedRate(group)),
+      x: plot.scaleX(xFraction),
+      y: plot.scaleY(getPlottedRate(group, plot.yAxis)),
       radius: getRadius(group),
     };
     const placement = findPlacement(circle, estimateLabelWidth(label), bubbles, {
@@ -134,12 +142,17 @@ export function createBubbleLayout<Group extends BetTotals>(
   return bestLayout;
 }
 
-/** Returns the group of the smallest bubble that contains target, or else of the nearest outline. */
+/**
+ * Returns the group of the label that contains target, or else of the smallest bubble that
+ * contains it, or else of the nearest outline.
+ */
 export function findTappedBubbleGroup<Group>(
   bubbles: readonly Bubble<Group>[],
   target: Point,
 ): Group | undefined {
-  return findMinBy([...bubbles].reverse(), (bubble) =>
+  const labelledBubble = bubbles.find(({ labelBox }) => labelBox && isPointInBox(target, labelBox));
+  const nearestBubble = findMinBy([...bubbles].reverse(), (bubble) =>
     Math.max(0, calculateDistance(bubble, target) - bubble.radius),
-  )?.group;
+  );
+  return (labelledBubble ?? nearestBubble)?.group;
 }

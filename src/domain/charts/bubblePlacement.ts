@@ -8,12 +8,18 @@ import {
   hasBoxOverlap,
   hasCircleBoxOverlap,
   isBoxInside,
+  isBoxOnLine,
 } from './geometry';
 import { LABEL_HEIGHT } from './labelMetrics';
 
 export interface Placement extends Circle {
   /** Null when every position of the label would collide. */
   labelBox: Box | null;
+}
+
+interface PlacementArea {
+  bounds: Box;
+  breakEvenY: number;
 }
 
 const SEARCH_STEP = 8;
@@ -27,17 +33,22 @@ function listCandidates(circle: Circle, bounds: Box): Circle[] {
     .map((offset) => ({ x: x + offset, y, radius }));
 }
 
-/** Returns the positions below, above, right and left of circle, with those that cross lineY last. */
-function listLabelBoxes({ x, y, radius }: Circle, labelWidth: number, lineY: number): Box[] {
+/** Returns the positions below, above, right and left of circle, those on the break-even line last. */
+function listLabelBoxes(
+  { x, y, radius }: Circle,
+  labelWidth: number,
+  { bounds, breakEvenY }: PlacementArea,
+): Box[] {
   const width = labelWidth + 2 * MIN_GAP;
   const offset = radius + MIN_GAP;
+  const centeredLeft = Math.min(Math.max(x - width / 2, bounds.left), bounds.right - width);
   const boxes = [
-    { left: x - width / 2, top: y + offset },
-    { left: x - width / 2, top: y - offset - LABEL_HEIGHT },
+    { left: centeredLeft, top: y + offset },
+    { left: centeredLeft, top: y - offset - LABEL_HEIGHT },
     { left: x + offset, top: y - LABEL_HEIGHT / 2 },
     { left: x - offset - width, top: y - LABEL_HEIGHT / 2 },
   ].map(({ left, top }) => ({ left, top, right: left + width, bottom: top + LABEL_HEIGHT }));
-  const isOnLine = ({ top, bottom }: Box) => top < lineY && lineY < bottom;
+  const isOnLine = (box: Box) => isBoxOnLine(box, breakEvenY);
   return [...boxes.filter((box) => !isOnLine(box)), ...boxes.filter(isOnLine)];
 }
 
@@ -49,27 +60,28 @@ export function findPlacement(
   circle: Circle,
   labelWidth: number,
   placements: readonly Placement[],
-  { bounds, breakEvenY }: { bounds: Box; breakEvenY: number },
+  area: PlacementArea,
 ): Placement {
   const neighbors = placements.filter(
     ({ y, radius }) =>
       Math.abs(y - circle.y) < radius + circle.radius + 2 * (LABEL_HEIGHT + MIN_GAP),
   );
   const labelBoxes = neighbors.flatMap(({ labelBox }) => labelBox ?? []);
-  const candidates = listCandidates(circle, bounds).filter(
+  const candidates = listCandidates(circle, area.bounds).filter(
     (candidate) => !labelBoxes.some((box) => hasCircleBoxOverlap(candidate, box)),
   );
   const getClearance = (candidate: Circle) =>
     Math.min(...neighbors.map((neighbor) => calculateCircleGap(candidate, neighbor)));
   const isLabelBoxFree = (box: Box) =>
-    isBoxInside(box, bounds) &&
+    isBoxInside(box, area.bounds) &&
     !labelBoxes.some((otherBox) => hasBoxOverlap(box, otherBox)) &&
     !neighbors.some((neighbor) => hasCircleBoxOverlap(neighbor, box));
 
   for (const candidate of candidates) {
-    const labelBox =
-      getClearance(candidate) >= MIN_GAP &&
-      listLabelBoxes(candidate, labelWidth, breakEvenY).find(isLabelBoxFree);
+    if (getClearance(candidate) < MIN_GAP) {
+      continue;
+    }
+    const labelBox = listLabelBoxes(candidate, labelWidth, area).find(isLabelBoxFree);
     if (labelBox) {
       return { ...candidate, labelBox };
     }

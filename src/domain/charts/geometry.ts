@@ -40,6 +40,10 @@ export function calculateDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+export function isPointInBox({ x, y }: Point, box: Box): boolean {
+  return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+}
+
 export function isBoxInside(inner: Box, outer: Box): boolean {
   return (
     inner.left >= outer.left &&
@@ -67,4 +71,27 @@ export function hasCircleBoxOverlap(circle: Circle, box: Box): boolean {
 /** Returns the distance between the outlines of two circles, negative when they overlap. */
 export function calculateCircleGap(first: Circle, second: Circle): number {
   return calculateDistance(first, second) - first.radius - second.radius;
+}
+
+export function isBoxOnLine({ top, bottom }: Box, lineY: number): boolean {
+  return top < lineY && lineY < bottom;
+}
+
+/** Returns the parts of a horizontal line that are outside boxes, which must not overlap. */
+export function splitLineAroundBoxes(
+  [startX, endX]: Interval,
+  lineY: number,
+  boxes: readonly Box[],
+): Interval[] {
+  const crossedBoxes = boxes
+    .filter((box) => isBoxOnLine(box, lineY))
+    .sort((first, second) => first.left - second.left);
+  const segments: Interval[] = [];
+  let segmentStartX = startX;
+  for (const box of crossedBoxes) {
+    segments.push([segmentStartX, box.left]);
+    segmentStartX = box.right;
+  }
+  segments.push([segmentStartX, endX]);
+  return segments.filter(([left, right]) => left < right);
 }

@@ -28,6 +28,9 @@ export const MAX_RADAR_RETURN_RATE = 300;
 export const MAX_HIT_RATE = 100;
 
 const LABEL_GAP = 10;
+/** With fewer spokes, the edges are too steep for a label between the two outer rings. */
+const MIN_SPOKE_COUNT_FOR_INNER_LABEL = 7;
+const SCALE_LABEL_OFFSET = 7;
 
 /** Returns the point at angle whose distance from the centre is fraction of the radius. */
 export function getPolarPoint({ x, y, radius }: Circle, angle: number, fraction: number): Point {
@@ -81,6 +84,18 @@ export function createRadarLayout<Group extends BetTotals>(
     };
   });
   return { size, outerRing, spokes, isPolygon: spokes.length >= 3 };
+}
+
+/** Returns the start of the label of the outer ring, at a position that no ring crosses. */
+export function getScaleLabelPoint({ outerRing, spokes, isPolygon }: RadarLayout<unknown>): Point {
+  if (spokes.length >= MIN_SPOKE_COUNT_FOR_INNER_LABEL) {
+    const { x, y } = getPolarPoint(outerRing, 0, 5 / 6);
+    return { x: x + SCALE_LABEL_OFFSET, y: y + SCALE_LABEL_OFFSET };
+  }
+  // The middle of a polygon's first edge is nearer to the centre than its corners.
+  const angle = isPolygon ? Math.PI / spokes.length : Math.PI / 4;
+  const { x, y } = getPolarPoint(outerRing, angle, isPolygon ? Math.cos(angle) : 1);
+  return { x: x + SCALE_LABEL_OFFSET / 2, y: y - SCALE_LABEL_OFFSET };
 }
 
 /** Returns the group whose spoke points most nearly towards target. */

@@ -3,15 +3,10 @@ import type { Language } from '@/domain/language';
 import type { Amounts } from '@/domain/totals';
 import { STAKE_LIMITS } from '@/domain/validation';
 
-import {
-  createAmountAxis,
-  createLogAmountAxis,
-  createRateAxis,
-  fitTicksToWidth,
-  getPlottedRate,
-} from './axes';
+import { createAmountAxis, createLogAmountAxis, fitTicksToWidth } from './axes';
 import { calculateDistance, type Point, type Size } from './geometry';
 import { calculateYAxisWidth, createPlot, type Plot } from './plot';
+import { createRateAxis, getPlottedRate } from './rateAxis';
 
 export interface RacePoint<Race> extends Point {
   race: Race;
@@ -22,7 +17,7 @@ export interface ScatterLayout<Race> {
   points: RacePoint<Race>[];
 }
 
-/** Keeps the most extreme point off the end of its axis. */
+/** Keeps the largest stake off the end of its axis. */
 const AXIS_MARGIN_FACTOR = 1.04;
 /** A linear axis is unreadable when most points are in this first fraction of it. */
 const CROWDED_AXIS_FRACTION = 0.05;
@@ -45,14 +40,13 @@ export function createScatterLayout<Race extends Amounts>(
   const xAxis = isLogAxis
     ? createLogAmountAxis([STAKE_LIMITS.min, getMaxStake(races)], language)
     : createAmountAxis([0, getMaxStake(races) * AXIS_MARGIN_FACTOR], language);
-  const maxRate = races.reduce((max, race) => Math.max(max, getPlottedRate(race)), 0);
-  const yAxis = createRateAxis([0, maxRate * AXIS_MARGIN_FACTOR]);
+  const yAxis = createRateAxis(races, { startsAtZero: true });
   const xAxisWidth = size.width - calculateYAxisWidth(yAxis);
   const plot = createPlot(size, fitTicksToWidth(xAxis, xAxisWidth), yAxis);
   const points = races.map((race) => ({
     race,
     x: plot.scaleX(isLogAxis ? Math.log10(race.stakeYen) : race.stakeYen),
-    y: plot.scaleY(getPlottedRate(race)),
+    y: plot.scaleY(getPlottedRate(race, yAxis)),
   }));
   return { plot, points };
 }

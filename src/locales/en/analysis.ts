@@ -16,7 +16,7 @@ export const analysis = {
     showMore: 'Show more',
   },
   comparison: {
-    note: 'Among {{subject}} with at least {{minBetCount}} bets.',
+    qualifier: 'Among {{subject}} with {{minBetCount}}+ bets',
     tooFewBets: {
       title: 'Too few bets to compare',
       message: 'A comparison needs two {{subject}} with at least {{minBetCount}} bets each.',
@@ -56,7 +56,7 @@ export const analysis = {
     hitRateScale: 'Hit rate 0–{{maxRate}}%',
     table: 'By bet type',
     jraRate: 'JRA {{jraRate}}',
-    jraNote: 'JRA is the share of each pool that JRA pays back. NAR’s rates differ.',
+    jraNote: 'The JRA figure is the share of the pool that JRA pays back. NAR’s rates differ.',
     insight: {
       loss: '{{betType}} bets cost you {{amount}}',
       gain: '{{betType}} bets earned you {{amount}}',
@@ -66,13 +66,13 @@ export const analysis = {
     },
   },
   efficiency: {
-    details: '{{date}} · {{stake}}\u00a0→\u00a0{{payout}}',
+    amounts: '{{stake}}\u00a0→\u00a0{{payout}}',
     summary: 'Scatter plot of stake against return rate for {{races}}.',
     linearAxis: 'Stake per race (¥)',
     logAxis: 'Stake per race (¥, log scale)',
     table: 'By stake per race',
     rangeBelow: 'Under {{limit}}',
-    range: '{{min}} – {{max}}',
+    range: '{{min}}–{{max}}',
     rangeFrom: '{{min}} or more',
     scope: '{{range}} a race',
     insight: {
@@ -90,10 +90,16 @@ export const analysis = {
     table: 'By course',
     insight: {
       subject: 'courses',
-      largestGain: '{{course}} is your most profitable course',
-      smallestLoss: 'You lost least at {{course}}',
-      largestLoss: '{{course}} cost you the most',
-      smallestGain: 'You earned least at {{course}}',
+      best: {
+        gain: '{{course}} earned you the most',
+        even: 'You broke even at {{course}}',
+        loss: 'You lost least at {{course}}',
+      },
+      worst: {
+        gain: 'You earned least at {{course}}',
+        even: 'You broke even at {{course}}',
+        loss: '{{course}} cost you the most',
+      },
       result: '{{profit}} over {{bets}}, a return rate of {{returnRate}}.',
       allOfProfit:
         '{{profit}} over {{bets}}, but one ticket explains it: the rest returned {{remainingRate}}.',
@@ -110,7 +116,8 @@ export const analysis = {
     summary_one: 'Heatmap of {{count}} course by short, medium and long distance.',
     summary_other: 'Heatmap of {{count}} courses by short, medium and long distance.',
     metric: 'Heatmap value',
-    distanceRanges: { short: '≤1,600 m', medium: '≤2,200 m', long: '2,201 m+' },
+    distanceRanges: { short: '≤1,600 m', medium: '1,601–2,200', long: '>2,200 m' },
+    narrowDistanceRanges: { short: '≤1,600 m', medium: '≤2,200 m', long: '>2,200 m' },
     noBets: 'No bets',
     page: 'Courses {{first}}–{{last}} of {{total}}',
     previousPage: 'Previous courses',
@@ -121,7 +128,7 @@ export const analysis = {
       subject: 'cells',
       best: 'Strongest: {{cell}}',
       worst: 'Weakest: {{cell}}',
-      result: 'It returned {{returnRate}} over {{bets}} ({{profit}}).',
+      result: 'A return rate of {{returnRate}} over {{bets}}\u00a0({{profit}}).',
     },
     withoutDistance: {
       title_one: '{{count, number}} race has no distance',
@@ -136,7 +143,7 @@ export const analysis = {
     hint: 'Tap a surface and a distance to save.',
     skip: 'Skip',
     saved: 'Saved: {{surface}} {{distance}}',
-    saveFailed: 'Could not save the race. Try again.',
+    saveFailed: 'Could not save. Try again.',
     finished: {
       title: 'Every race has a distance',
       message: 'The heatmap now counts all the bets of this period.',

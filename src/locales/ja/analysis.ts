@@ -18,7 +18,7 @@ export const analysis: Translation<typeof english> = {
     showMore: 'もっと見る',
   },
   comparison: {
-    note: '※{{minBetCount}}件以上の{{subject}}で比較',
+    qualifier: '{{minBetCount}}件以上の{{subject}}で比較',
     tooFewBets: {
       title: 'まだ比較できません',
       message: '{{subject}}の比較には、それぞれ{{minBetCount}}件以上の馬券が必要です。',
@@ -31,10 +31,10 @@ export const analysis: Translation<typeof english> = {
   profit: {
     title: '累計収支',
     details: '{{date}} · 当日 {{profit}}',
-    summary: '累計収支の折れ線グラフ。{{dates}}の{{bets}}で、最終収支は{{profit}}です。',
+    summary: '累計収支の折れ線グラフ。{{dates}}の{{bets}}で、最終収支は{{profit}}円です。',
     caption: '全{{bets}} · 回収率{{returnRate}}',
-    bestDay: 'ベストの日',
-    worstDay: 'ワーストの日',
+    bestDay: '最高収支日',
+    worstDay: '最低収支日',
     maxDrawdown: '最大下落幅',
     table: '月別成績',
     orders: { newest: '新しい順', best: '回収率順' },
@@ -42,12 +42,12 @@ export const analysis: Translation<typeof english> = {
     insight: {
       noWin: 'プラスの馬券はありません',
       onlyBet: '唯一の馬券がプラスでした',
-      noProfit: '最高の的中で{{amount}}のプラス',
+      noProfit: '最大の的中で{{amount}}のプラス',
       allOfProfit: '1件の的中でプラス収支に',
       partOfProfit: '利益の{{share}}は1件の的中から',
       result: '{{bets}}で回収率は{{returnRate}}です。',
       withoutWin:
-        '最高の的中を除いた{{bets}}の回収率は{{returnRate}}です（全体は{{overallRate}}）。',
+        '最大の的中を除いた{{bets}}の回収率は{{returnRate}}です（全体は{{overallRate}}）。',
     },
   },
   betTypes: {
@@ -61,12 +61,12 @@ export const analysis: Translation<typeof english> = {
     insight: {
       loss: '{{betType}}で{{amount}}のマイナス',
       gain: '{{betType}}で{{amount}}のプラス',
-      even: '{{betType}}の収支はプラスマイナスゼロ',
+      even: '{{betType}}の収支は±0',
       message: '{{bets}}で回収率は{{returnRate}}でした。JRAの払戻率は{{jraRate}}です。',
     },
   },
   efficiency: {
-    details: '{{date}}\n{{stake}} → {{payout}}',
+    amounts: '{{stake}}\u00a0→\u00a0{{payout}}',
     summary: '{{races}}の購入金額と回収率を示す散布図。',
     linearAxis: '1レースの購入金額（円）',
     logAxis: '1レースの購入金額（円・対数目盛）',
@@ -85,18 +85,23 @@ export const analysis: Translation<typeof english> = {
   courses: {
     details: '購入{{stake}} · {{profit}}',
     summary_other: '{{count}}か所の競馬場の回収率と購入金額を示すバブルチャート。',
-    caption: 'バブルの面積は購入金額の合計',
+    caption: 'バブルの面積は購入金額',
     table: '競馬場別成績',
     insight: {
       subject: '競馬場',
-      largestGain: '最大のプラスは{{course}}',
-      smallestLoss: '最小のマイナスは{{course}}',
-      largestLoss: '最大のマイナスは{{course}}',
-      smallestGain: '最小のプラスは{{course}}',
-      result: '{{bets}}で{{profit}}、回収率は{{returnRate}}です。',
-      allOfProfit:
-        '{{bets}}で{{profit}}。ただし最高の的中1件を除くと回収率は{{remainingRate}}です。',
-      partOfProfit: '{{bets}}で{{profit}}。最高の的中1件を除いても回収率は{{remainingRate}}です。',
+      best: {
+        gain: '一番勝っているのは{{course}}',
+        even: '{{course}}の収支は±0',
+        loss: '負けが一番少ないのは{{course}}',
+      },
+      worst: {
+        gain: '勝ちが一番少ないのは{{course}}',
+        even: '{{course}}の収支は±0',
+        loss: '一番負けているのは{{course}}',
+      },
+      result: '{{bets}}で{{profit}}円（回収率{{returnRate}}）',
+      allOfProfit: '{{bets}}で{{profit}}円。ただし最大の的中を除くと回収率{{remainingRate}}です。',
+      partOfProfit: '{{bets}}で{{profit}}円。最大の的中を除いても回収率{{remainingRate}}です。',
     },
   },
   heatmap: {
@@ -107,7 +112,8 @@ export const analysis: Translation<typeof english> = {
     },
     summary_other: '{{count}}か所の競馬場を短距離・中距離・長距離に分けたヒートマップ。',
     metric: '表示する指標',
-    distanceRanges: { short: '〜1600m', medium: '〜2200m', long: '2201m〜' },
+    distanceRanges: { short: '〜1600m', medium: '1601〜2200m', long: '2201m〜' },
+    narrowDistanceRanges: { short: '〜1600m', medium: '〜2200m', long: '2201m〜' },
     noBets: '購入なし',
     page: '全{{total}}場中 {{first}}〜{{last}}',
     previousPage: '前の競馬場',
@@ -116,13 +122,13 @@ export const analysis: Translation<typeof english> = {
     surfaceTable: '芝・ダート別成績',
     insight: {
       subject: '条件',
-      best: '得意条件は{{cell}}',
-      worst: '苦手条件は{{cell}}',
-      result: '{{bets}}で回収率{{returnRate}}（{{profit}}）',
+      best: 'ベスト：{{cell}}',
+      worst: 'ワースト：{{cell}}',
+      result: '{{bets}} · 回収率{{returnRate}} · {{profit}}',
     },
     withoutDistance: {
-      title_other: '{{count, number}}レースの距離が未入力です',
-      message_other: '入力すると{{bets}}の馬券も集計されます。',
+      title_other: '{{count, number}}レースが距離未入力',
+      message_other: '馬券{{bets}}が未集計です。',
     },
   },
   completeRaces: {
@@ -133,11 +139,11 @@ export const analysis: Translation<typeof english> = {
     saved: '{{surface}}{{distance}}で保存',
     saveFailed: '保存できませんでした。もう一度お試しください。',
     finished: {
-      title: '距離の入力が完了しました',
+      title: 'すべて入力済みです',
       message: 'この期間のすべての馬券がヒートマップに反映されています。',
     },
     skipped: {
-      title: '最後のレースまで進みました',
+      title: 'これで最後です',
       message: 'スキップした{{races}}は、まだヒートマップに反映されていません。',
       review: 'スキップ分を入力',
     },

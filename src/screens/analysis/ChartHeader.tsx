@@ -4,24 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, typography } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { BetCountLink } from './BetCountLink';
 import type { PointValues } from './pointValues';
 import { useShowBets } from './useShowBets';
 
 /** A longer figure is set smaller, so that the title stays readable. */
-const MAX_LARGE_FIGURE_LENGTH = 11;
+const MAX_LARGE_FIGURE_LENGTHS = { narrow: 8, regular: 12 };
 
 /** Shows the selected point above the chart, where no finger covers it, and opens its bets. */
 export function ChartHeader({ values }: { values: PointValues }) {
   const { t } = useTranslation();
   const showBets = useShowBets();
+  const maxLargeFigureLength = MAX_LARGE_FIGURE_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const bets = t('common.betCount', { count: values.betCount });
 
   return (
     <Touchable
       label={t('analysis.showBets', { bets, title: values.scope.label })}
       onPress={() => showBets(values.scope)}
+      style={styles.header}
     >
       <View style={styles.titleRow}>
         <AppText
@@ -34,7 +37,7 @@ export function ChartHeader({ values }: { values: PointValues }) {
           {values.title}
         </AppText>
         <AppText
-          variant={values.figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'largeFigure'}
+          variant={values.figure.length > maxLargeFigureLength ? 'heading' : 'largeFigure'}
           color={values.figureColor}
         >
           {values.figure}
@@ -51,12 +54,12 @@ export function ChartHeader({ values }: { values: PointValues }) {
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: -spacing.xs },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: typography.largeFigure.lineHeight,
-    marginTop: -spacing.xs,
   },
   detailsRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },

@@ -28,7 +28,9 @@ export function ComparisonInsight<Group>({
   return (
     <InsightCard
       insights={describeDifference(comparison.best, comparison.worst)}
-      note={comparison.hasExcludedGroups ? t('analysis.comparison.note', placeholders) : undefined}
+      qualifier={
+        comparison.hasExcludedOutlier ? t('analysis.comparison.qualifier', placeholders) : undefined
+      }
     />
   );
 }

@@ -11,18 +11,28 @@ export interface Insight {
   message: string;
 }
 
-export function InsightCard({ insights, note }: { insights: readonly Insight[]; note?: string }) {
+interface InsightCardProps {
+  insights: readonly Insight[];
+  /** Limits what the insights claim, so it is read before them. */
+  qualifier?: string;
+}
+
+export function InsightCard({ insights, qualifier }: InsightCardProps) {
   return (
     <Card style={styles.card}>
       <IconBadge icon={IconBulb} color={colors.warning} />
       <View style={styles.insights}>
+        {qualifier !== undefined && (
+          <AppText variant="caption" color={colors.warning}>
+            {qualifier}
+          </AppText>
+        )}
         {insights.map(({ title, message }) => (
           <View key={title} accessible>
             <AppText variant="label">{title}</AppText>
             <AppText variant="caption">{message}</AppText>
           </View>
         ))}
-        {note !== undefined && <AppText variant="caption">{note}</AppText>}
       </View>
     </Card>
   );

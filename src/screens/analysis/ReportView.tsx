@@ -18,7 +18,11 @@ interface ReportViewProps<Report> {
   content: ComponentType<{ report: Report }>;
 }
 
-const SKELETON_HEIGHTS = [320, 80, 130];
+const SKELETON_CARDS = [
+  { shape: 'chart', height: 320 },
+  { shape: 'text', height: 80 },
+  { shape: 'text', height: 130 },
+] as const;
 
 function NotEnoughDataState({ icon }: { icon: Icon }) {
   const { t } = useTranslation();
@@ -44,7 +48,7 @@ export function ReportView<Report>({
   return (
     <TabScrollView>
       <View style={styles.cards}>
-        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={query} skeletonCards={SKELETON_CARDS}>
           {(report) =>
             report === null ? <NotEnoughDataState icon={emptyIcon} /> : <Content report={report} />
           }

@@ -6,9 +6,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, getProfitColor, radii, spacing } from '@/constants/theme';
 import { getGroupReturnRate } from '@/domain/analysis/ranking';
 import type { BetFilter } from '@/domain/bet';
-import { BREAK_EVEN_RATE } from '@/domain/charts/axes';
+import { BREAK_EVEN_RATE } from '@/domain/charts/rateAxis';
 import { type BetTotals, calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { useShowBets } from './useShowBets';
 
@@ -22,7 +23,7 @@ export interface RowDescription {
   reference?: string;
 }
 
-const BAR_WIDTH = 56;
+const BAR_WIDTHS = { narrow: 40, regular: 64 };
 /** Puts break-even in the middle of the bar. */
 const MAX_BAR_RATE = 2 * BREAK_EVEN_RATE;
 /** A longer rate takes the width of the bar, so that the title stays readable. */
@@ -38,8 +39,9 @@ export function TotalsRow({
   const { t } = useTranslation();
   const figures = useAnalysisLabels().formatTotals(totals);
   const showBets = useShowBets();
+  const barWidth = BAR_WIDTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const color = getProfitColor(calculateProfit(totals));
-  const fillWidth = Math.min(getGroupReturnRate(totals) / MAX_BAR_RATE, 1) * BAR_WIDTH;
+  const fillWidth = Math.min(getGroupReturnRate(totals) / MAX_BAR_RATE, 1) * barWidth;
   const hasBar = figures.returnRate.length <= MAX_RATE_LENGTH_WITH_BAR;
   const label = t('analysis.table.rowLabel', { title, ...figures });
 
@@ -54,7 +56,7 @@ export function TotalsRow({
           {title}
         </AppText>
         {hasBar && (
-          <View style={styles.bar}>
+          <View style={[styles.bar, { width: barWidth }]}>
             <View style={[styles.fill, { width: fillWidth, backgroundColor: color }]} />
             <View style={styles.breakEvenMark} />
           </View>
@@ -79,7 +81,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   bar: {
     justifyContent: 'center',
-    width: BAR_WIDTH,
     borderRadius: radii.pill,
     backgroundColor: colors.secondaryButton,
   },

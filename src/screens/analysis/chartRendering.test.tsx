@@ -25,6 +25,28 @@ function getSpokeAngle({ props: { x1, y1, x2, y2 } }) {
   return Math.round((Math.atan2(x1 - x2, y2 - y1) * 180) / Math.PI + 360) % 360;
 }
 
+/** Returns the numbers and strings that chart passes to react-native-svg's native views. */
+function listNativeSvgValues(chart) {
+  return chart
+    .findAll(({ type }) => typeof type === 'string' && type.startsWith('RNSVG'))
+    .flatMap(({ props }) => Object.values(props).flat())
+    .filter((value) => typeof value === 'number' || typeof value === 'string');
+}
+
+describe.each([
+  ['broke even', 100],
+  ['paid ¥1,000,000,000', 1_000_000_000],
+])('with one ¥100 bet that %s', (_, payoutYen) => {
+  it.each(['Profit', 'Bet types', 'Efficiency', 'Courses'])(
+    'passes only finite coordinates to the native views of %s',
+    async (viewTitle) => {
+      await renderAnalysis(viewTitle, [{ stakeYen: 100, payoutYen }]);
+
+      expect(listNativeSvgValues(await drawChart()).join(' ')).not.toMatch(/NaN|Infinity/);
+    },
+  );
+});
+
 it.each(['Profit', 'Efficiency'])('draws 200 days in %s with two paths', async (viewTitle) => {
   await renderAnalysis(viewTitle, createDailyBets(200));
 
@@ -57,7 +79,7 @@ it.each([
 
 it.each([
   ['Profit', ['0', '500', '1k', '1.5k'], '0'],
-  ['Efficiency', ['0%', '100%', '200%', '300%'], '100%'],
+  ['Efficiency', ['0%', '50%', '100%', '150%', '200%', '250%'], '100%'],
   ['Courses', ['50%', '100%', '150%', '200%', '250%'], '100%'],
 ])('dashes only the break-even line in %s', async (viewTitle, lineLabels, expectedLabel) => {
   await renderAnalysis(viewTitle, [{ payoutYen: 2500 }]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findChartHeader, renderAnalysis } from '@test/screens/analysisActions';
-import { pressButton } from '@test/screens/userActions';
+import { fillField, openTab, pickDate, pressButton, selectOption } from '@test/screens/userActions';
 
 // The two bets differ in every grouping: month, bet type, stake band, course, distance and surface.
 const BETS = [
@@ -49,4 +49,56 @@ it('lists every bet again when the filter is removed', async () => {
   await pressButton(user, /^Remove.*Tokyo/);
 
   expect(await screen.findByRole('button', { name: /^Arima Kinen,/ })).toBeOnTheScreen();
+});
+
+it('opens the bets from the peak to the trough of the maximum drawdown', async () => {
+  const { user } = await renderAnalysis('Profit', [
+    { race: { date: '2026-12-05' }, payoutYen: 5000 },
+    { race: { date: '2026-12-06' } },
+    { race: { date: '2026-12-12' } },
+    { race: { date: '2026-12-13' }, payoutYen: 1500 },
+  ]);
+
+  await pressButton(user, /^Max drawdown ¥2,000/);
+
+  expect(await screen.findByLabelText('Bets 2')).toBeOnTheScreen();
+});
+
+it.each([
+  ['December 2026', 'Profit'],
+  ['Win', 'Bet types'],
+  ['¥1,000–¥2,900', 'Efficiency'],
+  ['Nakayama', 'Courses'],
+  ['Medium', 'Heatmap'],
+])(
+  'keeps the row "%s" in %s within a custom period that cuts a month',
+  async (rowTitle, viewTitle) => {
+    const dates = ['2026-12-05', '2026-12-12', '2026-12-13', '2026-12-20'];
+    const { user } = await renderAnalysis(
+      viewTitle,
+      dates.map((date) => ({ race: { date } })),
+    );
+    await selectOption(user, 'Custom');
+    await pickDate(user, 'From', '2026-12-12');
+    await pickDate(user, 'To', '2026-12-13');
+    await pressButton(user, 'Apply');
+
+    await pressButton(user, new RegExp(`^${rowTitle}, 2 bets`));
+
+    expect(await screen.findByLabelText('Bets 2')).toBeOnTheScreen();
+  },
+);
+
+it('replaces the bet type and search that the Bets list had before', async () => {
+  const { user } = await renderAnalysis('Courses', BETS);
+  await openTab(user, 'Bets');
+  await pressButton(user, /^Bet type:/);
+  await selectOption(user, 'Win');
+  await pressButton(user, 'Search');
+  await fillField(user, 'Search races and notes', 'Arima');
+  await openTab(user, 'Analysis');
+
+  await pressButton(user, /^Tokyo,/);
+
+  await expectOnlyRace('February Stakes');
 });

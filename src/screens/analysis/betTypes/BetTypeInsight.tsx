@@ -2,28 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { GroupTotals } from '@/database/totalsQueries';
 import { JRA_PAYOUT_RATES } from '@/domain/analysis/payoutRates';
+import { getOutcome } from '@/domain/analysis/ranking';
 import { formatRate } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import { InsightCard } from '@/screens/analysis/InsightCard';
 
-function getOutcome(profitYen: number) {
-  if (profitYen === 0) {
-    return 'even';
-  }
-  return profitYen > 0 ? 'gain' : 'loss';
-}
-
 export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
-  const profitYen = calculateProfit(group);
 
-  const title = t(`analysis.betTypes.insight.${getOutcome(profitYen)}`, {
+  const title = t(`analysis.betTypes.insight.${getOutcome(group)}`, {
     betType: t(`common.betTypes.${group.betType}`),
-    amount: formatYen(Math.abs(profitYen)),
+    amount: formatYen(Math.abs(calculateProfit(group))),
   });
   const message = t('analysis.betTypes.insight.message', {
     ...formatTotals(group),

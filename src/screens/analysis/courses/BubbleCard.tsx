@@ -4,7 +4,7 @@ import { BubbleChart } from '@/components/charts/BubbleChart';
 import { useSelection } from '@/components/charts/useSelection';
 import { AppText } from '@/components/ui/AppText';
 import type { CourseReport } from '@/database/analysisReports';
-import { isAboveRateAxis } from '@/domain/charts/axes';
+import { isAboveRateAxis } from '@/domain/charts/rateAxis';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
 import { ChartCard, DEFAULT_CHART_HEIGHT } from '@/screens/analysis/ChartCard';

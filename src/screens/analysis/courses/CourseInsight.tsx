@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CourseReport } from '@/database/analysisReports';
 import type { GroupTotals } from '@/database/totalsQueries';
-import { calculateProfit } from '@/domain/totals';
+import { getOutcome } from '@/domain/analysis/ranking';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
 import { ComparisonInsight } from '@/screens/analysis/ComparisonInsight';
 import type { Insight } from '@/screens/analysis/InsightCard';
@@ -11,8 +11,13 @@ export function CourseInsight({ report: { comparison, bestWinImpact } }: { repor
   const { t } = useTranslation();
   const { getCourseLabel, formatTotals } = useAnalysisLabels();
 
+  function getTitle(course: GroupTotals<'course'>, rank: 'best' | 'worst'): string {
+    return t(`analysis.courses.insight.${rank}.${getOutcome(course)}`, {
+      course: getCourseLabel(course.courseId),
+    });
+  }
+
   function describeBestCourse(best: GroupTotals<'course'>): Insight {
-    const outcome = calculateProfit(best) > 0 ? 'largestGain' : 'smallestLoss';
     const message =
       bestWinImpact?.kind === 'allOfProfit' || bestWinImpact?.kind === 'partOfProfit'
         ? t(`analysis.courses.insight.${bestWinImpact.kind}`, {
@@ -20,16 +25,12 @@ export function CourseInsight({ report: { comparison, bestWinImpact } }: { repor
             remainingRate: formatTotals(bestWinImpact.remainingTotals).returnRate,
           })
         : t('analysis.courses.insight.result', formatTotals(best));
-    return {
-      title: t(`analysis.courses.insight.${outcome}`, { course: getCourseLabel(best.courseId) }),
-      message,
-    };
+    return { title: getTitle(best, 'best'), message };
   }
 
   function describeWorstCourse(worst: GroupTotals<'course'>): Insight {
-    const outcome = calculateProfit(worst) < 0 ? 'largestLoss' : 'smallestGain';
     return {
-      title: t(`analysis.courses.insight.${outcome}`, { course: getCourseLabel(worst.courseId) }),
+      title: getTitle(worst, 'worst'),
       message: t('analysis.courses.insight.result', formatTotals(worst)),
     };
   }

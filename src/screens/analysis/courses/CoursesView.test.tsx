@@ -30,7 +30,7 @@ it('summarises the bubbles for a screen reader', async () => {
 });
 
 it.each([
-  [500, 'Tokyo is your most profitable course'],
+  [500, 'Tokyo earned you the most'],
   [500, 'Nakayama cost you the most'],
   [500, '+14,500 over 10 bets, but one ticket explains it: the rest returned 50.0%.'],
   [1200, '+20,800 over 10 bets, and still 120.0% without your biggest win there.'],
@@ -50,4 +50,25 @@ it('calls no course profitable when every course lost', async () => {
   ]);
 
   expect(await screen.findByText('You lost least at Nakayama')).toBeOnTheScreen();
+});
+
+it.each([
+  ['best', 0],
+  ['worst', 2000],
+])('says that the %s course broke even when its profit is 0', async (_, tokyoPayoutYen) => {
+  await renderAnalysis('Courses', [
+    ...repeatBet(10, { payoutYen: 1000 }),
+    ...repeatBet(10, { raceId: TOKYO_RACE_ID, payoutYen: tokyoPayoutYen }),
+  ]);
+
+  expect(await screen.findByText('You broke even at Nakayama')).toBeOnTheScreen();
+});
+
+it('limits its claim when a course with too few bets earned more than the best one', async () => {
+  await renderAnalysis('Courses', [
+    ...createBets({ otherTokyoPayoutYen: 0 }),
+    { race: { courseId: 'kyoto' }, payoutYen: 5_000_000 },
+  ]);
+
+  expect(await screen.findByText('Among courses with 10+ bets')).toBeOnTheScreen();
 });

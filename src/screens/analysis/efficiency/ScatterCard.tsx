@@ -6,11 +6,12 @@ import { useSelection } from '@/components/charts/useSelection';
 import { LoadFailure } from '@/components/LoadFailure';
 import { AppText } from '@/components/ui/AppText';
 import type { EfficiencyReport } from '@/database/analysisReports';
-import { isAboveRateAxis } from '@/domain/charts/axes';
+import { isAboveRateAxis } from '@/domain/charts/rateAxis';
 import { needsLogStakeAxis } from '@/domain/charts/scatterLayout';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
 import { useRaceByKey } from '@/hooks/useAnalysisReports';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
 import { ChartCard } from '@/screens/analysis/ChartCard';
 import { getReturnRateValues } from '@/screens/analysis/pointValues';
@@ -36,6 +37,8 @@ export function ScatterCard({
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
+  // Details that wrapped for only some races would move the chart between taps.
+  const detailSeparator = useIsNarrowWindow() ? '\n' : ' · ';
   const selection = useSelection(races, ({ raceKey }) => raceKey, latestTotals);
   const raceQuery = useRaceByKey(selection.item.raceKey);
   const race = raceQuery.data ?? latestRace;
@@ -47,10 +50,10 @@ export function ScatterCard({
     <ChartCard
       values={{
         title: race.name[language],
-        details: t('analysis.efficiency.details', {
-          date: formatDate(race.date, 'yearMonthDay'),
-          ...formatTotals(selection.item),
-        }),
+        details: [
+          formatDate(race.date, 'yearMonthDay'),
+          t('analysis.efficiency.amounts', formatTotals(selection.item)),
+        ].join(detailSeparator),
         scope: { label: race.name[language], filter: { raceId: race.id } },
         ...getReturnRateValues(selection.item),
       }}

@@ -9,7 +9,12 @@ import { useSelection } from '@/components/charts/useSelection';
 import { Card } from '@/components/ui/Card';
 import { colors, spacing } from '@/constants/theme';
 import type { HeatmapReport } from '@/database/analysisReports';
-import { getCellKey, getHeatmapPage, type HeatmapCell } from '@/domain/analysis/heatmap';
+import {
+  findDefaultCell,
+  getCellKey,
+  getHeatmapPage,
+  type HeatmapCell,
+} from '@/domain/analysis/heatmap';
 import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
 import { ChartHeader } from '@/screens/analysis/ChartHeader';
 import { getReturnRateValues } from '@/screens/analysis/pointValues';
@@ -34,6 +39,12 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
   const title = getCellLabel(selection.item);
   const figures = formatTotals(selection.item);
 
+  function selectPage(nextPageIndex: number) {
+    const { startRowIndex } = getHeatmapPage(rows.length, nextPageIndex);
+    setPageIndex(nextPageIndex);
+    selection.selectItem(findDefaultCell(rows.slice(startRowIndex)));
+  }
+
   return (
     <Card style={styles.card}>
       <ChartHeader
@@ -54,7 +65,7 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
       />
       <HeatmapLegend metric={metric} />
       {rows.length > pageRows.length && (
-        <CoursePager page={page} courseCount={rows.length} onSelectPage={setPageIndex} />
+        <CoursePager page={page} courseCount={rows.length} onSelectPage={selectPage} />
       )}
     </Card>
   );

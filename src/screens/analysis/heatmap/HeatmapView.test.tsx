@@ -12,8 +12,8 @@ function findCell(title) {
   return screen.findByRole('radio', { name: new RegExp(`^${title},`) });
 }
 
-async function findCellText(title) {
-  return (await findCell(title)).findByType(SvgText).props.children;
+async function findCellTexts(title) {
+  return (await findCell(title)).findAllByType(SvgText).map((text) => text.props.children);
 }
 
 it('acceptance 7: bets at 1,400 m and 2,400 m colour the short and long cells and leave the medium cell grey', async () => {
@@ -24,10 +24,16 @@ it('acceptance 7: bets at 1,400 m and 2,400 m colour the short and long cells an
   expect(await findCell('Tokyo · Long')).toHaveStyle({ backgroundColor: 'rgba(184, 62, 58, 1)' });
 });
 
+it('shows the number of bets behind the rate of a cell', async () => {
+  await renderAnalysis('Heatmap', repeatBet(3, SHORT_BET));
+
+  expect(await findCellTexts('Tokyo · Short')).toEqual(['250.0%', '3 bets']);
+});
+
 it('shows "—" in a cell with no stake', async () => {
   await renderAnalysis('Heatmap', [SHORT_BET]);
 
-  expect(await findCellText('Tokyo · Medium')).toBe('—');
+  expect(await findCellTexts('Tokyo · Medium')).toEqual(['—']);
 });
 
 it('shows the values of a pressed cell in the header', async () => {
@@ -43,7 +49,7 @@ it('switches the cells to the hit rate', async () => {
 
   await selectOption(user, 'Hit rate');
 
-  expect(await findCellText('Tokyo · Short')).toBe('100.0%');
+  expect(await findCellTexts('Tokyo · Short')).toEqual(['100.0%', '1 bet']);
 });
 
 it.each(['Strongest: Tokyo · Short', 'Weakest: Tokyo · Long'])(
@@ -65,14 +71,21 @@ it('counts the bets on races with no distance in a note', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the courses with smaller stakes on the next page', async () => {
-  const bets = RACECOURSES.slice(0, 8).map(({ id }, index) => ({
-    race: { courseId: id },
-    stakeYen: 100 * (index + 1),
-  }));
-  const { user } = await renderAnalysis('Heatmap', bets);
+describe('on the second page of eight courses', () => {
+  beforeEach(async () => {
+    const bets = RACECOURSES.slice(0, 8).map(({ id }, index) => ({
+      race: { courseId: id },
+      stakeYen: 100 * (index + 1),
+    }));
+    const { user } = await renderAnalysis('Heatmap', bets);
+    await pressButton(user, 'Next courses');
+  });
 
-  await pressButton(user, 'Next courses');
+  it('shows the course with the smallest stake', async () => {
+    expect(await findCell('Sapporo · Medium')).toBeOnTheScreen();
+  });
 
-  expect(await findCell('Sapporo · Medium')).toBeOnTheScreen();
+  it('selects a cell of the first visible course', async () => {
+    expect(await findCell('Nakayama · Medium')).toBeChecked();
+  });
 });

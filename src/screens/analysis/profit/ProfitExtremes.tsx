@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { FigureRow } from '@/components/ui/FigureRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { getProfitColor, spacing } from '@/constants/theme';
 import type { ProfitReport } from '@/database/analysisReports';
@@ -12,17 +11,34 @@ import type { DateRange } from '@/domain/dates';
 import { formatProfit } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { BetCountLink } from '@/screens/analysis/BetCountLink';
 import { useShowBets } from '@/screens/analysis/useShowBets';
 
 import { useDateScope } from './useDateScope';
 
-interface ExtremeFigureProps {
+interface FigureProps {
   label: string;
   value: string;
   color?: string;
+}
+
+interface ExtremeFigureProps extends FigureProps {
   betCount: number;
   dateRange: DateRange;
+}
+
+function Figure({ label, value, color }: FigureProps) {
+  const isNarrow = useIsNarrowWindow();
+
+  return (
+    <View style={styles.figure}>
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant={isNarrow ? 'smallFigure' : 'figure'} color={color}>
+        {value}
+      </AppText>
+    </View>
+  );
 }
 
 function ExtremeFigure({ label, value, color, betCount, dateRange }: ExtremeFigureProps) {
@@ -36,10 +52,7 @@ function ExtremeFigure({ label, value, color, betCount, dateRange }: ExtremeFigu
       onPress={() => showBets(scope)}
       style={styles.figure}
     >
-      <AppText variant="caption">{label}</AppText>
-      <AppText variant="figure" color={color}>
-        {value}
-      </AppText>
+      <Figure label={label} value={value} color={color} />
       <BetCountLink betCount={betCount} />
     </Touchable>
   );
@@ -77,7 +90,7 @@ export function ProfitExtremes({
           dateRange={maxDrawdown.dateRange}
         />
       ) : (
-        <FigureRow figures={[{ label: t('analysis.profit.maxDrawdown'), value: formatYen(0) }]} />
+        <Figure label={t('analysis.profit.maxDrawdown')} value={formatYen(0)} />
       )}
     </Card>
   );
