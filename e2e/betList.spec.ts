@@ -34,6 +34,15 @@ test('the list keeps its scroll position after an edit on its last page', async 
   await expect(page.getByLabel('Bets 131')).toBeAttached();
 });
 
+test('the list keeps its scroll position during a visit to another tab', async ({ app, page }) => {
+  await scrollToOldestBet(page);
+
+  await app.tapControl('Settings', 'tab');
+  await app.tapControl('Bets', 'tab');
+
+  await expect(page.getByRole('button', OLDEST_ROW)).toBeInViewport();
+});
+
 test('a tap on the selected tab scrolls to the top', async ({ app, page }) => {
   await scrollToOldestBet(page);
 

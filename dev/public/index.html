@@ -32,6 +32,12 @@
         touch-action: pan-y !important;
       }
 
+      /* On a phone, a covered screen keeps its layout, and so a list keeps its scroll position. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* A phone draws no focus ring inside a text field. */
       input,
       textarea {
