@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { IsoDate } from '@/domain/dates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
@@ -59,5 +59,5 @@ export function DateField({ label, date, onChange, trailing }: DateFieldProps) {
 const styles = StyleSheet.create({
   frame: { paddingRight: 5 },
   button: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
-  date: { flex: 1 },
+  date: { flex: 1, paddingVertical: spacing.xs },
 });

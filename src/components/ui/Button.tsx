@@ -1,10 +1,20 @@
 import type { Icon } from '@tabler/icons-react-native';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import {
+  ActivityIndicator,
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const ICON_SIZE = 20;
 
 const VARIANT_COLORS = {
   primary: { backgroundColor: colors.accent, textColor: colors.inverseText },
@@ -19,6 +29,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'compact';
+  /** Omitted when label does not fit beside it on one line. */
   icon?: Icon;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and ignores presses. */
@@ -37,6 +48,14 @@ export function Button({
   style,
 }: ButtonProps) {
   const { backgroundColor, textColor } = VARIANT_COLORS[variant];
+  const [hasRoomForIcon, setHasRoomForIcon] = useState(true);
+
+  function handleLabelLayout(event: LayoutChangeEvent) {
+    const hasWrappedBelowIcon = event.nativeEvent.layout.y > ICON_SIZE;
+    if (hasWrappedBelowIcon) {
+      setHasRoomForIcon(false);
+    }
+  }
 
   return (
     <Touchable
@@ -47,15 +66,16 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor }, isBusy && styles.busy, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={textColor} />}
-      {!isBusy && ButtonIcon && (
+      {!isBusy && hasRoomForIcon && ButtonIcon && (
         <View>
-          <ButtonIcon size={20} color={textColor} />
+          <ButtonIcon size={ICON_SIZE} color={textColor} />
         </View>
       )}
       <AppText
         variant={size === 'regular' ? 'heading' : 'label'}
         color={textColor}
         align="center"
+        onLayout={handleLabelLayout}
         style={styles.label}
       >
         {label}
@@ -67,7 +87,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
-    // A label that does not fit beside the icon moves below it, so that both stay centred.
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',

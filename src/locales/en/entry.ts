@@ -11,7 +11,7 @@ export const entry = {
     title: 'Choose a race',
     date: 'Race date',
     today: 'Today',
-    notListedHint: 'Enter any other race yourself',
+    notListedHint: 'Enter any other race',
     latestRaceDay: 'Latest race day: {{date}}',
     noRaces: {
       title: 'No graded races',

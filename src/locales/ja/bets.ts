@@ -5,8 +5,8 @@ export const bets: Translation<typeof english> = {
   home: {
     currency: '円',
     add: '記録する',
-    import: '取り込み',
-    export: '書き出し',
+    import: '取り込む',
+    export: '書き出す',
     latestBets: '最近の馬券',
     seeAll: 'すべて見る',
   },
@@ -21,12 +21,12 @@ export const bets: Translation<typeof english> = {
   },
   emptyPeriod: {
     title: 'この期間の記録なし',
-    message: '期間を広げると、ほかの馬券が表示されます。',
+    message: '期間を広げると、\nほかの馬券が表示されます。',
     showAllTime: '全期間を表示',
   },
   noMatch: {
     title: '該当する馬券なし',
-    message: 'キーワードや式別、期間を変えてみてください。',
+    message: 'キーワードや式別、期間を\n変えてみてください。',
     clearFilters: '絞り込みを解除',
   },
 };

@@ -21,7 +21,7 @@ export const common: Translation<typeof english> = {
   messageWithAction: '{{message}}、「{{action}}」ボタンがあります',
   loading: '読み込み中',
   loadFailed: {
-    title: '記録を読み込めませんでした',
+    title: '読み込めませんでした',
     message: 'データは変更されていません。再試行するか、アプリを再起動してください。',
   },
   betCount_other: '{{count, number}}件',
@@ -57,7 +57,7 @@ export const common: Translation<typeof english> = {
     startDate: '開始日',
     endDate: '終了日',
     presets: 'よく使う期間',
-    lastWeek: '過去7日間',
+    lastWeek: '直近7日',
     lastMonth: '先月',
     lastYear: '昨年',
     apply: '適用',
