@@ -8,10 +8,14 @@ import type { Refusal } from './refusal';
 const MAX_ROW_COUNT = 200_000;
 /** The number of characters that are parsed between two progress reports. */
 const CHUNK_LENGTH = 50_000;
+const LONE_CARRIAGE_RETURN_PATTERN = /\r(?!\n)/g;
 
-/** Papa Parse accepts one line ending a file, and merges the rows that end in another. */
+/**
+ * Makes every row end in LF, because Papa Parse accepts one line ending a file. The CR of a CRLF
+ * stays in the last cell, which is trimmed like any other, so a usual file is not copied.
+ */
 export function normalizeLineEndings(text: string): string {
-  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').trimEnd();
+  return text.replace(LONE_CARRIAGE_RETURN_PATTERN, '\n').trimEnd();
 }
 
 /**

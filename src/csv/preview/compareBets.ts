@@ -112,6 +112,9 @@ export function compareBets(rows: readonly ImportBet[], bets: readonly ImportBet
   }
 
   const duplicates = takeDuplicates(EVIDENCE.sameNote).concat(takeDuplicates(EVIDENCE.sameRefund));
+  if (unpairedRows.size === 0) {
+    return { duplicatePairs: duplicates, resultPairs: [] };
+  }
   const results = takeResults(EVIDENCE.sameNote).concat(takeResults(EVIDENCE.sameRefund));
   const duplicatePairs = duplicates.concat(takeDuplicates(EVIDENCE.none));
   const resultPairs = results.concat(takeResults(EVIDENCE.none)).map(toResultPair);

@@ -3,7 +3,7 @@ import type { IsoDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
-import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
+import { completeRaceDetails, findSameRace, getTypedName } from '@/domain/raceIdentity';
 
 import { addImportRace, type ImportBet, type ImportRace, type RacesByDate } from './importRecords';
 
@@ -26,6 +26,12 @@ function createDistinctnessCheck(file: TicketFile) {
   };
 }
 
+/** A race with no name can match only its number. This spares most races the comparison of names. */
+function mayBeKnown(fileRace: RaceDetails, races: ImportRace[]): boolean {
+  const { raceNumber } = fileRace;
+  return getTypedName(fileRace) !== '' || races.some((race) => race.raceNumber === raceNumber);
+}
+
 /** A master race takes only a number that it lacks. */
 function completeRace(race: ImportRace, fileRace: RaceDetails): void {
   if (race.source === 'master') {
@@ -45,7 +51,8 @@ export async function matchRaces(
   const matches = new Map<RaceDetails, ImportRace>();
 
   function findOrAddRace(fileRace: RaceDetails): ImportRace {
-    const race = findSameRace(fileRace, racesByDate.get(fileRace.date) ?? []);
+    const races = racesByDate.get(fileRace.date) ?? [];
+    const race = mayBeKnown(fileRace, races) && findSameRace(fileRace, races);
     if (race && (race.raceNumber === fileRace.raceNumber || !areDistinct(fileRace, race))) {
       completeRace(race, fileRace);
       return race;

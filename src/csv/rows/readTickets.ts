@@ -47,7 +47,9 @@ async function readRows(
   const races: RaceDetails[] = [];
   const invalidRows: InvalidRow[] = [];
   const headerRowNumbers: number[] = [];
+  const columnCount = header.cells.length;
   let rowNumber = 0;
+  let lastRace: RaceDetails | undefined;
 
   function rejectRow(cells: readonly string[], { column, reason }: CellError, value: string) {
     if (isIgnoredRow(cells, rowNumber, header)) {
@@ -62,19 +64,20 @@ async function readRows(
 
   function readRow(cells: readonly string[]) {
     rowNumber += 1;
-    const splitValue = cells.length > header.cells.length && findSplitValue(cells, header);
+    const splitValue = cells.length > columnCount && findSplitValue(cells, header);
     if (splitValue) {
       rejectRow(cells, { column: splitValue.column, reason: 'extraCells' }, splitValue.text);
       return;
     }
     const ticket = readTicket(cells);
-    if (ticket.isValid) {
-      tickets.push(ticket.value);
-      if (ticket.value.race !== races[races.length - 1]) {
-        races.push(ticket.value.race);
-      }
-    } else {
+    if ('reason' in ticket) {
       rejectRow(cells, ticket, getCell(cells, indexes[ticket.column]));
+      return;
+    }
+    tickets.push(ticket);
+    if (ticket.race !== lastRace) {
+      lastRace = ticket.race;
+      races.push(lastRace);
     }
   }
 

@@ -7,7 +7,13 @@ import { parseNote } from '@/domain/validation';
 
 import { createAmountsReader, type TicketAmounts } from './amountCells';
 import { parseBetType } from './betTypeCell';
-import { type CellResult, createCellReader, getCell, type RowReader } from './cellReader';
+import {
+  type CellError,
+  type CellResult,
+  createCellReader,
+  getCell,
+  type RowReader,
+} from './cellReader';
 import { memoizeReader } from './memoizeReader';
 import { createRaceComparator, createRaceReader } from './raceReader';
 
@@ -40,7 +46,7 @@ function createTypeAndNoteReader(
 export function createTicketReader(
   indexes: ColumnIndexes,
   readDate: RowReader<IsoDate>,
-): RowReader<Ticket> {
+): (cells: readonly string[]) => Ticket | CellError {
   const readRace = createRaceReader(indexes, readDate);
   const readAmounts = createAmountsReader(indexes);
   const readTypeAndNote = createTypeAndNoteReader(indexes);
@@ -66,9 +72,6 @@ export function createTicketReader(
     }
     const { betType, note } = typeAndNote.value;
     const { stakeYen, payoutYen, refundYen } = amounts.value;
-    return {
-      isValid: true,
-      value: { race: race.value, betType, stakeYen, payoutYen, refundYen, note },
-    };
+    return { race: race.value, betType, stakeYen, payoutYen, refundYen, note };
   };
 }
