@@ -48,6 +48,15 @@ it('says that there is nothing to export in an empty account', async () => {
   expect(await screen.findByText('There are no bets to export yet')).toBeOnTheScreen();
 });
 
+it('reports no failure when only the date of the export cannot be stored', async () => {
+  const { user, database } = await renderSettings();
+  await database.runQuery((connection) => connection.execAsync('PRAGMA query_only = ON'));
+
+  await pressButton(user, /^Export CSV/);
+
+  expect(screen.queryByText(/^Could not export/)).not.toBeOnTheScreen();
+});
+
 describe('a failed export', () => {
   async function failExport() {
     const { user, services } = await renderSettings();

@@ -17,11 +17,8 @@ const PENDING_BETS = {
 
 async function pickFiles({ app, page, t }: ScenarioContext, files: Record<string, FileContent>) {
   await app.tapControl(t('common.tabs.Settings'), 'tab');
-  const chooser = page.waitForEvent('filechooser');
-  await app.tapControl(new RegExp(t('account.settings.importSources')));
-  await (
-    await chooser
-  ).setFiles(
+  await app.pickFiles(
+    new RegExp(t('account.settings.importSources')),
     Object.entries(files).map(([name, content]) => ({
       name,
       mimeType: 'text/csv',
@@ -114,6 +111,19 @@ defineScenario('import-results-answered', PENDING_BETS, async (context) => {
   await context.app.tapControl(context.t('csv.results.same'));
   await context.page.getByLabel(context.t('csv.results.answer')).scrollIntoViewIfNeeded();
 });
+
+defineScenario('import-results-after-refund', EMPTY_ACCOUNT, (context) =>
+  previewFiles(context, {
+    ...JRA_SUNDAY,
+    'morning.csv': createCsv('2026-12-27,阪神,7,単勝,700,0,13', '2026-12-27,阪神,7,ワイド,600,0,'),
+  }),
+);
+
+defineScenario('import-refund-only', EMPTY_ACCOUNT, (context) =>
+  previewFiles(context, {
+    'tohyo.csv': `${JRA_HEADER}\n20261227,0001,01,阪神,日,7,単勝,13,700,返還13,―,0,700`,
+  }),
+);
 
 defineScenario('import-refused', EMPTY_ACCOUNT, async (context) => {
   await pickFiles(context, { 'keiba-2026.xlsx': WORKBOOK });

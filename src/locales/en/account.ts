@@ -104,8 +104,7 @@ export const account = {
   },
   pendingDeletion: {
     title: 'Deletion did not finish',
-    message:
-      'You asked to delete an account, but no confirmation arrived. Finishing erases its records.',
+    message: 'No confirmation arrived from the server. Finishing erases the account’s records.',
     unlock: 'Unlock to export',
     finish: 'Finish deleting',
     keep: 'Do not delete now',

@@ -39,13 +39,16 @@ export function ImportDone({ changes }: { changes: ImportChanges }) {
           <AddedFigures amounts={changes.addedAmounts} />
         </Card>
       }
-    >
-      <Button label={t('csv.done.viewBets')} onPress={showBets} />
-      <Button
-        label={t('common.actions.done')}
-        variant="secondary"
-        onPress={() => navigation.goBack()}
-      />
-    </ImportStatus>
+      buttons={
+        <>
+          <Button label={t('csv.done.viewBets')} onPress={showBets} />
+          <Button
+            label={t('common.actions.done')}
+            variant="secondary"
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    />
   );
 }

@@ -15,8 +15,7 @@ export function ImportFailure({ onRetry }: { onRetry: () => void }) {
       color={colors.loss}
       title={t('csv.failed.title')}
       message={t('csv.failed.message')}
-    >
-      <Button label={t('common.actions.retry')} onPress={onRetry} />
-    </ImportStatus>
+      buttons={<Button label={t('common.actions.retry')} onPress={onRetry} />}
+    />
   );
 }

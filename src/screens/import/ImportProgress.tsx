@@ -48,6 +48,7 @@ export function ImportProgress({ stage, progress, onCancel }: ImportProgressProp
           style={styles.percentage}
         >{`${percentage}%`}</AppText>
       </View>
+      {/* In the card and not at the bottom, so that a double tap on Import cannot cancel it. */}
       <Button label={t('common.actions.cancel')} variant="secondary" onPress={onCancel} />
     </ImportStatus>
   );

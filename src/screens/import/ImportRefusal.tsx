@@ -34,8 +34,7 @@ export function ImportRefusal({ refusedFiles }: { refusedFiles: RefusedFile[] })
           ))}
         </ListCard>
       }
-    >
-      <Button label={t('csv.files.chooseAnother')} onPress={pickFiles} />
-    </ImportStatus>
+      buttons={<Button label={t('csv.files.chooseAnother')} onPress={pickFiles} />}
+    />
   );
 }

@@ -1,26 +1,30 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ImportStatusProps extends ComponentProps<typeof EmptyState> {
   /** Shown below the card. */
   details?: ReactNode;
+  /** Shown at the bottom of the screen, like the buttons of the preview. */
+  buttons?: ReactNode;
 }
 
 /** A status card in a scroll view. A screen reader announces its title. */
-export function ImportStatus({ details, ...cardProps }: ImportStatusProps) {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.screen;
+export function ImportStatus({ details, buttons, ...cardProps }: ImportStatusProps) {
   useAnnouncement(cardProps.title);
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-      <EmptyState {...cardProps} />
-      {details}
-    </ScrollView>
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState {...cardProps} />
+        {details}
+      </ScrollView>
+      <ScreenFooter>{buttons}</ScreenFooter>
+    </>
   );
 }
 

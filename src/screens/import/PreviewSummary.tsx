@@ -23,6 +23,8 @@ import { SegmentList } from './SegmentList';
 
 /** A longer group is cut to this many rows at first, so that the totals below it are in reach. */
 const COLLAPSED_ROW_COUNT = 2;
+/** An expanded group grows by this many rows, because FlashList computes a layout for each item. */
+const PAGE_SIZE = 200;
 const SHOW_ALL_ITEM = 'showAll' as const;
 
 interface PreviewSummaryProps {
@@ -42,12 +44,17 @@ export function PreviewSummary({
 }: PreviewSummaryProps) {
   const { t } = useTranslation();
   const groups = getRowGroups(preview);
-  const [{ group, isExpanded }, setList] = useState({
+  const [{ group, pageCount }, setList] = useState({
     group: getInitialGroup(groups),
-    isExpanded: false,
+    pageCount: 0,
   });
   const rows = groups[group];
-  const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
+  const isCollapsed = pageCount === 0 && rows.length > COLLAPSED_ROW_COUNT + 1;
+  const items = isCollapsed
+    ? [...rows.slice(0, COLLAPSED_ROW_COUNT), SHOW_ALL_ITEM]
+    : rows.slice(0, Math.max(pageCount, 1) * PAGE_SIZE);
+  const hasNextPage = !isCollapsed && items.length < rows.length;
+  const showNextPage = () => setList({ group, pageCount: pageCount + 1 });
   const hasSeveralFiles = files.ticketFiles.length > 1;
   const mainChange = findMainChange(preview.changes);
   const heading = t(`csv.groups.${group}.heading`, { count: rows.length });
@@ -62,18 +69,19 @@ export function PreviewSummary({
             <GroupTabs
               groups={groups}
               selectedGroup={group}
-              onSelect={(nextGroup) => setList({ group: nextGroup, isExpanded: false })}
+              onSelect={(nextGroup) => setList({ group: nextGroup, pageCount: 0 })}
             />
             <SectionHeader title={heading} />
           </>
         }
-        items={isCollapsed ? [...rows.slice(0, COLLAPSED_ROW_COUNT), SHOW_ALL_ITEM] : rows}
+        items={items}
+        onEndReached={hasNextPage ? showNextPage : undefined}
         renderItem={(item) =>
           item === SHOW_ALL_ITEM ? (
             <ListRow
               title={t('csv.showAll', { rowCount: rows.length })}
               trailing={<IconChevronDown size={18} color={colors.secondaryText} />}
-              onPress={() => setList({ group, isExpanded: true })}
+              onPress={showNextPage}
             />
           ) : (
             <PreviewRow row={item} showsFileName={hasSeveralFiles} />

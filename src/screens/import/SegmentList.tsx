@@ -10,10 +10,17 @@ interface SegmentListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
   footer?: ReactNode;
+  onEndReached?: () => void;
 }
 
 /** A virtualised list whose items look like one card. The header and footer scroll with it. */
-export function SegmentList<Item>({ header, items, renderItem, footer }: SegmentListProps<Item>) {
+export function SegmentList<Item>({
+  header,
+  items,
+  renderItem,
+  footer,
+  onEndReached,
+}: SegmentListProps<Item>) {
   return (
     <FlashList
       data={items}
@@ -24,6 +31,8 @@ export function SegmentList<Item>({ header, items, renderItem, footer }: Segment
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

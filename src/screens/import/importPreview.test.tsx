@@ -107,6 +107,21 @@ it('accepts and keeps the date of today in Japan while it is still yesterday in 
   expect(await listAllBets(app.database)).toMatchObject([{ race: { date: '2027-01-01' } }]);
 });
 
+it('completes a race from a file whose rows are all duplicates', async () => {
+  const app = await renderApp({
+    seedDatabase: async (database) =>
+      addTestBet(database, { raceId: (await addTestRace(database, { distanceM: null })).id }),
+  });
+  await openImport(
+    app,
+    '日付,競馬場,R,式別,購入額,払戻額,距離\n2026/12/27,中山,9,単勝,1000,0,1200',
+  );
+
+  await pressButton(app.user, 'Update 1 race');
+
+  expect(await listAllBets(app.database)).toMatchObject([{ race: { distanceM: 1200 } }]);
+});
+
 describe('the race confirmation', () => {
   async function openConfirmation() {
     const app = await renderAppAt('2027-01-10T18:00:00+09:00');
@@ -133,6 +148,17 @@ describe('the race confirmation', () => {
     expect(await listAllBets(database, { raceId: '2027-fairy-stakes' })).toMatchObject([
       { betType: 'win' },
     ]);
+  });
+
+  it('is skipped when an earlier import confirmed the number', async () => {
+    const app = await openConfirmation();
+    await pressButton(app.user, 'Continue');
+    await pressButton(app.user, 'Import 2 bets');
+    await pressButton(app.user, 'Done');
+
+    await openImport(app, createCsv('2027-01-10,中山,11,trio,100,0,'));
+
+    expect(await screen.findByText('1 duplicate skipped.')).toBeOnTheScreen();
   });
 
   it('shows the earlier answer when it is opened again', async () => {
