@@ -24,7 +24,7 @@ interface RaceCells {
 const QUALIFIED_TEXT_PATTERN = /^([^(（]+)[(（]([^)）]+)[)）]$/;
 /** What surrounds the name in `2回東京12日`, `東　京` and `Tokyo Racecourse`. */
 const COURSE_DECORATION_PATTERN = /^第?\d+回|\d+日目?$|racecourse$|\s/g;
-const LEADING_NUMBER_PATTERN = /^(\D*?[\d０-９]{1,2}[RＲ])(?![a-z])(.+)$/i;
+const LEADING_NUMBER_PATTERN = /^([^\d(（]*?[\d０-９]{1,2}[RＲ])(?![a-z])(.+)$/i;
 const TRAILING_NUMBER_PATTERN = /^(.+?)[\s(（]+([\d０-９]{1,2}[RＲ])[)）]?$/i;
 const TURF_PATTERN = /^(?:turf|芝)/;
 const DIRT_PATTERN = /^(?:dirt|ダ)/;

@@ -59,7 +59,7 @@ describe('a valid row', () => {
     ],
     [{ race_name: '中山9R 葉牡丹賞' }, { raceNumber: 9, name: { ja: '葉牡丹賞' } }],
     [{ race_name: '１１Ｒ有馬記念' }, { raceNumber: 11, name: { ja: '有馬記念' } }],
-    [{ race_name: '3歳未勝利（5R）' }, { raceNumber: 5, name: { ja: '3歳未勝利' } }],
+    [{ race_name: '有馬記念（11R）' }, { raceNumber: 11, name: { ja: '有馬記念' } }],
     [{ race_name: '3rd Autumn Cup' }, { raceNumber: null, name: { en: '3rd Autumn Cup' } }],
     [{ course: '地方（大井）' }, { courseId: 'oi' }],
     [{ course: '5回中山8日' }, { courseId: 'nakayama' }],
