@@ -108,14 +108,18 @@ defineScenario('settings-deletion-pending-failed', LOST_RESPONSE, async (context
   await app.waitForText(t('account.deletion.failures.unavailable'));
 });
 
-defineScenario('settings-deletion-pending-unlocked', LOST_RESPONSE, async (context) => {
-  const { app, t } = context;
-  await relaunchAfterLostResponse(context);
-  await app.setAuthSwitches({});
-  await app.tapControl(t('account.pendingDeletion.unlock'));
-  await app.tapControl(/^Demo account/);
-  await app.downloadFile(t('account.settings.exportCsv'));
-});
+defineScenario(
+  'settings-deletion-pending-unlocked',
+  { expectedConsoleError: /net::ERR_|404/ },
+  async (context) => {
+    const { app, t } = context;
+    await relaunchAfterLostResponse(context);
+    await app.setAuthSwitches({});
+    await app.tapControl(t('account.pendingDeletion.unlock'));
+    await app.tapControl(/^Demo account/);
+    await app.downloadFile(t('account.settings.exportCsv'));
+  },
+);
 
 defineScenario(
   'settings-deletion-wipe-failed',

@@ -104,7 +104,8 @@ export const account = {
   },
   pendingDeletion: {
     title: 'Deletion did not finish',
-    message: 'No confirmation arrived from the server. Finishing erases the account’s records.',
+    message:
+      'No confirmation arrived. Finishing erases the account’s records, so export any that you need first.',
     unlock: 'Unlock to export',
     finish: 'Finish deleting',
     keep: 'Do not delete now',

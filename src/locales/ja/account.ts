@@ -10,7 +10,7 @@ export const account: Translation<typeof english> = {
     registration: 'アカウントを作成',
     resumeDeletion: '削除を再開',
     failures: {
-      cancelled: 'ログインがキャンセルされました。',
+      cancelled: '認証を中止しました。',
       noCredentials: 'パスキーがありません。初めての方はアカウントを作成してください。',
       unknownCredential: 'このパスキーのアカウントは存在しません。',
       unsupported: 'この端末ではパスキーを使えません。OSの更新や画面ロックの設定をご確認ください。',
@@ -106,14 +106,15 @@ export const account: Translation<typeof english> = {
   },
   pendingDeletion: {
     title: '削除が完了していません',
-    message: 'アカウントの削除が途中で止まっています。削除を完了すると、記録は元に戻せません。',
+    message:
+      'アカウントの削除を完了すると、記録は元に戻せません。必要な記録は先に書き出してください。',
     unlock: '認証して書き出す',
     finish: '削除を完了する',
     keep: '今は削除しない',
   },
   orphanedRecords: {
     title: '削除済みのアカウント',
-    message: '記録はこの端末に残っています。書き出すと、新しいアカウントに取り込めます。',
+    message: '記録はこの端末に残っています。\n書き出すと、新しいアカウントに取り込めます。',
     empty: '馬券の記録はありません。',
   },
   databaseFailures: {
@@ -130,6 +131,6 @@ export const account: Translation<typeof english> = {
   },
   unexpectedError: {
     title: 'エラーが発生しました',
-    message: '保存済みの記録は残っています。もう一度お試しください。',
+    message: '保存済みの記録は残っています。\nもう一度お試しください。',
   },
 };

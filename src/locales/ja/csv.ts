@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const csv: Translation<typeof english> = {
   export: {
     empty: '書き出す馬券がまだありません',
-    failed: '書き出せませんでした。空き容量を確認して、もう一度お試しください。',
+    failed: '書き出せませんでした。\n空き容量をご確認ください。',
   },
   pickerFailed: 'ファイルを開けませんでした。もう一度お試しください。',
   title: 'CSVの取り込み',
@@ -33,7 +33,7 @@ export const csv: Translation<typeof english> = {
     same: '同じ馬券',
     new: '別の馬券',
     answer: '記録済みの馬券',
-    deleted: '{{amount}}が全額返還のため削除',
+    deleted: '全額返還（{{amount}}）のため削除',
   },
   groups: {
     valid: {

@@ -38,18 +38,18 @@ export function PendingDeletionScreen() {
     >
       {failureMessage !== null && <Notice tone="error" message={failureMessage} />}
       <Button
+        variant="danger"
+        label={t('account.pendingDeletion.finish')}
+        isBusy={state.status === 'deleting'}
+        isDisabled={isBusy}
+        onPress={finishDeletion}
+      />
+      <Button
         variant="secondary"
         label={t('account.pendingDeletion.unlock')}
         isBusy={isUnlocking}
         isDisabled={isBusy}
         onPress={() => startCeremony('login')}
-      />
-      <Button
-        variant="danger"
-        label={t('account.pendingDeletion.finish')}
-        isBusy={state.status === 'deleting'}
-        isDisabled={isBusy}
-        onPress={startDeletion}
       />
       <Button
         variant="secondary"
