@@ -21,11 +21,11 @@ export const analysis: Translation<typeof english> = {
     qualifier: '{{minBetCount}}件以上の{{subject}}で比較',
     tooFewBets: {
       title: 'まだ比較できません',
-      message: '{{subject}}の比較には、それぞれ{{minBetCount}}件以上の馬券が必要です。',
+      message: '{{minBetCount}}件以上の{{subject}}が2つ必要です。',
     },
     equal: {
       title: '今のところ差はありません',
-      message: '馬券が{{minBetCount}}件以上ある{{subject}}は、どれも同じ成績です。',
+      message: '{{minBetCount}}件以上の{{subject}}は同じ成績です。',
     },
   },
   profit: {
@@ -57,12 +57,12 @@ export const analysis: Translation<typeof english> = {
     hitRateScale: '的中率 0〜{{maxRate}}%',
     table: '式別成績',
     jraRate: 'JRA {{jraRate}}',
-    jraNote: '「JRA」はJRAの式別ごとの払戻率です。地方競馬では異なります。',
+    jraNote: '※「JRA」はJRAの払戻率（地方競馬は異なります）',
     insight: {
       loss: '{{betType}}で{{amount}}のマイナス',
       gain: '{{betType}}で{{amount}}のプラス',
       even: '{{betType}}の収支は±0',
-      message: '{{bets}}で回収率は{{returnRate}}でした。JRAの払戻率は{{jraRate}}です。',
+      message: '{{bets}}で回収率は{{returnRate}}でした。\nJRAの払戻率は{{jraRate}}です。',
     },
   },
   efficiency: {
