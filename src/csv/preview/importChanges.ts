@@ -48,18 +48,14 @@ function isCompleted(race: ImportRace): boolean {
   );
 }
 
-/** Returns the stored bets whose amounts resultPairs changed, and adds the differences to totals. */
-function collectChangedBets(resultPairs: ResultPair[], totals: Amounts) {
-  const changedBets: (ImportBet & BetUpdate)[] = [];
-  for (const bet of new Set(resultPairs.map((pair) => pair.bet))) {
+/** Returns the stored bets whose amounts resultPairs changed. */
+function listChangedBets(resultPairs: ResultPair[]) {
+  return [...new Set(resultPairs.map((pair) => pair.bet))].flatMap((bet) => {
     const { storedBet, stakeYen, payoutYen } = bet;
-    if (storedBet && (stakeYen !== storedBet.stakeYen || payoutYen !== storedBet.payoutYen)) {
-      totals.stakeYen += stakeYen - storedBet.stakeYen;
-      totals.payoutYen += payoutYen - storedBet.payoutYen;
-      changedBets.push({ ...bet, id: storedBet.id });
-    }
-  }
-  return changedBets;
+    return storedBet && (stakeYen !== storedBet.stakeYen || payoutYen !== storedBet.payoutYen)
+      ? [{ ...bet, storedBet, id: storedBet.id }]
+      : [];
+  });
 }
 
 export function collectChanges(sources: ChangeSources): ImportChanges {
@@ -84,7 +80,11 @@ export function collectChanges(sources: ChangeSources): ImportChanges {
     }
   });
 
-  const changedBets = collectChangedBets(resultPairs, addedAmounts);
+  const changedBets = listChangedBets(resultPairs);
+  for (const { storedBet, stakeYen, payoutYen } of changedBets) {
+    addedAmounts.stakeYen += stakeYen - storedBet.stakeYen;
+    addedAmounts.payoutYen += payoutYen - storedBet.payoutYen;
+  }
   const deletedBets = changedBets.filter((bet) => bet.stakeYen === 0);
   return {
     ...corrections,

@@ -76,6 +76,14 @@ describe('the question', () => {
     expect(raceQuestions).toMatchObject([{ raceNumbers: [9, 11] }]);
   });
 
+  it("is asked when a row has the master race's name and a custom race's number", async () => {
+    await addTestRace(database, { date: '2027-01-10', raceNumber: 10 });
+
+    const { raceQuestions } = await previewCsv(database, createMeetingCsv('10R フェアリーS'));
+
+    expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
+  });
+
   it('is not asked when the file names its races', async () => {
     expect((await previewCsv(database, createMeetingCsv('フェアリーS'))).raceQuestions).toEqual([]);
   });

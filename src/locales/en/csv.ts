@@ -21,7 +21,7 @@ export const csv = {
   races: {
     title: 'Which race was it?',
     message:
-      'The file has only race numbers, and the calendar has none for these graded races. Check each one.',
+      'The calendar has no race number for these graded races. Choose each one from your file.',
     none: 'None',
     answer: 'Graded races',
     confirmedCount:
