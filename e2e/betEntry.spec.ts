@@ -14,8 +14,7 @@ async function saveArimaKinenBet(app, page) {
   await app.tapControl('Sun, Dec 27, 2026');
   await app.tapControl(/^Arima Kinen, G1/);
   await app.tapControl('+1,000');
-  await page.getByRole('textbox', { name: 'Payout' }).tap();
-  await page.keyboard.type('2500', { delay: 50 });
+  await page.getByRole('textbox', { name: 'Payout' }).fill('2500');
   await app.tapControl('Save');
 }
 
@@ -45,12 +44,19 @@ test('a saved bet is still there after a relaunch', async ({ app, page }) => {
   await expect(page.getByRole('button', ARIMA_KINEN_ROW)).toBeVisible();
 });
 
-test('Bets scrolls to a saved bet that is below the first screen', async ({ app, page }) => {
+test('Bets scrolls a saved bet at the end of the list clear of the tab bar', async ({
+  app,
+  page,
+}) => {
   await app.launchApp({ bets: Array(40).fill({ race: '2026-tokyo-daishoten' }) });
 
   await saveArimaKinenBet(app, page);
 
-  await expect(page.getByRole('button', ARIMA_KINEN_ROW)).toBeInViewport();
+  await expect(async () => {
+    const row = await page.getByRole('button', ARIMA_KINEN_ROW).boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
+    expect(row.y + row.height).toBeLessThan(tabBar.y);
+  }).toPass();
 });
 
 test('a double tap on Save does not press the tab that appears below it', async ({ app, page }) => {

@@ -22,7 +22,7 @@ export const common: Translation<typeof english> = {
   loading: '読み込み中',
   loadFailed: {
     title: '読み込めませんでした',
-    message: 'データは変更されていません。再試行するか、アプリを再起動してください。',
+    message: '記録は残っています。再試行するか、アプリを再起動してください。',
   },
   betCount_other: '{{count, number}}件',
   raceCount_other: '{{count, number}}レース',

@@ -64,7 +64,7 @@ export const entry: Translation<typeof english> = {
     title: 'この馬券を削除しますか？',
     message: '{{race}}・{{betType}}・{{stake}}。収支とグラフからも除かれます。',
     confirm: '削除する',
-    deleted: '馬券を削除しました',
+    deleted: '削除しました',
     failed: '削除できませんでした。もう一度お試しください。',
     restored: '馬券を元に戻しました',
     restoreFailed: '元に戻せませんでした。',

@@ -159,6 +159,16 @@ describe('after Save', () => {
     expect(await screen.findByRole('button', SAVED_ROW)).toBeOnTheScreen();
   });
 
+  it('closes the field of a search that it clears', async () => {
+    const { user } = await renderBets();
+    await searchBets(user, 'hopeful');
+
+    await saveWinBet(user);
+    await screen.findByRole('button', SAVED_ROW);
+
+    expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen();
+  });
+
   it('keeps a filter that shows the bet', async () => {
     const { user } = await renderBets();
     await selectBetType(user, 'Win');

@@ -10,9 +10,15 @@ const HIGHLIGHT_DURATION_MS = 2000;
 /** The number of rows at the bottom of the viewport that the tab bar and a toast cover. */
 const COVERED_ROW_COUNT = 3;
 
-function scrollIntoView(list: FlashListRef<Bet>, index: number): void {
+function scrollIntoView(list: FlashListRef<Bet>, index: number, rowCount: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index <= startIndex || index > endIndex - COVERED_ROW_COUNT) {
+  if (index > startIndex && index <= endIndex - COVERED_ROW_COUNT) {
+    return;
+  }
+  if (index >= rowCount - COVERED_ROW_COUNT) {
+    // scrollToIndex stops before the bottom padding, which leaves the last rows covered.
+    list.scrollToEnd({ animated: false });
+  } else {
     void list.scrollToIndex({ index, viewPosition: 0.4 });
   }
 }
@@ -30,7 +36,7 @@ export function useSavedBetReveal(
   const revealBet = useEffectEvent((bet: Bet, bets: Bet[]) => {
     const index = bets.findIndex(({ id }) => id === bet.id);
     if (index >= 0 && listRef.current) {
-      scrollIntoView(listRef.current, index);
+      scrollIntoView(listRef.current, index, bets.length);
       updateParams({ savedBet: undefined, highlightedBetId: bet.id });
     } else if (!adjustFilterToShow(bet) && betsQuery.hasNextPage) {
       void betsQuery.fetchNextPage();
