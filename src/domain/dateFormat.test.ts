@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange } from './dateFormat';
+import { formatDate, formatDateRange, getShortDateStyle } from './dateFormat';
 
 describe('formatDate', () => {
   it.each([
@@ -48,5 +48,14 @@ describe('formatDateRange', () => {
     expect(formatDateRange({ startDate: '2026-12-27', endDate: '2027-01-09' }, language)).toBe(
       expected,
     );
+  });
+});
+
+describe('getShortDateStyle', () => {
+  it.each([
+    ['2026-07-13', 'monthDay'],
+    ['2026-07-12', 'compactYearMonthDay'],
+  ])('on 2027-01-09 gives %s the style %s', (date, expected) => {
+    expect(getShortDateStyle(date, '2027-01-09')).toBe(expected);
   });
 });

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
-import { areRangesEqual, type DateRange, type IsoDate, toLocalDate } from './dates';
+import { areRangesEqual, type DateRange, type IsoDate, shiftDate, toLocalDate } from './dates';
 import type { Language } from './language';
 import { getMonthRange, getYearRange } from './period';
 
@@ -22,12 +22,19 @@ const DATE_PATTERNS = {
   day: { en: 'd', ja: 'd' },
 };
 
+const RECENT_DAY_COUNT = 180;
+
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 export function formatDate(date: IsoDate, style: DateStyle, language: Language): string {
   return format(toLocalDate(date), DATE_PATTERNS[style][language], {
     locale: DATE_LOCALES[language],
   });
+}
+
+/** Returns the shortest style that identifies date: only a recent date can do without its year. */
+export function getShortDateStyle(date: IsoDate, today: IsoDate): DateStyle {
+  return date >= shiftDate(today, -RECENT_DAY_COUNT) ? 'monthDay' : 'compactYearMonthDay';
 }
 
 /** Returns the style that names dateRange when it is exactly one day, month or year, or null. */
