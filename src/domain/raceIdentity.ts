@@ -96,9 +96,9 @@ function isUnnumbered(race: RaceReference): boolean {
 /**
  * Returns the element of races that is the same race as reference, or null.
  *
- * Date and course must be equal. When both have a race number, the number decides; overseas, the
- * name holds the foreign course and must match too. Otherwise the name decides, except that a name
- * that fits several numbered races identifies none of them.
+ * Only races with the date and courseId of reference qualify. Two numbered races are compared by
+ * raceNumber, and overseas also by name, which there includes the foreign course. Any other pair is
+ * compared by name, but a name that several numbered races share identifies none of them.
  */
 export function findSameRace<Candidate extends RaceReference>(
   reference: RaceReference,
