@@ -68,7 +68,7 @@ export const account = {
       },
       server: {
         title: 'On our sign-in server',
-        text: 'A random account ID, when it was created, your passkey’s public key and your sessions. No name, email address or bets. It sees your IP address, and does not log it. Your face and fingerprint never leave this phone.',
+        text: 'A random account ID, when it was created, your passkey’s public key and your sessions. No name, email address or bets. It does not log your IP address, and keeps only a short code made from it, briefly, to limit repeated requests. Your face and fingerprint never leave this phone.',
       },
       crashReports: {
         title: 'In crash reports',
