@@ -34,6 +34,23 @@ test('a newcomer creates an account, logs a bet and sees it in Bets, Home and An
   await expect(page.getByLabel(/It ends at \+1,500 after 1 bet/)).toBeVisible();
 });
 
+for (const name of ['Stake', 'Payout']) {
+  test(`${name} keeps every digit that is typed right after a tap at its start`, async ({
+    app,
+    page,
+  }) => {
+    await app.launchApp({ bets: [] });
+    await app.tapControl('New bet');
+    await app.tapControl(/^Tokyo Daishoten/);
+    const field = page.getByRole('textbox', { name });
+
+    await field.tap({ position: { x: 1, y: 20 } });
+    await page.keyboard.type('2500');
+
+    await expect(field).toHaveValue('2,500');
+  });
+}
+
 test('a saved bet is still there after a relaunch', async ({ app, page }) => {
   await app.launchApp({ bets: [] });
   await saveArimaKinenBet(app, page);

@@ -36,7 +36,6 @@ export function AmountField({ name, limits, ...textFieldProps }: AmountFieldProp
       errorMessage={reason && t(`entry.errors.amount.${reason}`, limitTexts)}
       inputMode="numeric"
       placeholder="0"
-      selectTextOnFocus
       textVariant="largeFigure"
       leading={
         <AppText aria-hidden variant="subtitle" color={colors.secondaryText}>

@@ -139,7 +139,7 @@ describe('Save and add another', () => {
   it('clears the payout and note', async () => {
     await saveFirstTicket();
 
-    expect(screen.getByLabelText('Payout')).toHaveDisplayValue('0');
+    expect(screen.getByLabelText('Payout')).toHaveDisplayValue('');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 

@@ -18,10 +18,12 @@ import { useToast } from '@/hooks/useToast';
 
 export type SaveAction = 'save' | 'saveAndAddAnother';
 
-const NEW_BET_INPUT: BetFormInput = { betType: 'win', stakeYen: '', payoutYen: '0', note: '' };
+const NEW_BET_INPUT: BetFormInput = { betType: 'win', stakeYen: '', payoutYen: '', note: '' };
 
 function toFormInput({ betType, stakeYen, payoutYen, note }: BetDetails): BetFormInput {
-  return { betType, stakeYen: formatInteger(stakeYen), payoutYen: formatInteger(payoutYen), note };
+  // The placeholder shows a payout of 0. As text, that 0 could end up after the typed digits.
+  const payoutText = payoutYen === 0 ? '' : formatInteger(payoutYen);
+  return { betType, stakeYen: formatInteger(stakeYen), payoutYen: payoutText, note };
 }
 
 /** The state and actions of the bet form. It edits bet, or adds bets when bet is undefined. */
