@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { rowStyles } from '@/components/ui/rowStyles';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, getProfitColor, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
 import type { DateStyle } from '@/domain/dateFormat';
 import { formatProfit } from '@/domain/numberFormat';
@@ -13,6 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { RaceBadge } from './RaceBadge';
+import { RaceProfitLine } from './RaceProfitLine';
 
 interface BetRowProps {
   bet: Bet;
@@ -44,19 +46,12 @@ export const BetRow = memo(function BetRow({
       label={t('bets.rowLabel', text)}
       accessibilityHint={bet.note}
       onPress={() => navigation.navigate('BetForm', { race: bet.race, bet })}
-      style={[styles.row, isHighlighted && styles.highlighted]}
+      style={[rowStyles.row, styles.compact, isHighlighted && styles.highlighted]}
     >
       <RaceBadge grade={bet.race.grade} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="label" numberOfLines={1} style={styles.name}>
-            {text.race}
-          </AppText>
-          <AppText variant="heading" color={getProfitColor(profitYen)}>
-            {text.profit}
-          </AppText>
-        </View>
-        <View style={[styles.line, styles.wrapping]}>
+      <View style={rowStyles.text}>
+        <RaceProfitLine raceName={text.race} profitYen={profitYen} />
+        <View style={styles.details}>
           <AppText variant="caption">{`${text.date} · ${text.betType}`}</AppText>
           <AppText
             variant="caption"
@@ -74,17 +69,8 @@ export const BetRow = memo(function BetRow({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.card,
-    paddingVertical: 10,
-  },
+  compact: { paddingVertical: 10 },
   highlighted: { backgroundColor: colors.chip },
-  lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  wrapping: { flexWrap: 'wrap' },
-  name: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   amounts: { marginLeft: 'auto' },
 });

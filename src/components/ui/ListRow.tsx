@@ -1,10 +1,11 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { rowStyles } from './rowStyles';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -31,7 +32,7 @@ export function ListRow({
   isDisabled,
 }: ListRowProps) {
   const text = (
-    <View style={styles.text}>
+    <View style={rowStyles.text}>
       <AppText variant="heading" color={titleColor} numberOfLines={2}>
         {title}
       </AppText>
@@ -41,7 +42,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View style={rowStyles.row}>
         {leading}
         {text}
         {trailing}
@@ -54,7 +55,7 @@ export function ListRow({
       label={accessibilityLabel}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={styles.row}
+      style={rowStyles.row}
     >
       {leading}
       {text}
@@ -62,14 +63,3 @@ export function ListRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.gap,
-  },
-  text: { flex: 1 },
-});

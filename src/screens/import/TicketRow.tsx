@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RaceBadge } from '@/components/RaceBadge';
+import { RaceProfitLine } from '@/components/RaceProfitLine';
 import { AppText } from '@/components/ui/AppText';
-import { getProfitColor, spacing } from '@/constants/theme';
+import { rowStyles } from '@/components/ui/rowStyles';
 import type { Ticket } from '@/csv/rows/ticketReader';
-import { formatProfit } from '@/domain/numberFormat';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface TicketRowProps {
@@ -23,17 +23,10 @@ export function TicketRow({ ticket, profitYen, amountsText, amountsColor }: Tick
   const details = [formatDate(race.date, 'yearMonthDay'), t(`common.betTypes.${betType}`), note];
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={rowStyles.row}>
       <RaceBadge grade={race.grade} />
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="label" numberOfLines={1} style={styles.text}>
-            {race.name[language]}
-          </AppText>
-          <AppText variant="heading" color={getProfitColor(profitYen)}>
-            {formatProfit(profitYen)}
-          </AppText>
-        </View>
+      <View style={rowStyles.text}>
+        <RaceProfitLine raceName={race.name[language]} profitYen={profitYen} />
         <AppText variant="caption" numberOfLines={1}>
           {details.filter((detail) => detail !== '').join(' · ')}
         </AppText>
@@ -44,15 +37,3 @@ export function TicketRow({ ticket, profitYen, amountsText, amountsColor }: Tick
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.gap,
-  },
-  text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
