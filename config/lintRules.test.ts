@@ -17,7 +17,7 @@ describe('import directions', () => {
   it.each([
     ['src/screens/home/Example.tsx', '@/database/betQueries', 'may import values only from'],
     ['src/domain/example.ts', '@/database/betQueries', 'may import values only from'],
-    ['src/hooks/useExample.ts', '@/components/ui/Button', 'may import values only from'],
+    ['src/hooks/ui/useExample.ts', '@/components/ui/Button', 'may import values only from'],
     ['src/domain/example.ts', '../database/betQueries', 'through the @/ alias'],
     ['src/csv/example.ts', 'react-native', 'must not import React, React Native or Expo'],
     ['src/services/example.ts', '@dev/demoAccount', 'must not import dev/ or test/'],
@@ -30,7 +30,7 @@ describe('import directions', () => {
   });
 
   it('allows a screen to import a hook', () => {
-    const code = "import { useToday } from '@/hooks/useToday';";
+    const code = "import { useToday } from '@/hooks/app/useToday';";
 
     expect(listRestrictions('src/screens/home/Example.tsx', code)).toEqual([]);
   });

@@ -5,9 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/theme';
-import { LanguageProvider } from '@/hooks/useLanguage';
-import { ServicesContext } from '@/hooks/useServices';
-import { TodayProvider } from '@/hooks/useToday';
+import { LanguageProvider } from '@/hooks/app/useLanguage';
+import { ServicesContext } from '@/hooks/app/useServices';
+import { TodayProvider } from '@/hooks/app/useToday';
 import { AuthBoundary } from '@/navigation/AuthBoundary';
 import { ErrorBoundary } from '@/screens/error/ErrorBoundary';
 import type { AppServices } from '@/services/appServices';

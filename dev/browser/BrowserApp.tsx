@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StatusScreen } from '@/components/StatusScreen';
-import { LanguageProvider } from '@/hooks/useLanguage';
+import { LanguageProvider } from '@/hooks/app/useLanguage';
 import { DevApp } from '@dev/DevApp';
 
 import { loadBrowserFonts } from './fonts';

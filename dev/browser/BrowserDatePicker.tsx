@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { toIsoDate, toLocalDate } from '@/domain/dates';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { DatePickerProps } from '@/services/appServices';
 
 import { MonthGrid } from './MonthGrid';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { shiftDate, toIsoDate, toLocalDate } from '@/domain/dates';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { DatePickerProps } from '@/services/appServices';
 
 const COLUMN_COUNT = 7;

@@ -10,8 +10,8 @@ import type { Bet } from '@/domain/bet';
 import type { DateStyle } from '@/domain/dateFormat';
 import { formatProfit } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 import { RaceBadge } from './RaceBadge';
 import { RaceProfitLine } from './RaceProfitLine';

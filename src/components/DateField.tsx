@@ -7,9 +7,9 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import type { IsoDate } from '@/domain/dates';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useServices } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
+import { useServices } from '@/hooks/app/useServices';
+import { useToday } from '@/hooks/app/useToday';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface DateFieldProps {
   label: string;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+import type { DiscardGuard } from '@/hooks/ui/useDiscardGuard';
 
 export function DiscardSheet({ guard }: { guard: DiscardGuard }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { getCommonDistances } from '@/domain/commonDistances';
 import { formatInteger, formatTypedInteger } from '@/domain/numberFormat';
 import { getDistanceCategory, type Surface } from '@/domain/race';
 import { DISTANCE_LIMITS, parseDistance } from '@/domain/validation';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface DistanceFieldProps extends Pick<TextFieldProps, 'ref'> {
   /** With surface, selects the shortcuts. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ALL_TIME } from '@/domain/period';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
 
 /** The state of an account whose bets are all outside the selected period. */
 export function EmptyPeriodState() {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import type { useCsvExport } from '@/hooks/useCsvExport';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import type { useCsvExport } from '@/hooks/export/useCsvExport';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { IconBadge } from './ui/IconBadge';
 import { ListRow } from './ui/ListRow';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 /** The state of an account that has no bets. */
 export function NoBetsState() {

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import type { RaceWithBetCount } from '@/database/raceQueries';
 import { parseRaceNumber } from '@/domain/raceIdentity';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useRaceConditions } from '@/hooks/useRaceConditions';
+import { useLanguage } from '@/hooks/app/useLanguage';
+import { useRaceConditions } from '@/hooks/races/useRaceConditions';
 
 import { RaceBadge } from './RaceBadge';
 

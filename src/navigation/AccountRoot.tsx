@@ -1,6 +1,6 @@
-import { useAccountDatabase } from '@/hooks/useAccountDatabase';
-import { useSessionMonitor } from '@/hooks/useSessionMonitor';
-import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { useSplashScreen } from '@/hooks/app/useSplashScreen';
+import { useAccountDatabase } from '@/hooks/database/useAccountDatabase';
+import { useSessionMonitor } from '@/hooks/session/useSessionMonitor';
 import { DatabaseFailureScreen } from '@/screens/error/DatabaseFailureScreen';
 import { ErrorBoundary } from '@/screens/error/ErrorBoundary';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';

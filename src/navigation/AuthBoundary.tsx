@@ -1,5 +1,5 @@
-import { SessionProvider, useSessionState } from '@/hooks/useSession';
-import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { useSplashScreen } from '@/hooks/app/useSplashScreen';
+import { SessionProvider, useSessionState } from '@/hooks/session/useSession';
 import { OrphanedRecordsScreen } from '@/screens/deleteAccount/OrphanedRecordsScreen';
 import { PendingDeletionScreen } from '@/screens/deleteAccount/PendingDeletionScreen';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';

@@ -7,10 +7,10 @@ import {
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { colors } from '@/constants/theme';
 import type { Database } from '@/database/database';
-import { DatabaseProvider } from '@/hooks/useDatabase';
-import { EntryDateProvider } from '@/hooks/useEntryDate';
-import { PeriodProvider } from '@/hooks/usePeriod';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { EntryDateProvider } from '@/hooks/bets/useEntryDate';
+import { PeriodProvider } from '@/hooks/bets/usePeriod';
+import { DatabaseProvider } from '@/hooks/database/useDatabase';
 
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParams } from './routes';

@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useTabBarHeight } from '@/hooks/useTabBarHeight';
+import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
 import type { TabParams } from './routes';
 import { TabButton } from './TabButton';

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useHideToast } from '@/hooks/useToast';
+import { useHideToast } from '@/hooks/ui/useToast';
 import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
 import { BetsScreen } from '@/screens/bets/BetsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';

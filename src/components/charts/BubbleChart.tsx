@@ -14,7 +14,7 @@ import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/rateAxis';
 import { createTrianglesPath } from '@/domain/charts/svgPaths';
 import { getRacecourse } from '@/domain/masterData';
 import { calculateProfit } from '@/domain/totals';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { ChartLabel } from './ChartLabel';
 import { ChartTouchArea } from './ChartTouchArea';

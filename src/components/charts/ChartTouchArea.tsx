@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import type { Point, Size } from '@/domain/charts/geometry';
-import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 
 import { ChartDragContext } from './ChartDragContext';
 

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import { getCellKey, type HeatmapCell, type HeatmapRow } from '@/domain/analysis/heatmap';
 import { DISTANCE_CATEGORIES } from '@/domain/race';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useLanguage } from '@/hooks/app/useLanguage';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import type { HeatmapMetric } from './heatmapMetrics';
 import { HeatmapTile } from './HeatmapTile';

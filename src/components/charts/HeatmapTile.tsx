@@ -6,8 +6,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes } from '@/constants/theme';
 import type { HeatmapCell } from '@/domain/analysis/heatmap';
 import { formatRate } from '@/domain/numberFormat';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { ChartLabel } from './ChartLabel';
 import { getHeatmapColor, HEATMAP_METRICS, type HeatmapMetric } from './heatmapMetrics';

@@ -11,7 +11,7 @@ import {
   findNearestDay,
   getDayPoint,
 } from '@/domain/charts/profitLayout';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { ChartTouchArea } from './ChartTouchArea';
 import { PlotAxes } from './PlotAxes';

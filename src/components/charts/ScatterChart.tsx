@@ -13,7 +13,7 @@ import {
 import { createTrianglesPath } from '@/domain/charts/svgPaths';
 import { groupBy } from '@/domain/groupBy';
 import { calculateProfit } from '@/domain/totals';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { ChartTouchArea } from './ChartTouchArea';
 import { Dots } from './Dots';

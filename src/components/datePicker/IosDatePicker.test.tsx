@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
-import { LanguageProvider } from '@/hooks/useLanguage';
+import { LanguageProvider } from '@/hooks/app/useLanguage';
 
 import { IosDatePicker } from './IosDatePicker';
 

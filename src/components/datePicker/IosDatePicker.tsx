@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/theme';
 import { toIsoDate, toLocalDate } from '@/domain/dates';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 import type { DatePickerProps } from '@/services/appServices';
 
 /** The system calendar in a sheet. Changing the month also changes its value, so Done confirms. */

@@ -13,8 +13,8 @@ import {
   RANGE_PRESETS,
   setRangeBound,
 } from '@/domain/customRange';
-import { usePeriod } from '@/hooks/usePeriod';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import { usePeriod } from '@/hooks/bets/usePeriod';
 
 const RANGE_BOUNDS = ['startDate', 'endDate'] as const;
 

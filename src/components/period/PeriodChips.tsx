@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { PERIOD_KINDS, type PeriodKind } from '@/domain/period';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
 
 import { CustomRangeForm } from './CustomRangeForm';
 

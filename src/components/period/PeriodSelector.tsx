@@ -8,8 +8,8 @@ import { Chip } from '@/components/ui/Chip';
 import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
 import { PERIOD_KINDS, type PeriodKind } from '@/domain/period';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { CustomRangeForm } from './CustomRangeForm';
 

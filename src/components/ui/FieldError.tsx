@@ -2,7 +2,7 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AppText } from './AppText';
 

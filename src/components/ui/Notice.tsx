@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Toast } from '@/hooks/useToast';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import type { Toast } from '@/hooks/ui/useToast';
 
 import { AppText } from './AppText';
 import { Card } from './Card';

@@ -3,7 +3,7 @@ import { type PropsWithChildren, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useTabBarHeight } from '@/hooks/useTabBarHeight';
+import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
 /** The body of a tab screen. It scrolls under the tab bar and ends clear of it. */
 export function TabScrollView({ children }: PropsWithChildren) {

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useReducer } from 'react';
 
-import { type Toast, ToastContext } from '@/hooks/useToast';
+import { type Toast, ToastContext } from '@/hooks/ui/useToast';
 
 import { ToastView } from './ToastView';
 

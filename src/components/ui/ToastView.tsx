@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, colors, spacing } from '@/constants/theme';
-import { useTabBarHeight } from '@/hooks/useTabBarHeight';
-import type { Toast } from '@/hooks/useToast';
+import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
+import type { Toast } from '@/hooks/ui/useToast';
 
 import { Notice } from './Notice';
 

@@ -6,8 +6,8 @@ import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { AppText } from '@/components/ui/AppText';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The window width at which the period chips fit in one row, at the default text size. */
 const MIN_CHIP_WINDOW_WIDTH = 350;

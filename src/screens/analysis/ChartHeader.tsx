@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, typography } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { BetCountLink } from './BetCountLink';
 import type { PointValues } from './pointValues';

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { spacing } from '@/constants/theme';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 interface ReportViewProps<Report> {
   query: UseQueryResult<Report | null>;

@@ -8,8 +8,8 @@ import { getGroupReturnRate } from '@/domain/analysis/ranking';
 import type { BetFilter } from '@/domain/bet';
 import { BREAK_EVEN_RATE } from '@/domain/charts/rateAxis';
 import { type BetTotals, calculateProfit } from '@/domain/totals';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { useShowBets } from './useShowBets';
 

@@ -7,7 +7,7 @@ import { colors } from '@/constants/theme';
 import type { BetFormInput } from '@/domain/formSchemas';
 import { formatTypedInteger } from '@/domain/numberFormat';
 import type { IntegerErrorReason, IntegerLimits } from '@/domain/validation';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 type AmountFieldName = 'stakeYen' | 'payoutYen';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/theme';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 import type { BetEditor } from './useBetEditor';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { Bet } from '@/domain/bet';
-import { useDeleteBet, useRestoreBet } from '@/hooks/useBetMutations';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToast } from '@/hooks/useToast';
+import { useDeleteBet, useRestoreBet } from '@/hooks/bets/useBetMutations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useToast } from '@/hooks/ui/useToast';
 
 interface DeleteBetButtonProps extends Pick<ButtonProps, 'style'> {
   bet: Bet;

@@ -13,10 +13,10 @@ import { colors, sizes, spacing } from '@/constants/theme';
 import { getShortDateStyle } from '@/domain/dateFormat';
 import { getRacecourse } from '@/domain/masterData';
 import type { Race } from '@/domain/race';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useRaceConditions } from '@/hooks/useRaceConditions';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import { useRaceConditions } from '@/hooks/races/useRaceConditions';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 /** The race of the bet, with links to choose another race and to correct a custom race. */
 export function SelectedRaceCard({ race }: { race: Race }) {

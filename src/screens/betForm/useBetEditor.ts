@@ -9,12 +9,12 @@ import type { Bet, BetDetails } from '@/domain/bet';
 import { type BetFormInput, betFormSchema } from '@/domain/formSchemas';
 import { formatInteger } from '@/domain/numberFormat';
 import type { Race } from '@/domain/race';
-import { useAddBet, useUpdateBet } from '@/hooks/useBetMutations';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEntryDate } from '@/hooks/useEntryDate';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useSaveStatus } from '@/hooks/useSaveStatus';
-import { useToast } from '@/hooks/useToast';
+import { useAddBet, useUpdateBet } from '@/hooks/bets/useBetMutations';
+import { useEntryDate } from '@/hooks/bets/useEntryDate';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
+import { useToast } from '@/hooks/ui/useToast';
 
 export type SaveAction = 'save' | 'saveAndAddAnother';
 

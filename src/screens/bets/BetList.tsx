@@ -9,8 +9,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
-import { useDailyTotals, usePagedBets } from '@/hooks/useBetQueries';
-import { useTabBarHeight } from '@/hooks/useTabBarHeight';
+import { useDailyTotals, usePagedBets } from '@/hooks/bets/useBetQueries';
+import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
 import { BetListSummary } from './BetListSummary';
 import { DayHeader } from './DayHeader';

@@ -6,7 +6,7 @@ import { colors, getProfitColor, radii, spacing } from '@/constants/theme';
 import type { IsoDate } from '@/domain/dates';
 import { formatProfit } from '@/domain/numberFormat';
 import { type BetTotals, calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface DayHeaderProps {
   date: IsoDate;

@@ -6,7 +6,7 @@ import { NoBetsState } from '@/components/NoBetsState';
 import { QueryContent } from '@/components/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useHasBets } from '@/hooks/useBetQueries';
+import { useHasBets } from '@/hooks/bets/useBetQueries';
 
 import { useBetListFilter } from './useBetListFilter';
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 
 /** Keeps fast typing from queueing one scan of the history for each key. */
 const DEBOUNCE_MS = 120;

@@ -3,8 +3,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { Bet, BetFilter } from '@/domain/bet';
 import { isDateInRange } from '@/domain/dates';
 import { ALL_TIME } from '@/domain/period';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { BetListParams, TabScreenProps } from '@/navigation/routes';
 
 type BetsScreenProps = TabScreenProps<'Bets'>;

@@ -15,9 +15,9 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, spacing } from '@/constants/theme';
 import type { Race } from '@/domain/race';
-import { useEntryDate } from '@/hooks/useEntryDate';
-import { useRaceDay } from '@/hooks/useRaces';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import { useEntryDate } from '@/hooks/bets/useEntryDate';
+import { useRaceDay } from '@/hooks/races/useRaces';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { DayStrip } from './DayStrip';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { IsoDate } from '@/domain/dates';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 5;

@@ -5,8 +5,8 @@ import { playSelectionHaptic } from '@/components/ui/haptics';
 import { sizes, spacing } from '@/constants/theme';
 import { type IsoDate, shiftDate } from '@/domain/dates';
 import { listStripDates } from '@/domain/dayStrip';
-import { useRaceCounts } from '@/hooks/useRaces';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import { useRaceCounts } from '@/hooks/races/useRaces';
 
 import { DayButton } from './DayButton';
 

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors, spacing } from '@/constants/theme';
 import { type IsoDate, toLocalDate } from '@/domain/dates';
 import { getCoveredYears } from '@/domain/masterData';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface NoRacesCardProps {
   date: IsoDate;

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RaceWithBetCount } from '@/database/raceQueries';
 import { RACECOURSES } from '@/domain/masterData';
 import type { Race } from '@/domain/race';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 interface RacesByCourseProps {
   races: RaceWithBetCount[];

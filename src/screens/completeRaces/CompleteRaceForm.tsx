@@ -16,7 +16,7 @@ import type { RaceWithBetCount } from '@/database/raceQueries';
 import { getRacecourse } from '@/domain/masterData';
 import type { Surface } from '@/domain/race';
 import { parseDistance } from '@/domain/validation';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface CompleteRaceFormProps {
   race: RaceWithBetCount;

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
-import { useNextIncompleteRace } from '@/hooks/useIncompleteRaces';
+import { useNextIncompleteRace } from '@/hooks/races/useIncompleteRaces';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { CompleteRaceForm } from './CompleteRaceForm';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { playSaveHaptic } from '@/components/ui/haptics';
 import type { Race, Surface } from '@/domain/race';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useUpdateRace } from '@/hooks/useIncompleteRaces';
-import type { Toast } from '@/hooks/useToast';
+import { useUpdateRace } from '@/hooks/races/useIncompleteRaces';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import type { Toast } from '@/hooks/ui/useToast';
 
 /** Saves the surface and distance of a race. status is the latest result, with Undo on success. */
 export function useRaceCompletion() {

@@ -15,9 +15,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { colors } from '@/constants/theme';
 import { sumTotals } from '@/domain/totals';
-import { useAccountDeletion } from '@/hooks/useAccountDeletion';
-import { useDailyTotals } from '@/hooks/useBetQueries';
-import { useCsvExport } from '@/hooks/useCsvExport';
+import { useDailyTotals } from '@/hooks/bets/useBetQueries';
+import { useCsvExport } from '@/hooks/export/useCsvExport';
+import { useAccountDeletion } from '@/hooks/session/useAccountDeletion';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const CONFIRMATION_WORD = 'DELETE';

@@ -5,7 +5,7 @@ import { StatusScreen } from '@/components/StatusScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { colors } from '@/constants/theme';
-import { useOrphanedRecords } from '@/hooks/useOrphanedRecords';
+import { useOrphanedRecords } from '@/hooks/session/useOrphanedRecords';
 
 /** Offers an export of the records that a deleted account left on this device. */
 export function OrphanedRecordsScreen({ userId }: { userId: string }) {

@@ -5,8 +5,8 @@ import { StatusScreen } from '@/components/StatusScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { colors } from '@/constants/theme';
-import { useAccountDeletion } from '@/hooks/useAccountDeletion';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useAccountDeletion } from '@/hooks/session/useAccountDeletion';
+import { useSignIn } from '@/hooks/session/useSignIn';
 
 /** Offers to retry a deletion that the server may or may not have carried out. */
 export function PendingDeletionScreen() {

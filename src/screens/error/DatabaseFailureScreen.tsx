@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusScreen } from '@/components/StatusScreen';
 import { Button } from '@/components/ui/Button';
 import { colors } from '@/constants/theme';
-import type { DatabaseFailure } from '@/hooks/useAccountDatabase';
-import { useSignOut } from '@/hooks/useSession';
+import type { DatabaseFailure } from '@/hooks/database/useAccountDatabase';
+import { useSignOut } from '@/hooks/session/useSession';
 
 const FAILURE_STYLES = {
   unreadable: { icon: IconDatabaseExclamation, color: colors.loss },

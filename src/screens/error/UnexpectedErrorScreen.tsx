@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusScreen } from '@/components/StatusScreen';
 import { Button } from '@/components/ui/Button';
 import { colors } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
-import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { useServices } from '@/hooks/app/useServices';
+import { useSplashScreen } from '@/hooks/app/useSplashScreen';
 
 interface UnexpectedErrorScreenProps {
   error: unknown;

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { useCsvExport } from '@/hooks/useCsvExport';
-import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useCsvExport } from '@/hooks/export/useCsvExport';
+import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 export function HomeActions() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { Wordmark } from '@/components/Wordmark';
-import { useDailyTotals, useHasBets, useLatestBets } from '@/hooks/useBetQueries';
-import { usePeriod } from '@/hooks/usePeriod';
+import { useDailyTotals, useHasBets, useLatestBets } from '@/hooks/bets/useBetQueries';
+import { usePeriod } from '@/hooks/bets/usePeriod';
 
 import { HomeActions } from './HomeActions';
 import { LatestBets } from './LatestBets';

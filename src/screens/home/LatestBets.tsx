@@ -9,8 +9,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
 import { getShortDateStyle } from '@/domain/dateFormat';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/app/useToday';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 export function LatestBets({ bets }: { bets: Bet[] }) {
   const { t } = useTranslation();

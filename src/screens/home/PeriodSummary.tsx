@@ -6,7 +6,7 @@ import { getProfitColor } from '@/constants/theme';
 import type { GroupTotals } from '@/database/totalsQueries';
 import { formatRate } from '@/domain/numberFormat';
 import { calculateProfit, calculateReturnRate, sumTotals } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { ProfitHeadline } from './ProfitHeadline';
 

@@ -4,7 +4,7 @@ import { FigureRow } from '@/components/ui/FigureRow';
 import { getProfitColor } from '@/constants/theme';
 import { formatProfit, MINUS_SIGN } from '@/domain/numberFormat';
 import { type Amounts, calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The change in the account's totals. Refunds of logged bets can make the stake negative. */
 export function AddedFigures({ amounts }: { amounts: Amounts }) {

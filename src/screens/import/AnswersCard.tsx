@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import type { ImportPreview } from '@/csv/preview/importPreview';
-import type { PreviewStep } from '@/hooks/useCsvImport';
+import type { PreviewStep } from '@/hooks/import/useCsvImport';
 
 interface AnswersCardProps {
   preview: ImportPreview;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import type { ImportFiles } from '@/csv/file/readFiles';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { FileRow } from './FileRow';
 import { describeRefusal } from './importMessages';

@@ -8,8 +8,8 @@ import { playSaveHaptic } from '@/components/ui/haptics';
 import { colors } from '@/constants/theme';
 import type { ImportChanges } from '@/csv/preview/importChanges';
 import { ALL_TIME } from '@/domain/period';
-import { usePeriod } from '@/hooks/usePeriod';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 import { AddedFigures } from './AddedFigures';
 import { ImportStatus } from './ImportStatus';

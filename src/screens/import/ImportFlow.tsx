@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCsvImport } from '@/hooks/useCsvImport';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useCsvImport } from '@/hooks/import/useCsvImport';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import type { PickedFile } from '@/services/appServices';
 
 import { ImportDone } from './ImportDone';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { colors } from '@/constants/theme';
 import type { RefusedFile } from '@/csv/file/readFiles';
-import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
+import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
 
 import { FileRow } from './FileRow';
 import { describeRefusal } from './importMessages';

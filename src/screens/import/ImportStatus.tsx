@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 interface ImportStatusProps extends ComponentProps<typeof EmptyState> {
   /** Shown below the card. */

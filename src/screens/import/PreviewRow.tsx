@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import { calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { describeInvalidRow } from './importMessages';
 import { ResultPairRow } from './ResultPairRow';

@@ -9,8 +9,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { colors } from '@/constants/theme';
 import type { ImportFiles } from '@/csv/file/readFiles';
 import type { ImportPreview } from '@/csv/preview/importPreview';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { PreviewStep } from '@/hooks/useCsvImport';
+import type { PreviewStep } from '@/hooks/import/useCsvImport';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AnswersCard } from './AnswersCard';
 import { ChangesCard } from './ChangesCard';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 export function QuestionHeader({ title, message }: { title: string; message: string }) {
   useAnnouncement(title);

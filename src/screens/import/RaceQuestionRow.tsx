@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import type { RaceQuestion } from '@/csv/preview/raceQuestions';
 import { getRacecourse } from '@/domain/masterData';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface RaceQuestionRowProps {
   question: RaceQuestion;

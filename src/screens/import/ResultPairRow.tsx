@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '@/constants/theme';
 import type { ResultPair } from '@/csv/preview/compareBets';
 import { calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { TicketRow } from './TicketRow';
 

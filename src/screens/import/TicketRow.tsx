@@ -6,7 +6,7 @@ import { RaceProfitLine } from '@/components/RaceProfitLine';
 import { AppText } from '@/components/ui/AppText';
 import { rowStyles } from '@/components/ui/rowStyles';
 import type { Ticket } from '@/csv/rows/ticketReader';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface TicketRowProps {
   ticket: Ticket;

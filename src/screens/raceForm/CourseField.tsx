@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { getRacecourse, RACECOURSES } from '@/domain/masterData';
 import type { Organiser } from '@/domain/race';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 const ORGANISERS = ['central', 'local'] as const;
 

@@ -4,8 +4,8 @@ import { LoadFailure } from '@/components/LoadFailure';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useSuggestedCourseIds } from '@/hooks/useRaces';
+import { useSuggestedCourseIds } from '@/hooks/races/useRaces';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { RaceForm } from './RaceForm';

@@ -7,7 +7,7 @@ import type { RaceFormInput } from '@/domain/formSchemas';
 import { OVERSEAS_COURSE_ID } from '@/domain/race';
 import { createCustomRaceName, MAX_RACE_NUMBER, parseRaceNumber } from '@/domain/raceIdentity';
 import { MAX_RACE_NAME_LENGTH } from '@/domain/validation';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { CourseField } from './CourseField';
 

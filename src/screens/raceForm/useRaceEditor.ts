@@ -8,11 +8,11 @@ import type { Language } from '@/domain/language';
 import { formatInteger } from '@/domain/numberFormat';
 import type { Race, RaceDetails } from '@/domain/race';
 import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useRaceDay, useSaveCustomRace } from '@/hooks/useRaces';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useSaveStatus } from '@/hooks/useSaveStatus';
+import { useLanguage } from '@/hooks/app/useLanguage';
+import { useRaceDay, useSaveCustomRace } from '@/hooks/races/useRaces';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
 
 export interface RaceEditorOptions {
   date: IsoDate;

@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import { getCoveredYears, MASTER_DATA_VERSION } from '@/domain/masterData';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 export function MasterDataRow() {
   const { t } = useTranslation();

@@ -15,8 +15,8 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { APP_VERSION } from '@/constants/appVersion';
 import { colors, spacing } from '@/constants/theme';
-import { useCsvExport } from '@/hooks/useCsvExport';
-import { useCsvImportPicker } from '@/hooks/useCsvImportPicker';
+import { useCsvExport } from '@/hooks/export/useCsvExport';
+import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { MasterDataRow } from './MasterDataRow';

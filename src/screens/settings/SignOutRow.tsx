@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSignOut } from '@/hooks/useSession';
+import { useSignOut } from '@/hooks/session/useSession';
 
 export function SignOutRow() {
   const { t } = useTranslation();

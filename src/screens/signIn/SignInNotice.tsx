@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { SignInState } from '@/hooks/useSignIn';
-import type { Toast } from '@/hooks/useToast';
+import type { SignInState } from '@/hooks/session/useSignIn';
+import type { Toast } from '@/hooks/ui/useToast';
 import type { SessionNotice } from '@/services/session/sessionReducer';
 import type { Ceremony } from '@/services/session/signIn';
 

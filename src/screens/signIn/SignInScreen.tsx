@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useSignIn } from '@/hooks/session/useSignIn';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { SessionNotice } from '@/services/session/sessionReducer';
 
 import { ExistingRecordsSheet } from './ExistingRecordsSheet';

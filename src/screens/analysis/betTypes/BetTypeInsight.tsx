@@ -5,8 +5,8 @@ import { JRA_PAYOUT_RATES } from '@/domain/analysis/payoutRates';
 import { getOutcome } from '@/domain/analysis/ranking';
 import { formatRate } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { InsightCard } from '@/screens/analysis/InsightCard';
 
 export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {

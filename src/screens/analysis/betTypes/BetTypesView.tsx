@@ -6,7 +6,7 @@ import type { BetTypeReport } from '@/database/analysisReports';
 import { JRA_PAYOUT_RATES } from '@/domain/analysis/payoutRates';
 import { sortByReturnRate } from '@/domain/analysis/ranking';
 import { formatRate } from '@/domain/numberFormat';
-import { useBetTypeReport } from '@/hooks/useAnalysisReports';
+import { useBetTypeReport } from '@/hooks/analysis/useAnalysisReports';
 import { ReportView } from '@/screens/analysis/ReportView';
 import { TotalsTable } from '@/screens/analysis/TotalsTable';
 

@@ -5,7 +5,7 @@ import { RADAR_COLORS, RadarChart } from '@/components/charts/RadarChart';
 import { useSelection } from '@/components/charts/useSelection';
 import type { BetTypeReport } from '@/database/analysisReports';
 import { MAX_HIT_RATE, MAX_RADAR_RETURN_RATE } from '@/domain/charts/radarLayout';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { ChartCard } from '@/screens/analysis/ChartCard';
 import { getReturnRateValues } from '@/screens/analysis/pointValues';
 

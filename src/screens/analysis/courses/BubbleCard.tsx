@@ -5,7 +5,7 @@ import { useSelection } from '@/components/charts/useSelection';
 import { AppText } from '@/components/ui/AppText';
 import type { CourseReport } from '@/database/analysisReports';
 import { isAboveRateAxis } from '@/domain/charts/rateAxis';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
 import { ChartCard, DEFAULT_CHART_HEIGHT } from '@/screens/analysis/ChartCard';
 import { getReturnRateValues } from '@/screens/analysis/pointValues';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CourseReport } from '@/database/analysisReports';
 import type { GroupTotals } from '@/database/totalsQueries';
 import { getOutcome } from '@/domain/analysis/ranking';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { ComparisonInsight } from '@/screens/analysis/ComparisonInsight';
 import type { Insight } from '@/screens/analysis/InsightCard';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { CourseReport } from '@/database/analysisReports';
 import { sortByReturnRate } from '@/domain/analysis/ranking';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useCourseReport } from '@/hooks/useAnalysisReports';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useCourseReport } from '@/hooks/analysis/useAnalysisReports';
 import { ReportView } from '@/screens/analysis/ReportView';
 import { TotalsTable } from '@/screens/analysis/TotalsTable';
 

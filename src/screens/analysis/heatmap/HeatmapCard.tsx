@@ -15,7 +15,7 @@ import {
   getHeatmapPage,
   type HeatmapCell,
 } from '@/domain/analysis/heatmap';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { ChartHeader } from '@/screens/analysis/ChartHeader';
 import { getReturnRateValues } from '@/screens/analysis/pointValues';
 

@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 interface MissingDistanceNoticeProps {
   raceCount: number;

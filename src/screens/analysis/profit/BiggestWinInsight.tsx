@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfitReport } from '@/database/analysisReports';
 import { formatRate } from '@/domain/numberFormat';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { InsightCard } from '@/screens/analysis/InsightCard';
 
 export function BiggestWinInsight({ report: { totals, winImpact } }: { report: ProfitReport }) {

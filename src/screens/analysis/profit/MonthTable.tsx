@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { MonthTotals } from '@/domain/analysis/profitSeries';
 import { sortByReturnRate } from '@/domain/analysis/ranking';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { TotalsTable } from '@/screens/analysis/TotalsTable';
 
 export function MonthTable({ months }: { months: readonly MonthTotals[] }) {

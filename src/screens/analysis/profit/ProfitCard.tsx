@@ -7,8 +7,8 @@ import { getProfitColor } from '@/constants/theme';
 import type { ProfitReport } from '@/database/analysisReports';
 import { shiftDate } from '@/domain/dates';
 import { formatProfit } from '@/domain/numberFormat';
-import { useAnalysisLabels } from '@/hooks/useAnalysisLabels';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { ChartCard } from '@/screens/analysis/ChartCard';
 
 import { useDateScope } from './useDateScope';

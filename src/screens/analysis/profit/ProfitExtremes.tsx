@@ -10,8 +10,8 @@ import type { DatedTotals } from '@/domain/analysis/profitSeries';
 import type { DateRange } from '@/domain/dates';
 import { formatProfit } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { BetCountLink } from '@/screens/analysis/BetCountLink';
 import { useShowBets } from '@/screens/analysis/useShowBets';
 

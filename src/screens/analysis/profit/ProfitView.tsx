@@ -2,7 +2,7 @@ import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 import { memo } from 'react';
 
 import type { ProfitReport } from '@/database/analysisReports';
-import { useProfitReport } from '@/hooks/useAnalysisReports';
+import { useProfitReport } from '@/hooks/analysis/useAnalysisReports';
 import { ReportView } from '@/screens/analysis/ReportView';
 
 import { BiggestWinInsight } from './BiggestWinInsight';

@@ -1,5 +1,5 @@
 import type { DateRange } from '@/domain/dates';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { BetScope } from '@/navigation/routes';
 
 /** Returns the Bets list filter for dateRange. */

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useRootNavigation } from './useRootNavigation';
-import { useServices } from './useServices';
-import { useToast } from './useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useToast } from '@/hooks/ui/useToast';
 
 /** Returns a function that opens the file picker, and then the Import screen for the picked files. */
 export function useCsvImportPicker(): () => void {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Race } from '@/domain/race';
-
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Returns the surface and distance of race as text, such as `Turf 2,500 m`. */
 export function useRaceConditions({ surface, distanceM }: Race): string {

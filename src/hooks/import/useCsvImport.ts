@@ -12,14 +12,13 @@ import type { RaceAnswers } from '@/csv/preview/raceQuestions';
 import { writeImport } from '@/database/importWrites';
 import { readStoredRecords } from '@/database/storedRecords';
 import { scaleProgress } from '@/domain/progress';
+import { TaskCancelledError, useLongTask } from '@/hooks/app/useLongTask';
+import { useServices } from '@/hooks/app/useServices';
+import { useToday } from '@/hooks/app/useToday';
+import { useDatabase } from '@/hooks/database/useDatabase';
+import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import type { PickedFile } from '@/services/appServices';
-
-import { useDatabase } from './useDatabase';
-import { useDatabaseMutation } from './useDatabaseMutation';
-import { TaskCancelledError, useLongTask } from './useLongTask';
-import { useRootNavigation } from './useRootNavigation';
-import { useServices } from './useServices';
-import { useToday } from './useToday';
 
 /** The steps of the preview, in order. A step with no question is skipped. */
 export type PreviewStep = 'races' | 'results' | 'summary';

@@ -10,10 +10,9 @@ import { addCustomRace, updateCustomRace } from '@/database/raceWrites';
 import { suggestCourseIds } from '@/domain/courseSuggestions';
 import { type DateRange, type IsoDate, shiftDate } from '@/domain/dates';
 import type { RaceDetails } from '@/domain/race';
-
-import { useDatabase } from './useDatabase';
-import { useDatabaseMutation } from './useDatabaseMutation';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDatabase } from '@/hooks/database/useDatabase';
+import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 export function useRaceDay(date: IsoDate) {
   return useDatabaseQuery(['raceDay', date], async (database) => ({

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useExportSharing } from '@/hooks/export/useExportSharing';
 import { launchSession } from '@/services/session/sessionLaunch';
 
-import { useExportSharing } from './useExportSharing';
 import { useSessionContext } from './useSession';
 
 type ExportStatus = 'idle' | 'exporting' | 'shared' | 'empty' | 'failed';

@@ -2,8 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 
 import type { Database } from '@/database/database';
-
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 
 const DatabaseContext = createContext<Database | null>(null);
 

@@ -10,9 +10,8 @@ import {
   type ReportLoader,
 } from '@/database/analysisReports';
 import { getRaceByKey } from '@/database/raceQueries';
-
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { usePeriod } from './usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 /** A view that is not visible keeps its last report: it neither queries nor follows the period. */
 function useReport<Report>(

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getLastExportTimeMs, recordExportStart } from '@/database/lastExport';
 import { getDateInJapan, type IsoDate } from '@/domain/dates';
+import { TaskCancelledError } from '@/hooks/app/useLongTask';
+import { useDatabase } from '@/hooks/database/useDatabase';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { useToast } from '@/hooks/ui/useToast';
 
-import { useDatabase } from './useDatabase';
-import { useDatabaseQuery } from './useDatabaseQuery';
 import { useExportSharing } from './useExportSharing';
-import { TaskCancelledError } from './useLongTask';
-import { useToast } from './useToast';
 
 interface CsvExport {
   exportCsv: () => void;

@@ -2,8 +2,7 @@ import { type DateStyle, formatDate, formatDateRange } from '@/domain/dateFormat
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { formatDistance, formatYen } from '@/domain/numberFormat';
-
-import { useLanguage } from './useLanguage';
+import { useLanguage } from '@/hooks/app/useLanguage';
 
 function createFormatters(language: Language) {
   return {

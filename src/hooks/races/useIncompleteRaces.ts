@@ -2,10 +2,9 @@ import { countRacesWithoutDistance } from '@/database/analysisQueries';
 import { listRacesWithoutDistance } from '@/database/raceQueries';
 import { updateCustomRace } from '@/database/raceWrites';
 import type { Race } from '@/domain/race';
-
-import { useDatabaseMutation } from './useDatabaseMutation';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { usePeriod } from './usePeriod';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 /** Counts the period's races that have no distance, and reads the one after skippedCount of them. */
 export function useNextIncompleteRace(skippedCount: number) {

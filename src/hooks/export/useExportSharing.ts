@@ -2,11 +2,10 @@ import { formatExportFile, getExportFileName } from '@/csv/exportFile';
 import type { Database } from '@/database/database';
 import { readStoredRecords } from '@/database/storedRecords';
 import { scaleProgress } from '@/domain/progress';
-
-import { useLanguage } from './useLanguage';
-import { useLongTask } from './useLongTask';
-import { useServices } from './useServices';
-import { useToday } from './useToday';
+import { useLanguage } from '@/hooks/app/useLanguage';
+import { useLongTask } from '@/hooks/app/useLongTask';
+import { useServices } from '@/hooks/app/useServices';
+import { useToday } from '@/hooks/app/useToday';
 
 export function useExportSharing() {
   const { fileExchange } = useServices();

@@ -2,9 +2,8 @@ import { createContext, type PropsWithChildren, useMemo, useState } from 'react'
 
 import type { DateRange } from '@/domain/dates';
 import { ALL_TIME, getPeriodRange, type Period } from '@/domain/period';
-
-import { useRequiredContext } from './useRequiredContext';
-import { useToday } from './useToday';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
+import { useToday } from '@/hooks/app/useToday';
 
 interface PeriodState {
   period: Period;

@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { addBet, deleteBet, restoreBet, updateBet } from '@/database/betWrites';
 import type { Bet, BetDetails } from '@/domain/bet';
+import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 
 import { patchBetPages, resetBetPages } from './betPageCache';
-import { useDatabaseMutation } from './useDatabaseMutation';
 
 interface BetAddition {
   raceId: string;

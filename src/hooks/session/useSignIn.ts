@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
 import { launchSession } from '@/services/session/sessionLaunch';
 import { type Ceremony, signIn, type SignInFailure } from '@/services/session/signIn';
 
-import { useServices } from './useServices';
 import { useSessionContext } from './useSession';
 
 export type SignInState =

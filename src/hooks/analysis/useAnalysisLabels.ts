@@ -11,8 +11,7 @@ import {
   calculateReturnRate,
 } from '@/domain/totals';
 import { STAKE_LIMITS } from '@/domain/validation';
-
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Returns the functions that name a group of bets and format its totals in the UI language. */
 export function useAnalysisLabels() {

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Database } from '@/database/database';
 import { NewerSchemaError } from '@/database/migrations';
-
-import { useSessionContext } from './useSession';
+import { useSessionContext } from '@/hooks/session/useSession';
 
 export type DatabaseFailure = 'newerSchema' | 'unreadable';
 

@@ -10,10 +10,10 @@ import { useEffect } from 'react';
 import { type BetCursor, type BetPage, hasBets, listBets } from '@/database/betQueries';
 import { groupTotals } from '@/database/totalsQueries';
 import type { Bet, BetFilter } from '@/domain/bet';
+import { useDatabase } from '@/hooks/database/useDatabase';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 import { createBetPagesKey, removeOtherBetPages } from './betPageCache';
-import { useDatabase } from './useDatabase';
-import { useDatabaseQuery } from './useDatabaseQuery';
 
 const PAGE_SIZE = 50;
 const LATEST_BET_COUNT = 5;

@@ -7,14 +7,13 @@ import {
 } from 'react';
 
 import { type AccountDatabases, createAccountDatabases } from '@/database/accountDatabases';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
+import { useServices } from '@/hooks/app/useServices';
 import type { AppServices } from '@/services/appServices';
 import { launchSession } from '@/services/session/sessionLaunch';
 import type { SessionState } from '@/services/session/sessionReducer';
 import { createSessionStore, type SessionStore } from '@/services/session/sessionStore';
 import { signOut } from '@/services/session/signOut';
-
-import { useRequiredContext } from './useRequiredContext';
-import { useServices } from './useServices';
 
 interface SessionContextValue {
   store: SessionStore;

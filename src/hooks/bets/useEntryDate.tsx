@@ -1,9 +1,8 @@
 import { createContext, type PropsWithChildren, useState } from 'react';
 
 import type { IsoDate } from '@/domain/dates';
-
-import { useRequiredContext } from './useRequiredContext';
-import { useServices } from './useServices';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
+import { useServices } from '@/hooks/app/useServices';
 
 /** Longer than the pause between two tickets, and shorter than the pause between two races. */
 const ENTRY_TIMEOUT_MS = 10 * 60_000;
