@@ -65,7 +65,7 @@ async function printPreview([fileArgument, ...otherArguments]: string[]): Promis
   if (refusedFiles[0]) {
     throw new Error(`Refused ${fileArgument}: ${describeRefusal(refusedFiles[0].refusal, t)}`);
   }
-  const emptyAccount = { races: listMasterRaces(), bets: [], refundedTickets: [], revision: 0 };
+  const emptyAccount = { races: listMasterRaces(), bets: [], revision: 0 };
   const preview = await createImportPreview(
     ticketFiles,
     emptyAccount,

@@ -1,6 +1,6 @@
 import { getCommonDistances } from '@/domain/commonDistances';
 import { getRacecourse } from '@/domain/masterData';
-import type { Race, Surface } from '@/domain/race';
+import { createCustomRace, type Race, type Surface } from '@/domain/race';
 import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
 
 import type { RaceDay } from './raceDays';
@@ -20,13 +20,12 @@ function generateOrdinaryRace(random: Random, { date, courseIds }: RaceDay): Rac
   const conditions = random.nextBoolean(UNKNOWN_DISTANCE_PROBABILITY)
     ? { surface: null, distanceM: null }
     : { surface, distanceM: random.pickElement(getCommonDistances(courseId, surface)) };
-  return {
+  return createCustomRace(random.nextUuid(), {
     ...createRaceReference({ date, courseId, raceNumber, typedName: '' }),
     ...conditions,
-    id: random.nextUuid(),
-    source: 'custom',
     grade: null,
-  };
+    raceClass: null,
+  });
 }
 
 function pickRace(random: Random, raceDay: RaceDay, pickedRaces: Race[]): Race {

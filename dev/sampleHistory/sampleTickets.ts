@@ -1,6 +1,8 @@
-import { BET_TYPES, type BetDetails, type BetType } from '@/domain/bet';
+import { type BetDetails, STANDARD_BET_TYPES } from '@/domain/bet';
 
 import type { Random } from './random';
+
+type BetType = (typeof STANDARD_BET_TYPES)[number];
 
 interface BetTypeProfile {
   /** The relative frequency of the bet type. */
@@ -23,7 +25,7 @@ const PROFILES: Record<BetType, BetTypeProfile> = {
   trifecta: { weight: 3, hitProbability: 0.07, payoutRate: 0.725, horseCount: 3 },
 };
 
-const WEIGHTED_BET_TYPES = BET_TYPES.flatMap((betType) =>
+const WEIGHTED_BET_TYPES = STANDARD_BET_TYPES.flatMap((betType) =>
   Array<BetType>(PROFILES[betType].weight).fill(betType),
 );
 const STAKES_YEN = [300, 500, 500, 600, 1000, 1000, 1000, 1200, 1500, 2000, 2000, 3000, 5000];
@@ -63,6 +65,9 @@ function generateTicket(random: Random, hitRateFactor: number): BetDetails {
   return {
     betType,
     stakeYen,
+    refundYen: 0,
+    isPending: false,
+    selection: null,
     payoutYen: isHit ? generatePayout(random, stakeYen, profile) : 0,
     note: random.nextBoolean(NOTE_PROBABILITY) ? generateSelection(random, betType) : '',
   };

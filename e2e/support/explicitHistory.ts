@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BetDetails } from '@/domain/bet';
-import type { Race } from '@/domain/race';
+import { createCustomRace, type Race } from '@/domain/race';
 import type { SampleHistory } from '@dev/sampleHistory/sampleHistory';
 import {
   createTestBetDetails,
@@ -25,7 +25,7 @@ export function createExplicitHistory(explicitBets: ExplicitBet[]): SampleHistor
     }
     const details = createTestRaceDetails(race);
     const key = JSON.stringify(details);
-    const customRace = customRaces.get(key) ?? { ...details, id: randomUUID(), source: 'custom' };
+    const customRace = customRaces.get(key) ?? createCustomRace(randomUUID(), details);
     customRaces.set(key, customRace);
     return customRace.id;
   }

@@ -1,7 +1,7 @@
 import type { BetFilter } from '@/domain/bet';
 import type { Amounts } from '@/domain/totals';
 
-import { buildFilterSql } from './betFilterSql';
+import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
 import { selectRows } from './selectRows';
@@ -11,7 +11,7 @@ export async function findBiggestWin(
   database: Database,
   filter: BetFilter,
 ): Promise<Amounts | null> {
-  const condition = buildFilterSql(filter);
+  const condition = buildCountedBetsSql(filter);
   const [biggestWin] = await selectRows<Amounts>(
     database,
     `SELECT stake_yen AS stakeYen, payout_yen AS payoutYen FROM bets
@@ -27,7 +27,7 @@ export async function countRacesWithoutDistance(
   database: Database,
   filter: BetFilter,
 ): Promise<number> {
-  const condition = buildFilterSql(filter);
+  const condition = buildCountedBetsSql(filter);
   const [row] = await selectRows<{ raceCount: number }>(
     database,
     `SELECT count(*) AS raceCount FROM races

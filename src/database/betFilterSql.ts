@@ -67,3 +67,9 @@ export function buildFilterSql(filter: BetFilter): SqlFragment {
   }
   return { sql: conditions.join(' AND '), params };
 }
+
+/** Like buildFilterSql, without the fully refunded bets, which count in no figure. */
+export function buildCountedBetsSql(filter: BetFilter): SqlFragment {
+  const { sql, params } = buildFilterSql(filter);
+  return { sql: `${sql} AND bets.stake_yen > 0`, params };
+}

@@ -1,7 +1,8 @@
-import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
+import type { Bet, BetFilter } from '@/domain/bet';
 import type { IsoDate } from '@/domain/dates';
 
 import { buildFilterSql } from './betFilterSql';
+import { BET_DETAIL_COLUMNS_SQL, type BetDetailsRow, toBetDetails } from './betRows';
 import type { Database } from './database';
 import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
 import { selectRows } from './selectRows';
@@ -19,20 +20,18 @@ export interface BetPage {
   nextCursor: BetCursor | null;
 }
 
-interface BetRow extends BetDetails, BetCursor, RaceRow {
+interface BetRow extends BetDetailsRow, BetCursor, RaceRow {
   id: string;
 }
 
 // CROSS JOIN keeps bets as the outer loop, so that a page is read in index order.
 const SELECT_BETS_SQL = `
-  SELECT bets.id, bets.bet_type AS betType, bets.stake_yen AS stakeYen,
-    bets.payout_yen AS payoutYen, bets.note, bets.created_at AS createdAtMs,
+  SELECT bets.id, ${BET_DETAIL_COLUMNS_SQL}, bets.created_at AS createdAtMs,
     bets.bet_key AS betKey, ${RACE_COLUMNS_SQL}
   FROM bets CROSS JOIN races USING (race_key)`;
 
 function toBet(row: BetRow): Bet {
-  const { id, betType, stakeYen, payoutYen, note } = row;
-  return { id, betType, stakeYen, payoutYen, note, race: toRace(row) };
+  return { ...toBetDetails(row), id: row.id, race: toRace(row) };
 }
 
 function toCursor({ date, createdAtMs, betKey }: BetRow): BetCursor {

@@ -5,7 +5,15 @@ import { addBet, deleteBet, insertBets, restoreBet, updateBet } from './betWrite
 import { selectRows } from './selectRows';
 import { getTotals } from './totalsQueries';
 
-const details = { betType: 'trio', stakeYen: 600, payoutYen: 4230, note: '3-7-12' };
+const details = {
+  betType: 'trio',
+  stakeYen: 600,
+  refundYen: 400,
+  payoutYen: 4230,
+  isPending: false,
+  selection: { method: 'box', numbers: [1, 3, 7, 9, 12] },
+  note: '3-7-12',
+};
 
 let database;
 let timeMs;
@@ -46,7 +54,7 @@ describe('addBet', () => {
     ['a payout of 15', { payoutYen: 15 }],
     ['a payout of 1,000,000,010', { payoutYen: 1_000_000_010 }],
     ['a note of 201 characters', { note: 'a'.repeat(201) }],
-    ['an unknown bet type', { betType: 'win5' }],
+    ['an unknown bet type', { betType: 'pick6' }],
   ])('rejects %s', async (_description, fields) => {
     await expect(addTestBet(database, fields)).rejects.toThrow('CHECK constraint failed');
   });

@@ -1,14 +1,12 @@
 import type { BetDetails } from '@/domain/bet';
-import { foldText } from '@/domain/textFolding';
 
 import { runInBatches } from './batchInsert';
+import { listBetDetailValues, WRITTEN_DETAIL_COLUMNS_SQL } from './betRows';
 import type { Database, SqlConnection, SqlValue } from './database';
 
 export interface NewBet extends BetDetails {
   id: string;
   raceId: string;
-  /** The refund of which stakeYen is net. Only an import knows it. */
-  refundYen?: number;
 }
 
 /** Inserts bets in order, all with one createdAtMs. Rejects when a raceId does not exist. */
@@ -20,27 +18,13 @@ export function insertBets(
   return runInBatches(connection, bets, {
     // With LEFT JOIN an unknown raceId violates NOT NULL. An inner join would drop the bet.
     createSql: (valuesSql) => `
-      WITH new_bets (
-        id, race_id, bet_type, stake_yen, payout_yen, note, folded_note, refund_yen, created_at
-      ) AS (${valuesSql})
+      WITH new_bets (id, race_id, created_at, ${WRITTEN_DETAIL_COLUMNS_SQL}) AS (${valuesSql})
       INSERT INTO bets (
-        id, race_date, race_key, bet_type, stake_yen, payout_yen, note, folded_note,
-        refund_yen, created_at, updated_at
+        id, race_date, race_key, created_at, updated_at, ${WRITTEN_DETAIL_COLUMNS_SQL}
       )
-      SELECT new_bets.id, date, race_key, bet_type, stake_yen, payout_yen, note, folded_note,
-        refund_yen, created_at, created_at
+      SELECT new_bets.id, date, race_key, created_at, created_at, ${WRITTEN_DETAIL_COLUMNS_SQL}
       FROM new_bets LEFT JOIN races ON races.id = race_id`,
-    getParams: (bet) => [
-      bet.id,
-      bet.raceId,
-      bet.betType,
-      bet.stakeYen,
-      bet.payoutYen,
-      bet.note,
-      foldText(bet.note),
-      bet.refundYen ?? 0,
-      createdAtMs,
-    ],
+    getParams: (bet) => [bet.id, bet.raceId, createdAtMs, ...listBetDetailValues(bet)],
   });
 }
 
@@ -79,14 +63,15 @@ export function updateBet(
   database: Database,
   betId: string,
   raceId: string,
-  { betType, stakeYen, payoutYen, note }: BetDetails,
+  details: BetDetails,
 ): Promise<void> {
+  const values = listBetDetailValues(details);
   return updateBetColumns(
     database,
     betId,
     `(race_date, race_key) = (SELECT date, race_key FROM races WHERE id = ?),
-     bet_type = ?, stake_yen = ?, payout_yen = ?, note = ?, folded_note = ?`,
-    [raceId, betType, stakeYen, payoutYen, note, foldText(note)],
+     (${WRITTEN_DETAIL_COLUMNS_SQL}) = (${values.map(() => '?').join()})`,
+    [raceId, ...values],
   );
 }
 

@@ -7,7 +7,6 @@ import { runInBatches } from './batchInsert';
 import { insertBets, type NewBet } from './betWrites';
 import type { Database, SqlConnection } from './database';
 import { mergeCustomRace, upsertRaces } from './raceWrites';
-import { insertRefundedTickets } from './refundedTickets';
 import { getRevision } from './storedRecords';
 
 function updateAmounts(
@@ -95,7 +94,11 @@ export function writeImport(
     for (const { customRaceId, masterRaceId } of changes.mergedRaces) {
       await mergeCustomRace(connection, customRaceId, masterRaceId);
     }
-    await insertRefundedTickets(connection, changes.refundedTickets);
+    await insertBets(
+      connection,
+      changes.refundedTickets.map((bet) => ({ ...toBet(bet), id: database.createUuid() })),
+      timeMs,
+    );
     await processInBatches(changes.addedBets, scaleProgress(reportProgress, 0.25, 1), (batch) =>
       insertBets(connection, batch.map(toBet), timeMs),
     );

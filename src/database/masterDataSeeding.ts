@@ -55,6 +55,14 @@ async function addConfirmedNumbers(
   });
 }
 
+/** Does the work of the foreign key's cascade, which is off during a launch. */
+async function copyRaceDatesToBets(connection: SqlConnection): Promise<void> {
+  await connection.execAsync(
+    `UPDATE bets SET race_date = races.date
+     FROM races WHERE races.race_key = bets.race_key AND races.date <> bets.race_date`,
+  );
+}
+
 /**
  * Inserts and updates master races, and removes none. A custom race that now equals a master race
  * is merged into it. Call it in a transaction.
@@ -66,6 +74,7 @@ export async function seedMasterData(
 ): Promise<void> {
   const numberedRaces = await addConfirmedNumbers(connection, races);
   await upsertRaces(connection, numberedRaces);
+  await copyRaceDatesToBets(connection);
   await mergeIntoMasterRaces(connection, numberedRaces);
   await connection.runAsync(
     'INSERT OR REPLACE INTO master_meta (id, version, updated_at) VALUES (1, ?, ?)',

@@ -13,7 +13,7 @@ import {
 } from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
-import { NewerSchemaError } from './migrations';
+import { NewerSchemaError } from './migrations/migrations';
 import { selectRaces } from './raceRows';
 
 let file;
@@ -154,6 +154,7 @@ describe('a failure at any one statement', () => {
     await file.executeSql("UPDATE master_meta SET version = '2000.01'");
   }
 
+  /** Leaves out the last statement, which turns foreign keys on after the commit. */
   async function countLaunchStatements() {
     const originalBytes = readFileSync(file.filePath);
     const { connection, countStatements } = createFaultInjector(
@@ -162,7 +163,7 @@ describe('a failure at any one statement', () => {
     const statementCount = await countStatements(() => createTestDatabase({ connection }));
     await connection.closeAsync();
     writeFileSync(file.filePath, originalBytes);
-    return statementCount;
+    return statementCount - 1;
   }
 
   it.each([

@@ -2,7 +2,7 @@ import type { BetFilter } from '@/domain/bet';
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
 
-import { buildFilterSql } from './betFilterSql';
+import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
 import {
   RACE_COLUMNS_SQL,
@@ -98,7 +98,7 @@ export async function listRacesWithoutDistance(
   filter: BetFilter,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<RaceWithBetCount[]> {
-  const condition = buildFilterSql(filter);
+  const condition = buildCountedBetsSql(filter);
   const rows = await selectRows<RaceRowWithBetCount>(
     database,
     `SELECT ${RACE_COLUMNS_SQL}, count(*) AS betCount

@@ -3,7 +3,8 @@ import { MAX_MEDIUM_DISTANCE_M, MAX_SHORT_DISTANCE_M, type Race } from '@/domain
 import type { SqlConnection, SqlValue } from './database';
 
 /** The result of selecting RACE_COLUMNS_SQL. */
-export interface RaceRow extends Omit<Race, 'id' | 'name'> {
+export interface RaceRow extends Omit<Race, 'id' | 'name' | 'isNumberConfirmed'> {
+  isNumberConfirmed: 0 | 1;
   raceId: string;
   nameEn: string;
   nameJa: string;
@@ -12,10 +13,13 @@ export interface RaceRow extends Omit<Race, 'id' | 'name'> {
 export const RACE_COLUMNS_SQL = `
   races.id AS raceId, races.source, races.date, races.course_id AS courseId,
   races.race_number AS raceNumber, races.name_en AS nameEn, races.name_ja AS nameJa,
-  races.grade, races.surface, races.distance_m AS distanceM`;
+  races.grade, races.surface, races.distance_m AS distanceM, races.race_class AS raceClass,
+  races.name_source AS nameSource, races.scheduled_date AS scheduledDate,
+  races.is_number_confirmed AS isNumberConfirmed`;
 
-/** Evaluates to a DistanceCategory, or to NULL for a race with no distance. */
+/** Evaluates to a DistanceCategory, or to NULL for a jump race and a race with no distance. */
 export const DISTANCE_CATEGORY_SQL = `CASE
+  WHEN races.surface = 'jump' THEN NULL
   WHEN races.distance_m <= ${MAX_SHORT_DISTANCE_M} THEN 'short'
   WHEN races.distance_m <= ${MAX_MEDIUM_DISTANCE_M} THEN 'medium'
   WHEN races.distance_m IS NOT NULL THEN 'long'
@@ -30,10 +34,14 @@ export function toRace(row: RaceRow): Race {
     id: row.raceId,
     source: row.source,
     date: row.date,
+    scheduledDate: row.scheduledDate,
     courseId: row.courseId,
     raceNumber: row.raceNumber,
+    isNumberConfirmed: row.isNumberConfirmed === 1,
     name: { en: row.nameEn, ja: row.nameJa },
+    nameSource: row.nameSource,
     grade: row.grade,
+    raceClass: row.raceClass,
     surface: row.surface,
     distanceM: row.distanceM,
   };

@@ -1,4 +1,4 @@
-import type { Race, RaceDetails } from '@/domain/race';
+import { createCustomRace, type Race, type RaceDetails } from '@/domain/race';
 import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
 import { foldText } from '@/domain/textFolding';
 
@@ -12,11 +12,13 @@ export function upsertRaces(connection: SqlConnection, races: readonly Race[]): 
     createSql: (valuesSql) => `
       INSERT INTO races (
         id, source, date, course_id, race_number, surface, distance_m, grade,
-        name_en, name_ja, folded_names
+        race_class, scheduled_date, is_number_confirmed, name_source, name_en, name_ja, folded_names
       ) ${valuesSql}
       ON CONFLICT (id) DO UPDATE SET
         date = excluded.date, course_id = excluded.course_id, race_number = excluded.race_number,
         surface = excluded.surface, distance_m = excluded.distance_m, grade = excluded.grade,
+        race_class = excluded.race_class, scheduled_date = excluded.scheduled_date,
+        is_number_confirmed = excluded.is_number_confirmed, name_source = excluded.name_source,
         name_en = excluded.name_en, name_ja = excluded.name_ja,
         folded_names = excluded.folded_names`,
     getParams: (race) => [
@@ -28,6 +30,10 @@ export function upsertRaces(connection: SqlConnection, races: readonly Race[]): 
       race.surface,
       race.distanceM,
       race.grade,
+      race.raceClass,
+      race.scheduledDate,
+      Number(race.isNumberConfirmed),
+      race.nameSource,
       race.name.en,
       race.name.ja,
       foldText(`${race.name.en}\n${race.name.ja}`),
@@ -53,7 +59,7 @@ export async function mergeCustomRace(
  * Stores details under raceId, unless another race is the same. That race then receives the bets
  * of raceId and, if it is a custom race, the fields that it lacks.
  */
-async function saveCustomRace(
+export async function saveCustomRace(
   connection: SqlConnection,
   raceId: string,
   details: RaceDetails,
@@ -61,7 +67,7 @@ async function saveCustomRace(
   const otherRaces = await selectRaces(connection, 'date = ? AND id <> ?', [details.date, raceId]);
   const sameRace = findSameRace(details, otherRaces);
   if (!sameRace) {
-    const race: Race = { ...details, id: raceId, source: 'custom' };
+    const race = createCustomRace(raceId, details);
     await upsertRaces(connection, [race]);
     return race;
   }

@@ -3,22 +3,22 @@ import type { DateRange } from '@/domain/dates';
 import { PROGRESS_BATCH_SIZE, type ProgressReporter, scaleProgress } from '@/domain/progress';
 import type { Race } from '@/domain/race';
 
+import { BET_DETAIL_COLUMNS_SQL, type BetDetailsRow, toBetDetails } from './betRows';
 import type { Database, SqlConnection } from './database';
 import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
-import { type RefundedTicket, selectRefundedTickets } from './refundedTickets';
 
 export interface StoredBet extends BetDetails {
   id: string;
   raceId: string;
-  refundYen: number;
 }
+
+type StoredBetRow = BetDetailsRow & Pick<StoredBet, 'id' | 'raceId'>;
 
 /** A consistent copy of an account's races and bets. */
 export interface StoredRecords {
   races: Race[];
   /** Oldest first, without deleted bets. */
   bets: StoredBet[];
-  refundedTickets: RefundedTicket[];
   /** The value of getRevision when the copy was made. */
   revision: number;
 }
@@ -40,8 +40,8 @@ const RACES_QUERY: PagedQuery = {
 
 // Unlike a join, the subquery does not run for the rows that OFFSET skips.
 const BETS_QUERY: PagedQuery = {
-  columnsSql: `id, bet_type AS betType, stake_yen AS stakeYen, payout_yen AS payoutYen, note,
-    refund_yen AS refundYen, (SELECT id FROM races WHERE races.race_key = bets.race_key) AS raceId`,
+  columnsSql: `id, ${BET_DETAIL_COLUMNS_SQL},
+    (SELECT id FROM races WHERE races.race_key = bets.race_key) AS raceId`,
   sourceSql: 'bets WHERE deleted_at IS NULL AND race_date BETWEEN ? AND ?',
   orderSql: 'race_date, created_at, bet_key',
 };
@@ -88,9 +88,14 @@ export function readStoredRecords(
     const reportRaces = scaleProgress(reportProgress, 0, 0.3);
     const reportBets = scaleProgress(reportProgress, 0.3, 1);
     const raceRows = await selectInPages<RaceRow>(connection, RACES_QUERY, dateRange, reportRaces);
-    const bets = await selectInPages<StoredBet>(connection, BETS_QUERY, dateRange, reportBets);
-    const refundedTickets = await selectRefundedTickets(connection, dateRange);
+    const betRows = await selectInPages<StoredBetRow>(
+      connection,
+      BETS_QUERY,
+      dateRange,
+      reportBets,
+    );
+    const bets = betRows.map((row) => ({ ...toBetDetails(row), id: row.id, raceId: row.raceId }));
     const revision = await getRevision(connection);
-    return { races: raceRows.map(toRace), bets, refundedTickets, revision };
+    return { races: raceRows.map(toRace), bets, revision };
   });
 }

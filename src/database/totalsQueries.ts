@@ -3,7 +3,7 @@ import type { IsoDate } from '@/domain/dates';
 import type { DistanceCategory, Surface } from '@/domain/race';
 import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
-import { buildFilterSql, type SqlFragment } from './betFilterSql';
+import { buildCountedBetsSql, type SqlFragment } from './betFilterSql';
 import type { Database } from './database';
 import { DISTANCE_CATEGORY_SQL } from './raceRows';
 import { selectRows } from './selectRows';
@@ -62,7 +62,7 @@ const TOTALS_COLUMNS_SQL = `
   sum(stake_yen) AS stakeYen, sum(payout_yen) AS payoutYen`;
 
 function buildSubtotalsSql(keySql: string, filter: BetFilter): SqlFragment {
-  const { sql, params } = buildFilterSql(filter);
+  const { sql, params } = buildCountedBetsSql(filter);
   return {
     sql: `SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${sql} GROUP BY ${keySql}`,
     params,
@@ -70,7 +70,7 @@ function buildSubtotalsSql(keySql: string, filter: BetFilter): SqlFragment {
 }
 
 export async function getTotals(database: Database, filter: BetFilter): Promise<BetTotals> {
-  const condition = buildFilterSql(filter);
+  const condition = buildCountedBetsSql(filter);
   const [totals] = await selectRows<BetTotals>(
     database,
     `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${condition.sql} HAVING betCount > 0`,

@@ -107,6 +107,10 @@ describe('listMasterRaces', () => {
     expect(races).toContainEqual({
       id: '2026-arima-kinen',
       source: 'master',
+      scheduledDate: null,
+      isNumberConfirmed: false,
+      nameSource: 'master',
+      raceClass: null,
       date: '2026-12-27',
       courseId: 'nakayama',
       raceNumber: 11,

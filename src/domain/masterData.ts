@@ -79,7 +79,21 @@ export function listMasterRaces(): Race[] {
     }
     // The id omits the day, so that it survives a postponement.
     const id = `${date.slice(0, 4)}-${nameId}`;
-    return { id, source: 'master', date, courseId, raceNumber, name, grade, surface, distanceM };
+    return {
+      id,
+      source: 'master',
+      date,
+      scheduledDate: null,
+      courseId,
+      raceNumber,
+      isNumberConfirmed: false,
+      name,
+      nameSource: 'master',
+      grade,
+      raceClass: null,
+      surface,
+      distanceM,
+    };
   });
 }
 

@@ -4,8 +4,20 @@ import type { LocalizedName } from './language';
 export const GRADES = ['G1', 'G2', 'G3', 'Jpn1', 'Jpn2', 'Jpn3'] as const;
 export type Grade = (typeof GRADES)[number];
 
-export const SURFACES = ['turf', 'dirt'] as const;
+export const FLAT_SURFACES = ['turf', 'dirt'] as const;
+export const SURFACES = [...FLAT_SURFACES, 'jump'] as const;
 export type Surface = (typeof SURFACES)[number];
+
+/** The classes of ungraded races. `open` includes listed races and graded jump races. */
+export const RACE_CLASSES = [
+  'newcomer',
+  'maiden',
+  'class_1',
+  'class_2',
+  'class_3',
+  'open',
+] as const;
+export type RaceClass = (typeof RACE_CLASSES)[number];
 
 /** `central` is JRA; `local` is NAR. */
 export type Organiser = 'central' | 'local';
@@ -13,19 +25,31 @@ export type Organiser = 'central' | 'local';
 /** The single course that stands for every foreign race on which JRA sells tickets. */
 export const OVERSEAS_COURSE_ID = 'overseas';
 
+/** The course of bets that have none, WIN5 among them. */
+export const OTHER_COURSE_ID = 'other';
+
 export interface Racecourse {
   id: string;
   name: LocalizedName;
-  organiser: Organiser;
+  /** Null for OTHER_COURSE_ID. */
+  organiser: Organiser | null;
 }
+
+/**
+ * `user`: typed or imported, and the same in both languages. `card`: the race card's name in
+ * Japanese, and the generated one in English. `generated`: `Nakayama 9R`, or `Whole day` for a race
+ * with no number.
+ */
+export type NameSource = 'master' | 'user' | 'card' | 'generated';
 
 export interface RaceDetails {
   date: IsoDate;
   courseId: string;
   raceNumber: number | null;
-  /** A name that the user typed is the same in both languages. */
   name: LocalizedName;
+  nameSource: NameSource;
   grade: Grade | null;
+  raceClass: RaceClass | null;
   surface: Surface | null;
   distanceM: number | null;
 }
@@ -34,6 +58,14 @@ export interface Race extends RaceDetails {
   /** `<year>-<nameId>` for a master race, a UUID for a custom race. */
   id: string;
   source: 'master' | 'custom';
+  /** The date on which a postponed master race was to be run. Import accepts it beside date. */
+  scheduledDate: IsoDate | null;
+  /** True when the user supplied a master race's raceNumber, which no update then overwrites. */
+  isNumberConfirmed: boolean;
+}
+
+export function createCustomRace(id: string, details: RaceDetails): Race {
+  return { ...details, id, source: 'custom', scheduledDate: null, isNumberConfirmed: false };
 }
 
 export const DISTANCE_CATEGORIES = ['short', 'medium', 'long'] as const;

@@ -5,16 +5,21 @@ import { OVERSEAS_COURSE_ID, type RaceDetails } from './race';
 import { foldText } from './textFolding';
 
 /** The fields that identify a race. */
-export type RaceReference = Pick<RaceDetails, 'date' | 'courseId' | 'raceNumber' | 'name'>;
+export type RaceReference = Pick<
+  RaceDetails,
+  'date' | 'courseId' | 'raceNumber' | 'name' | 'nameSource'
+>;
 
 interface CustomRaceNameInput {
   courseId: string;
   raceNumber: number | null;
-  /** Empty for a race that is known only by its number. */
+  /** Empty for a race that is known only by its number, and for a whole day. */
   typedName: string;
 }
 
 export const MAX_RACE_NUMBER = 12;
+
+const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
 
 const RACE_NUMBER_PATTERN = /^(\D*?)\s*(?:第|race|r)?\s*(\d{1,2})\s*(?:r|レース|競走)?$/;
 const EDITION_PREFIX_PATTERN = /^(?:第\s*\d+\s*回|(?:the\s+)?\d+(?:st|nd|rd|th)\s)/;
@@ -35,30 +40,41 @@ export function parseRaceNumber(text: string): number | null {
   return raceNumber >= 1 && raceNumber <= MAX_RACE_NUMBER ? raceNumber : null;
 }
 
-/** Returns `Nakayama 9R` / `中山9R` when typedName adds nothing to raceNumber, else typedName. */
+/** Returns the generated name when typedName adds nothing to raceNumber, else typedName. */
 export function createCustomRaceName({
   courseId,
   raceNumber,
   typedName,
-}: CustomRaceNameInput): LocalizedName {
-  if (raceNumber === null || (typedName !== '' && parseRaceNumber(typedName) !== raceNumber)) {
-    return { en: typedName, ja: typedName };
+}: CustomRaceNameInput): Pick<RaceDetails, 'name' | 'nameSource'> {
+  if (typedName !== '' && (raceNumber === null || parseRaceNumber(typedName) !== raceNumber)) {
+    return { name: { en: typedName, ja: typedName }, nameSource: 'user' };
   }
-  const courseName = getRacecourse(courseId).name;
-  return { en: `${courseName.en} ${raceNumber}R`, ja: `${courseName.ja}${raceNumber}R` };
+  const { en, ja } = getRacecourse(courseId).name;
+  const name =
+    raceNumber === null
+      ? WHOLE_DAY_NAME
+      : { en: `${en} ${raceNumber}R`, ja: `${ja}${raceNumber}R` };
+  return { name, nameSource: 'generated' };
 }
 
-/** Returns the typedName of a custom race: empty when its name was generated from its number. */
-export function getTypedName({ name }: Pick<RaceDetails, 'name'>): string {
-  return name.en === name.ja ? name.en : '';
+/** Returns the name that the user or a file gave to a race, or an empty text. */
+export function getTypedName({
+  name,
+  nameSource,
+}: Pick<RaceDetails, 'name' | 'nameSource'>): string {
+  return nameSource === 'user' ? name.ja : '';
 }
 
 /** Builds a reference from user input. A typedName such as `中山11R` supplies a missing number. */
 export function createRaceReference(input: CustomRaceNameInput & { date: IsoDate }): RaceReference {
   const { date, courseId, typedName } = input;
   const raceNumber = input.raceNumber ?? parseRaceNumber(typedName);
-  const name = createCustomRaceName({ courseId, raceNumber, typedName });
-  return { date, courseId, raceNumber, name };
+  return {
+    date,
+    courseId,
+    raceNumber,
+    ...createCustomRaceName({ courseId, raceNumber, typedName }),
+  };
 }
 
 function normalizeRaceName(name: string): string {
@@ -130,11 +146,14 @@ export function completeRaceDetails<CustomRace extends RaceDetails>(
   customRace: CustomRace,
   details: RaceDetails,
 ): CustomRace {
+  const { name, nameSource } = customRace.nameSource === 'generated' ? details : customRace;
   return {
     ...customRace,
-    name: getTypedName(customRace) === '' ? details.name : customRace.name,
+    name,
+    nameSource,
     raceNumber: customRace.raceNumber ?? details.raceNumber,
     grade: customRace.grade ?? details.grade,
+    raceClass: customRace.raceClass ?? details.raceClass,
     surface: customRace.surface ?? details.surface,
     distanceM: customRace.distanceM ?? details.distanceM,
   };

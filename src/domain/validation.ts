@@ -1,5 +1,7 @@
 /** The rules for each input. The forms and the CSV import both call these parsers. */
 
+import { normalizeWidth } from './textFolding';
+
 export type ParseResult<Value, Reason extends string> =
   { isValid: true; value: Value } | { isValid: false; reason: Reason };
 
@@ -31,7 +33,7 @@ function matchInteger(text: string, pattern: RegExp): number | null {
   if (DIGITS_PATTERN.test(text)) {
     return Number(text);
   }
-  const digits = pattern.exec(text.normalize('NFKC').trim())?.[1];
+  const digits = pattern.exec(normalizeWidth(text).trim())?.[1];
   return digits === undefined ? null : Number(digits.replaceAll(',', ''));
 }
 

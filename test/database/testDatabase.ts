@@ -14,7 +14,7 @@ import { openSqliteConnection } from './sqliteConnection';
 
 type TestDatabaseOptions = Partial<DatabaseDependencies> & { connection?: SqlConnection };
 export type TestBetOptions = Partial<BetDetails> & { raceId?: string };
-export type TestRaceOptions = Partial<Omit<RaceDetails, 'name'>> & { name?: string };
+export type TestRaceOptions = Partial<Omit<RaceDetails, 'name' | 'nameSource'>> & { name?: string };
 
 export const DEFAULT_RACE_ID = '2026-arima-kinen';
 
@@ -34,10 +34,13 @@ export function createTestDatabase({
 export function createTestBetDetails({
   betType = 'win',
   stakeYen = 1000,
+  refundYen = 0,
   payoutYen = 0,
+  isPending = false,
+  selection = null,
   note = '',
 }: Partial<BetDetails>): BetDetails {
-  return { betType, stakeYen, payoutYen, note };
+  return { betType, stakeYen, refundYen, payoutYen, isPending, selection, note };
 }
 
 /** Adds a bet with the defaults of createTestBetDetails, and returns its id. */
@@ -55,11 +58,12 @@ export function createTestRaceDetails({
   raceNumber = 9,
   name = '',
   grade = null,
+  raceClass = null,
   surface = 'dirt',
   distanceM = 1800,
 }: TestRaceOptions = {}): RaceDetails {
   const reference = createRaceReference({ date, courseId, raceNumber, typedName: name });
-  return { ...reference, grade, surface, distanceM };
+  return { ...reference, grade, raceClass, surface, distanceM };
 }
 
 /** Adds a custom race with the defaults of createTestRaceDetails. */

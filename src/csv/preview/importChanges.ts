@@ -1,5 +1,4 @@
 import type { TicketAmounts } from '@/csv/rows/amountCells';
-import type { RefundedTicket } from '@/database/refundedTickets';
 import type { Amounts } from '@/domain/totals';
 
 import type { ResultPair } from './compareBets';
@@ -18,7 +17,7 @@ export interface ImportChanges extends RaceCorrections {
   updatedBets: BetUpdate[];
   deletedBetIds: string[];
   /** The fully refunded tickets that are not stored yet, those of deletedBetIds included. */
-  refundedTickets: RefundedTicket[];
+  refundedTickets: ImportBet[];
   newRaces: ImportRace[];
   /** Stored races to which the files add a number, name, grade, surface or distance. */
   completedRaces: ImportRace[];
@@ -68,6 +67,7 @@ export function collectChanges(sources: ChangeSources): ImportChanges {
   newRows.forEach((row) => {
     if (row.stakeYen === 0) {
       refundedRows.push(row);
+      races.add(row.race);
       return;
     }
     addedBets.push(row);

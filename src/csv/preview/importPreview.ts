@@ -7,7 +7,7 @@ import type { ProgressReporter } from '@/domain/progress';
 import { classifyRows } from './classifyRows';
 import type { ResultPair } from './compareBets';
 import { collectChanges, type ImportChanges } from './importChanges';
-import { addRefundedTicket, copyStoredRecords, type ImportBet } from './importRecords';
+import { copyStoredRecords, type ImportBet } from './importRecords';
 import { applyRaceAnswers } from './raceAnswers';
 import { listRaceQuestions, type RaceAnswers, type RaceQuestion } from './raceQuestions';
 
@@ -50,7 +50,6 @@ export async function createImportPreview(
   await reportProgress(0);
   const raceQuestions = listRaceQuestions(files, stored, answers.raceNumbers);
   const corrections = applyRaceAnswers(racesByDate, raceQuestions);
-  stored.refundedTickets.forEach((ticket) => addRefundedTicket(racesByDate, ticket));
 
   const { newRows, duplicateRows, resultPairs } = await classifyRows(
     files,

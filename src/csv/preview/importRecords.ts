@@ -1,9 +1,7 @@
 import type { Ticket } from '@/csv/rows/ticketReader';
-import type { RefundedTicket } from '@/database/refundedTickets';
 import type { StoredBet, StoredRecords } from '@/database/storedRecords';
 import type { IsoDate } from '@/domain/dates';
-import type { Race, RaceDetails } from '@/domain/race';
-import { findSameRace } from '@/domain/raceIdentity';
+import { createCustomRace, type Race, type RaceDetails } from '@/domain/race';
 
 /** A race as it will be after the import. Building a preview mutates it. */
 export interface ImportRace extends Omit<Race, 'id'> {
@@ -23,23 +21,8 @@ export interface ImportBet extends Ticket {
 /** The stored races and those that the import creates. */
 export type RacesByDate = Map<IsoDate, ImportRace[]>;
 
-const UNKNOWN_CONDITIONS = { grade: null, surface: null, distanceM: null };
-
 function createImportRace(details: RaceDetails, storedRace: Race | null): ImportRace {
-  const { date, courseId, raceNumber, name, grade, surface, distanceM } = details;
-  const source = storedRace?.source ?? 'custom';
-  return {
-    source,
-    date,
-    courseId,
-    raceNumber,
-    name,
-    grade,
-    surface,
-    distanceM,
-    storedRace,
-    bets: [],
-  };
+  return { ...(storedRace ?? createCustomRace('', details)), storedRace, bets: [] };
 }
 
 /** Adds a custom race. It is written only if it has a bet after the import. */
@@ -58,17 +41,8 @@ export function addImportRace(racesByDate: RacesByDate, details: RaceDetails): I
 export function copyStoredRecords({ races, bets }: StoredRecords): ImportRace[] {
   const racesById = new Map(races.map((race) => [race.id, createImportRace(race, race)]));
   for (const storedBet of bets) {
-    const { raceId, betType, stakeYen, payoutYen, refundYen, note } = storedBet;
-    const race = racesById.get(raceId);
-    race?.bets.push({ race, betType, stakeYen, payoutYen, refundYen, note, storedBet });
+    const race = racesById.get(storedBet.raceId);
+    race?.bets.push({ ...storedBet, race, storedBet });
   }
   return [...racesById.values()];
-}
-
-/** Adds ticket as a bet with no stake, which a row from before the refund can then match. */
-export function addRefundedTicket(racesByDate: RacesByDate, ticket: RefundedTicket): void {
-  const race =
-    findSameRace(ticket.race, racesByDate.get(ticket.race.date) ?? []) ??
-    addImportRace(racesByDate, { ...ticket.race, ...UNKNOWN_CONDITIONS });
-  race.bets.push({ ...ticket, race, stakeYen: 0, payoutYen: 0, note: '' });
 }

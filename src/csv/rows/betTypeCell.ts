@@ -1,4 +1,5 @@
-import { BET_TYPES, type BetType } from '@/domain/bet';
+import { STANDARD_BET_TYPES, type BetType } from '@/domain/bet';
+import { normalizeWidth } from '@/domain/textFolding';
 import type { ParseResult } from '@/domain/validation';
 
 interface BetTypeCell {
@@ -11,8 +12,10 @@ const WORD_SEPARATOR_PATTERN = /[\s_-]/g;
 const ABBREVIATED_TYPE_PATTERN = /^[\s・+&/、,]*[単複]/;
 
 /** The English names are the codes with other separators. */
-const BET_TYPES_BY_ENGLISH_NAME = new Map<string, BetType>([
-  ...BET_TYPES.map((betType) => [betType.replace(WORD_SEPARATOR_PATTERN, ''), betType] as const),
+const STANDARD_BET_TYPES_BY_ENGLISH_NAME = new Map<string, BetType>([
+  ...STANDARD_BET_TYPES.map(
+    (betType) => [betType.replace(WORD_SEPARATOR_PATTERN, ''), betType] as const,
+  ),
   ['wide', 'quinella_place'],
 ]);
 
@@ -42,9 +45,9 @@ function changesBetType(suffix: string): boolean {
 export function parseBetType(
   text: string,
 ): ParseResult<BetTypeCell, 'required' | 'unknownBetType'> {
-  const normalizedText = text.normalize('NFKC');
+  const normalizedText = normalizeWidth(text);
   const englishName = normalizedText.toLowerCase().replace(WORD_SEPARATOR_PATTERN, '');
-  const englishMatch = BET_TYPES_BY_ENGLISH_NAME.get(englishName);
+  const englishMatch = STANDARD_BET_TYPES_BY_ENGLISH_NAME.get(englishName);
   if (englishMatch) {
     return { isValid: true, value: { betType: englishMatch, method: '' } };
   }

@@ -24,7 +24,7 @@ const CONDITION_COLUMNS: Column[] = ['grade', 'surface', 'distance'];
 function readIdentityCells(
   cells: readonly string[],
   indexes: ColumnIndexes,
-): CellResult<Pick<RaceDetails, 'courseId' | 'raceNumber' | 'name'>> {
+): CellResult<Pick<RaceDetails, 'courseId' | 'raceNumber' | 'name' | 'nameSource'>> {
   const course = parseCell(cells, indexes, 'course', parseCourse);
   if (!course.isValid) {
     return course;
@@ -46,7 +46,7 @@ function readIdentityCells(
   }
   const typedName = fullName.isValid ? fullName.value : '';
   const name = createCustomRaceName({ courseId, raceNumber, typedName });
-  return { isValid: true, value: { courseId, raceNumber, name } };
+  return { isValid: true, value: { courseId, raceNumber, ...name } };
 }
 
 function readConditionCells(
@@ -104,11 +104,9 @@ export function createRaceReader(
     if (!conditions.isValid) {
       return conditions;
     }
-    const { courseId, raceNumber, name } = identity.value;
-    const { grade, surface, distanceM } = conditions.value;
     return {
       isValid: true,
-      value: { date: date.value, courseId, raceNumber, name, grade, surface, distanceM },
+      value: { date: date.value, ...identity.value, ...conditions.value, raceClass: null },
     };
   };
 }

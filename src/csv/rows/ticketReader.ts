@@ -72,6 +72,15 @@ export function createTicketReader(
     }
     const { betType, note } = typeAndNote.value;
     const { stakeYen, payoutYen, refundYen } = amounts.value;
-    return { race: race.value, betType, stakeYen, payoutYen, refundYen, note };
+    return {
+      race: race.value,
+      betType,
+      stakeYen,
+      payoutYen,
+      refundYen,
+      note,
+      isPending: false,
+      selection: null,
+    };
   };
 }

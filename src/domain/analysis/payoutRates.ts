@@ -1,7 +1,7 @@
 import type { BetType } from '@/domain/bet';
 
 /** The percentage of each pool that JRA pays back, in force since 2014. NAR's rates differ. */
-export const JRA_PAYOUT_RATES: Record<BetType, number> = {
+export const JRA_PAYOUT_RATES: Partial<Record<BetType, number>> = {
   win: 80,
   place: 80,
   bracket_quinella: 77.5,
@@ -10,4 +10,5 @@ export const JRA_PAYOUT_RATES: Record<BetType, number> = {
   exacta: 75,
   trio: 75,
   trifecta: 72.5,
+  win5: 70,
 };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Database } from '@/database/database';
-import { NewerSchemaError } from '@/database/migrations';
+import { NewerSchemaError } from '@/database/migrations/migrations';
 import { useSessionContext } from '@/hooks/session/useSession';
 
 export type DatabaseFailure = 'newerSchema' | 'unreadable';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGrid } from '@/components/ui/ChipGrid';
 import { Field } from '@/components/ui/Field';
-import { BET_TYPES } from '@/domain/bet';
+import { STANDARD_BET_TYPES } from '@/domain/bet';
 import type { BetFormInput } from '@/domain/formSchemas';
 
 export function BetTypeField() {
@@ -16,7 +16,7 @@ export function BetTypeField() {
       <ChipGrid
         label={label}
         shape="tile"
-        values={BET_TYPES}
+        values={STANDARD_BET_TYPES}
         selectedValue={field.value}
         getLabel={(betType) => t(`common.betTypes.${betType}`)}
         onSelect={field.onChange}

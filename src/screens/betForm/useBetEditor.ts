@@ -83,7 +83,14 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   }
 
   function submitForm(action: SaveAction) {
-    void form.handleSubmit((details) => runSave(() => saveDetails(details, action)))();
+    void form.handleSubmit((details) =>
+      runSave(() =>
+        saveDetails(
+          { refundYen: 0, isPending: false, selection: null, ...bet, ...details },
+          action,
+        ),
+      ),
+    )();
   }
 
   return { form, discardGuard, saveStatus, lastAction, savedBets, submitForm, showInBetList };

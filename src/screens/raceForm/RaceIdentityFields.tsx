@@ -33,7 +33,7 @@ export function RaceIdentityFields({ suggestedCourseIds }: { suggestedCourseIds:
     courseField.onChange(courseId);
     numberField.onChange(raceNumber);
     if (name.trim() === '' || parseRaceNumber(name) !== null) {
-      setName(createCustomRaceName({ courseId, raceNumber, typedName: '' })[language]);
+      setName(createCustomRaceName({ courseId, raceNumber, typedName: '' }).name[language]);
     }
   }
 

@@ -37,7 +37,7 @@ function createFormInput(
 }
 
 function toRaceDetails({ surface, distanceM, grade, ...identity }: RaceFormOutput): RaceDetails {
-  return { ...createRaceReference(identity), surface, distanceM, grade };
+  return { ...createRaceReference(identity), surface, distanceM, grade, raceClass: null };
 }
 
 /** The state and actions of the manual race form. */

@@ -20,7 +20,7 @@ export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {
   });
   const message = t('analysis.betTypes.insight.message', {
     ...formatTotals(group),
-    jraRate: formatRate(JRA_PAYOUT_RATES[group.betType]),
+    jraRate: formatRate(JRA_PAYOUT_RATES[group.betType] ?? null),
   });
   return <InsightCard insights={[{ title, message }]} />;
 }

@@ -27,7 +27,7 @@ const BetTypesContent = memo(function BetTypesContent({ report }: { report: BetT
           title: t(`common.betTypes.${betType}`),
           filter: { betType },
           reference: t('analysis.betTypes.jraRate', {
-            jraRate: formatRate(JRA_PAYOUT_RATES[betType]),
+            jraRate: formatRate(JRA_PAYOUT_RATES[betType] ?? null),
           }),
         })}
         footnote={t('analysis.betTypes.jraNote')}

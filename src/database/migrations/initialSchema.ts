@@ -1,3 +1,5 @@
+import type { SqlConnection } from '@/database/database';
+
 const RACES_TABLE_SQL = `CREATE TABLE races (
   race_key INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
@@ -59,12 +61,7 @@ const LAST_EXPORT_TABLE_SQL = `CREATE TABLE last_export (
   started_at INTEGER NOT NULL
 ) STRICT`;
 
-/**
- * Schema version 1. The limits are literals, not the constants of src/domain, because a released
- * migration must never change. Times are milliseconds since the Unix epoch. No table has a user id,
- * because each account has its own file.
- */
-export const INITIAL_SCHEMA_STATEMENTS = [
+const STATEMENTS = [
   RACES_TABLE_SQL,
   BETS_TABLE_SQL,
   REFUNDED_TICKETS_TABLE_SQL,
@@ -79,3 +76,12 @@ export const INITIAL_SCHEMA_STATEMENTS = [
   'CREATE INDEX bets_by_list_order ON bets (race_date, created_at) WHERE deleted_at IS NULL',
   'CREATE INDEX bets_to_purge ON bets (deleted_at) WHERE deleted_at IS NOT NULL',
 ];
+
+/**
+ * Schema version 1. The limits are literals, not the constants of src/domain, because a released
+ * migration must never change. Times are milliseconds since the Unix epoch. No table has a user id,
+ * because each account has its own file.
+ */
+export function createInitialSchema(connection: SqlConnection): Promise<void> {
+  return connection.execAsync(STATEMENTS.join(';\n'));
+}

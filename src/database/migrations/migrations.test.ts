@@ -1,21 +1,21 @@
 import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getLastExportTimeMs } from '@/database/lastExport';
+import { getTotals } from '@/database/totalsQueries';
 import { createDatabaseFile } from '@test/database/databaseFile';
 import { dumpDatabase } from '@test/database/faultInjection';
 import { openSqliteConnection } from '@test/database/sqliteConnection';
 import { createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
-import { getLastExportTimeMs } from './lastExport';
 import { migrateSchema } from './migrations';
-import { getTotals } from './totalsQueries';
 
 describe('migrateSchema', () => {
   const migrations = [
-    ['CREATE TABLE log (version INTEGER)', 'INSERT INTO log VALUES (1)'],
-    ['INSERT INTO log VALUES (2)'],
-    ['INSERT INTO log VALUES (3)'],
-  ];
+    'CREATE TABLE log (version INTEGER); INSERT INTO log VALUES (1)',
+    'INSERT INTO log VALUES (2)',
+    'INSERT INTO log VALUES (3)',
+  ].map((sql) => (connection) => connection.execAsync(sql));
 
   it.each([0, 1, 3])('applies each migration once, from schema version %i', async (version) => {
     const connection = openSqliteConnection();
@@ -45,7 +45,7 @@ describe('a file of the first released schema', () => {
 
   beforeEach(() => {
     file = createDatabaseFile();
-    copyFileSync(path.join(__dirname, '../../test/fixtures/schema-v1.db'), file.filePath);
+    copyFileSync(path.join(__dirname, '../../../test/fixtures/schema-v1.db'), file.filePath);
   });
   afterEach(() => file.remove());
 
@@ -65,6 +65,7 @@ describe('a file of the first released schema', () => {
       ['trifecta', 100, 1_000_000_000, ''],
       ['quinella', 600, 450, '01；04；09 ＢＯＸ'],
       ['win', 1000, 2500, ''],
+      ['win', 0, 0, ''],
       ['exacta', 1200, 3120, ''],
       ['place', 10_000_000, 0, '-4kg'],
       ['quinella_place', 500, 0, '"◎", 出遅れ\n結果待ち🐎'],
@@ -88,6 +89,7 @@ describe('a file of the first released schema', () => {
       ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
       ['2026-12-27', 'nakayama', '中山9R', 'dirt', 1200],
       ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
+      ['2026-12-27', 'hanshin', '阪神7R', null, null],
       ['2026-12-13', 'overseas', 'シャティン（香港）', 'turf', 2000],
       ['2026-07-01', 'oi', '帝王賞', 'dirt', 2000],
       ['2026-06-06', 'hanshin', '3歳未勝利', null, null],

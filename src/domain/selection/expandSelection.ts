@@ -1,0 +1,100 @@
+import type { BetType } from '@/domain/bet';
+
+import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } from './selection';
+
+/** One set of numbers for each finishing position. */
+type PositionSets = (readonly number[])[];
+
+function createWheelSets(
+  keys: readonly number[],
+  keyPositions: readonly number[],
+  partners: readonly number[],
+  positionCount: number,
+): PositionSets {
+  return Array.from({ length: positionCount }, (_, index) => {
+    const key = keys[keyPositions.indexOf(index + 1)];
+    return key === undefined ? partners : [key];
+  });
+}
+
+function listPermutations<Element>(elements: readonly Element[]): Element[][] {
+  if (elements.length <= 1) {
+    return [[...elements]];
+  }
+  return elements.flatMap((element, index) =>
+    listPermutations(elements.filter((_, otherIndex) => otherIndex !== index)).map((rest) => [
+      element,
+      ...rest,
+    ]),
+  );
+}
+
+/** Returns the products whose union is selection. */
+function listProducts(selection: HorseSelection, { positionCount }: TicketRules): PositionSets[] {
+  switch (selection.method) {
+    case 'single':
+      return selection.combinations.map((combination) => combination.map((number) => [number]));
+    case 'box':
+      return [Array.from({ length: positionCount }, () => selection.numbers)];
+    case 'wheel': {
+      const { keys, keyPositions, partners } = selection;
+      return keys.length === keyPositions.length
+        ? [createWheelSets(keys, keyPositions, partners, positionCount)]
+        : [];
+    }
+    case 'multi': {
+      const { keys, partners } = selection;
+      const sets = createWheelSets(keys, [1, 2], partners, positionCount);
+      return keys.length > 0 ? listPermutations(sets) : [];
+    }
+    case 'formation':
+      return [selection.groups];
+  }
+}
+
+function listTuples(sets: PositionSets, allowsRepeats: boolean): number[][] {
+  let tuples: number[][] = [[]];
+  for (const numbers of sets) {
+    tuples = tuples.flatMap((tuple) =>
+      numbers
+        .filter((number) => allowsRepeats || !tuple.includes(number))
+        .map((number) => [...tuple, number]),
+    );
+  }
+  return tuples;
+}
+
+/**
+ * Returns the distinct combinations that selection buys, each written like `3-7-12`: in finishing
+ * order for an ordered type, otherwise ascending. Text and an incomplete selection buy none.
+ */
+export function expandSelection(selection: Selection, betType: BetType): Set<string> {
+  const rules = TICKET_RULES[betType];
+  const combinations = new Set<string>();
+  if (rules === null || selection.method === 'text') {
+    return combinations;
+  }
+  const allowsRepeats = rules.usesBrackets && selection.method !== 'box';
+  for (const sets of listProducts(selection, rules)) {
+    if (sets.length !== rules.positionCount) {
+      continue;
+    }
+    for (const tuple of listTuples(sets, allowsRepeats)) {
+      combinations.add((rules.isOrdered ? tuple : tuple.sort((a, b) => a - b)).join('-'));
+    }
+  }
+  return combinations;
+}
+
+export function countCombinations(selection: Selection, betType: BetType): number {
+  return expandSelection(selection, betType).size;
+}
+
+/**
+ * Returns a key that is equal for two selections of betType exactly when they buy the same
+ * combinations. Text and a missing selection give null.
+ */
+export function createSelectionKey(selection: Selection | null, betType: BetType): string | null {
+  const combinations = selection ? [...expandSelection(selection, betType)] : [];
+  return combinations.length === 0 ? null : combinations.sort().join(' ');
+}
