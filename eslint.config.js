@@ -9,15 +9,16 @@ const ALLOWED_IMPORTS = {
   navigation: ['screens', 'components', 'hooks', 'domain', 'constants', 'locales'],
   screens: ['components', 'hooks', 'domain', 'constants', 'locales'],
   components: ['hooks', 'domain', 'constants', 'locales'],
-  hooks: ['services', 'database', 'csv', 'domain', 'constants', 'locales'],
+  hooks: ['services', 'database', 'csv', 'import', 'domain', 'constants', 'locales'],
   services: ['domain', 'constants'],
   database: ['domain'],
   csv: ['domain'],
+  import: ['domain'],
   domain: [],
   constants: [],
   locales: [],
 };
-const PURE_DIRECTORIES = ['domain', 'csv', 'database'];
+const PURE_DIRECTORIES = ['domain', 'csv', 'import', 'database'];
 
 const PRODUCTION_PATTERNS = [
   { regex: '(^@|/)(dev|test)/', message: 'Production code must not import dev/ or test/.' },

@@ -20,6 +20,7 @@ describe('import directions', () => {
     ['src/hooks/ui/useExample.ts', '@/components/ui/Button', 'may import values only from'],
     ['src/domain/example.ts', '../database/betQueries', 'through the @/ alias'],
     ['src/csv/example.ts', 'react-native', 'must not import React, React Native or Expo'],
+    ['src/import/example.ts', 'react', 'must not import React, React Native or Expo'],
     ['src/services/example.ts', '@dev/demoAccount', 'must not import dev/ or test/'],
     ['index.ts', './dev/demoAccount', 'must not import dev/ or test/'],
     ['server/src/example.ts', '@/domain/bet', 'The server imports nothing from the app'],
