@@ -3,12 +3,12 @@ import type { BetType } from '@/domain/bet';
 import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } from './selection';
 
 /** One set of numbers for each finishing position. */
-type PositionSets = (readonly number[])[];
+type PositionSets = number[][];
 
-function createWheelSets(
+export function createWheelSets(
   keys: readonly number[],
   keyPositions: readonly number[],
-  partners: readonly number[],
+  partners: number[],
   positionCount: number,
 ): PositionSets {
   return Array.from({ length: positionCount }, (_, index) => {
@@ -64,6 +64,32 @@ function listTuples(sets: PositionSets, allowsRepeats: boolean): number[][] {
   return tuples;
 }
 
+function hasTuple(sets: PositionSets, allowsRepeats: boolean, prefix: number[] = []): boolean {
+  const numbers = sets[prefix.length];
+  return (
+    numbers === undefined ||
+    numbers.some(
+      (number) =>
+        (allowsRepeats || !prefix.includes(number)) &&
+        hasTuple(sets, allowsRepeats, [...prefix, number]),
+    )
+  );
+}
+
+function canRepeatNumbers({ method }: HorseSelection, { usesBrackets }: TicketRules): boolean {
+  return usesBrackets && method !== 'box';
+}
+
+/** Returns true when each part of selection buys a combination. It expands nothing. */
+export function isSelectionComplete(selection: HorseSelection, rules: TicketRules): boolean {
+  const products = listProducts(selection, rules);
+  const allowsRepeats = canRepeatNumbers(selection, rules);
+  return (
+    products.length > 0 &&
+    products.every((sets) => sets.length === rules.positionCount && hasTuple(sets, allowsRepeats))
+  );
+}
+
 /**
  * Returns the distinct combinations that selection buys, each written like `3-7-12`: in finishing
  * order for an ordered type, otherwise ascending. Text and an incomplete selection buy none.
@@ -74,7 +100,7 @@ export function expandSelection(selection: Selection, betType: BetType): Set<str
   if (rules === null || selection.method === 'text') {
     return combinations;
   }
-  const allowsRepeats = rules.usesBrackets && selection.method !== 'box';
+  const allowsRepeats = canRepeatNumbers(selection, rules);
   for (const sets of listProducts(selection, rules)) {
     if (sets.length !== rules.positionCount) {
       continue;
