@@ -46,6 +46,7 @@ for (const name of ['Stake', 'Payout']) {
 
     await field.tap({ position: { x: 1, y: 20 } });
     await page.keyboard.type('2500');
+    await field.blur();
 
     await expect(field).toHaveValue('2,500');
   });

@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import { normalizeWidth } from './textFolding';
 
 export const MINUS_SIGN = '−';
 /** Shown in place of a rate whose denominator is 0. */
@@ -36,9 +37,9 @@ export function formatDistance(distanceM: number, language: Language): string {
   return language === 'ja' ? `${distanceM}m` : `${formatInteger(distanceM)} m`;
 }
 
-/** Regroups text while it is typed: `１0,00` becomes `1,000`. Text with other characters is unchanged. */
+/** Regroups typed digits: `１0,00` becomes `1,000`. Text with other characters is unchanged. */
 export function formatTypedInteger(text: string): string {
-  const digits = text.normalize('NFKC').replaceAll(',', '');
+  const digits = normalizeWidth(text).replaceAll(',', '');
   // Number holds at most 15 digits exactly.
   return /^\d{1,15}$/.test(digits) ? formatInteger(Number(digits)) : text;
 }

@@ -5,11 +5,18 @@ import { colors, MAX_FONT_SCALE, spacing, type TextVariant, typography } from '@
 
 export interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
   variant: TextVariant;
+  color?: string;
+  align?: 'center' | 'right';
   ref?: Ref<TextInput>;
 }
 
 /** A frameless input in the app's type and colours. It fills the row that contains it. */
-export function AppTextInput({ variant, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({
+  variant,
+  color = colors.text,
+  align,
+  ...inputProps
+}: AppTextInputProps) {
   // On iOS, lineHeight moves the text of a single-line input off its vertical centre.
   const { lineHeight, ...font } = typography[variant];
 
@@ -19,13 +26,18 @@ export function AppTextInput({ variant, ...inputProps }: AppTextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.placeholderText}
       selectionColor={colors.accent}
-      style={[styles.input, font, inputProps.multiline && [styles.multiline, { lineHeight }]]}
+      style={[
+        styles.input,
+        font,
+        { color, textAlign: align },
+        inputProps.multiline && [styles.multiline, { lineHeight }],
+      ]}
       {...inputProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, alignSelf: 'stretch', minWidth: 0, padding: 0, color: colors.text },
+  input: { flex: 1, alignSelf: 'stretch', minWidth: 0, padding: 0 },
   multiline: { paddingVertical: spacing.card, textAlignVertical: 'top' },
 });

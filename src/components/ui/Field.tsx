@@ -18,6 +18,8 @@ import { FormScrollContext } from './FormScrollContext';
 export interface FieldProps {
   label: string;
   hint?: string;
+  /** A text button at the end of the label's row. */
+  action?: ReactNode;
   errorMessage?: string;
   /** Controls that fill in the field. They follow the error. */
   shortcuts?: ReactNode;
@@ -34,6 +36,7 @@ interface FieldWithControlProps extends PropsWithChildren<FieldProps> {
 export function Field({
   label,
   hint,
+  action,
   errorMessage,
   shortcuts,
   ref,
@@ -57,6 +60,7 @@ export function Field({
       <View style={styles.labels}>
         <AppText variant="label">{label}</AppText>
         {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
       {errorMessage !== undefined && <FieldError fieldLabel={label} message={errorMessage} />}
@@ -74,4 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.gap,
   },
+  // The touch target overlaps the gaps around the row, which keeps the height of its label.
+  action: { alignSelf: 'center', marginTop: -spacing.card, marginBottom: -spacing.sm },
 });

@@ -9,6 +9,8 @@ import { FieldFrame } from './FieldFrame';
 
 export interface TextFieldProps
   extends FieldProps, Omit<AppTextInputProps, 'ref' | 'variant' | 'onFocus' | 'onBlur'> {
+  onFocus?: () => void;
+  onBlur?: () => void;
   textVariant?: TextVariant;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -17,12 +19,15 @@ export interface TextFieldProps
 export function TextField({
   label,
   hint,
+  action,
   errorMessage,
   shortcuts,
   ref,
   textVariant = 'heading',
   leading,
   trailing,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
@@ -34,6 +39,7 @@ export function TextField({
       inputRef={inputRef}
       label={label}
       hint={hint}
+      action={action}
       errorMessage={errorMessage}
       shortcuts={shortcuts}
     >
@@ -46,8 +52,14 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           variant={textVariant}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
           {...inputProps}
         />
         {trailing}

@@ -9,7 +9,7 @@ import { formatProfit, formatRate } from '@/domain/numberFormat';
 import { type Amounts, calculateProfit, calculateReturnRate } from '@/domain/totals';
 import { parsePayout, parseStake, PAYOUT_LIMITS } from '@/domain/validation';
 
-import { AmountField } from './AmountField';
+import { BetAmountField } from './BetAmountField';
 
 /** A longer payout needs the whole field, so the profit moves below it. */
 const MAX_INLINE_PAYOUT_LENGTH = '999,990'.length;
@@ -27,7 +27,7 @@ export function PayoutField() {
   );
 
   return (
-    <AmountField
+    <BetAmountField
       name="payoutYen"
       label={t('common.figures.payout')}
       hint={t('entry.betForm.payoutHint')}

@@ -10,7 +10,7 @@ import type { BetFormInput } from '@/domain/formSchemas';
 import { formatInteger } from '@/domain/numberFormat';
 import { parseYen, STAKE_LIMITS } from '@/domain/validation';
 
-import { AmountField } from './AmountField';
+import { BetAmountField } from './BetAmountField';
 
 const INCREMENTS_YEN = [100, 500, 1000, 10_000];
 
@@ -25,7 +25,7 @@ export function StakeField() {
   }
 
   return (
-    <AmountField
+    <BetAmountField
       name="stakeYen"
       label={t('common.figures.stake')}
       limits={STAKE_LIMITS}
