@@ -28,7 +28,7 @@ async function fillBetForm(
 
 async function openLatestBet({ app, page, t }: ScenarioContext): Promise<void> {
   await page.getByText('→').first().tap();
-  await app.waitForText(t('entry.betForm.editTitle'));
+  await app.waitForText(t('betForm.editTitle'));
 }
 
 /** Defines a scenario that runs openScreen before reachState. */
@@ -104,7 +104,7 @@ defineScenario('bet-form-extreme-values', HOPEFUL_STAKES_DAY, async (context) =>
 defineScenario('bet-form-errors', HOPEFUL_STAKES_DAY, async (context) => {
   const { app, page, t } = context;
   await fillBetForm(context, '150', '155');
-  await page.getByRole('textbox', { name: t('entry.betForm.note') }).fill('3-7-12 '.repeat(30));
+  await page.getByRole('textbox', { name: t('betForm.note') }).fill('3-7-12 '.repeat(30));
   await app.tapControl(t('common.actions.save'));
   await app.waitForText(t('entry.errors.amount.notAMultiple', { step: 100 }));
 });
@@ -124,8 +124,8 @@ defineBetForm('bet-form-save-failed', HOPEFUL_STAKES_DAY, async ({ app, t }) => 
 });
 
 defineBetForm('bet-form-add-another', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
-  await app.tapControl(t('entry.betForm.saveAndAddAnother'));
-  await app.waitForText(t('entry.betForm.savedBetCount', { count: 1 }));
+  await app.tapControl(t('betForm.saveAndAddAnother'));
+  await app.waitForText(t('betForm.savedBetCount', { count: 1 }));
 });
 
 defineBetForm('bet-form-discard', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
@@ -135,7 +135,7 @@ defineBetForm('bet-form-discard', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
 
 defineBetForm('bets-saved-toast', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
   await app.tapControl(t('common.actions.save'));
-  await app.waitForText(t('entry.betForm.savedToast'));
+  await app.waitForText(t('betForm.savedToast'));
 });
 
 defineEditForm('bet-form-edit', ONE_BET, ({ app }) => app.waitForText('6 / 200'));
@@ -153,11 +153,11 @@ defineEditForm('race-form-edit', { bets: [{ race: {} }] }, async ({ app, t }) =>
 
 defineEditForm('bet-form-delete', ONE_BET, async ({ app, t }) => {
   await app.tapControl(t('common.actions.delete'));
-  await app.waitForText(t('entry.delete.title'));
+  await app.waitForText(t('betForm.delete.title'));
 });
 
 defineEditForm('home-undo-toast', {}, async ({ app, t }) => {
   await app.tapControl(t('common.actions.delete'));
-  await app.tapControl(t('entry.delete.confirm'));
+  await app.tapControl(t('betForm.delete.confirm'));
   await app.waitForText(t('common.actions.undo'));
 });

@@ -1,8 +1,10 @@
 import { account } from './account';
 import { analysis } from './analysis';
+import { betForm } from './betForm';
 import { bets } from './bets';
 import { common } from './common';
 import { csv } from './csv';
 import { entry } from './entry';
+import { horses } from './horses';
 
-export const ja = { account, analysis, bets, common, csv, entry };
+export const ja = { account, analysis, betForm, bets, common, csv, entry, horses };

@@ -18,7 +18,7 @@ export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | 
     const buttonStatus = action === lastAction ? saveStatus : 'idle';
     const isLocked = saveStatus === 'saving' || saveStatus === 'saved';
     return {
-      label: buttonStatus === 'saved' ? t('entry.betForm.saved') : idleLabel,
+      label: buttonStatus === 'saved' ? t('betForm.saved') : idleLabel,
       icon: buttonStatus === 'saved' ? IconCheck : undefined,
       isBusy: buttonStatus === 'saving',
       isDisabled: isLocked && action !== lastAction,
@@ -40,7 +40,7 @@ export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | 
           <Button
             variant="secondary"
             style={[styles.button, styles.wideButton]}
-            {...getButtonProps('saveAndAddAnother', t('entry.betForm.saveAndAddAnother'))}
+            {...getButtonProps('saveAndAddAnother', t('betForm.saveAndAddAnother'))}
           />
         )}
         <Button style={styles.button} {...getButtonProps('save', t('common.actions.save'))} />

@@ -27,8 +27,8 @@ export function BetFormHeader({ editor, isEditing }: { editor: BetEditor; isEdit
 
   return (
     <ScreenHeader
-      title={t(isEditing ? 'entry.betForm.editTitle' : 'common.actions.addBet')}
-      subtitle={lastSavedBet && t('entry.betForm.savedBetCount', { count: savedBets.length })}
+      title={t(isEditing ? 'betForm.editTitle' : 'common.actions.addBet')}
+      subtitle={lastSavedBet && t('betForm.savedBetCount', { count: savedBets.length })}
       onBack={() => navigation.goBack()}
       trailing={doneButton ?? stepLabel}
     />

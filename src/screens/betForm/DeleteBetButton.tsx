@@ -29,11 +29,11 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
   // Runs after this component unmounts, when the callbacks of `mutate` would no longer fire.
   function undoDeletion() {
     restoreBet.mutateAsync(bet.id).then(
-      () => showToast({ tone: 'success', message: t('entry.delete.restored') }),
+      () => showToast({ tone: 'success', message: t('betForm.delete.restored') }),
       () =>
         showToast({
           tone: 'error',
-          message: t('entry.delete.restoreFailed'),
+          message: t('betForm.delete.restoreFailed'),
           action: { label: t('common.actions.retry'), onPress: undoDeletion },
         }),
     );
@@ -47,11 +47,11 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
         navigation.popTo('Tabs');
         showToast({
           tone: 'success',
-          message: t('entry.delete.deleted'),
+          message: t('betForm.delete.deleted'),
           action: { label: t('common.actions.undo'), onPress: undoDeletion },
         });
       },
-      onError: () => showToast({ tone: 'error', message: t('entry.delete.failed') }),
+      onError: () => showToast({ tone: 'error', message: t('betForm.delete.failed') }),
     });
   }
 
@@ -67,8 +67,8 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
       />
       <ConfirmSheet
         isOpen={isConfirming}
-        title={t('entry.delete.title')}
-        message={t('entry.delete.message', {
+        title={t('betForm.delete.title')}
+        message={t('betForm.delete.message', {
           race: bet.race.name[language],
           betType: t(`common.betTypes.${bet.betType}`),
           stake: formatYen(bet.stakeYen),
@@ -76,7 +76,7 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
         confirmButton={{
           variant: 'danger',
           icon: IconTrash,
-          label: t('entry.delete.confirm'),
+          label: t('betForm.delete.confirm'),
           onPress: confirmDeletion,
         }}
         onClose={() => setIsConfirming(false)}

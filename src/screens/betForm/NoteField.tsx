@@ -14,9 +14,9 @@ export function NoteField() {
   return (
     <TextField
       ref={ref}
-      label={t('entry.betForm.note')}
+      label={t('betForm.note')}
       hint={`${countCharacters(value)} / ${MAX_NOTE_LENGTH}`}
-      placeholder={t('entry.betForm.notePlaceholder')}
+      placeholder={t('betForm.notePlaceholder')}
       value={value}
       onChangeText={onChange}
       errorMessage={fieldState.error && t('entry.errors.tooLong', { max: MAX_NOTE_LENGTH })}

@@ -30,7 +30,6 @@ export function PayoutField() {
     <BetAmountField
       name="payoutYen"
       label={t('common.figures.payout')}
-      hint={t('entry.betForm.payoutHint')}
       limits={PAYOUT_LIMITS}
       trailing={isInline && liveProfit}
       shortcuts={!isInline && liveProfit}
@@ -46,7 +45,7 @@ function LiveProfit({ amounts, isInline }: { amounts: Amounts; isInline: boolean
   return (
     <View
       accessible
-      aria-label={t('entry.betForm.liveProfit', text)}
+      aria-label={t('betForm.liveProfit', text)}
       style={isInline ? styles.column : styles.row}
     >
       <AppText variant="label" color={getProfitColor(profitYen)}>

@@ -35,7 +35,7 @@ export function StakeField() {
             <IconButton
               variant="plain"
               icon={IconCircleX}
-              label={t('entry.betForm.clearStake')}
+              label={t('betForm.clearStake')}
               onPress={() => setStakeText('')}
             />
           </View>

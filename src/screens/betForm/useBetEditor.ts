@@ -51,13 +51,13 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   function closeForm(savedBet: Bet) {
     discardGuard.disableGuard();
     showInBetList(savedBet);
-    showToast({ tone: 'success', message: t('entry.betForm.savedToast') });
+    showToast({ tone: 'success', message: t('betForm.savedToast') });
   }
 
   function prepareNextBet(savedBet: Bet) {
     form.reset(toFormInput({ ...savedBet, payoutYen: 0, note: '' }));
     setSavedBets((previousBets) => [...previousBets, savedBet]);
-    AccessibilityInfo.announceForAccessibility(t('entry.betForm.savedToast'));
+    AccessibilityInfo.announceForAccessibility(t('betForm.savedToast'));
   }
 
   async function writeBet(details: BetDetails): Promise<Bet> {

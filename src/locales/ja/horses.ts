@@ -1,0 +1,50 @@
+import type { horses as english } from '@/locales/en/horses';
+import type { Translation } from '@/locales/translation';
+
+export const horses: Translation<typeof english> = {
+  title: '買い目',
+  bracketsTitle: '買い目',
+  clear: 'クリア',
+  method: '方式',
+  groups: {
+    horses: {
+      all: '馬番',
+      keys: '軸（2頭まで）',
+      key: '軸',
+      partners: '相手',
+      position1: '1頭目',
+      position2: '2頭目',
+      position3: '3頭目',
+    },
+    brackets: {
+      all: '枠番',
+      keys: '軸',
+      key: '軸',
+      partners: '相手',
+      position1: '1枠目',
+      position2: '2枠目',
+      position3: '3枠目',
+    },
+  },
+  finishes: { 1: '1着', 2: '2着', 3: '3着' },
+  numberInGroup: '{{group}}：{{number}}',
+  selectedHorseCount: '{{count, number}}頭',
+  selectedBracketCount: '{{count, number}}枠',
+  keyPositions: '軸の着順',
+  twoKeyPositions: '{{first}}・{{second}}',
+  multiHint: 'マルチは全ての着順を購入',
+  addCombination: '組み合わせを追加',
+  removeCombination: '{{combination}}を削除',
+  unitStake: '1点あたり',
+  decreaseUnitStake: '100円減らす',
+  increaseUnitStake: '100円増やす',
+  replacedStake: '入力済みの購入金額{{stake}}を置き換えます',
+  sameBracketHint:
+    'ゾロ目は同じ枠に2頭以上いる場合のみ発売されます。購入金額は後から修正できます。',
+  noCombination: '組み合わせなし',
+  unfinishedCombination: '残りの番号を選択',
+  combinationCount_other: '{{count, number}}点',
+  useHorses: 'この買い目にする',
+  useBrackets: 'この買い目にする',
+  useNone: '買い目なしで続ける',
+};
