@@ -48,7 +48,7 @@ export const BetRow = memo(function BetRow({
       onPress={() => navigation.navigate('BetForm', { race: bet.race, bet })}
       style={[rowStyles.row, styles.compact, isHighlighted && styles.highlighted]}
     >
-      <RaceBadge grade={bet.race.grade} />
+      <RaceBadge race={bet.race} />
       <View style={rowStyles.text}>
         <RaceProfitLine raceName={text.race} profitYen={profitYen} />
         <View style={styles.details}>

@@ -33,7 +33,7 @@ export function RaceRow({ race, isSelected = false, onPress }: RaceRowProps) {
       title={name}
       subtitle={subtitle}
       accessibilityLabel={[name, race.grade, subtitle].filter(Boolean).join(', ')}
-      leading={<RaceBadge grade={race.grade} />}
+      leading={<RaceBadge race={race} />}
       trailing={isSelected ? <IconCheck size={20} color={colors.accent} /> : undefined}
       onPress={onPress}
     />

@@ -5,6 +5,7 @@ import type { Race } from '@/domain/race';
 import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
 import {
+  MISSING_DISTANCE_SQL,
   RACE_COLUMNS_SQL,
   RACE_JOIN_CONDITION_SQL,
   type RaceRow,
@@ -103,7 +104,7 @@ export async function listRacesWithoutDistance(
     database,
     `SELECT ${RACE_COLUMNS_SQL}, count(*) AS betCount
      FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL}
-     WHERE races.distance_m IS NULL AND ${condition.sql}
+     WHERE ${MISSING_DISTANCE_SQL} AND ${condition.sql}
      GROUP BY races.race_key
      ORDER BY races.date DESC, races.course_id, races.race_number NULLS LAST, races.race_key
      LIMIT ? OFFSET ?`,

@@ -1,4 +1,9 @@
-import { MAX_MEDIUM_DISTANCE_M, MAX_SHORT_DISTANCE_M, type Race } from '@/domain/race';
+import {
+  MAX_MEDIUM_DISTANCE_M,
+  MAX_SHORT_DISTANCE_M,
+  OTHER_COURSE_ID,
+  type Race,
+} from '@/domain/race';
 
 import type { SqlConnection, SqlValue } from './database';
 
@@ -24,6 +29,13 @@ export const DISTANCE_CATEGORY_SQL = `CASE
   WHEN races.distance_m <= ${MAX_MEDIUM_DISTANCE_M} THEN 'medium'
   WHEN races.distance_m IS NOT NULL THEN 'long'
 END`;
+
+/** True for a race that a distance would bring into the heatmap. A whole day has no distance. */
+export const MISSING_DISTANCE_SQL = `(
+  races.distance_m IS NULL AND races.surface IS NOT 'jump'
+  AND races.course_id <> '${OTHER_COURSE_ID}'
+  AND (races.race_number IS NOT NULL OR races.name_source <> 'generated')
+)`;
 
 /** Joins on the whole foreign key, so that SQLite can look up a race's bets in bets_by_race. */
 export const RACE_JOIN_CONDITION_SQL =

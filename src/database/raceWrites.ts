@@ -1,10 +1,18 @@
 import { createCustomRace, type Race, type RaceDetails } from '@/domain/race';
-import { completeRaceDetails, findSameRace } from '@/domain/raceIdentity';
+import { completeRaceDetails } from '@/domain/raceCompletion';
+import { findSameRace } from '@/domain/raceIdentity';
+import { formatCourseAndNumber } from '@/domain/raceLabels';
 import { foldText } from '@/domain/textFolding';
 
 import { runInBatches } from './batchInsert';
 import type { Database, SqlConnection } from './database';
 import { selectRaces } from './raceRows';
+
+/** A card's name replaces `中山9R` in Japanese, which must still find the race. */
+function foldNames(race: Race): string {
+  const generatedNames = race.nameSource === 'card' ? [formatCourseAndNumber(race, 'ja')] : [];
+  return foldText([race.name.en, race.name.ja, ...generatedNames].join('\n'));
+}
 
 /** Inserts races, and updates those whose id exists. Bets follow a changed date. */
 export function upsertRaces(connection: SqlConnection, races: readonly Race[]): Promise<void> {
@@ -36,7 +44,7 @@ export function upsertRaces(connection: SqlConnection, races: readonly Race[]): 
       race.nameSource,
       race.name.en,
       race.name.ja,
-      foldText(`${race.name.en}\n${race.name.ja}`),
+      foldNames(race),
     ],
   });
 }
@@ -76,6 +84,12 @@ export async function saveCustomRace(
   return sameRace.source === 'master'
     ? sameRace
     : saveCustomRace(connection, sameRace.id, completeRaceDetails(sameRace, details));
+}
+
+/** Returns the stored race that race is, and stores it first when there is none. */
+export async function storeRace(connection: SqlConnection, race: Race): Promise<Race> {
+  const [storedRace] = await selectRaces(connection, 'id = ?', [race.id]);
+  return storedRace ?? saveCustomRace(connection, race.id, race);
 }
 
 /** Returns the master or custom race that details describe, creating it when there is none. */

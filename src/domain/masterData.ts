@@ -13,6 +13,8 @@ type MasterRaceRow = [
   grade: Grade,
   surface: Surface,
   distanceM: number,
+  /** Only for a race that was postponed after a release listed it. */
+  scheduledDate?: IsoDate,
 ];
 
 interface NamedEntry {
@@ -69,21 +71,32 @@ export function indexRaceNameIds(
   return indexIdsBySpelling(masterData.raceNames, normalizeSpelling);
 }
 
+/** The id omits the day and takes the scheduled year, so that it survives a postponement. */
+function getMasterRaceId([date, , , nameId, , , , scheduledDate]: MasterRaceRow): string {
+  return `${(scheduledDate ?? date).slice(0, 4)}-${nameId}`;
+}
+
+/** Returns null when raceId is not bundled, or is bundled with no number. */
+export function getBundledRaceNumber(raceId: string): number | null {
+  const nameId = raceId.slice('YYYY-'.length);
+  const row = RACE_ROWS.find((race) => race[3] === nameId && getMasterRaceId(race) === raceId);
+  return row?.[2] ?? null;
+}
+
 /** Builds every bundled race, in date order. Screens read races from the database instead. */
 export function listMasterRaces(): Race[] {
   const namesById = new Map(masterData.raceNames.map(({ id, name }) => [id, name]));
-  return RACE_ROWS.map(([date, courseId, raceNumber, nameId, grade, surface, distanceM]) => {
+  return RACE_ROWS.map((row) => {
+    const [date, courseId, raceNumber, nameId, grade, surface, distanceM, scheduledDate] = row;
     const name = namesById.get(nameId);
     if (!name) {
       throw new Error(`Unknown nameId "${nameId}" in the master race of ${date}`);
     }
-    // The id omits the day, so that it survives a postponement.
-    const id = `${date.slice(0, 4)}-${nameId}`;
     return {
-      id,
+      id: getMasterRaceId(row),
       source: 'master',
       date,
-      scheduledDate: null,
+      scheduledDate: scheduledDate ?? null,
       courseId,
       raceNumber,
       isNumberConfirmed: false,

@@ -1,14 +1,14 @@
 import type { IsoDate } from './dates';
 import type { LocalizedName } from './language';
-import { findCourseId, getRacecourse, indexRaceNameIds } from './masterData';
-import { OVERSEAS_COURSE_ID, type RaceDetails } from './race';
-import { foldText } from './textFolding';
+import { findCourseId } from './masterData';
+import { OVERSEAS_COURSE_ID, type Race, type RaceDetails } from './race';
+import { listCardRaces } from './raceCards';
+import { formatCourseAndNumber } from './raceLabels';
+import { foldRaceText, getRaceNameKey } from './raceNameKey';
 
 /** The fields that identify a race. */
-export type RaceReference = Pick<
-  RaceDetails,
-  'date' | 'courseId' | 'raceNumber' | 'name' | 'nameSource'
->;
+export type RaceReference = Omit<RaceDetails, 'grade' | 'raceClass'> &
+  Partial<Pick<Race, 'scheduledDate'>>;
 
 interface CustomRaceNameInput {
   courseId: string;
@@ -21,23 +21,21 @@ export const MAX_RACE_NUMBER = 12;
 
 const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
 
-const RACE_NUMBER_PATTERN = /^(\D*?)\s*(?:第|race|r)?\s*(\d{1,2})\s*(?:r|レース|競走)?$/;
-const EDITION_PREFIX_PATTERN = /^(?:第\s*\d+\s*回|(?:the\s+)?\d+(?:st|nd|rd|th)\s)/;
-const GRADE_SUFFIX_PATTERN = /[([【〔]?\s*\b(?:g|jpn)\s*(?:[123]|i{1,3})\s*[)\]】〕]?$/;
-const WHITESPACE_PATTERN = /\s/g;
+const RACE_NUMBER_PATTERN = /^(\D*?) ?(?:第|race|r)? ?(\d{1,2}) ?(?:r|レース|競走)?$/;
 
 /** Reads `11`, `11R`, `５Ｒ`, `中山11R` or `Nakayama 11R`. Returns null for other text. */
+export function parseCourseAndNumber(
+  text: string,
+): { courseId: string | null; raceNumber: number } | null {
+  const [, courseName, digits] = RACE_NUMBER_PATTERN.exec(foldRaceText(text)) ?? [];
+  const courseId = courseName ? findCourseId(courseName) : null;
+  const raceNumber = Number(digits);
+  const isValid = raceNumber >= 1 && raceNumber <= MAX_RACE_NUMBER && (!courseName || courseId);
+  return isValid ? { courseId, raceNumber } : null;
+}
+
 export function parseRaceNumber(text: string): number | null {
-  const match = RACE_NUMBER_PATTERN.exec(foldText(text).trim());
-  if (!match) {
-    return null;
-  }
-  const courseName = match[1];
-  if (courseName && findCourseId(courseName) === null) {
-    return null;
-  }
-  const raceNumber = Number(match[2]);
-  return raceNumber >= 1 && raceNumber <= MAX_RACE_NUMBER ? raceNumber : null;
+  return parseCourseAndNumber(text)?.raceNumber ?? null;
 }
 
 /** Returns the generated name when typedName adds nothing to raceNumber, else typedName. */
@@ -46,14 +44,18 @@ export function createCustomRaceName({
   raceNumber,
   typedName,
 }: CustomRaceNameInput): Pick<RaceDetails, 'name' | 'nameSource'> {
-  if (typedName !== '' && (raceNumber === null || parseRaceNumber(typedName) !== raceNumber)) {
+  const isGenerated =
+    typedName === '' ||
+    (raceNumber === null
+      ? Object.values(WHOLE_DAY_NAME).includes(typedName)
+      : parseRaceNumber(typedName) === raceNumber);
+  if (!isGenerated) {
     return { name: { en: typedName, ja: typedName }, nameSource: 'user' };
   }
-  const { en, ja } = getRacecourse(courseId).name;
+  const formatName = (language: keyof LocalizedName) =>
+    formatCourseAndNumber({ courseId, raceNumber }, language);
   const name =
-    raceNumber === null
-      ? WHOLE_DAY_NAME
-      : { en: `${en} ${raceNumber}R`, ja: `${ja}${raceNumber}R` };
+    raceNumber === null ? WHOLE_DAY_NAME : { en: formatName('en'), ja: formatName('ja') };
   return { name, nameSource: 'generated' };
 }
 
@@ -65,8 +67,13 @@ export function getTypedName({
   return nameSource === 'user' ? name.ja : '';
 }
 
-/** Builds a reference from user input. A typedName such as `中山11R` supplies a missing number. */
-export function createRaceReference(input: CustomRaceNameInput & { date: IsoDate }): RaceReference {
+/** Returns true for the race that holds a course's bets with no race number and no name. */
+export function isWholeDay(race: Pick<RaceDetails, 'raceNumber' | 'nameSource'>): boolean {
+  return race.raceNumber === null && race.nameSource === 'generated';
+}
+
+/** Builds a race with no further details. A typedName such as `11R` supplies a missing number. */
+export function createRaceReference(input: CustomRaceNameInput & { date: IsoDate }): RaceDetails {
   const { date, courseId, typedName } = input;
   const raceNumber = input.raceNumber ?? parseRaceNumber(typedName);
   return {
@@ -74,24 +81,11 @@ export function createRaceReference(input: CustomRaceNameInput & { date: IsoDate
     courseId,
     raceNumber,
     ...createCustomRaceName({ courseId, raceNumber, typedName }),
+    grade: null,
+    raceClass: null,
+    surface: null,
+    distanceM: null,
   };
-}
-
-function normalizeRaceName(name: string): string {
-  const foldedName = foldText(name).trim();
-  const baseName = foldedName.replace(EDITION_PREFIX_PATTERN, '').replace(GRADE_SUFFIX_PATTERN, '');
-  // A name that is only an edition or a grade keeps it: `G1` and `G2` are different names.
-  return (baseName || foldedName).replace(WHITESPACE_PATTERN, '');
-}
-
-// Built on first use, to keep the normalization of about 700 spellings out of the launch.
-let nameIdsBySpelling: Map<string, string> | undefined;
-
-/** Returns a key that is equal for all spellings of a name, in either language. */
-function getNameKey({ name }: RaceReference): string {
-  nameIdsBySpelling ??= indexRaceNameIds(normalizeRaceName);
-  const spelling = normalizeRaceName(name.ja);
-  return nameIdsBySpelling.get(spelling) ?? spelling;
 }
 
 function filterByName<Candidate extends RaceReference>(
@@ -101,60 +95,106 @@ function filterByName<Candidate extends RaceReference>(
   if (races.length === 0) {
     return races;
   }
-  const nameKey = getNameKey(reference);
-  return races.filter((race) => getNameKey(race) === nameKey);
+  const nameKey = getRaceNameKey(reference.name.ja);
+  return races.filter((race) => getRaceNameKey(race.name.ja) === nameKey);
 }
 
-function isUnnumbered(race: RaceReference): boolean {
-  return race.raceNumber === null;
+function areKnownValuesEqual<Value>(first: Value | null, second: Value | null): boolean {
+  return first === null || second === null || first === second;
+}
+
+function filterByNameAndConditions<Candidate extends RaceReference>(
+  reference: RaceReference,
+  races: Candidate[],
+): Candidate[] {
+  const compatibleRaces = races.filter(
+    (race) =>
+      areKnownValuesEqual(race.surface, reference.surface) &&
+      areKnownValuesEqual(race.distanceM, reference.distanceM),
+  );
+  return filterByName(reference, compatibleRaces);
+}
+
+/** Returns the number of reference, or else of the only race on its card that its name fits. */
+export function resolveRaceNumber(reference: RaceReference): number | null {
+  if (reference.raceNumber !== null || reference.nameSource !== 'user') {
+    return reference.raceNumber;
+  }
+  const cardRaces = listCardRaces(reference.date, reference.courseId);
+  const [cardRace, otherCardRace] = filterByNameAndConditions(reference, cardRaces);
+  return cardRace && !otherCardRace ? cardRace.raceNumber : null;
+}
+
+/** The actual races of the meeting come first. A race on a card is never a postponed master race. */
+function listCandidates<Candidate extends RaceReference>(
+  { date, courseId, nameSource }: RaceReference,
+  races: readonly Candidate[],
+): Candidate[] {
+  const racesAtCourse = races.filter((race) => race.courseId === courseId);
+  return [
+    ...racesAtCourse.filter((race) => race.date === date),
+    ...racesAtCourse.filter((race) => race.scheduledDate === date && nameSource !== 'card'),
+  ];
+}
+
+function findByMasterName<Candidate extends RaceReference>(
+  reference: RaceReference,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const isNamed = reference.nameSource === 'user' || reference.nameSource === 'master';
+  const masterRaces = candidates.filter((race) => isNamed && race.nameSource === 'master');
+  return filterByName(reference, masterRaces)[0];
+}
+
+function findByNumber<Candidate extends RaceReference>(
+  reference: RaceReference,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const raceNumber = resolveRaceNumber(reference);
+  const matches = candidates.filter(
+    (race) => raceNumber !== null && race.raceNumber === raceNumber,
+  );
+  // Overseas, the name holds the foreign course.
+  return (
+    reference.courseId === OVERSEAS_COURSE_ID ? filterByName(reference, matches) : matches
+  )[0];
+}
+
+/** A card's name is left out: resolveRaceNumber has already compared it, with the whole card. */
+function findByTypedName<Candidate extends RaceReference>(
+  reference: RaceReference,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const isNumbered = reference.raceNumber !== null;
+  if (isNumbered && reference.nameSource !== 'user') {
+    return undefined;
+  }
+  const namedRaces = candidates.filter((race) => race.nameSource === 'user' || isWholeDay(race));
+  const matches = filterByNameAndConditions(reference, namedRaces);
+  if (isNumbered && matches.some((race) => race.raceNumber !== null)) {
+    return undefined;
+  }
+  const isExactMatch = ({ raceNumber, surface, distanceM }: Candidate) =>
+    raceNumber === null && surface === reference.surface && distanceM === reference.distanceM;
+  return matches.length === 1 ? matches[0] : matches.find(isExactMatch);
 }
 
 /**
  * Returns the element of races that is the same race as reference, or null.
  *
- * Only races with the date and courseId of reference qualify. Two numbered races are compared by
- * raceNumber, and overseas also by name, which there includes the foreign course. Any other pair is
- * compared by name, but a name that several numbered races share identifies none of them.
+ * Only races at the course of reference qualify, on its date or postponed from it. The name of a
+ * master race decides first, then the number, then any other name unless the surface or distance
+ * differs. A name that fits several races identifies none of them.
  */
 export function findSameRace<Candidate extends RaceReference>(
   reference: RaceReference,
   races: readonly Candidate[],
 ): Candidate | null {
-  const { date, courseId, raceNumber } = reference;
-  const candidates = races.filter((race) => race.date === date && race.courseId === courseId);
-
-  if (raceNumber === null) {
-    const nameMatches = filterByName(reference, candidates);
-    return (nameMatches.length === 1 ? nameMatches[0] : nameMatches.find(isUnnumbered)) ?? null;
-  }
-
-  const numberMatches = candidates.filter((race) => race.raceNumber === raceNumber);
-  const [numberMatch] =
-    courseId === OVERSEAS_COURSE_ID ? filterByName(reference, numberMatches) : numberMatches;
-  if (numberMatch) {
-    return numberMatch;
-  }
-  if (!candidates.some(isUnnumbered)) {
-    return null;
-  }
-  const nameMatches = filterByName(reference, candidates);
-  return nameMatches.every(isUnnumbered) ? (nameMatches[0] ?? null) : null;
-}
-
-/** Returns customRace with its unknown fields taken from details, which describe the same race. */
-export function completeRaceDetails<CustomRace extends RaceDetails>(
-  customRace: CustomRace,
-  details: RaceDetails,
-): CustomRace {
-  const { name, nameSource } = customRace.nameSource === 'generated' ? details : customRace;
-  return {
-    ...customRace,
-    name,
-    nameSource,
-    raceNumber: customRace.raceNumber ?? details.raceNumber,
-    grade: customRace.grade ?? details.grade,
-    raceClass: customRace.raceClass ?? details.raceClass,
-    surface: customRace.surface ?? details.surface,
-    distanceM: customRace.distanceM ?? details.distanceM,
-  };
+  const candidates = listCandidates(reference, races);
+  return (
+    findByMasterName(reference, candidates) ??
+    findByNumber(reference, candidates) ??
+    findByTypedName(reference, candidates) ??
+    null
+  );
 }

@@ -3,7 +3,8 @@ import type { IsoDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { RaceDetails } from '@/domain/race';
-import { completeRaceDetails, findSameRace, getTypedName } from '@/domain/raceIdentity';
+import { completeRaceDetails } from '@/domain/raceCompletion';
+import { findSameRace, getTypedName } from '@/domain/raceIdentity';
 
 import { addImportRace, type ImportBet, type ImportRace, type RacesByDate } from './importRecords';
 

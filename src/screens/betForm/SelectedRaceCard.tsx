@@ -32,7 +32,7 @@ export function SelectedRaceCard({ race }: { race: Race }) {
       <ListRow
         title={race.name[language]}
         subtitle={joinDetails([dateText, courseName, conditions])}
-        leading={<RaceBadge grade={race.grade} />}
+        leading={<RaceBadge race={race} />}
         trailing={
           <TextButton
             label={t('entry.betForm.changeRace')}

@@ -90,7 +90,7 @@ export function CompleteRaceForm({
         <ListRow
           title={race.name[language]}
           subtitle={joinDetails(raceDetails)}
-          leading={<RaceBadge grade={race.grade} />}
+          leading={<RaceBadge race={race} />}
         />
       </ListCard>
       <SurfaceField

@@ -24,7 +24,7 @@ export function RaceQuestionRow({ question, onSelect }: RaceQuestionRowProps) {
       <ListRow
         title={race.name[language]}
         subtitle={`${formatDate(race.date, 'full')} · ${getRacecourse(race.courseId).name[language]}`}
-        leading={<RaceBadge grade={race.grade} />}
+        leading={<RaceBadge race={race} />}
       />
       <View role="radiogroup" aria-label={race.name[language]} style={styles.options}>
         {[...question.raceNumbers, null].map((raceNumber) => (

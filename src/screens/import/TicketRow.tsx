@@ -24,7 +24,7 @@ export function TicketRow({ ticket, profitYen, amountsText, amountsColor }: Tick
 
   return (
     <View accessible style={rowStyles.row}>
-      <RaceBadge grade={race.grade} />
+      <RaceBadge race={race} />
       <View style={rowStyles.text}>
         <RaceProfitLine raceName={race.name[language]} profitYen={profitYen} />
         <AppText variant="caption" numberOfLines={1}>

@@ -1,0 +1,49 @@
+import type { NameSource, RaceDetails } from './race';
+import { findCardRace } from './raceCards';
+import { parseRaceClass } from './raceClassNames';
+import { resolveRaceNumber } from './raceIdentity';
+
+const NAME_PRIORITIES: Record<NameSource, number> = { generated: 0, card: 1, user: 2, master: 3 };
+
+/**
+ * Returns race with its unknown fields taken from details, which describe the same race. A typed
+ * name replaces a card's name, and a card's name replaces a generated one.
+ */
+export function completeRaceDetails<Details extends RaceDetails>(
+  race: Details,
+  details: RaceDetails,
+): Details {
+  const takesName = NAME_PRIORITIES[details.nameSource] > NAME_PRIORITIES[race.nameSource];
+  const { name, nameSource } = takesName ? details : race;
+  // A typed name can state a class, so the class follows the name.
+  const classOfNewName = takesName && nameSource === 'user' ? details.raceClass : null;
+  return {
+    ...race,
+    name,
+    nameSource,
+    raceNumber: race.raceNumber ?? details.raceNumber,
+    grade: race.grade ?? details.grade,
+    raceClass: classOfNewName ?? race.raceClass ?? details.raceClass,
+    surface: race.surface ?? details.surface,
+    distanceM: race.distanceM ?? details.distanceM,
+  };
+}
+
+/**
+ * Returns a custom race with the number, name, class, surface and distance that it lacks taken from
+ * its card. A class in a typed name, as in `3歳未勝利`, applies with or without a card.
+ */
+export function completeFromRaceCard<Details extends RaceDetails>(details: Details): Details {
+  const typedClass = details.nameSource === 'user' ? parseRaceClass(details.name.ja) : null;
+  const race = { ...details, raceClass: details.raceClass ?? typedClass };
+  const raceNumber = resolveRaceNumber(race);
+  const cardRace = raceNumber === null ? null : findCardRace(race.date, race.courseId, raceNumber);
+  if (!cardRace) {
+    return race;
+  }
+  const completedRace = completeRaceDetails(race, cardRace);
+  // A Japanese export holds the card's name, and must restore the English name too.
+  return race.name.ja === cardRace.name.ja
+    ? { ...completedRace, name: cardRace.name, nameSource: cardRace.nameSource }
+    : completedRace;
+}

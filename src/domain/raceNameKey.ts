@@ -1,0 +1,33 @@
+import { indexRaceNameIds } from './masterData';
+import { foldText } from './textFolding';
+
+const WHITESPACE_PATTERN = /\s+/g;
+const EDITION_PREFIX_PATTERN = /^(?:第 ?\d+ ?回|(?:the )?\d+(?:st|nd|rd|th) )/;
+const GRADE_SUFFIX_PATTERN = /[([【〔]? ?\b(?:j[・.-]?)?(?:g|jpn) ?(?:[123]|i{1,3}) ?[)\]】〕]?$/;
+
+/** Folds text, and reduces each run of whitespace to one space, which keeps patterns linear. */
+export function foldRaceText(text: string): string {
+  return foldText(text).replace(WHITESPACE_PATTERN, ' ').trim();
+}
+
+function normalizeRaceName(name: string): string {
+  const foldedName = foldRaceText(name);
+  const baseName = foldedName.replace(EDITION_PREFIX_PATTERN, '').replace(GRADE_SUFFIX_PATTERN, '');
+  // A name that is only an edition or a grade keeps it: `G1` and `G2` are different names.
+  const compactName = (baseName || foldedName).replaceAll(' ', '');
+  // Newspapers abbreviate these three.
+  return compactName
+    .replace(/ステークス$/, 's')
+    .replace(/カップ$/, 'c')
+    .replace('歳以上', '歳上');
+}
+
+// Built on first use, to keep the normalization of about 700 spellings out of the launch.
+let nameIdsBySpelling: Map<string, string> | undefined;
+
+/** Returns a key that is equal for all spellings of name, in either language. */
+export function getRaceNameKey(name: string): string {
+  nameIdsBySpelling ??= indexRaceNameIds(normalizeRaceName);
+  const spelling = normalizeRaceName(name);
+  return nameIdsBySpelling.get(spelling) ?? spelling;
+}
