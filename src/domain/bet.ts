@@ -1,6 +1,6 @@
 import type { DateRange } from './dates';
-import type { DistanceCategory, Race, Surface } from './race';
-import type { Selection } from './selection/selection';
+import type { DistanceCategory, Grade, Organiser, Race, RaceClass, Surface } from './race';
+import type { Selection, SelectionMethod } from './selection/selection';
 
 /** The eight types that every course sells. */
 export const STANDARD_BET_TYPES = [
@@ -58,16 +58,24 @@ export function getGrossStake({
   return stakeYen + refundYen;
 }
 
-/** A bet matches when it satisfies every field that is defined. */
+/** A bet matches when it satisfies every field that is defined. Null matches a missing value. */
 export interface BetFilter {
   dateRange?: DateRange;
+  /** The weekday of the race, from 0 for Sunday to 6. */
+  weekday?: number;
   betType?: BetType;
-  /** Text in the race's name or the bet's note. */
+  result?: BetResult;
+  /** Null also matches a selection that is only text. */
+  method?: SelectionMethod | null;
   searchText?: string;
   raceId?: string;
   courseId?: string;
-  surface?: Surface;
-  distanceCategory?: DistanceCategory;
-  /** Inclusive bounds on the total stake of the bet's race. */
+  organiser?: Organiser | null;
+  raceNumber?: number | null;
+  /** The grade of a graded race, and the class of any other. */
+  raceClass?: Grade | RaceClass | null;
+  surface?: Surface | null;
+  distanceCategory?: DistanceCategory | null;
+  /** Inclusive bounds on the total stake of the race's bets that match the other fields. */
   raceStakeRange?: { minYen: number; maxYen?: number };
 }

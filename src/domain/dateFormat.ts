@@ -16,6 +16,7 @@ const DATE_PATTERNS = {
   compactMonthDay: { en: 'MMM d', ja: 'M/d' },
   weekdayMonthDay: { en: 'EEE, MMM d', ja: 'M月d日(E)' },
   yearMonth: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
+  compactYearMonth: { en: 'MMM yyyy', ja: 'yyyy年M月' },
   year: { en: 'yyyy', ja: 'yyyy年' },
   month: { en: 'MMM', ja: 'M月' },
   weekday: { en: 'EEE', ja: 'E' },

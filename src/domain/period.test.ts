@@ -6,11 +6,11 @@ describe('getPeriodRange', () => {
     ['2027-02-01', '2027-02-01', '2027-02-28'],
     ['2028-02-10', '2028-02-01', '2028-02-29'],
   ])('covers the whole month of %s', (today, startDate, endDate) => {
-    expect(getPeriodRange({ kind: 'thisMonth' }, today)).toEqual({ startDate, endDate });
+    expect(getPeriodRange({ kind: 'month' }, today)).toEqual({ startDate, endDate });
   });
 
   it('covers the whole year of today', () => {
-    expect(getPeriodRange({ kind: 'thisYear' }, '2027-01-09')).toEqual({
+    expect(getPeriodRange({ kind: 'year' }, '2027-01-09')).toEqual({
       startDate: '2027-01-01',
       endDate: '2027-12-31',
     });

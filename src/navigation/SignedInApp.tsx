@@ -10,6 +10,7 @@ import type { Database } from '@/database/database';
 import { useServices } from '@/hooks/app/useServices';
 import { EntryDateProvider } from '@/hooks/bets/useEntryDate';
 import { PeriodProvider } from '@/hooks/bets/usePeriod';
+import { SharedFilterProvider } from '@/hooks/bets/useSharedFilter';
 import { DatabaseProvider } from '@/hooks/database/useDatabase';
 
 import { RootNavigator } from './RootNavigator';
@@ -35,18 +36,20 @@ export function SignedInApp({ database }: { database: Database }) {
   return (
     <DatabaseProvider database={database}>
       <PeriodProvider>
-        <EntryDateProvider>
-          <ToastProvider>
-            <NavigationContainer
-              ref={navigationRef}
-              theme={NAVIGATION_THEME}
-              onReady={recordCurrentScreen}
-              onStateChange={recordCurrentScreen}
-            >
-              <RootNavigator />
-            </NavigationContainer>
-          </ToastProvider>
-        </EntryDateProvider>
+        <SharedFilterProvider>
+          <EntryDateProvider>
+            <ToastProvider>
+              <NavigationContainer
+                ref={navigationRef}
+                theme={NAVIGATION_THEME}
+                onReady={recordCurrentScreen}
+                onStateChange={recordCurrentScreen}
+              >
+                <RootNavigator />
+              </NavigationContainer>
+            </ToastProvider>
+          </EntryDateProvider>
+        </SharedFilterProvider>
       </PeriodProvider>
     </DatabaseProvider>
   );

@@ -7,24 +7,24 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
-import { PERIOD_KINDS, type PeriodKind } from '@/domain/period';
+import { isCalendarPeriod, PERIOD_KINDS, type PeriodKind } from '@/domain/period';
 import { usePeriod } from '@/hooks/bets/usePeriod';
-import { useFormatters } from '@/hooks/ui/useFormatters';
+import { usePeriodLabel } from '@/hooks/bets/usePeriodLabel';
 
 import { CustomRangeForm } from './CustomRangeForm';
+import { PeriodStepper } from './PeriodStepper';
 
-/** A chip that shows the shared period and opens a sheet to change it. */
+/** A chip that shows the shared period and opens a sheet to change it. A month or year steps. */
 export function PeriodSelector({ icon }: { icon?: Icon }) {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const getPeriodLabel = usePeriodLabel();
   const { period, setPeriod } = usePeriod();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isEditingRange, setIsEditingRange] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const label =
-    period.kind === 'custom'
-      ? formatDateRange(period.dateRange)
-      : t(`common.period.${period.kind}`);
+  const label = getPeriodLabel(period);
+  // No option names an earlier month or year.
+  const selectedKind = isCalendarPeriod(period) && period.startDate ? null : period.kind;
 
   function openSheet() {
     setIsEditingRange(false);
@@ -42,15 +42,19 @@ export function PeriodSelector({ icon }: { icon?: Icon }) {
 
   return (
     <>
-      <Chip
-        label={label}
-        accessibilityLabel={`${t('common.period.title')}: ${label}`}
-        leadingIcon={icon}
-        trailingIcon={IconChevronDown}
-        maxLineCount={2}
-        onPress={openSheet}
-        style={styles.chip}
-      />
+      {isCalendarPeriod(period) ? (
+        <PeriodStepper period={period} onLabelPress={openSheet} />
+      ) : (
+        <Chip
+          label={label}
+          accessibilityLabel={`${t('common.period.title')}: ${label}`}
+          leadingIcon={icon}
+          trailingIcon={IconChevronDown}
+          maxLineCount={2}
+          onPress={openSheet}
+          style={styles.chip}
+        />
+      )}
       <Sheet
         isOpen={isSheetOpen}
         title={t(isEditingRange ? 'common.period.customRange' : 'common.period.title')}
@@ -61,8 +65,10 @@ export function PeriodSelector({ icon }: { icon?: Icon }) {
         ) : (
           <OptionList
             values={PERIOD_KINDS}
-            selectedValue={period.kind}
-            getLabel={(kind) => t(`common.period.${kind === 'custom' ? 'customRange' : kind}`)}
+            selectedValue={selectedKind}
+            getLabel={(kind) =>
+              kind === 'custom' ? t('common.period.customRange') : getPeriodLabel({ kind })
+            }
             onSelect={selectKind}
           />
         )}

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 export interface OptionListProps<Value> {
   values: readonly Value[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
 }

@@ -56,6 +56,7 @@ CREATE INDEX bets_by_type ON bets (bet_type, race_date, stake_yen, payout_yen)
 -- SQLite appends bet_key, the last sort key of the list, to every index.
 CREATE INDEX bets_by_list_order ON bets (race_date, created_at) WHERE deleted_at IS NULL;
 CREATE INDEX bets_pending ON bets (race_date, created_at) WHERE deleted_at IS NULL AND is_pending;
+CREATE INDEX bets_by_update ON bets (updated_at);
 CREATE INDEX bets_to_purge ON bets (deleted_at) WHERE deleted_at IS NOT NULL;
 `;
 

@@ -1,19 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  type InfiniteData,
-  keepPreviousData,
-  useInfiniteQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { type BetCursor, type BetPage, hasBets, listBets } from '@/database/betQueries';
 import { groupTotals } from '@/database/totalsQueries';
 import type { Bet, BetFilter } from '@/domain/bet';
 import { useDatabase } from '@/hooks/database/useDatabase';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-
-import { createBetPagesKey, removeOtherBetPages } from './betPageCache';
 
 const PAGE_SIZE = 50;
 const LATEST_BET_COUNT = 5;
@@ -42,13 +34,9 @@ function flattenPages({ pages }: InfiniteData<BetPage>): Bet[] {
 /** Returns the bets of the pages that are loaded so far, newest first. */
 export function usePagedBets(filter: BetFilter) {
   const database = useDatabase();
-  const queryClient = useQueryClient();
-
-  // Another filter starts at the top of the list, so only the current one keeps its pages.
-  useEffect(() => removeOtherBetPages(queryClient, filter), [queryClient, filter]);
 
   return useInfiniteQuery({
-    queryKey: createBetPagesKey(filter),
+    queryKey: ['betPages', filter],
     queryFn: ({ pageParam }) => listBets(database, filter, { cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null as BetCursor | null,
     getNextPageParam: (page) => page.nextCursor,

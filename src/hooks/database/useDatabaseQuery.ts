@@ -9,10 +9,12 @@ import {
 import type { Database } from '@/database/database';
 
 import { useDatabase } from './useDatabase';
+import { usePlaceholderTimeout } from './usePlaceholderTimeout';
 
 /**
  * Reads from the database while the calling screen is focused and isVisible is true, and catches up
- * when both hold again. When queryKey changes, the previous data stays until the new data arrives.
+ * when both hold again. When queryKey changes, the previous data stays for a moment, so that a fast
+ * query causes no flicker. A slow query then becomes pending.
  */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
@@ -20,11 +22,13 @@ export function useDatabaseQuery<Data>(
   isVisible = true,
 ): UseQueryResult<Data> {
   const database = useDatabase();
-
-  return useQuery({
+  const isSubscribed = useIsFocused() && isVisible;
+  const query = useQuery({
     queryKey,
     queryFn: () => readData(database),
-    subscribed: useIsFocused() && isVisible,
+    subscribed: isSubscribed,
     placeholderData: keepPreviousData,
   });
+
+  return usePlaceholderTimeout(query, isSubscribed && query.isPlaceholderData);
 }

@@ -5,6 +5,7 @@ import { bets } from './bets';
 import { common } from './common';
 import { csv } from './csv';
 import { entry } from './entry';
+import { filter } from './filter';
 import { horses } from './horses';
 
-export const en = { account, analysis, betForm, bets, common, csv, entry, horses };
+export const en = { account, analysis, betForm, bets, common, csv, entry, filter, horses };
