@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
@@ -39,6 +40,7 @@ export function RootNavigator() {
       <Stack.Screen name="RaceForm" component={RaceFormScreen} />
       <Stack.Screen name="BetForm" component={BetFormScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="AboutImporting" component={AboutImportingScreen} />
       <Stack.Screen name="CompleteRaces" component={CompleteRacesScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -40,6 +40,7 @@ export type RootStackParams = {
   /** With bet, the screen edits it. Otherwise it adds one. */
   BetForm: { race: Race; bet?: Bet };
   Import: { files: PickedFile[] };
+  AboutImporting: undefined;
   CompleteRaces: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;

@@ -1,3 +1,4 @@
+import { aboutImporting } from './aboutImporting';
 import { account } from './account';
 import { analysis } from './analysis';
 import { betForm } from './betForm';
@@ -8,4 +9,15 @@ import { entry } from './entry';
 import { filter } from './filter';
 import { horses } from './horses';
 
-export const en = { account, analysis, betForm, bets, common, csv, entry, filter, horses };
+export const en = {
+  aboutImporting,
+  account,
+  analysis,
+  betForm,
+  bets,
+  common,
+  csv,
+  entry,
+  filter,
+  horses,
+};

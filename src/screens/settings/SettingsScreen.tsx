@@ -1,4 +1,5 @@
 import IconFileImport from '@tabler/icons-react-native/IconFileImport';
+import IconHelp from '@tabler/icons-react-native/IconHelp';
 import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
             subtitle={t('account.settings.importSources')}
             leading={<IconBadge icon={IconFileImport} color={colors.info} />}
             onPress={pickCsvFiles}
+          />
+          <ListRow
+            title={t('aboutImporting.title')}
+            subtitle={t('aboutImporting.summary')}
+            leading={<IconBadge icon={IconHelp} color={colors.grade1} />}
+            onPress={() => navigation.navigate('AboutImporting')}
           />
         </ListCard>
 
