@@ -1,0 +1,52 @@
+import type { BetTypeCell } from '@/csv/cells/betTypeCell';
+import { type CellResult, createCellError } from '@/csv/cells/cellReader';
+import type { ColumnMapping, FieldIndexes } from '@/csv/columns/mapping';
+import { unescapeFormula } from '@/csv/formulaEscaping';
+import { getCell, type Row } from '@/csv/table/table';
+import { readSelection } from '@/domain/selection/parseSelection';
+import { MAX_SELECTION_TEXT_LENGTH, type Selection } from '@/domain/selection/selection';
+import { MAX_NOTE_LENGTH, parseNote } from '@/domain/validation';
+
+const NO_SELECTION: CellResult<null> = { isValid: true, value: null };
+const EMPTY_NOTE: CellResult<string> = { isValid: true, value: '' };
+/** A character takes at most two UTF-16 code units. */
+const MAX_NOTE_UNIT_COUNT = 2 * MAX_NOTE_LENGTH;
+
+function joinTexts(first: string, second: string): string {
+  return first === '' || second === '' ? first + second : `${first} ${second}`;
+}
+
+/** JRA writes the method after the bet type, and the horses in another column. */
+export function createSelectionReader(indexes: FieldIndexes) {
+  const selectionsByKey = new Map<string, Selection | null>();
+
+  return (row: Row, { betType, suffix }: BetTypeCell): CellResult<Selection | null> => {
+    const text = joinTexts(suffix, getCell(row, indexes.selection));
+    if (text === '') {
+      return NO_SELECTION;
+    }
+    const key = `${betType} ${text}`;
+    const selection = selectionsByKey.get(key) ?? readSelection(unescapeFormula(text), betType);
+    selectionsByKey.set(key, selection);
+    return selection?.method === 'text' && selection.text.length > MAX_SELECTION_TEXT_LENGTH
+      ? createCellError('selection', 'tooLong')
+      : { isValid: true, value: selection };
+  };
+}
+
+/** The note is the name of a ticket of the type `other`, then every column that is added to it. */
+export function createNoteReader({ fields }: ColumnMapping) {
+  const noteIndexes = [...fields.keys()].filter((index) => fields[index] === 'note');
+
+  return (row: Row, { otherName }: BetTypeCell): CellResult<string> => {
+    let text = otherName;
+    for (const index of noteIndexes) {
+      text = joinTexts(text, unescapeFormula(getCell(row, index)));
+    }
+    if (text === '') {
+      return EMPTY_NOTE;
+    }
+    const note = text.length > MAX_NOTE_UNIT_COUNT ? null : parseNote(text);
+    return note?.isValid ? note : createCellError('note', 'tooLong', text);
+  };
+}

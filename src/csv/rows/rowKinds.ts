@@ -1,0 +1,39 @@
+/** Tells the rows that hold no bet from those that do. */
+
+import type { FieldIndexes } from '@/csv/columns/mapping';
+import { getCell, getShortCell, listShortCells, type Row } from '@/csv/table/table';
+import { foldText } from '@/domain/textFolding';
+import { isBlank, parseYen } from '@/domain/validation';
+
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand |sub-?)?totals?|sum|average)\b|^計:?$|[合小総累月年集]\s*計|平均|回収率|的中率/;
+
+function isTotalLabel(text: string): boolean {
+  return text !== '' && TOTAL_LABEL_PATTERN.test(foldText(text));
+}
+
+/** Returns true for an empty row, and for one that holds only a spreadsheet's unused formulas. */
+export function isEmptyRow(row: Row, indexes: FieldIndexes): boolean {
+  const { date, course, raceName, betType, stake, payout, profit } = indexes;
+  return (
+    [date, course, raceName, betType].every((index) => getCell(row, index) === '') &&
+    [stake, payout ?? profit].every((index) => !parseYen(getShortCell(row, index)))
+  );
+}
+
+/**
+ * A row that has a bet type is a ticket, even when its race name or note is `合計`. So is one that
+ * only stands beside a summary box, whose labels are to the right of the stake.
+ */
+export function isTotalRow(row: Row, indexes: FieldIndexes): boolean {
+  const { date, course, raceName, raceNumber, betType, stake, note } = indexes;
+  const betTypeText = getShortCell(row, betType);
+  // A total row may count the tickets in this column.
+  if (!isBlank(betTypeText) && parseYen(betTypeText) === null) {
+    return isTotalLabel(betTypeText);
+  }
+  const raceTexts = [course, raceName, raceNumber].map((index) => getShortCell(row, index));
+  const namesRace = raceTexts.some((text) => text !== '');
+  const otherTexts = namesRace ? [] : [...listShortCells(row.slice(0, stake)), getShortCell(row, note)];
+  return [getShortCell(row, date), ...raceTexts, ...otherTexts].some(isTotalLabel);
+}
