@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { rowStyles } from '@/components/ui/rowStyles';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
-import type { Bet } from '@/domain/bet';
+import { colors, getProfitColor, spacing } from '@/constants/theme';
+import { type Bet, getBetResult } from '@/domain/bet';
 import type { DateStyle } from '@/domain/dateFormat';
 import { formatProfit } from '@/domain/numberFormat';
+import { getRaceLocation } from '@/domain/raceLabels';
 import { calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useSelectionText } from '@/hooks/ui/useSelectionText';
 
 import { RaceBadge } from './RaceBadge';
-import { RaceProfitLine } from './RaceProfitLine';
+import { ResultTag } from './ResultTag';
+import { SelectionLine } from './SelectionLine';
 
 interface BetRowProps {
   bet: Bet;
@@ -31,32 +35,63 @@ export const BetRow = memo(function BetRow({
   const { t } = useTranslation();
   const { language, formatDate, formatYen } = useFormatters();
   const navigation = useRootNavigation();
+  const getSelectionText = useSelectionText();
+  const { race, selection } = bet;
+  const result = getBetResult(bet);
+  const hasTag = result === 'pending' || result === 'refunded';
   const profitYen = calculateProfit(bet);
+  const location = getRaceLocation(race, language);
+  const refundText =
+    bet.refundYen > 0 && t('home.betRow.refund', { refund: formatYen(bet.refundYen) });
   const text = {
-    race: bet.race.name[language],
-    date: formatDate(bet.race.date, dateStyle),
+    race: race.name[language],
+    date: formatDate(race.date, dateStyle),
     betType: t(`common.betTypes.${bet.betType}`),
     stake: formatYen(bet.stakeYen),
     payout: formatYen(bet.payoutYen),
     profit: formatProfit(profitYen),
   };
+  const labelParts = [
+    t('home.betRow.label', text),
+    result === 'pending' && t('common.results.pending'),
+    refundText,
+    selection && getSelectionText(selection, bet.betType),
+    location,
+  ];
+  const detailsLine = (
+    <AppText variant="caption">{joinDetails([text.date, location ?? false, text.betType])}</AppText>
+  );
 
   return (
     <Touchable
-      label={t('bets.rowLabel', text)}
+      label={labelParts.filter(Boolean).join(t('home.betRow.separator'))}
       accessibilityHint={bet.note}
-      onPress={() => navigation.navigate('BetForm', { race: bet.race, bet })}
+      onPress={() => navigation.navigate('BetForm', { race, bet })}
       style={[rowStyles.row, styles.compact, isHighlighted && styles.highlighted]}
     >
-      <RaceBadge race={bet.race} />
-      <View style={rowStyles.text}>
-        <RaceProfitLine raceName={text.race} profitYen={profitYen} />
+      <RaceBadge race={race} />
+      <View style={[rowStyles.text, styles.lines]}>
+        <View style={styles.title}>
+          <AppText variant="label" numberOfLines={1} style={styles.name}>
+            {text.race}
+          </AppText>
+          {hasTag && <ResultTag result={result} />}
+          {result !== 'refunded' && (
+            <AppText
+              variant="heading"
+              color={result === 'pending' ? colors.secondaryText : getProfitColor(profitYen)}
+            >
+              {text.profit}
+            </AppText>
+          )}
+        </View>
+        {selection && detailsLine}
+        {/* The amounts share the last line of the details, and wrap when it is full. */}
         <View style={styles.details}>
-          <AppText variant="caption">{`${text.date} · ${text.betType}`}</AppText>
-          <AppText
-            variant="caption"
-            style={styles.amounts}
-          >{`${text.stake} → ${text.payout}`}</AppText>
+          {selection ? <SelectionLine selection={selection} betType={bet.betType} /> : detailsLine}
+          <AppText variant="caption" style={styles.amounts}>
+            {joinDetails([refundText, result !== 'refunded' && `${text.stake} → ${text.payout}`])}
+          </AppText>
         </View>
         {bet.note !== '' && (
           <AppText variant="caption" color={colors.info} numberOfLines={1}>
@@ -71,6 +106,9 @@ export const BetRow = memo(function BetRow({
 const styles = StyleSheet.create({
   compact: { paddingVertical: 10 },
   highlighted: { backgroundColor: colors.chip },
+  lines: { gap: 2 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   amounts: { marginLeft: 'auto' },
 });

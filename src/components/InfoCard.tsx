@@ -1,4 +1,5 @@
 import type { Icon } from '@tabler/icons-react-native';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
@@ -7,7 +8,7 @@ import { AppText } from './ui/AppText';
 import { Card } from './ui/Card';
 import { IconBadge } from './ui/IconBadge';
 
-interface InfoCardProps {
+interface InfoCardProps extends PropsWithChildren {
   icon: Icon;
   color: string;
   title: string;
@@ -15,7 +16,7 @@ interface InfoCardProps {
 }
 
 /** A paragraph under an icon and a heading. */
-export function InfoCard({ icon, color, title, text }: InfoCardProps) {
+export function InfoCard({ icon, color, title, text, children }: InfoCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -25,6 +26,7 @@ export function InfoCard({ icon, color, title, text }: InfoCardProps) {
         </AppText>
       </View>
       <AppText color={colors.secondaryText}>{text}</AppText>
+      {children}
     </Card>
   );
 }

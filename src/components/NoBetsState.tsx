@@ -1,9 +1,12 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { TextButton } from '@/components/ui/TextButton';
+import { colors, spacing } from '@/constants/theme';
 import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
@@ -21,6 +24,17 @@ export function NoBetsState() {
         onPress={() => navigation.navigate('ChooseRace')}
       />
       <Button variant="secondary" label={t('bets.noBets.import')} onPress={pickImportFiles} />
+      <View style={styles.link}>
+        <TextButton
+          label={t('aboutImporting.title')}
+          color={colors.info}
+          onPress={() => navigation.navigate('AboutImporting')}
+        />
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignItems: 'center', marginBottom: -spacing.gap },
+});

@@ -60,7 +60,7 @@ export function SelectionLine({ selection, betType }: SelectionLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
+  line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
   chip: {
     minWidth: 19,
     paddingHorizontal: 2,

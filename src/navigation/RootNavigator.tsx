@@ -5,12 +5,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
+import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 import { RaceFormScreen } from '@/screens/raceForm/RaceFormScreen';
+import { ResultsScreen } from '@/screens/results/ResultsScreen';
 
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -42,6 +44,8 @@ export function RootNavigator() {
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="AboutImporting" component={AboutImportingScreen} />
       <Stack.Screen name="CompleteRaces" component={CompleteRacesScreen} />
+      <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="Budget" component={BudgetScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

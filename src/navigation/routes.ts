@@ -42,6 +42,9 @@ export type RootStackParams = {
   Import: { files: PickedFile[] };
   AboutImporting: undefined;
   CompleteRaces: undefined;
+  Results: undefined;
+  /** limitYen is the stored budget, or null when there is none. */
+  Budget: { limitYen: number | null };
   Privacy: undefined;
   DeleteAccount: undefined;
 };

@@ -19,7 +19,7 @@ interface CsvExport {
   lastExportDate: IsoDate | null;
 }
 
-const LAST_EXPORT_QUERY_KEY = ['lastExport'];
+export const LAST_EXPORT_QUERY_KEY = ['lastExport'];
 const EXPORT_MUTATION_KEY = ['export'];
 
 /** Exports every bet through the share sheet. An empty account or a failure shows a toast. */

@@ -3,11 +3,14 @@ import { account } from './account';
 import { analysis } from './analysis';
 import { betForm } from './betForm';
 import { bets } from './bets';
+import { budget } from './budget';
 import { common } from './common';
 import { csv } from './csv';
 import { entry } from './entry';
 import { filter } from './filter';
+import { home } from './home';
 import { horses } from './horses';
+import { results } from './results';
 
 export const en = {
   aboutImporting,
@@ -15,9 +18,12 @@ export const en = {
   analysis,
   betForm,
   bets,
+  budget,
   common,
   csv,
   entry,
   filter,
+  home,
   horses,
+  results,
 };

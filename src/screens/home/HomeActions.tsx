@@ -21,7 +21,7 @@ export function HomeActions() {
       <Button
         size="compact"
         icon={IconPlus}
-        label={t('bets.home.add')}
+        label={t('home.actions.add')}
         onPress={() => navigation.navigate('ChooseRace')}
         style={styles.button}
       />
@@ -31,7 +31,7 @@ export function HomeActions() {
           size="compact"
           variant="secondary"
           icon={IconFileImport}
-          label={t('bets.home.import')}
+          label={t('home.actions.import')}
           onPress={pickImportFiles}
           style={styles.button}
         />
@@ -39,7 +39,7 @@ export function HomeActions() {
           size="compact"
           variant="secondary"
           icon={IconShare2}
-          label={t('bets.home.export')}
+          label={t('home.actions.export')}
           isBusy={isExporting}
           onPress={exportCsv}
           style={styles.button}

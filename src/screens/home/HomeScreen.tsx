@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { NoBetsState } from '@/components/NoBetsState';
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { QueryContent } from '@/components/QueryContent';
@@ -5,48 +7,60 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { Wordmark } from '@/components/Wordmark';
-import { useDailyTotals, useHasBets, useLatestBets } from '@/hooks/bets/useBetQueries';
-import { usePeriod } from '@/hooks/bets/usePeriod';
+import type { HomeSummary } from '@/database/homeSummary';
+import { useHomeSummary } from '@/hooks/bets/useHomeSummary';
 
+import { BackupReminder } from './BackupReminder';
 import { HomeActions } from './HomeActions';
 import { LatestBets } from './LatestBets';
+import { PendingBetsCard } from './PendingBetsCard';
 import { PeriodSummary } from './PeriodSummary';
 
-const LATEST_BETS_SKELETON_CARD = { shape: 'rows', height: 320 } as const;
 const SKELETON_CARDS = [
   { shape: 'chart', height: 136 },
   { shape: 'figures', height: 69 },
-  LATEST_BETS_SKELETON_CARD,
+  { shape: 'rows', height: 320 },
 ] as const;
 
+/** On a shorter screen, the zero totals of an empty account would push Add bet out of view. */
+const MIN_TALL_SCREEN_HEIGHT = 740;
+
 export function HomeScreen() {
-  const { dateRange } = usePeriod();
-  const isAccountEmpty = useHasBets().data === false;
-  const latestBetsQuery = useLatestBets({ dateRange });
-  const dailyTotalsQuery = useDailyTotals({ dateRange });
+  const summaryQuery = useHomeSummary();
 
   return (
     <Screen>
       <TabHeader title={<Wordmark fontSize={15} />} trailing={<PeriodSelector />} />
       <TabScrollView>
-        <QueryContent query={dailyTotalsQuery} skeletonCards={SKELETON_CARDS}>
-          {(dailyTotals) => (
-            <>
-              <PeriodSummary dailyTotals={dailyTotals} />
-              {isAccountEmpty ? (
-                <NoBetsState />
-              ) : (
-                <>
-                  <HomeActions />
-                  <QueryContent query={latestBetsQuery} skeletonCards={[LATEST_BETS_SKELETON_CARD]}>
-                    {(bets) => <LatestBets bets={bets} />}
-                  </QueryContent>
-                </>
-              )}
-            </>
-          )}
+        <QueryContent query={summaryQuery} skeletonCards={SKELETON_CARDS}>
+          {(summary) => <HomeContent summary={summary} />}
         </QueryContent>
       </TabScrollView>
     </Screen>
+  );
+}
+
+function HomeContent({ summary }: { summary: HomeSummary }) {
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const { dailyTotals, budget, pendingTotals, todayTotals, latestBets } = summary;
+  const periodSummary = <PeriodSummary dailyTotals={dailyTotals} budget={budget} />;
+
+  if (summary.isAccountEmpty) {
+    return (
+      <>
+        {isTallScreen && periodSummary}
+        <NoBetsState />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {periodSummary}
+      {pendingTotals.betCount > 0 && <PendingBetsCard totals={pendingTotals} />}
+      <HomeActions />
+      <BackupReminder />
+      <LatestBets bets={latestBets} todayTotals={todayTotals} />
+    </>
   );
 }

@@ -9,10 +9,18 @@ import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
 import { getShortDateStyle } from '@/domain/dateFormat';
+import type { BetTotals } from '@/domain/totals';
 import { useToday } from '@/hooks/app/useToday';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
-export function LatestBets({ bets }: { bets: Bet[] }) {
+import { TodayProfit } from './TodayProfit';
+
+interface LatestBetsProps {
+  bets: Bet[];
+  todayTotals: BetTotals;
+}
+
+export function LatestBets({ bets, todayTotals }: LatestBetsProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const today = useToday();
@@ -24,11 +32,12 @@ export function LatestBets({ bets }: { bets: Bet[] }) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading">
-          {t('bets.home.latestBets')}
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {t('home.latestBets')}
         </AppText>
+        {todayTotals.betCount > 0 && <TodayProfit totals={todayTotals} />}
         <TextButton
-          label={t('bets.home.seeAll')}
+          label={t('home.seeAll')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Bets', params: {} })}
         />
       </View>
@@ -43,5 +52,6 @@ export function LatestBets({ bets }: { bets: Bet[] }) {
 
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.gap },
+  title: { marginRight: 'auto' },
 });

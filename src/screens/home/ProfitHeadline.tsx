@@ -29,7 +29,7 @@ export function ProfitHeadline({ profitYen, betCount }: { profitYen: number; bet
           {profitText}
         </AppText>
         <AppText variant="heading" color={colors.secondaryText}>
-          {t('bets.home.currency')}
+          {t('home.currency')}
         </AppText>
       </View>
     </View>

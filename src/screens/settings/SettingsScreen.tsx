@@ -20,6 +20,7 @@ import { useCsvExport } from '@/hooks/export/useCsvExport';
 import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
 import type { TabScreenProps } from '@/navigation/routes';
 
+import { BudgetRow } from './BudgetRow';
 import { MasterDataRow } from './MasterDataRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
       <TabScrollView>
         <SectionHeader title={t('account.settings.sections.records')} />
         <ListCard>
+          <BudgetRow />
           <ExportRow title={t('account.settings.exportCsv')} csvExport={csvExport} />
           <ListRow
             title={t('account.settings.importCsv')}

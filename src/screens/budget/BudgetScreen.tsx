@@ -1,0 +1,107 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/AmountField';
+import { DiscardSheet } from '@/components/DiscardSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ChipGrid } from '@/components/ui/ChipGrid';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { colors } from '@/constants/theme';
+import { formatInteger } from '@/domain/numberFormat';
+import { type IntegerErrorReason, parseStake, STAKE_LIMITS } from '@/domain/validation';
+import { useSetBudgetLimit } from '@/hooks/budget/useBudget';
+import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { BudgetPreview } from './BudgetPreview';
+
+const PRESET_LIMITS_YEN = [10_000, 30_000, 50_000, 100_000];
+
+/** A budget has the limits of a stake. */
+function validateLimit(text: string): IntegerErrorReason | true {
+  const limit = parseStake(text);
+  return limit.isValid || limit.reason;
+}
+
+export function BudgetScreen({ navigation, route }: RootScreenProps<'Budget'>) {
+  const { t } = useTranslation();
+  const getErrorText = useAmountErrorText();
+  const setBudgetLimit = useSetBudgetLimit();
+  const { saveStatus, runSave } = useSaveStatus();
+  const storedLimitYen = route.params.limitYen;
+  const form = useForm({
+    defaultValues: { limitText: storedLimitYen === null ? '' : formatInteger(storedLimitYen) },
+  });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'limitText',
+    rules: { validate: validateLimit },
+  });
+  const { ref, value: limitText, onChange } = field;
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const errorReason = fieldState.error?.message as IntegerErrorReason | undefined;
+  const typedLimit = parseStake(limitText);
+  const typedLimitYen = typedLimit.isValid ? typedLimit.value : null;
+
+  function saveLimit(limitYen: number | null) {
+    return runSave(async () => {
+      await setBudgetLimit.mutateAsync(limitYen);
+      discardGuard.disableGuard();
+      navigation.goBack();
+    });
+  }
+
+  return (
+    <>
+      <FormScreen
+        header={<ScreenHeader title={t('budget.title')} onBack={() => navigation.goBack()} />}
+        footer={
+          <>
+            {saveStatus === 'failed' && (
+              <Notice tone="error" message={t('entry.errors.saveFailed')} />
+            )}
+            <Button
+              label={t('common.actions.save')}
+              isBusy={saveStatus === 'saving'}
+              onPress={() => void form.handleSubmit(() => saveLimit(typedLimitYen))()}
+            />
+          </>
+        }
+      >
+        <AmountField
+          ref={ref}
+          label={t('budget.fieldLabel')}
+          value={limitText}
+          onChangeText={onChange}
+          errorMessage={errorReason && getErrorText(errorReason, STAKE_LIMITS)}
+          shortcuts={
+            <ChipGrid
+              label={t('budget.presets')}
+              values={PRESET_LIMITS_YEN}
+              selectedValue={typedLimitYen}
+              getLabel={formatInteger}
+              onSelect={(limitYen) => onChange(formatInteger(limitYen))}
+              maxColumnCount={4}
+            />
+          }
+        />
+        <BudgetPreview limitYen={typedLimitYen} />
+        <AppText color={colors.secondaryText}>{t('budget.explanation')}</AppText>
+        {storedLimitYen !== null && (
+          <Button
+            variant="secondary"
+            size="compact"
+            label={t('budget.remove')}
+            onPress={() => void saveLimit(null)}
+          />
+        )}
+      </FormScreen>
+      <DiscardSheet guard={discardGuard} />
+    </>
+  );
+}
