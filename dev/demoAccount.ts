@@ -1,3 +1,6 @@
+import { dismissBackupReminder } from '@/database/backupReminder';
+import { setBudgetLimit } from '@/database/budget';
+import type { Database } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import type { DeviceServices } from '@/deviceServices';
 import { getDateInJapan } from '@/domain/dates';
@@ -5,11 +8,8 @@ import type { DatabaseFiles } from '@/services/appServices';
 
 import { deriveUserId } from './authServer/userId';
 import { getDevControls } from './controls';
-import {
-  DEMO_HISTORY_OPTIONS,
-  generateSampleHistory,
-  insertSampleHistory,
-} from './sampleHistory/sampleHistory';
+import { DEMO_BUDGET_YEN, generateDemoHistory } from './sampleHistory/demoHistory';
+import { generateSampleHistory, insertSampleHistory } from './sampleHistory/sampleHistory';
 
 const STORAGE_KEY = 'dev.demoCredentialId';
 const CREDENTIAL_ID_PREFIX = 'demo-';
@@ -29,21 +29,30 @@ export async function getDemoCredentialId({
   return credentialId;
 }
 
+async function fillDemoDatabase(database: Database): Promise<void> {
+  const { history } = getDevControls();
+  const today = getDateInJapan(database.getTimeMs());
+  if (history) {
+    const sampleHistory =
+      'bets' in history ? history : generateSampleHistory({ ...history, today });
+    await insertSampleHistory(database, sampleHistory);
+    return;
+  }
+  await insertSampleHistory(database, generateDemoHistory(today));
+  await setBudgetLimit(database, DEMO_BUDGET_YEN);
+  await dismissBackupReminder(database);
+}
+
 async function createDemoDatabase(
   { databaseFiles, clock, createUuid }: DeviceServices,
   userId: string,
 ): Promise<void> {
-  const { history = DEMO_HISTORY_OPTIONS } = getDevControls();
-  const today = getDateInJapan(clock.getTimeMs());
   const database = await openDatabase(await databaseFiles.openConnection(userId), {
     createUuid,
     ...clock,
   });
   try {
-    await insertSampleHistory(
-      database,
-      'bets' in history ? history : generateSampleHistory({ ...history, today }),
-    );
+    await fillDemoDatabase(database);
   } finally {
     await database.close();
   }

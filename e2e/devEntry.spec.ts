@@ -11,7 +11,7 @@ test('opens the demo account with its sample bets', async ({ app, page }) => {
 
   await signIn(app, /^Demo account/);
 
-  await expect(page.getByText('300 bets')).toBeVisible();
+  await expect(page.getByText('1,200 bets')).toBeVisible();
 });
 
 test('offers a new demo account after the first is deleted', async ({ app, page }) => {
@@ -20,7 +20,7 @@ test('offers a new demo account after the first is deleted', async ({ app, page 
 
   await signIn(app, /^Demo account/);
 
-  await expect(page.getByText('300 bets')).toBeVisible();
+  await expect(page.getByText('1,200 bets')).toBeVisible();
 });
 
 test('signs in with a created passkey after a relaunch', async ({ app, page }) => {

@@ -3,6 +3,7 @@ import type { Database } from '@/database/database';
 import { upsertRaces } from '@/database/raceWrites';
 import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
+import { compareRunningOrder } from '@/domain/settlement';
 
 import { limitToCourses, listRaceDays } from './raceDays';
 import { createRandom } from './random';
@@ -14,6 +15,8 @@ export interface SampleHistoryOptions {
   betCount: number;
   /** The history covers the race days before this date. */
   today: IsoDate;
+  /** The length of the history. Defaults to a year, or to what betCount takes a heavy bettor. */
+  dayCount?: number;
   /** The courses that the bettor follows. Defaults to every course. */
   courseIds?: readonly string[];
   /** Multiplies the probability of a hit. The default, 1, returns JRA's payout rates. */
@@ -26,14 +29,6 @@ export interface SampleHistory {
   bets: NewBet[];
 }
 
-/** The demo account. Its seed gives a year that starts with losses and ends modestly positive. */
-export const DEMO_HISTORY_OPTIONS = {
-  seed: 18_716,
-  betCount: 300,
-  courseIds: ['tokyo', 'nakayama', 'kyoto', 'hanshin', 'chukyo', 'oi'],
-  hitRateFactor: 1.5,
-};
-
 /** The rate of a heavy bettor. A larger history spans more than one year. */
 const MAX_BETS_PER_YEAR = 2000;
 
@@ -42,15 +37,15 @@ export function generateSampleHistory({
   seed,
   betCount,
   today,
+  dayCount = Math.round(365 * Math.max(1, betCount / MAX_BETS_PER_YEAR)),
   courseIds,
   hitRateFactor = 1,
 }: SampleHistoryOptions): SampleHistory {
   const random = createRandom(seed);
   const ticketGroups = generateTicketGroups(random, betCount, hitRateFactor);
-  const dayCount = Math.round(365 * Math.max(1, betCount / MAX_BETS_PER_YEAR));
   const allRaceDays = listRaceDays(today, dayCount);
   const raceDays = courseIds ? limitToCourses(allRaceDays, courseIds) : allRaceDays;
-  const races = pickRaces(random, raceDays, ticketGroups.length).reverse();
+  const races = pickRaces(random, raceDays, ticketGroups.length).sort(compareRunningOrder);
   return {
     customRaces: [...new Set(races)].filter((race) => race.source === 'custom'),
     bets: races.flatMap(({ id: raceId }, index) =>

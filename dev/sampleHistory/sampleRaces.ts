@@ -1,6 +1,7 @@
 import { getCommonDistances } from '@/domain/commonDistances';
 import { getRacecourse } from '@/domain/masterData';
 import { createCustomRace, type Race, type Surface } from '@/domain/race';
+import { findCardRace } from '@/domain/raceCards';
 import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
 
 import type { RaceDay } from './raceDays';
@@ -10,11 +11,15 @@ import type { Random } from './random';
 const ORDINARY_RACE_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12];
 const UNKNOWN_DISTANCE_PROBABILITY = 0.06;
 /** The probability that the next race is a graded one, while the day has one with no bet. */
-const GRADED_RACE_PROBABILITY = 0.6;
+const GRADED_RACE_PROBABILITY = 0.2;
 
 function generateOrdinaryRace(random: Random, { date, courseIds }: RaceDay): Race {
   const courseId = random.pickElement(courseIds);
   const raceNumber = random.pickElement(ORDINARY_RACE_NUMBERS);
+  const cardRace = findCardRace(date, courseId, raceNumber);
+  if (cardRace) {
+    return createCustomRace(random.nextUuid(), cardRace);
+  }
   const hasTurf = getRacecourse(courseId).organiser === 'central';
   const surface: Surface = hasTurf && random.nextBoolean(0.5) ? 'turf' : 'dirt';
   const conditions = random.nextBoolean(UNKNOWN_DISTANCE_PROBABILITY)
