@@ -34,7 +34,8 @@ const CLASS_PATTERNS: Record<RaceClass, RegExp> = {
   open: /^(?:open|op|l)$|オープン|リステッド/,
 };
 /** What surrounds the distance in `芝・左 1600m`, `障3000` and `芝1600(外)`. */
-const DISTANCE_DECORATION_PATTERN = /turf|dirt|jump|ダート|障害|直線|回り|[芝ダ障右左内外直・()\s]/g;
+const DISTANCE_DECORATION_PATTERN =
+  /turf|dirt|jump|ダート|障害|直線|回り|[芝ダ障右左内外直・()\s]/g;
 const ROMAN_NUMERAL_PATTERN = /i{1,3}$/;
 
 function findSurface(text: string): Surface | null {

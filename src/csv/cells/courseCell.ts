@@ -26,7 +26,9 @@ const FOREIGN_COUNTRIES = new Set(
 );
 
 function findDecoratedCourseId(foldedText: string): string | null {
-  return findCourseId(foldedText.replace(COURSE_DECORATION_PATTERN, '')) ?? findCourseId(foldedText);
+  return (
+    findCourseId(foldedText.replace(COURSE_DECORATION_PATTERN, '')) ?? findCourseId(foldedText)
+  );
 }
 
 function namesForeignCountry(part: string): boolean {

@@ -13,9 +13,15 @@ const MONTH_NAMES =
     ' ',
   );
 
-const WEEKDAY_NAME_PATTERNS = ['日|sun', '月|mon', '火|tue', '水|wed', '木|thu', '金|fri', '土|sat'].map(
-  (names) => new RegExp(`^\\(?(?:${names})`),
-);
+const WEEKDAY_NAME_PATTERNS = [
+  '日|sun',
+  '月|mon',
+  '火|tue',
+  '水|wed',
+  '木|thu',
+  '金|fri',
+  '土|sat',
+].map((names) => new RegExp(`^\\(?(?:${names})`));
 
 const REIWA_YEAR_PATTERN = /^(?:令和|r)\s*(\d{1,2}|元)/;
 const REIWA_YEAR_OFFSET = 2018;

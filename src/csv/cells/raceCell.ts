@@ -43,7 +43,11 @@ export function splitRaceText(escapedText: string): RaceCell {
 /** Reads the name beside a number column. It is not split, so that an export restores it exactly. */
 export function readRaceName(escapedText: string): RaceCell {
   const nameText = unescapeFormula(escapedText);
-  return { courseId: findLeadingCourseId(nameText), raceNumber: parseRaceNumber(nameText), nameText };
+  return {
+    courseId: findLeadingCourseId(nameText),
+    raceNumber: parseRaceNumber(nameText),
+    nameText,
+  };
 }
 
 export function parseRaceNumberCell(text: string): ParseResult<RaceCell, 'notARaceNumber'> {

@@ -35,7 +35,9 @@ export function findDateOrderQuestion(
     dateText,
     readings: listDateReadings(dateText).filter(({ order }) => orders.includes(order)),
   }));
-  return questions.find(({ readings }) => new Set(readings.map(({ date }) => date)).size > 1) ?? null;
+  return (
+    questions.find(({ readings }) => new Set(readings.map(({ date }) => date)).size > 1) ?? null
+  );
 }
 
 export function isOrderChosen({ readings }: DateOrderQuestion, mapping: ColumnMapping): boolean {

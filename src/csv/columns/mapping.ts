@@ -61,7 +61,9 @@ export function assignField(
   columnIndex: number,
   field: Field | null,
 ): ColumnMapping {
-  const fields = mapping.fields.map((other) => (other === field && field !== 'note' ? null : other));
+  const fields = mapping.fields.map((other) =>
+    other === field && field !== 'note' ? null : other,
+  );
   fields[columnIndex] = field;
   return { ...mapping, fields };
 }

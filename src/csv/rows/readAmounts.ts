@@ -63,7 +63,11 @@ export function createAmountsReader(indexes: FieldIndexes): (row: Row) => CellRe
   const payoutFields = ['payout', 'payoutOrRefund'] as const;
   const payoutField = payoutFields.find((field) => field in indexes) ?? 'profit';
 
-  const readStake = createCellReader(indexes, 'stake', isStakeNet ? parseNetStake : parseTotalStake);
+  const readStake = createCellReader(
+    indexes,
+    'stake',
+    isStakeNet ? parseNetStake : parseTotalStake,
+  );
   const readRefund = createCellReader(indexes, refundField, parsePayoutCell);
   const parseAmount = payoutField === 'profit' ? parseProfit : parsePayoutCell;
   const readAmount = createCellReader(indexes, payoutField, parseAmount);
@@ -122,6 +126,9 @@ export function createAmountsReader(indexes: FieldIndexes): (row: Row) => CellRe
     }
     return refundYen === 0 || isConsistentRefund(amounts)
       ? { isValid: true, value: amounts }
-      : createCellError(payoutField === 'payoutOrRefund' ? payoutField : refundField, 'unclearRefund');
+      : createCellError(
+          payoutField === 'payoutOrRefund' ? payoutField : refundField,
+          'unclearRefund',
+        );
   };
 }

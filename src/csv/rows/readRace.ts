@@ -29,9 +29,6 @@ interface StatedRace extends Omit<RaceDetails, 'courseId' | 'name' | 'nameSource
 }
 
 const NO_RACE = { raceNumber: null, grade: null, raceClass: null, surface: null, distanceM: null };
-const WHOLE_DAY_NAMES = Object.values(
-  createCustomRaceName({ courseId: OTHER_COURSE_ID, raceNumber: null, typedName: '' }).name,
-);
 
 function createStatedRaceReader(indexes: FieldIndexes) {
   const readCourse = createCellReader(indexes, 'course', parseCourse);
@@ -50,7 +47,10 @@ function createStatedRaceReader(indexes: FieldIndexes) {
   return (row: Row, date: IsoDate, betType: BetType): CellResult<StatedRace> => {
     const course = readCourse(row);
     if (!course.isValid && betType === 'win5') {
-      return { isValid: true, value: { ...NO_RACE, date, courseId: OTHER_COURSE_ID, nameText: '' } };
+      return {
+        isValid: true,
+        value: { ...NO_RACE, date, courseId: OTHER_COURSE_ID, nameText: '' },
+      };
     }
     if (!course.isValid && hasCourseColumn) {
       return course;
@@ -69,7 +69,8 @@ function createStatedRaceReader(indexes: FieldIndexes) {
     }
     const surface = readSurface(row);
     const raceNumber = number.value.raceNumber ?? name.value.raceNumber;
-    const isOnlyNumber = 'raceNumber' in indexes && raceNumber !== null && raceNumber === name.value.raceNumber;
+    const isOnlyNumber =
+      'raceNumber' in indexes && raceNumber !== null && raceNumber === name.value.raceNumber;
     const nameText = isOnlyNumber ? '' : name.value.nameText;
     const foreignCourseName = course.isValid ? course.value.foreignCourseName : '';
     return {
@@ -100,7 +101,7 @@ function findGradedCourseId(typedName: string, gradedRaces: Race[]): string | un
 
 function createRace(stated: StatedRace, gradedRaces: Race[]): CellResult<RaceDetails> {
   const { date, raceNumber, nameText, grade, raceClass, surface, distanceM } = stated;
-  const parsedName = parseRaceName(WHOLE_DAY_NAMES.includes(nameText) ? '' : nameText);
+  const parsedName = parseRaceName(nameText);
   if (!parsedName.isValid && parsedName.reason === 'tooLong') {
     return createCellError('raceName', 'tooLong');
   }

@@ -52,7 +52,10 @@ export async function readRows(
       field,
       reason,
       value: value.slice(0, MAX_CELL_LENGTH),
-      raceText: raceIndexes.map((index) => getShortCell(row, index)).filter(Boolean).join(' '),
+      raceText: raceIndexes
+        .map((index) => getShortCell(row, index))
+        .filter(Boolean)
+        .join(' '),
       date: date.isValid ? date.value : null,
       stakeYen: stakeYen > 0 ? stakeYen : null,
     };

@@ -1,6 +1,11 @@
 import { parseBetType } from '@/csv/cells/betTypeCell';
-import { type ColumnMapping, getFieldIndexes } from '@/csv/columns/mapping';
-import { getCell, getShortCell, type Row } from '@/csv/table/table';
+import {
+  type ColumnMapping,
+  type FieldIndexes,
+  getFieldIndexes,
+  getFirstDataIndex,
+} from '@/csv/columns/mapping';
+import { getCell, getShortCell, type Row, type Table } from '@/csv/table/table';
 import type { Field } from '@/domain/fileRows';
 
 import { isEmptyRow, isTotalRow } from './rowKinds';
@@ -8,16 +13,19 @@ import { isEmptyRow, isTotalRow } from './rowKinds';
 const RACE_FIELDS: Field[] = ['raceName', 'raceNumber'];
 const RACE_DETAIL_FIELDS: Field[] = ['surface', 'distance', 'grade', 'raceClass'];
 
+function listIndexes(indexes: FieldIndexes, fields: readonly Field[]): number[] {
+  return fields.flatMap((field) => indexes[field] ?? []);
+}
+
 /**
  * Returns a function that takes the data rows of a table in order, and gives each the date, course
  * and race that it leaves blank, as below a merged cell. A row that gains nothing is returned as is.
  */
 export function createBlankCellFiller(mapping: ColumnMapping): (row: Row) => Row {
   const indexes = getFieldIndexes(mapping);
-  const listIndexes = (fields: Field[]) => fields.flatMap((field) => indexes[field] ?? []);
-  const meetingIndexes = listIndexes(['date', 'course']);
-  const raceIndexes = listIndexes(RACE_FIELDS);
-  const detailIndexes = listIndexes(RACE_DETAIL_FIELDS);
+  const meetingIndexes = listIndexes(indexes, ['date', 'course']);
+  const raceIndexes = listIndexes(indexes, RACE_FIELDS);
+  const detailIndexes = listIndexes(indexes, RACE_DETAIL_FIELDS);
   let previousRow: Row = [];
 
   function listRepeatedIndexes(row: Row): number[] {
@@ -46,4 +54,18 @@ export function createBlankCellFiller(mapping: ColumnMapping): (row: Row) => Row
     previousRow = filledRow;
     return repeatedIndexes.length > 0 ? filledRow : row;
   };
+}
+
+/** Returns the number of bets in table whose date, course or race is blank. */
+export function countRowsWithBlankCells(table: Table, mapping: ColumnMapping): number {
+  const indexes = getFieldIndexes(mapping);
+  const indexGroups = [['date'] as const, ['course'] as const, RACE_FIELDS]
+    .map((fields) => listIndexes(indexes, fields))
+    .filter((group) => group.length > 0);
+  return table.rows
+    .slice(getFirstDataIndex(table, mapping))
+    .filter((row) =>
+      indexGroups.some((group) => group.every((index) => getCell(row, index) === '')),
+    )
+    .filter((row) => !isEmptyRow(row, indexes) && !isTotalRow(row, indexes)).length;
 }

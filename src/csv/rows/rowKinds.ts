@@ -34,6 +34,8 @@ export function isTotalRow(row: Row, indexes: FieldIndexes): boolean {
   }
   const raceTexts = [course, raceName, raceNumber].map((index) => getShortCell(row, index));
   const namesRace = raceTexts.some((text) => text !== '');
-  const otherTexts = namesRace ? [] : [...listShortCells(row.slice(0, stake)), getShortCell(row, note)];
+  const otherTexts = namesRace
+    ? []
+    : [...listShortCells(row.slice(0, stake)), getShortCell(row, note)];
   return [getShortCell(row, date), ...raceTexts, ...otherTexts].some(isTotalLabel);
 }

@@ -16,7 +16,8 @@ function checkExtraCells(row: Row, table: Table, indexes: FieldIndexes): CellErr
   for (const field of ['stake', 'payout', 'profit'] as const) {
     const index = indexes[field];
     // A stake of 500 before a payout of 800 is not a stake of 500,800.
-    const text = index === undefined || index + 1 === payoutIndex ? null : findSplitAmount(row, index, table);
+    const text =
+      index === undefined || index + 1 === payoutIndex ? null : findSplitAmount(row, index, table);
     if (text !== null) {
       return createCellError(field, 'extraCells', text);
     }

@@ -17,7 +17,6 @@ const DELIMITERS = ['\t', ';', ','];
 const SAMPLE_TEXT_LENGTH = 50_000;
 const SAMPLE_ROW_COUNT = 100;
 
-
 /** Returns the first of the elements that have the highest score. */
 function findBest<Element>(elements: Element[], getScore: (element: Element) => number) {
   const scores = elements.map(getScore);

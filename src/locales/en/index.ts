@@ -6,6 +6,7 @@ import { bets } from './bets';
 import { budget } from './budget';
 import { common } from './common';
 import { csv } from './csv';
+import { csvFile } from './csvFile';
 import { entry } from './entry';
 import { filter } from './filter';
 import { home } from './home';
@@ -21,6 +22,7 @@ export const en = {
   budget,
   common,
   csv,
+  csvFile,
   entry,
   filter,
   home,
