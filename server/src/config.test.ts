@@ -33,6 +33,8 @@ it.each([
   ['PORT', '65536'],
   ['TRUSTED_PROXIES', 'true'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['REQUEST_TIMEOUT_MS', '0'],
+  ['STATEMENT_TIMEOUT_MS', '4s'],
   ['LOG_LEVEL', 'verbose'],
 ])('names %s as invalid when it is "%s"', (name, value) => {
   expect(() => parseConfig({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(
@@ -63,4 +65,11 @@ it('has a valid example of every variable in .env.example', () => {
   const example = readExampleEnvironment();
 
   expect(Object.keys(parseConfig(example)).sort()).toEqual(Object.keys(example).sort());
+});
+
+it('allows a request 15 s and a statement 4 s by default', () => {
+  expect(parseConfig(VALID_ENVIRONMENT)).toMatchObject({
+    REQUEST_TIMEOUT_MS: 15_000,
+    STATEMENT_TIMEOUT_MS: 4000,
+  });
 });

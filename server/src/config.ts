@@ -23,6 +23,8 @@ function createListSchema(itemSchema: z.ZodType<string, string>, message: string
     .refine((items) => items.every((item) => itemSchema.safeParse(item).success), message);
 }
 
+const positiveIntegerSchema = z.coerce.number('expected a positive integer').int().min(1);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string('expected a postgres:// URL').regex(/^postgres(ql)?:\/\//),
   RP_ID: z.string('expected a lower-case domain with no scheme or port').regex(DOMAIN_PATTERN),
@@ -43,7 +45,10 @@ const environmentSchema = z.object({
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
     'expected comma-separated IP addresses or CIDR ranges',
   ).default(PRIVATE_NETWORKS),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number('expected a positive integer').int().min(1).default(120),
+  RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(120),
+  REQUEST_TIMEOUT_MS: positiveIntegerSchema.default(15_000),
+  // Short enough that the app receives a 503 before its own 15 s timeout.
+  STATEMENT_TIMEOUT_MS: positiveIntegerSchema.default(4000),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'expected info, warn, error or silent')
     .default('info'),

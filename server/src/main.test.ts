@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 
 import { startDatabaseProxy } from '../test/databaseProxy';
+import { sendIncompleteRequest } from '../test/incompleteRequest';
 import { startServerProcess, waitForLogMatch } from '../test/serverProcess';
 import { createTestClient } from '../test/testClient';
 import { setUpServerFixture } from '../test/testServer';
@@ -77,4 +78,17 @@ describe('a running server', () => {
     expect(response).toMatchObject({ statusCode: 200, headers: { connection: 'close' } });
     expect(await exitCode).toBe(0);
   });
+});
+
+it('exits with code 0 on SIGTERM although a request body stays incomplete', async () => {
+  const server = await startServerProcess({
+    DATABASE_URL: getDatabase().url,
+    REQUEST_TIMEOUT_MS: '500',
+  });
+  const { durationMs } = await sendIncompleteRequest(server.url);
+
+  const exitCode = server.stop();
+
+  expect(await durationMs).toBeLessThan(5000);
+  expect(await exitCode).toBe(0);
 });

@@ -12,6 +12,8 @@ async function runServer(): Promise<void> {
   // The listeners stay registered, because npm forwards a signal that the terminal also sends.
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await server.close();
+  // With HOST=localhost, Fastify leaves the connections of its second address open.
+  process.exit(0);
 }
 
 runServer().catch(exitWithError);

@@ -1,3 +1,4 @@
+import { sendIncompleteRequest } from '../test/incompleteRequest';
 import { setUpServerFixture } from '../test/testServer';
 
 const { startTestServer, getDatabase } = setUpServerFixture();
@@ -8,6 +9,15 @@ it('forbids caching of a response', async () => {
   const { headers } = await client.postJson('/auth/login/options');
 
   expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
+it('closes a connection whose request is incomplete after REQUEST_TIMEOUT_MS', async () => {
+  const client = await startTestServer({ REQUEST_TIMEOUT_MS: '300' });
+
+  const { durationMs } = await sendIncompleteRequest(client.serverUrl);
+
+  expect(await durationMs).toBeGreaterThanOrEqual(300);
+  expect(await durationMs).toBeLessThan(5000);
 });
 
 describe('two instances', () => {

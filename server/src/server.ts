@@ -13,7 +13,8 @@ import { registerPublicRoutes } from './routes/publicRoutes';
 
 /** Several times the size of a registration with a 4,096-bit RSA key. */
 const BODY_LIMIT_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 15_000;
+/** How often Node looks for timed-out requests. Its default is 30 s. */
+const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 const RESPONSE_HEADERS = {
   // The app distinguishes this server's responses from a captive portal's by this header.
@@ -23,7 +24,7 @@ const RESPONSE_HEADERS = {
 
 export interface RunningServer {
   url: string;
-  /** Stops listening, finishes the requests in flight, then closes the database connections. */
+  /** Stops listening, waits up to REQUEST_TIMEOUT_MS for requests in flight, and closes the pool. */
   close: () => Promise<void>;
 }
 
@@ -32,7 +33,7 @@ export async function startServer(config: Config, clock: Clock): Promise<Running
   const app = createApp(config);
   await migrateDatabase(config.DATABASE_URL, app.log);
 
-  const database = openDatabase(config.DATABASE_URL, app.log);
+  const database = openDatabase(config, app.log);
   app.addHook('onClose', database.close);
 
   const context: Context = { config, database, clock };
@@ -42,13 +43,29 @@ export async function startServer(config: Config, clock: Clock): Promise<Running
   scheduleExpiredRowCleanup(app, context);
 
   const url = await app.listen({ host: config.HOST, port: config.PORT });
-  return { url, close: () => app.close() };
+  return { url, close: () => closeApp(app, config.REQUEST_TIMEOUT_MS) };
+}
+
+/** Node stops timing out requests once the server closes, so shutdown needs its own timeout. */
+async function closeApp(app: FastifyInstance, timeoutMs: number): Promise<void> {
+  const timer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
+  try {
+    await app.close();
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 function createApp(config: Config): FastifyInstance {
   const app = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: config.REQUEST_TIMEOUT_MS,
+    http: {
+      // When headersTimeout, by default 60 s, exceeds requestTimeout, Node swaps the two.
+      headersTimeout: config.REQUEST_TIMEOUT_MS,
+      requestTimeout: config.REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     trustProxy: config.TRUSTED_PROXIES,
     // These two options replace responses that Fastify would send without an error code.
     return503OnClosing: false,

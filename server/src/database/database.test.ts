@@ -38,6 +38,8 @@ it('answers 503 when PostgreSQL goes down during a ceremony', async () => {
 });
 
 it('answers 503 when PostgreSQL stops responding', async () => {
+  client = await startTestServer({ DATABASE_URL: proxy.url, STATEMENT_TIMEOUT_MS: '500' });
+  await client.refreshSession(account.token);
   proxy.stallConnections();
 
   expect(await client.refreshSession(account.token)).toMatchObject(SERVICE_UNAVAILABLE);
@@ -49,6 +51,29 @@ it('answers 503 when PostgreSQL terminates the connection during a statement', a
   );
 
   expect(await client.postJson('/auth/login/options')).toMatchObject(SERVICE_UNAVAILABLE);
+});
+
+describe('a statement that exceeds STATEMENT_TIMEOUT_MS', () => {
+  async function runSlowStatement() {
+    const client = await startTestServer({ STATEMENT_TIMEOUT_MS: '300' });
+    await getDatabase().queryRows(
+      'ALTER TABLE challenges ADD CHECK (pg_sleep(20) IS NOT NULL) NOT VALID',
+    );
+    return client.postJson('/auth/login/options');
+  }
+
+  it('is answered with 503', async () => {
+    expect(await runSlowStatement()).toMatchObject(SERVICE_UNAVAILABLE);
+  });
+
+  it('stops running in PostgreSQL', async () => {
+    await runSlowStatement();
+
+    const runningStatements = await getDatabase().queryRows(
+      "SELECT query FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'",
+    );
+    expect(runningStatements).toEqual([]);
+  });
 });
 
 it('recovers from an outage without a restart', async () => {

@@ -1,10 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { DatabaseError, Pool, type QueryResult, type QueryResultRow } from 'pg';
 
+import type { Config } from '../config';
 import { ApiError } from '../errors';
 
-/** Short enough that the app receives a 503 before its own 15 s timeout. */
-export const DATABASE_TIMEOUT_MS = 5_000;
+export const CONNECTION_TIMEOUT_MS = 4000;
+
+/** How long after statement_timeout the pool waits for PostgreSQL to report the cancellation. */
+const CANCELLATION_TIMEOUT_MS = 500;
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57)/;
@@ -15,11 +18,13 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-export function openDatabase(databaseUrl: string, logger: FastifyBaseLogger): Database {
+export function openDatabase(config: Config, logger: FastifyBaseLogger): Database {
   const pool = new Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    query_timeout: DATABASE_TIMEOUT_MS,
+    connectionString: config.DATABASE_URL,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: config.STATEMENT_TIMEOUT_MS,
+    // query_timeout covers an unresponsive PostgreSQL. It does not cancel the statement.
+    query_timeout: config.STATEMENT_TIMEOUT_MS + CANCELLATION_TIMEOUT_MS,
   });
   // Without a listener, the loss of an idle connection would terminate the process.
   pool.on('error', ({ message }) => logger.warn(`Lost an idle database connection: ${message}`));

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { runner as runMigrations } from 'node-pg-migrate';
 
 import { describeError } from '../errors';
-import { DATABASE_TIMEOUT_MS } from './database';
+import { CONNECTION_TIMEOUT_MS } from './database';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 
@@ -15,7 +15,10 @@ export async function migrateDatabase(
 ): Promise<void> {
   try {
     await runMigrations({
-      databaseUrl: { connectionString: databaseUrl, connectionTimeoutMillis: DATABASE_TIMEOUT_MS },
+      databaseUrl: {
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      },
       dir: MIGRATIONS_DIRECTORY,
       migrationsTable: 'migrations',
       direction: 'up',
