@@ -45,6 +45,8 @@ export function createBaseConfig({
       },
     },
     plugins: [
+      // Without the scene life cycle, an app built with Xcode 27 exits at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-splash-screen', { ...SPLASH_STYLE, image: `${imageDirectory}/splash.png` }],
       [
         'expo-font',

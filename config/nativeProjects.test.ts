@@ -84,6 +84,16 @@ describe('the iOS project', () => {
     );
   });
 
+  it('declares the scene delegate that iOS 27 requires', () => {
+    expect(readIosFile('Info.plist')).toMatch(
+      /<key>UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate<\/string>/,
+    );
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    expect(readIosFile('AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
   it('is always dark', () => {
     expect(readIosFile('Info.plist')).toContain(
       '<key>UIUserInterfaceStyle</key><string>Dark</string>',
