@@ -1,20 +1,36 @@
 import { expect } from '@playwright/test';
 
-import { submitDeletion } from './support/accountSteps';
+import { signIn, signOut, submitDeletion } from './support/accountSteps';
 import { test } from './support/fixtures';
 
-test.use({ expectedConsoleError: /net::ERR_/ });
+const DELETED_MESSAGE = 'Your account and records are deleted.';
 
-test('finishes a deletion at the next launch when its 204 was lost', async ({ app, page }) => {
-  await app.launchApp({ bets: [{ race: '2026-arima-kinen' }] });
-  await app.waitForText('Arima Kinen');
-  await app.setAuthSwitches({ shouldDropReply: true });
-  await submitDeletion(app, page);
-  await app.waitForText('Deletion was not confirmed.');
-  await app.setAuthSwitches({});
+test.use({ expectedConsoleError: /net::ERR_|404/ });
 
-  await page.reload();
-  await app.tapControl('Finish deleting');
+test.describe('after a deletion whose 204 was lost', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launchApp({ bets: [{ race: '2026-arima-kinen' }] });
+    await app.waitForText('Arima Kinen');
+    await app.setAuthSwitches({ shouldDropReply: true });
+    await submitDeletion(app, page);
+    await app.waitForText('Deletion was not confirmed.');
+    await app.setAuthSwitches({});
+  });
 
-  await expect(page.getByRole('alert')).toHaveText('Your account and records are deleted.');
+  test('"Try again" finishes it', async ({ app, page }) => {
+    await app.tapControl('Try again');
+
+    await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  });
+
+  test('the passkey erases the records after DELETE is typed', async ({ app, page }) => {
+    await page.reload();
+    await signOut(app);
+    await signIn(app, /^Demo account/);
+
+    await page.getByLabel('Type DELETE to confirm').pressSequentially('DELETE');
+    await app.tapControl('Erase these records');
+
+    await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  });
 });

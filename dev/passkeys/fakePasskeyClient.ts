@@ -69,14 +69,16 @@ export function createFakePasskeyClient({
       };
     },
 
-    async get() {
+    async get({ allowCredentials }) {
       const passkeys = [
         ...(await listPasskeys(secureStorage)),
         {
           credentialId: await getDemoCredentialId({ secureStorage, createUuid }),
           label: 'Demo account',
         },
-      ];
+      ].filter(
+        ({ credentialId }) => allowCredentials?.some(({ id }) => id === credentialId) ?? true,
+      );
       const { credentialId } = await choosePasskey({ ceremony: 'get', passkeys });
       return createLoginCredential(credentialId);
     },

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { advanceTime, launchApp, relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
-import { pressButton } from '@test/screens/userActions';
+import { openTab, pressButton } from '@test/screens/userActions';
 import { createSignedInServices } from '@test/services/testSessions';
 
 jest.mock('expo-splash-screen');
@@ -71,5 +71,38 @@ describe('a database that fails to open', () => {
     await relaunchApp(services);
 
     expect(await screen.findByRole('heading', { name: 'Update Hanasa' })).toBeOnTheScreen();
+  });
+});
+
+describe('when Android recreates the activity', () => {
+  it('closes the old connection before it opens the new one', async () => {
+    const services = await createSignedInServices();
+    const { openConnection } = services.databaseFiles;
+    const events = [];
+    services.databaseFiles.openConnection = async (userId) => {
+      events.push('open');
+      const closeAsync = async () => {
+        await new Promise((resolve) => setTimeout(resolve, 500));
+        events.push('close');
+      };
+      return { ...(await openConnection(userId)), closeAsync };
+    };
+    await launchApp({ services });
+
+    await relaunchApp(services);
+    await advanceTime(500);
+
+    expect(events).toEqual(['open', 'close', 'open']);
+  });
+
+  it('keeps the new connection open when the old root unmounts last', async () => {
+    const { services } = await renderAppWithBet();
+    const unmountOldRoot = screen.unmount;
+    const { user } = await launchApp({ services });
+
+    unmountOldRoot();
+    await openTab(user, 'Bets');
+
+    expect(await screen.findByRole('button', { name: /^Arima Kinen/ })).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,7 @@ import { advanceTime, renderApp, renderAppWithBet } from '@test/screens/renderAp
 import { returnToForeground } from '@test/screens/systemEvents';
 import { pressButton } from '@test/screens/userActions';
 import { createTestSession } from '@test/services/testServices';
-import { shiftClock } from '@test/services/testSessions';
+import { createApiError, shiftClock } from '@test/services/testSessions';
 
 const EXPIRED_MESSAGE = 'Your session has expired. Sign in to unlock your records.';
 
@@ -34,7 +34,7 @@ describe('a session', () => {
 
   it('locks when it expires while the app is open', async () => {
     const { services } = await renderApp();
-    services.networkStatus.isOffline.mockResolvedValue(true);
+    services.authApi.refreshSession.mockRejectedValue(createApiError('unavailable'));
     shiftClock(services, 90 * DAY_MS - 1000);
     await returnToForeground();
 

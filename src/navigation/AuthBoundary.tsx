@@ -1,7 +1,6 @@
 import { useSplashScreen } from '@/hooks/app/useSplashScreen';
 import { SessionProvider, useSessionState } from '@/hooks/session/useSession';
 import { OrphanedRecordsScreen } from '@/screens/deleteAccount/OrphanedRecordsScreen';
-import { PendingDeletionScreen } from '@/screens/deleteAccount/PendingDeletionScreen';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 
@@ -9,17 +8,13 @@ import { AccountRoot } from './AccountRoot';
 
 function SessionSwitch() {
   const state = useSessionState();
-  useSplashScreen({
-    isScreenReady: state.status === 'signedOut' || state.status === 'deletionPending',
-  });
+  useSplashScreen({ isScreenReady: state.status === 'signedOut' });
 
   switch (state.status) {
     case 'launching':
       return <LaunchScreen />;
     case 'signedOut':
       return <SignInScreen sessionNotice={state.notice} />;
-    case 'deletionPending':
-      return <PendingDeletionScreen />;
     case 'recordsOrphaned':
       return <OrphanedRecordsScreen userId={state.userId} />;
     case 'signedIn':

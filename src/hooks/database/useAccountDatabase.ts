@@ -25,11 +25,13 @@ export function useAccountDatabase(userId: string) {
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    databases.open(userId).then(
+    const databasePromise = databases.open(userId);
+    databasePromise.then(
       (database) => setDatabaseState({ status: 'open', database }),
       (error: unknown) => setDatabaseState(createFailedState(error)),
     );
-    return () => void databases.close(userId);
+    // This closes only its own connection: a newer React root may have opened the file again.
+    return () => void databasePromise.then((database) => database.close()).catch(() => undefined);
   }, [databases, userId, attemptCount]);
 
   function retryOpening() {

@@ -1,21 +1,17 @@
 import { useState } from 'react';
 
-import {
-  deleteAccount,
-  type DeletionFailure,
-  keepAccount,
-} from '@/services/session/accountDeletion';
+import { deleteAccount } from '@/services/session/accountDeletion';
+import type { RequestFailure } from '@/services/session/requestFailure';
 
 import { useSessionContext } from './useSession';
 
-type DeletionState =
-  { status: 'idle' | 'deleting' } | { status: 'failed'; failure: DeletionFailure };
+export type DeletionState =
+  { status: 'idle' | 'deleting' } | { status: 'failed'; failure: RequestFailure | 'wipeFailed' };
 
-/** Acts on the open account, or on the one whose deletion is pending. Success unmounts the caller. */
+/** Deletes the open account. Success unmounts the caller, and a failure is stored nowhere else. */
 export function useAccountDeletion() {
   const { store, databases } = useSessionContext();
   const [state, setState] = useState<DeletionState>({ status: 'idle' });
-  const [isDeclining, setIsDeclining] = useState(false);
 
   async function runDeletion() {
     setState({ status: 'deleting' });
@@ -23,10 +19,5 @@ export function useAccountDeletion() {
     setState(failure ? { status: 'failed', failure } : { status: 'idle' });
   }
 
-  function declineDeletion() {
-    setIsDeclining(true);
-    void keepAccount(store);
-  }
-
-  return { state, isDeclining, startDeletion: () => void runDeletion(), declineDeletion };
+  return { state, startDeletion: () => void runDeletion() };
 }

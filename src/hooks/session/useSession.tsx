@@ -11,7 +11,7 @@ import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 import { useServices } from '@/hooks/app/useServices';
 import type { AppServices } from '@/services/appServices';
 import { launchSession } from '@/services/session/sessionLaunch';
-import type { SessionState } from '@/services/session/sessionReducer';
+import type { SessionState } from '@/services/session/sessionState';
 import { createSessionStore, type SessionStore } from '@/services/session/sessionStore';
 import { signOut } from '@/services/session/signOut';
 
@@ -22,20 +22,28 @@ interface SessionContextValue {
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
-function createContextValue(services: AppServices): SessionContextValue {
+// Android can recreate the activity, which mounts a new React root in the same JavaScript runtime.
+// Both roots must share the connections, so that the old one closes before the new one opens.
+const databasesByServices = new WeakMap<AppServices, AccountDatabases>();
+
+function getAccountDatabases(services: AppServices): AccountDatabases {
   const { clock, createUuid, databaseFiles } = services;
-  return {
-    store: createSessionStore(services),
-    databases: createAccountDatabases(databaseFiles.openConnection, {
+  const databases =
+    databasesByServices.get(services) ??
+    createAccountDatabases((userId) => databaseFiles.openConnection(userId), {
       createUuid,
       getTimeMs: clock.getTimeMs,
-    }),
-  };
+    });
+  databasesByServices.set(services, databases);
+  return databases;
 }
 
 export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const [value] = useState(() => createContextValue(services));
+  const [value] = useState(() => ({
+    store: createSessionStore(services),
+    databases: getAccountDatabases(services),
+  }));
 
   useEffect(() => {
     void launchSession(value.store);

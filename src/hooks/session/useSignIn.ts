@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { launchSession } from '@/services/session/sessionLaunch';
-import { type Ceremony, signIn, type SignInFailure } from '@/services/session/signIn';
+import { type Ceremony, createSignInFlow, type SignInFailure } from '@/services/session/signIn';
 
 import { useSessionContext } from './useSession';
 
@@ -16,11 +16,12 @@ export type SignInState =
 export function useSignIn() {
   const { databaseFiles, passkeyClient } = useServices();
   const { store } = useSessionContext();
+  const [{ signIn }] = useState(() => createSignInFlow(store));
   const [state, setState] = useState<SignInState>({ status: 'idle' });
 
   async function runCeremony(ceremony: Ceremony) {
     setState({ status: 'inProgress', ceremony });
-    const failure = await signIn(store, ceremony);
+    const failure = await signIn(ceremony);
     if (failure) {
       setState({ status: 'failed', ceremony, failure });
     }
@@ -41,6 +42,6 @@ export function useSignIn() {
     startCeremony: (ceremony: Ceremony) => void runCeremony(ceremony),
     requestRegistration: () => void requestRegistration(),
     resetState: () => setState({ status: 'idle' }),
-    resumeDeletion: () => void launchSession(store),
+    resumeWipe: () => void launchSession(store),
   };
 }

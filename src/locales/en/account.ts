@@ -5,7 +5,7 @@ export const account = {
     description: 'Track your racing bets like a portfolio.\nYour records stay on this phone.',
     login: 'Continue with passkey',
     registration: 'Create account',
-    resumeDeletion: 'Finish',
+    resumeWipe: 'Finish',
     failures: {
       cancelled: 'Sign-in was cancelled.',
       noCredentials: 'No passkey found. New here? Create an account.',
@@ -23,7 +23,6 @@ export const account = {
       wipeFailed: 'Your account is deleted, but its records are not erased yet.',
       deletionUnauthorized:
         'Your session had ended, so nothing was deleted. Sign in to delete your account.',
-      deletionPending: 'Your account may already be deleted.',
     },
   },
   existingRecords: {
@@ -92,28 +91,25 @@ export const account = {
       'Your account and its bets will be erased, and your passkey will stop working. We keep no copy.',
     exportFirst_one: 'Export {{count, number}} bet first',
     exportFirst_other: 'Export {{count, number}} bets first',
+    exportFirstWithoutCount: 'Export your bets first',
     confirmationLabel: 'Type {{word}} to confirm',
+    wrongCase: 'Use capital letters',
     submit: 'Delete my account',
     deleting: 'Deleting…',
     failures: {
       offline: 'You are offline. Your records are still here.',
       timeout: 'The server did not answer. Your records are still here.',
       unavailable: 'Deletion was not confirmed. Your records are still here.',
-      storageFailed: 'The deletion could not be started. Check this phone’s free storage.',
+      wipeFailed: 'The records could not be erased.',
     },
   },
-  pendingDeletion: {
-    title: 'Deletion did not finish',
-    message:
-      'No confirmation arrived. Finishing erases the account’s records, so export any that you need first.',
-    unlock: 'Unlock to export',
-    finish: 'Finish deleting',
-    keep: 'Do not delete now',
-  },
   orphanedRecords: {
-    title: 'This account is deleted',
-    message: 'Its bets are still on this phone. Export them to import into a new account.',
+    title: 'Remaining records',
+    heading: 'This account is deleted',
+    message:
+      'Its bets are still on this phone. Export them for a new account, or erase them for good.',
     empty: 'This account had no bets.',
+    submit: 'Erase these records',
   },
   databaseFailures: {
     unreadable: {

@@ -8,7 +8,7 @@ export const account: Translation<typeof english> = {
     description: '馬券の収支を資産のように管理。\n記録はこの端末に保存されます。',
     login: 'パスキーでログイン',
     registration: 'アカウントを作成',
-    resumeDeletion: '削除を再開',
+    resumeWipe: '削除を再開',
     failures: {
       cancelled: '認証を中止しました。',
       noCredentials: 'パスキーがありません。初めての方はアカウントを作成してください。',
@@ -21,11 +21,10 @@ export const account: Translation<typeof english> = {
     },
     notices: {
       sessionExpired: 'ログインの有効期限が切れました。記録を開くには再度ログインしてください。',
-      accountDeleted: 'アカウントを削除しました。',
+      accountDeleted: 'アカウントと記録を削除しました。',
       wipeFailed: 'アカウントは削除済みですが、端末に記録が残っています。',
       deletionUnauthorized:
         'ログインの有効期限が切れていたため、削除されていません。ログインしてやり直してください。',
-      deletionPending: 'アカウントは削除済みの可能性があります。',
     },
   },
   existingRecords: {
@@ -38,7 +37,7 @@ export const account: Translation<typeof english> = {
   settings: {
     sections: { records: 'データ管理', about: 'アプリについて', account: 'アカウント' },
     exportCsv: 'CSVを書き出す',
-    lastExport: '前回の実行：{{date}}',
+    lastExport: '前回の書き出し：{{date}}',
     neverExported: 'まだ書き出していません',
     exporting: 'ファイルを作成中… {{percent}}%',
     importCsv: 'CSVを取り込む',
@@ -94,28 +93,24 @@ export const account: Translation<typeof english> = {
     warning:
       'アカウントと馬券の記録をすべて消去します。パスキーは使えなくなり、運営者も記録を復元できません。',
     exportFirst_other: '先に{{count, number}}件を書き出す',
+    exportFirstWithoutCount: '先に記録を書き出す',
     confirmationLabel: '確認のため「{{word}}」と入力',
+    wrongCase: '大文字で入力してください',
     submit: 'アカウントを削除する',
     deleting: '削除しています…',
     failures: {
       offline: 'オフラインのため削除できません。記録は端末に残っています。',
       timeout: 'サーバーから応答がありません。記録は端末に残っています。',
       unavailable: '削除の完了を確認できませんでした。記録は端末に残っています。',
-      storageFailed: '削除を開始できませんでした。端末の空き容量をご確認ください。',
+      wipeFailed: '記録を消去できませんでした。',
     },
   },
-  pendingDeletion: {
-    title: '削除が完了していません',
-    message:
-      'アカウントの削除を完了すると、記録は元に戻せません。必要な記録は先に書き出してください。',
-    unlock: '認証して書き出す',
-    finish: '削除を完了する',
-    keep: '今は削除しない',
-  },
   orphanedRecords: {
-    title: '削除済みのアカウント',
-    message: '記録はこの端末に残っています。\n書き出すと、新しいアカウントに取り込めます。',
+    title: '端末に残った記録',
+    heading: '削除済みのアカウント',
+    message: '記録を書き出すと、新しいアカウントに取り込めます。消去すると元に戻せません。',
     empty: '馬券の記録はありません。',
+    submit: '記録を消去する',
   },
   databaseFailures: {
     unreadable: {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { listAllBets } from '@test/database/testDatabase';
-import { openSetting, submitDeletion } from '@test/screens/accountActions';
-import { advanceTime, renderAppWithBet } from '@test/screens/renderApp';
+import { openSetting, signOut, submitDeletion } from '@test/screens/accountActions';
+import { advanceTime, relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
 import { fillField, pressButton } from '@test/screens/userActions';
+import { createTestSession } from '@test/services/testServices';
 import { createApiError } from '@test/services/testSessions';
 
 const DELETED_MESSAGE = 'Your account and records are deleted.';
@@ -33,6 +34,27 @@ it.each(['ＤＥＬＥＴＥ', 'DELETE '])('enables the button for "%s"', async 
   await fillField(user, 'Type DELETE to confirm', text);
 
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
+});
+
+it('asks for capital letters when "delete" is typed', async () => {
+  const { user } = await renderAppWithBet();
+  await openSetting(user, 'Delete account');
+
+  await user.type(screen.getByLabelText('Type DELETE to confirm'), 'delete');
+
+  expect(screen.getByText('Use capital letters')).toBeOnTheScreen();
+});
+
+it('offers an export when the bet count cannot be read', async () => {
+  const { user, services, faultInjector } = await renderAppWithBet();
+  const { getAllAsync } = faultInjector.connection;
+  faultInjector.connection.getAllAsync = (sql, params) =>
+    sql.includes('GROUP BY') ? Promise.reject(new Error('I/O error')) : getAllAsync(sql, params);
+  await relaunchApp(services);
+
+  await openSetting(user, 'Delete account');
+
+  expect(await screen.findByRole('button', { name: /^Export your bets first/ })).toBeOnTheScreen();
 });
 
 it('offers an export first', async () => {
@@ -102,4 +124,53 @@ it('finishes a failed wipe from Sign-in', async () => {
 
   await screen.findByText(DELETED_MESSAGE);
   expect(await services.databaseFiles.listUserIds()).toEqual([]);
+});
+
+it('sends the request when the network status is a stale "offline"', async () => {
+  const { user, services } = await renderAppWithBet();
+  services.networkStatus.isOffline.mockResolvedValue(true);
+
+  await submitDeletion(user);
+
+  expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
+});
+
+describe('a failed deletion that the user left', () => {
+  async function leaveFailedDeletion() {
+    const { user, services } = await renderAppWithBet();
+    services.authApi.deleteAccount.mockRejectedValueOnce(createApiError('unavailable'));
+    await submitDeletion(user);
+    await screen.findByRole('alert');
+    await pressButton(user, 'Back');
+    await advanceTime(1000);
+    return { user, services };
+  }
+
+  it('needs DELETE again on the next visit', async () => {
+    const { user } = await leaveFailedDeletion();
+
+    await openSetting(user, 'Delete account');
+
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  it('does not return at the next launch', async () => {
+    const { services } = await leaveFailedDeletion();
+
+    await relaunchApp(services);
+
+    expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+  });
+
+  it('is not offered to another account on the phone', async () => {
+    const { user, services } = await leaveFailedDeletion();
+    services.authApi.verifyLogin.mockResolvedValue(createTestSession(services.clock, 'user-2'));
+    await signOut(user);
+    await pressButton(user, 'Continue with passkey');
+    await screen.findByText('No bets yet');
+
+    await relaunchApp(services);
+
+    expect(await screen.findByText('No bets yet')).toBeOnTheScreen();
+  });
 });

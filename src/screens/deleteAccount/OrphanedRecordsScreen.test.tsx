@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/domain/dates';
 import { signOut, submitDeletion } from '@test/screens/accountActions';
 import { relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
-import { pressButton } from '@test/screens/userActions';
-import { createApiError } from '@test/services/testSessions';
+import { fillField, pressButton } from '@test/screens/userActions';
+import { createApiError, shiftClock } from '@test/services/testSessions';
 
 function mockDeletedAccount(services, userId = 'user-1') {
   const userHandle = Buffer.from(userId).toString('base64url');
   services.passkeyClient.get.mockResolvedValue({ id: 'credential-1', response: { userHandle } });
+  services.authApi.refreshSession.mockRejectedValue(createApiError('invalidSession'));
   services.authApi.verifyLogin.mockRejectedValue(createApiError('unknownCredential'));
 }
 
@@ -16,10 +18,17 @@ async function unlockAfterLostResponse() {
   services.authApi.deleteAccount.mockRejectedValueOnce(createApiError('timeout'));
   await submitDeletion(user);
   await screen.findByRole('alert');
-  await relaunchApp(services);
   mockDeletedAccount(services);
-  await pressButton(user, 'Unlock to export');
+  shiftClock(services, DAY_MS);
+  await relaunchApp(services);
+  await pressButton(user, 'Continue with passkey');
+  await screen.findByText('This account is deleted');
   return { user, services };
+}
+
+async function submitErasure(user) {
+  await fillField(user, 'Type DELETE to confirm', 'DELETE');
+  await pressButton(user, 'Erase these records');
 }
 
 it('exports the bets of an account whose 204 was lost', async () => {
@@ -29,7 +38,7 @@ it('exports the bets of an account whose 204 was lost', async () => {
 
   await waitFor(() =>
     expect(services.fileExchange.shareCsv).toHaveBeenCalledWith(
-      'hanasa-2027-01-09.csv',
+      'hanasa-2027-01-10.csv',
       expect.stringContaining('2026-12-27,Nakayama,Arima Kinen,win,1000,0,'),
     ),
   );
@@ -44,12 +53,57 @@ it('shows a failed export', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/^Could not export/);
 });
 
-it('leads back to the pending deletion', async () => {
-  const { user } = await unlockAfterLostResponse();
+it('erases the records after DELETE is typed', async () => {
+  const { user, services } = await unlockAfterLostResponse();
 
-  await pressButton(user, 'Done');
+  await submitErasure(user);
 
-  expect(await screen.findByRole('button', { name: 'Finish deleting' })).toBeOnTheScreen();
+  await screen.findByText('Your account and records are deleted.');
+  expect(await services.databaseFiles.listUserIds()).toEqual([]);
+});
+
+it('disables the erasure until DELETE is typed', async () => {
+  await unlockAfterLostResponse();
+
+  expect(screen.getByRole('button', { name: 'Erase these records' })).toBeDisabled();
+});
+
+it('keeps the records when it is closed', async () => {
+  const { user, services } = await unlockAfterLostResponse();
+  await fillField(user, 'Type DELETE to confirm', 'DELETE');
+
+  await pressButton(user, 'Close');
+
+  await screen.findByRole('button', { name: 'Continue with passkey' });
+  expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+});
+
+describe('a failed erasure', () => {
+  async function failErasure() {
+    const { user, services } = await unlockAfterLostResponse();
+    jest
+      .spyOn(services.databaseFiles, 'deleteDatabase')
+      .mockRejectedValueOnce(new Error('I/O error'));
+    await submitErasure(user);
+    await screen.findByText('The records could not be erased.');
+    return { user, services };
+  }
+
+  it('succeeds on "Try again"', async () => {
+    const { user } = await failErasure();
+
+    await pressButton(user, 'Try again');
+
+    expect(await screen.findByText('Your account and records are deleted.')).toBeOnTheScreen();
+  });
+
+  it('does not resume at launch', async () => {
+    const { services } = await failErasure();
+
+    await relaunchApp(services);
+
+    expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+  });
 });
 
 it.each([

@@ -1,37 +1,56 @@
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useTranslation } from 'react-i18next';
 
-import { StatusScreen } from '@/components/StatusScreen';
+import { InfoCard } from '@/components/InfoCard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
 import { useOrphanedRecords } from '@/hooks/session/useOrphanedRecords';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
-/** Offers an export of the records that a deleted account left on this device. */
+import { DeletionForm } from './DeletionForm';
+
+/** Exports or erases the records that a deleted account left on this device. */
 export function OrphanedRecordsScreen({ userId }: { userId: string }) {
   const { t } = useTranslation();
-  const { status, exportRecords, lockRecords } = useOrphanedRecords(userId);
+  const { exportStatus, deletionState, exportRecords, eraseRecords, lockRecords } =
+    useOrphanedRecords(userId);
+  const isExporting = exportStatus === 'exporting';
+  useAnnouncement(t('account.orphanedRecords.heading'));
 
   return (
-    <StatusScreen
-      icon={IconShare2}
-      color={colors.warning}
-      title={t('account.orphanedRecords.title')}
-      message={t('account.orphanedRecords.message')}
+    <DeletionForm
+      header={
+        <ScreenHeader
+          title={t('account.orphanedRecords.title')}
+          backKind="close"
+          onBack={lockRecords}
+        />
+      }
+      submitLabel={t('account.orphanedRecords.submit')}
+      state={deletionState}
+      isExporting={isExporting}
+      onSubmit={eraseRecords}
     >
-      {status === 'empty' && <Notice tone="info" message={t('account.orphanedRecords.empty')} />}
-      {status === 'failed' && <Notice tone="error" message={t('csv.export.failed')} />}
+      <InfoCard
+        icon={IconUserOff}
+        color={colors.warning}
+        title={t('account.orphanedRecords.heading')}
+        text={t('account.orphanedRecords.message')}
+      />
       <Button
+        icon={IconShare2}
         label={t('account.settings.exportCsv')}
-        isBusy={status === 'exporting'}
+        isBusy={isExporting}
+        isDisabled={deletionState.status === 'deleting'}
         onPress={exportRecords}
       />
-      <Button
-        variant="secondary"
-        label={t('common.actions.done')}
-        isDisabled={status === 'exporting'}
-        onPress={lockRecords}
-      />
-    </StatusScreen>
+      {exportStatus === 'empty' && (
+        <Notice tone="info" message={t('account.orphanedRecords.empty')} />
+      )}
+      {exportStatus === 'failed' && <Notice tone="error" message={t('csv.export.failed')} />}
+    </DeletionForm>
   );
 }

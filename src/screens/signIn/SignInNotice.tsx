@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import type { SignInState } from '@/hooks/session/useSignIn';
 import type { Toast } from '@/hooks/ui/useToast';
-import type { SessionNotice } from '@/services/session/sessionReducer';
+import type { SessionNotice } from '@/services/session/sessionState';
 import type { Ceremony } from '@/services/session/signIn';
 
 const SESSION_NOTICE_TONES: Record<SessionNotice, Toast['tone']> = {
@@ -11,23 +11,17 @@ const SESSION_NOTICE_TONES: Record<SessionNotice, Toast['tone']> = {
   accountDeleted: 'success',
   wipeFailed: 'error',
   deletionUnauthorized: 'error',
-  deletionPending: 'info',
 };
 
 interface SignInNoticeProps {
   state: SignInState;
   sessionNotice: SessionNotice | null;
   onRetry: (ceremony: Ceremony) => void;
-  onResumeDeletion: () => void;
+  onResumeWipe: () => void;
 }
 
 /** Says why the last attempt failed or, before any attempt, how the last session ended. */
-export function SignInNotice({
-  state,
-  sessionNotice,
-  onRetry,
-  onResumeDeletion,
-}: SignInNoticeProps) {
+export function SignInNotice({ state, sessionNotice, onRetry, onResumeWipe }: SignInNoticeProps) {
   const { t } = useTranslation();
 
   if (state.status === 'failed') {
@@ -48,14 +42,12 @@ export function SignInNotice({
     return null;
   }
 
-  const isDeletionUnfinished =
-    sessionNotice === 'wipeFailed' || sessionNotice === 'deletionPending';
-  const resumeAction = { label: t('account.signIn.resumeDeletion'), onPress: onResumeDeletion };
+  const resumeAction = { label: t('account.signIn.resumeWipe'), onPress: onResumeWipe };
   return (
     <Notice
       tone={SESSION_NOTICE_TONES[sessionNotice]}
       message={t(`account.signIn.notices.${sessionNotice}`)}
-      action={isDeletionUnfinished ? resumeAction : undefined}
+      action={sessionNotice === 'wipeFailed' ? resumeAction : undefined}
     />
   );
 }

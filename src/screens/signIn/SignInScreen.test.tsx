@@ -84,6 +84,27 @@ it('detects that the device is offline before any call', async () => {
   expect(services.authApi.getLoginOptions).not.toHaveBeenCalled();
 });
 
+it('sends the request on "Try again" when the network status is a stale "offline"', async () => {
+  const { user, services } = await launchApp();
+  services.networkStatus.isOffline.mockResolvedValue(true);
+  await pressButton(user, 'Continue with passkey');
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByText('No bets yet')).toBeOnTheScreen();
+});
+
+it('says "offline" again when a retry cannot reach the server', async () => {
+  const { user, services } = await launchApp();
+  services.networkStatus.isOffline.mockResolvedValue(true);
+  services.authApi.getLoginOptions.mockRejectedValue(createApiError('unavailable'));
+  await pressButton(user, 'Continue with passkey');
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('No internet connection.');
+});
+
 it('repeats the ceremony that failed on "Try again"', async () => {
   const { user, services } = await launchApp();
   services.passkeyClient.create.mockRejectedValueOnce(new PasskeyError('cancelled'));

@@ -10,7 +10,7 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
-import type { SessionNotice } from '@/services/session/sessionReducer';
+import type { SessionNotice } from '@/services/session/sessionState';
 
 import { ExistingRecordsSheet } from './ExistingRecordsSheet';
 import { Racetrack } from './Racetrack';
@@ -21,7 +21,7 @@ const NOTICE_AREA_HEIGHT = 86;
 
 export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice | null }) {
   const { t } = useTranslation();
-  const { state, isSupported, startCeremony, requestRegistration, resetState, resumeDeletion } =
+  const { state, isSupported, startCeremony, requestRegistration, resetState, resumeWipe } =
     useSignIn();
   const isNarrow = useIsNarrowWindow();
   const activeCeremony = state.status === 'inProgress' ? state.ceremony : null;
@@ -47,7 +47,7 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
               state={state}
               sessionNotice={sessionNotice}
               onRetry={startCeremony}
-              onResumeDeletion={resumeDeletion}
+              onResumeWipe={resumeWipe}
             />
           ) : (
             <Notice tone="error" message={t('account.signIn.failures.unsupported')} />

@@ -28,7 +28,13 @@ beforeEach(() => {
 it("opens a file named after the user id in expo-sqlite's default directory", async () => {
   await nativeDatabaseFiles.openConnection('user-1');
 
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith('hanasa-user-1.db');
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('hanasa-user-1.db', expect.anything());
+});
+
+it('never reuses a native connection that expo-sqlite has cached', async () => {
+  await nativeDatabaseFiles.openConnection('user-1');
+
+  expect(openDatabaseAsync.mock.lastCall[1]).toEqual({ useNewConnection: true });
 });
 
 it('lists no user ids on a fresh install', async () => {

@@ -15,7 +15,9 @@ function getDatabaseDirectory(): Directory {
 }
 
 export const nativeDatabaseFiles: DatabaseFiles = {
-  openConnection: (userId) => openDatabaseAsync(getDatabaseFileName(userId)),
+  // By default, connections to one file share a native object, and so share their transactions.
+  openConnection: (userId) =>
+    openDatabaseAsync(getDatabaseFileName(userId), { useNewConnection: true }),
 
   async deleteDatabase(userId) {
     const fileName = getDatabaseFileName(userId);

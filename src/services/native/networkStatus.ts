@@ -9,7 +9,7 @@ export function createNetworkStatus(): NetworkStatus {
   return {
     async isOffline() {
       const { isConnected } = await NetInfo.fetch();
-      // null means unknown, and then a request is worth trying.
+      // isConnected is null when the state is unknown.
       return isConnected === false;
     },
   };

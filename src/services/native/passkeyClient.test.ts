@@ -33,6 +33,15 @@ it('passes the registration options to the platform', async () => {
   expect(JSON.parse(NativePasskey.create.mock.calls[0][0])).toEqual(REGISTRATION_OPTIONS);
 });
 
+it('creates a platform key, never a security key', async () => {
+  NativePasskey.create.mockResolvedValueOnce('{}');
+
+  await nativePasskeyClient.create(REGISTRATION_OPTIONS);
+
+  const [, forcePlatformKey, forceSecurityKey] = NativePasskey.create.mock.lastCall;
+  expect([forcePlatformKey, forceSecurityKey]).toEqual([true, false]);
+});
+
 it('returns the credential that the platform signed with', async () => {
   NativePasskey.get.mockResolvedValueOnce('{"id":"credential-1"}');
 

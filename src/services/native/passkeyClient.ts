@@ -6,7 +6,7 @@ import {
   type PasskeyErrorReason,
 } from '@/services/passkeyClient';
 
-/** The library's rejection is no Error: it is an object whose `error` field holds a code. */
+/** The library rejects with a plain object whose `error` field holds a code. */
 function getErrorReason(rejection: unknown): PasskeyErrorReason {
   const code = rejection instanceof Object && 'error' in rejection ? rejection.error : undefined;
   switch (code) {
@@ -30,6 +30,7 @@ function throwPasskeyError(rejection: unknown): never {
 
 export const nativePasskeyClient: PasskeyClient = {
   isSupported: () => Passkey.isSupported(),
-  create: (options) => Passkey.create(options).catch(throwPasskeyError),
+  // On iOS the library asks a security key for direct attestation, which the server may reject.
+  create: (options) => Passkey.createPlatformKey(options).catch(throwPasskeyError),
   get: (options) => Passkey.get(options).catch(throwPasskeyError),
 };

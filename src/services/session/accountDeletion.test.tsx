@@ -1,9 +1,11 @@
-import type { TestServices } from '@test/services/testServices';
+import { createTestSession, type TestServices } from '@test/services/testServices';
 import { createApiError, createSignedInServices, launchStore } from '@test/services/testSessions';
 
 import { deleteAccount } from './accountDeletion';
-import { listDeletions, readSession } from './sessionStorage';
+import { listPendingWipes, readSession } from './sessionStorage';
 import type { SessionStore } from './sessionStore';
+import { createSignInFlow } from './signIn';
+import { endSession } from './signOut';
 
 const closeDatabase = async () => undefined;
 
@@ -20,7 +22,7 @@ it('leaves no database and no token after a 204', async () => {
 
   expect(await services.databaseFiles.listUserIds()).toEqual([]);
   expect(await readSession(services.secureStorage)).toBeNull();
-  expect(await listDeletions(services.secureStorage)).toEqual([]);
+  expect(await listPendingWipes(services.secureStorage)).toEqual([]);
 });
 
 it('removes cached CSV files', async () => {
@@ -41,31 +43,32 @@ it('closes the database before it deletes the file', async () => {
   expect(userIdsAtClose).toEqual(['user-1']);
 });
 
-it('stores isDeletionPending before the call', async () => {
-  let deletionsAtCall;
+it('wipes the records when the pending wipe cannot be stored', async () => {
+  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+
+  await deleteAccount(store, closeDatabase);
+
+  expect(await services.databaseFiles.listUserIds()).toEqual([]);
+});
+
+it('reports a failed request as "offline" when the device has no connection', async () => {
+  services.networkStatus.isOffline.mockResolvedValue(true);
+  services.authApi.deleteAccount.mockRejectedValue(createApiError('unavailable'));
+
+  expect(await deleteAccount(store, closeDatabase)).toBe('offline');
+});
+
+it('keeps the session of an account that signed in before the 204 arrived', async () => {
+  services.authApi.verifyLogin.mockResolvedValue(createTestSession(services.clock, 'user-2'));
   services.authApi.deleteAccount.mockImplementation(async () => {
-    deletionsAtCall = await listDeletions(services.secureStorage);
+    await endSession(store, 'sessionExpired');
+    await createSignInFlow(store).signIn('login');
   });
 
   await deleteAccount(store, closeDatabase);
 
-  expect(deletionsAtCall).toEqual([
-    { userId: 'user-1', token: 'token-of-user-1', isDeletionPending: true },
-  ]);
-});
-
-it('makes no call when isDeletionPending cannot be stored', async () => {
-  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('Disk is full'));
-
-  expect(await deleteAccount(store, closeDatabase)).toBe('storageFailed');
-  expect(services.authApi.deleteAccount).not.toHaveBeenCalled();
-});
-
-it('leaves no pending deletion while offline', async () => {
-  services.networkStatus.isOffline.mockResolvedValue(true);
-
-  expect(await deleteAccount(store, closeDatabase)).toBe('offline');
-  expect(await listDeletions(services.secureStorage)).toEqual([]);
+  expect(store.getState()).toMatchObject({ status: 'signedIn', session: { userId: 'user-2' } });
+  expect(await readSession(services.secureStorage)).toMatchObject({ userId: 'user-2' });
 });
 
 it.each(['timeout', 'unavailable', 'invalidSession'] as const)(
@@ -88,7 +91,7 @@ it('asks for a sign-in after a 401', async () => {
   expect(store.getState()).toEqual({ status: 'signedOut', notice: 'deletionUnauthorized' });
 });
 
-it('offers no retry with a token that got a 401', async () => {
+it('removes a token that got a 401', async () => {
   services.authApi.deleteAccount.mockRejectedValue(createApiError('invalidSession'));
 
   await deleteAccount(store, closeDatabase);

@@ -1,10 +1,10 @@
 import type { AppServices } from '@/services/appServices';
 
-import { removeAccountSession, removeDeletion } from './sessionStorage';
+import { removeAccountSession, removePendingWipe } from './sessionStorage';
 
 /**
  * Erases what this device holds of an account that the server has deleted. Its database must be
- * closed. The stored deletion is removed last, so that launch resumes an interrupted wipe.
+ * closed. The pending wipe is removed last, so that launch resumes an interrupted wipe.
  */
 export async function wipeAccount(
   { databaseFiles, fileExchange, secureStorage }: AppServices,
@@ -14,7 +14,7 @@ export async function wipeAccount(
     await removeAccountSession(secureStorage, userId);
     await databaseFiles.deleteDatabase(userId);
     await fileExchange.clearCachedFiles();
-    await removeDeletion(secureStorage, userId);
+    await removePendingWipe(secureStorage, userId);
     return 'accountDeleted';
   } catch {
     return 'wipeFailed';

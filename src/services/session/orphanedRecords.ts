@@ -8,17 +8,16 @@ export function getUserHandle(userId: string): string {
 }
 
 /**
- * For a credential whose account the server no longer has, offers to export the records that it left
- * on this device. The system verified the user before it returned credential, so only their owner
- * gets the offer.
+ * Unlocks the records on this device that belong to credential, whose account the server does not
+ * have. The system verified the user before it returned credential.
  */
-export async function offerOrphanedRecords(
-  { services, dispatch }: SessionStore,
+export async function unlockOrphanedRecords(
+  { services, setState }: SessionStore,
   credential: LoginCredential,
 ): Promise<void> {
   const userIds = await services.databaseFiles.listUserIds();
   const userId = userIds.find((id) => getUserHandle(id) === credential.response.userHandle);
   if (userId !== undefined) {
-    dispatch({ type: 'orphanedRecordsFound', userId });
+    setState({ status: 'recordsOrphaned', userId });
   }
 }

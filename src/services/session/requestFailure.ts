@@ -1,13 +1,20 @@
+import type { NetworkStatus } from '@/services/appServices';
 import { AuthApiError } from '@/services/authApi';
 
 /** The retryable failures of a call to the sign-in server. */
 export type RequestFailure = 'offline' | 'timeout' | 'unavailable';
 
-export function getRequestFailure(error: AuthApiError): RequestFailure {
-  return error.reason === 'timeout' ? 'timeout' : 'unavailable';
+/** networkStatus can be stale, so it only explains a call that has already failed. */
+export async function getRequestFailure(
+  error: unknown,
+  networkStatus: NetworkStatus,
+): Promise<RequestFailure> {
+  if (await networkStatus.isOffline()) {
+    return 'offline';
+  }
+  return hasErrorReason(error, 'timeout') ? 'timeout' : 'unavailable';
 }
 
-/** Returns true only for the server's own 401. */
-export function isInvalidSessionError(error: unknown): boolean {
-  return error instanceof AuthApiError && error.reason === 'invalidSession';
+export function hasErrorReason(error: unknown, reason: AuthApiError['reason']): boolean {
+  return error instanceof AuthApiError && error.reason === reason;
 }

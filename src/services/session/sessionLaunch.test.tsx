@@ -84,3 +84,43 @@ it('opens the session when a cached file cannot be removed', async () => {
 
   expect(store.getState().status).toBe('signedIn');
 });
+
+describe('what version 1.0.0 stored', () => {
+  const SESSION_JSON =
+    '{"userId":"user-1","token":"token-1","expiresAtMs":1806537600000,"refreshedAtMs":1798761600000}';
+
+  async function launchWithDeletion({ isDeletionPending }) {
+    const services = await createSignedInServices();
+    const deletions = [{ userId: 'user-1', token: 'token-1', isDeletionPending }];
+    await services.secureStorage.setItem('session', SESSION_JSON);
+    await services.secureStorage.setItem('accountDeletions', JSON.stringify(deletions));
+    return { services, store: await launchStore(services) };
+  }
+
+  it('opens the session beside an unconfirmed deletion', async () => {
+    const { store } = await launchWithDeletion({ isDeletionPending: true });
+
+    expect(store.getState()).toMatchObject({ status: 'signedIn', session: { token: 'token-1' } });
+  });
+
+  it('never carries out an unconfirmed deletion', async () => {
+    const { services } = await launchWithDeletion({ isDeletionPending: true });
+
+    await launchStore(services);
+
+    expect(services.authApi.deleteAccount).not.toHaveBeenCalled();
+    expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+  });
+
+  it('removes an unconfirmed deletion, with its token', async () => {
+    const { services } = await launchWithDeletion({ isDeletionPending: true });
+
+    expect(await services.secureStorage.getItem('accountDeletions')).toBeNull();
+  });
+
+  it('finishes the wipe of a deletion that got its 204', async () => {
+    const { services } = await launchWithDeletion({ isDeletionPending: false });
+
+    expect(await services.databaseFiles.listUserIds()).toEqual([]);
+  });
+});

@@ -9,7 +9,7 @@ import {
 
 import { refreshSessionIfDue } from './sessionRefresh';
 import { readSession } from './sessionStorage';
-import { signIn } from './signIn';
+import { createSignInFlow } from './signIn';
 import { signOut } from './signOut';
 
 async function launchAfter(durationMs: number) {
@@ -53,13 +53,13 @@ it('refreshes after the device clock was set back', async () => {
   expect(services.authApi.refreshSession).toHaveBeenCalledTimes(1);
 });
 
-it('makes no call while offline', async () => {
+it('refreshes when the network status is a stale "offline"', async () => {
   const { services, store } = await launchAfter(DAY_MS);
   services.networkStatus.isOffline.mockResolvedValue(true);
 
   await refreshSessionIfDue(store);
 
-  expect(services.authApi.refreshSession).not.toHaveBeenCalled();
+  expect(services.authApi.refreshSession).toHaveBeenCalledTimes(1);
 });
 
 it.each(['timeout', 'unavailable'] as const)('stays signed in after reason %s', async (reason) => {
@@ -99,7 +99,7 @@ it('ignores a 401 that arrives after another account has signed in', async () =>
   services.authApi.verifyLogin.mockResolvedValue(createTestSession(services.clock, 'user-2'));
   services.authApi.refreshSession.mockImplementation(async () => {
     await signOut(store);
-    await signIn(store, 'login');
+    await createSignInFlow(store).signIn('login');
     throw createApiError('invalidSession');
   });
 

@@ -1,31 +1,24 @@
 import { DAY_MS } from '@/domain/dates';
 
-import { isInvalidSessionError } from './requestFailure';
-import { offerDeletionRetry } from './sessionLaunch';
+import { hasErrorReason } from './requestFailure';
 import { storeSession } from './sessionStorage';
 import { getActiveSession, type SessionStore } from './sessionStore';
 import { endSession } from './signOut';
 
-async function lockSession(store: SessionStore): Promise<void> {
-  await endSession(store, 'sessionExpired');
-  // After a lost 204 the account is gone, and Sign-in would be of no use.
-  await offerDeletionRetry(store);
-}
-
 export async function lockSessionIfExpired(store: SessionStore): Promise<void> {
   const session = getActiveSession(store);
   if (session && session.expiresAtMs <= store.services.clock.getTimeMs()) {
-    await lockSession(store);
+    await endSession(store, 'sessionExpired');
   }
 }
 
 /** Extends a session that is a day old. Of all failures, only the server's own 401 has an effect. */
 export async function refreshSessionIfDue(store: SessionStore): Promise<void> {
-  const { authApi, clock, networkStatus, secureStorage } = store.services;
+  const { authApi, clock, secureStorage } = store.services;
   const session = getActiveSession(store);
   // The absolute value covers a device clock that was set back.
   const isDue = session && Math.abs(clock.getTimeMs() - session.refreshedAtMs) >= DAY_MS;
-  if (!isDue || (await networkStatus.isOffline())) {
+  if (!isDue) {
     return;
   }
 
@@ -34,12 +27,12 @@ export async function refreshSessionIfDue(store: SessionStore): Promise<void> {
     const { expiresAtMs } = await authApi.refreshSession(session.token);
     if (isStillActive()) {
       const refreshedSession = { ...session, expiresAtMs, refreshedAtMs: clock.getTimeMs() };
-      store.dispatch({ type: 'sessionRefreshed', session: refreshedSession });
+      store.setState({ status: 'signedIn', session: refreshedSession });
       await storeSession(secureStorage, refreshedSession);
     }
   } catch (error) {
-    if (isInvalidSessionError(error) && isStillActive()) {
-      await lockSession(store);
+    if (hasErrorReason(error, 'invalidSession') && isStillActive()) {
+      await endSession(store, 'sessionExpired');
     }
   }
 }

@@ -13,17 +13,13 @@ const storedSessionSchema = z.object({
   refreshedAtMs: z.number(),
 });
 
-// A deletion is stored apart from the session, so that its token survives a sign-out, an expiry
-// and a sign-in to another account.
-const accountDeletionSchema = z.object({
+const storedDeletionSchema = z.object({
   userId: z.string(),
-  token: z.string(),
-  /** True until the server's 204 arrives. After that only the local wipe remains. */
-  isDeletionPending: z.boolean(),
+  /** Only version 1.0.0 wrote this field. It is true for a deletion that got no 204. */
+  isDeletionPending: z.boolean().optional(),
 });
 
 export type StoredSession = z.infer<typeof storedSessionSchema>;
-export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 
 /** Returns null when text is missing, is not JSON or does not match schema. */
 function parseItem<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
@@ -53,23 +49,28 @@ export async function removeAccountSession(storage: SecureStorage, userId: strin
   }
 }
 
-/** Returns the account deletions that were started on this device and have not finished. */
-export async function listDeletions(storage: SecureStorage): Promise<AccountDeletion[]> {
-  return parseItem(await storage.getItem(DELETIONS_KEY), z.array(accountDeletionSchema)) ?? [];
+/** Returns the ids of the accounts whose deletion got a 204, and whose wipe has not finished. */
+export async function listPendingWipes(storage: SecureStorage): Promise<string[]> {
+  const deletions = parseItem(await storage.getItem(DELETIONS_KEY), z.array(storedDeletionSchema));
+  return (deletions ?? []).filter((item) => !item.isDeletionPending).map(({ userId }) => userId);
 }
 
-async function listOtherDeletions(storage: SecureStorage, userId: string) {
-  return (await listDeletions(storage)).filter((deletion) => deletion.userId !== userId);
+function storePendingWipes(storage: SecureStorage, userIds: string[]): Promise<void> {
+  return userIds.length === 0
+    ? storage.deleteItem(DELETIONS_KEY)
+    : storage.setItem(DELETIONS_KEY, JSON.stringify(userIds.map((userId) => ({ userId }))));
 }
 
-export async function storeDeletion(
-  storage: SecureStorage,
-  deletion: AccountDeletion,
-): Promise<void> {
-  const otherDeletions = await listOtherDeletions(storage, deletion.userId);
-  await storage.setItem(DELETIONS_KEY, JSON.stringify([...otherDeletions, deletion]));
+export async function addPendingWipe(storage: SecureStorage, userId: string): Promise<void> {
+  await storePendingWipes(storage, [...(await listPendingWipes(storage)), userId]);
 }
 
-export async function removeDeletion(storage: SecureStorage, userId: string): Promise<void> {
-  await storage.setItem(DELETIONS_KEY, JSON.stringify(await listOtherDeletions(storage, userId)));
+export async function removePendingWipe(storage: SecureStorage, userId: string): Promise<void> {
+  const otherUserIds = (await listPendingWipes(storage)).filter((id) => id !== userId);
+  await storePendingWipes(storage, otherUserIds);
+}
+
+/** Removes the deletions that got no 204, which version 1.0.0 stored with their tokens. */
+export async function removeUnconfirmedDeletions(storage: SecureStorage): Promise<void> {
+  await storePendingWipes(storage, await listPendingWipes(storage));
 }

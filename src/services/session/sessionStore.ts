@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 
-import { reduceSession, type SessionAction, type SessionState } from './sessionReducer';
+import type { SessionState } from './sessionState';
 import type { StoredSession } from './sessionStorage';
 
 /**
@@ -10,7 +10,7 @@ import type { StoredSession } from './sessionStorage';
 export interface SessionStore {
   services: AppServices;
   getState: () => SessionState;
-  dispatch: (action: SessionAction) => void;
+  setState: (state: SessionState) => void;
   subscribe: (listener: () => void) => () => void;
 }
 
@@ -21,8 +21,8 @@ export function createSessionStore(services: AppServices): SessionStore {
   return {
     services,
     getState: () => state,
-    dispatch(action) {
-      state = reduceSession(state, action);
+    setState(nextState) {
+      state = nextState;
       listeners.forEach((listener) => listener());
     },
     subscribe(listener) {

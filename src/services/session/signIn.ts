@@ -1,61 +1,99 @@
 import { AuthApiError, type Session } from '@/services/authApi';
-import { PasskeyError, type PasskeyErrorReason } from '@/services/passkeyClient';
+import {
+  type LoginOptions,
+  PasskeyError,
+  type PasskeyErrorReason,
+  type RegistrationCredential,
+} from '@/services/passkeyClient';
 
-import { offerOrphanedRecords } from './orphanedRecords';
-import { getRequestFailure, type RequestFailure } from './requestFailure';
-import { removeDeletion, storeSession } from './sessionStorage';
+import { unlockOrphanedRecords } from './orphanedRecords';
+import { getRequestFailure, hasErrorReason, type RequestFailure } from './requestFailure';
+import { storeSession } from './sessionStorage';
 import type { SessionStore } from './sessionStore';
 
 export type Ceremony = 'login' | 'registration';
 export type SignInFailure = RequestFailure | PasskeyErrorReason | 'unknownCredential';
 
-async function runRegistration({ services }: SessionStore): Promise<Session> {
-  const { authApi, passkeyClient } = services;
-  const credential = await passkeyClient.create(await authApi.getRegistrationOptions());
-  return authApi.verifyRegistration(credential);
-}
-
-async function runLogin(store: SessionStore): Promise<Session> {
+async function runLogin(
+  store: SessionStore,
+  allowCredentials?: LoginOptions['allowCredentials'],
+): Promise<Session> {
   const { authApi, passkeyClient } = store.services;
-  const credential = await passkeyClient.get(await authApi.getLoginOptions());
+  const options = await authApi.getLoginOptions();
+  const credential = await passkeyClient.get({ ...options, allowCredentials });
   try {
     return await authApi.verifyLogin(credential);
   } catch (error) {
-    if (getSignInFailure(error) === 'unknownCredential') {
-      await offerOrphanedRecords(store, credential);
+    if (hasErrorReason(error, 'unknownCredential')) {
+      await unlockOrphanedRecords(store, credential);
     }
     throw error;
   }
 }
 
-function getSignInFailure(error: unknown): SignInFailure {
+async function startSession({ services, setState }: SessionStore, issuedSession: Session) {
+  const session = { ...issuedSession, refreshedAtMs: services.clock.getTimeMs() };
+  // A storage failure must not lock the user out: it only costs a sign-in at the next launch.
+  await storeSession(services.secureStorage, session).catch(() => undefined);
+  setState({ status: 'signedIn', session });
+}
+
+async function getSignInFailure(store: SessionStore, error: unknown): Promise<SignInFailure> {
   if (error instanceof AuthApiError) {
-    return error.reason === 'unknownCredential' ? error.reason : getRequestFailure(error);
+    return error.reason === 'unknownCredential'
+      ? error.reason
+      : getRequestFailure(error, store.services.networkStatus);
   }
   return error instanceof PasskeyError ? error.reason : 'failed';
 }
 
-/** Runs a passkey ceremony and starts its session. Returns the failure, or null on success. */
-export async function signIn(
-  store: SessionStore,
-  ceremony: Ceremony,
-): Promise<SignInFailure | null> {
-  const { clock, networkStatus, secureStorage } = store.services;
-  try {
-    if (await networkStatus.isOffline()) {
-      return 'offline';
-    }
-    const issuedSession = await (ceremony === 'login' ? runLogin(store) : runRegistration(store));
-    const session = { ...issuedSession, refreshedAtMs: clock.getTimeMs() };
-    // A storage failure must not lock the user out: it only costs a sign-in at the next launch.
-    await Promise.allSettled([
-      storeSession(secureStorage, session),
-      // The account exists, so an earlier attempt to delete it had no effect.
-      removeDeletion(secureStorage, session.userId),
-    ]);
-    store.dispatch({ type: 'sessionStarted', session });
-    return null;
-  } catch (error) {
-    return getSignInFailure(error);
+/** The attempts of one visit to Sign-in. */
+export function createSignInFlow(store: SessionStore) {
+  const { authApi, networkStatus, passkeyClient } = store.services;
+  let attemptCount = 0;
+  /** A passkey that this flow saved, and whose registration the server has not confirmed. */
+  let savedCredential: RegistrationCredential | null = null;
+
+  async function runRegistration(): Promise<Session> {
+    savedCredential = await passkeyClient.create(await authApi.getRegistrationOptions());
+    return authApi.verifyRegistration(savedCredential);
   }
+
+  /** If the first request was lost, the server accepts credential. If its response was, a login. */
+  async function resumeRegistration(credential: RegistrationCredential): Promise<Session> {
+    try {
+      return await authApi.verifyRegistration(credential).catch(() => {
+        return runLogin(store, [{ type: 'public-key', id: credential.id }]);
+      });
+    } catch (error) {
+      if (hasErrorReason(error, 'unknownCredential')) {
+        savedCredential = null;
+      }
+      throw error;
+    }
+  }
+
+  function runCeremony(ceremony: Ceremony): Promise<Session> {
+    if (ceremony === 'login') {
+      return runLogin(store);
+    }
+    return savedCredential ? resumeRegistration(savedCredential) : runRegistration();
+  }
+
+  /** Runs a passkey ceremony and starts its session. Returns the failure, or null on success. */
+  async function signIn(ceremony: Ceremony): Promise<SignInFailure | null> {
+    attemptCount += 1;
+    try {
+      // networkStatus can report a stale "offline", so a retry always sends the request.
+      if (attemptCount === 1 && (await networkStatus.isOffline())) {
+        return 'offline';
+      }
+      await startSession(store, await runCeremony(ceremony));
+      return null;
+    } catch (error) {
+      return getSignInFailure(store, error);
+    }
+  }
+
+  return { signIn };
 }

@@ -28,15 +28,14 @@ it('removes cached CSV files', async () => {
   expect(services.fileExchange.clearCachedFiles).toHaveBeenCalledTimes(1);
 });
 
-it('signs out offline with no call', async () => {
+it('revokes the token when the network status is a stale "offline"', async () => {
   const services = await createSignedInServices();
   services.networkStatus.isOffline.mockResolvedValue(true);
   const store = await launchStore(services);
 
   await signOut(store);
 
-  expect(store.getState().status).toBe('signedOut');
-  expect(services.authApi.revokeSession).not.toHaveBeenCalled();
+  expect(services.authApi.revokeSession).toHaveBeenCalledWith('token-of-user-1');
 });
 
 it('signs out when the server is unavailable', async () => {

@@ -1,13 +1,13 @@
-import type { SessionNotice } from './sessionReducer';
+import type { SessionNotice } from './sessionState';
 import { removeSession } from './sessionStorage';
 import { getActiveSession, type SessionStore } from './sessionStore';
 
 /** Locks the app at once, then removes the token and the cached CSV files. The database stays. */
 export async function endSession(
-  { services, dispatch }: SessionStore,
+  { services, setState }: SessionStore,
   notice: SessionNotice | null,
 ): Promise<void> {
-  dispatch({ type: 'sessionEnded', notice });
+  setState({ status: 'signedOut', notice });
   // A failure of either must not prevent the other, or the revocation that follows a sign-out.
   await Promise.allSettled([
     removeSession(services.secureStorage),
@@ -21,10 +21,6 @@ export async function signOut(store: SessionStore): Promise<void> {
     return;
   }
   await endSession(store, null);
-
-  const { authApi, networkStatus } = store.services;
-  if (!(await networkStatus.isOffline())) {
-    // If the call fails, the token is on no device and expires on the server.
-    await authApi.revokeSession(session.token).catch(() => undefined);
-  }
+  // If the call fails, the token is on no device and expires on the server.
+  await store.services.authApi.revokeSession(session.token).catch(() => undefined);
 }

@@ -1,0 +1,98 @@
+import type { Switches } from '@dev/authServer/switches';
+
+import { defineScenario, type ScenarioContext } from '../defineScenario';
+import { openSetting } from '../settingsSteps';
+
+const ORPHANED_RECORDS = { bets: [{ stakeYen: 500 }], expectedConsoleError: /net::ERR_|404/ };
+
+async function openDeletion(context: ScenarioContext): Promise<void> {
+  await openSetting(context, context.t('account.deletion.title'));
+  await context.app.waitForText(context.t('account.deletion.warningTitle'));
+}
+
+async function typeConfirmation({ page, t }: ScenarioContext, text = 'DELETE'): Promise<void> {
+  const label = t('account.deletion.confirmationLabel', { word: 'DELETE' });
+  await page.getByRole('textbox', { name: label }).pressSequentially(text);
+}
+
+async function submitDeletion(context: ScenarioContext, switches: Switches = {}): Promise<void> {
+  const { app, t } = context;
+  await openDeletion(context);
+  await typeConfirmation(context);
+  await app.setAuthSwitches(switches);
+  await app.tapControl(t('account.deletion.submit'));
+}
+
+async function unlockOrphanedRecords(context: ScenarioContext): Promise<void> {
+  const { app, page, t } = context;
+  await submitDeletion(context, { shouldDropReply: true });
+  await app.waitForText(t('account.deletion.failures.unavailable'));
+  await app.setAuthSwitches({});
+  await app.setControls({ now: '2100-01-01T12:00:00+09:00' });
+  await page.reload();
+  await app.tapControl(t('account.signIn.login'));
+  await app.tapControl(/^Demo account/);
+  await app.waitForText(t('account.orphanedRecords.heading'));
+}
+
+defineScenario('deletion-idle', {}, openDeletion);
+
+defineScenario('deletion-count-unreadable', { faults: { betsRead: 'fail' } }, async (context) => {
+  await openDeletion(context);
+  await context.app.waitForText(context.t('account.deletion.exportFirstWithoutCount'));
+});
+
+defineScenario('deletion-lower-case', {}, async (context) => {
+  await openDeletion(context);
+  await typeConfirmation(context, 'delete');
+  await context.page.getByText(context.t('account.deletion.wrongCase')).scrollIntoViewIfNeeded();
+});
+
+defineScenario('deletion-typed', {}, async (context) => {
+  await openDeletion(context);
+  await typeConfirmation(context);
+});
+
+defineScenario('deletion-in-progress', {}, async (context) => {
+  await submitDeletion(context, { delayMs: 10_000 });
+  await context.app.waitForText(context.t('account.deletion.deleting'));
+});
+
+defineScenario('deletion-failed', { expectedConsoleError: /503/ }, async (context) => {
+  await submitDeletion(context, { failureStatus: 503 });
+  await context.app.waitForText(context.t('account.deletion.failures.unavailable'));
+});
+
+defineScenario('deletion-unauthorized', { expectedConsoleError: /401/ }, async (context) => {
+  await submitDeletion(context, { failureStatus: 401 });
+  await context.app.waitForText(context.t('account.signIn.notices.deletionUnauthorized'));
+});
+
+defineScenario('deletion-wipe-failed', { faults: { databaseDelete: 'fail' } }, async (context) => {
+  await submitDeletion(context);
+  await context.app.waitForText(context.t('account.signIn.notices.wipeFailed'));
+});
+
+defineScenario('deletion-done', {}, async (context) => {
+  await submitDeletion(context);
+  await context.app.waitForText(context.t('account.signIn.notices.accountDeleted'));
+});
+
+defineScenario('orphaned-records', ORPHANED_RECORDS, unlockOrphanedRecords);
+
+defineScenario('orphaned-records-export-failed', ORPHANED_RECORDS, async (context) => {
+  const { app, t } = context;
+  await unlockOrphanedRecords(context);
+  await app.setControls({ faults: { share: 'fail' } });
+  await app.tapControl(t('account.settings.exportCsv'));
+  await app.waitForText(t('csv.export.failed'));
+});
+
+defineScenario('orphaned-records-erasure-failed', ORPHANED_RECORDS, async (context) => {
+  const { app, t } = context;
+  await unlockOrphanedRecords(context);
+  await app.setControls({ faults: { databaseDelete: 'fail' } });
+  await typeConfirmation(context);
+  await app.tapControl(t('account.orphanedRecords.submit'));
+  await app.waitForText(t('account.deletion.failures.wipeFailed'));
+});
