@@ -47,6 +47,26 @@ export async function hasBets(database: Database): Promise<boolean> {
   return rows.length > 0;
 }
 
+export async function findBet(database: Database, betId: string): Promise<Bet | null> {
+  const [row] = await selectRows<BetRow>(
+    database,
+    `${SELECT_BETS_SQL} WHERE bets.id = ? AND bets.deleted_at IS NULL`,
+    [betId],
+  );
+  return row ? toBet(row) : null;
+}
+
+/** Returns the dates that have a bet matching filter, in ascending order. */
+export async function listBetDates(database: Database, filter: BetFilter): Promise<IsoDate[]> {
+  const { sql, params } = buildFilterSql(filter);
+  const rows = await selectRows<{ date: IsoDate }>(
+    database,
+    `SELECT DISTINCT race_date AS date FROM bets WHERE ${sql} ORDER BY race_date`,
+    params,
+  );
+  return rows.map((row) => row.date);
+}
+
 /** SQLite seeks by one upper bound only, and would scan from the end of the range to cursor. */
 function narrowDateRange(filter: BetFilter, cursor: BetCursor): BetFilter {
   return {

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
+import { DrillDownScreen } from '@/screens/bets/DrillDownScreen';
 import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
@@ -41,6 +42,7 @@ export function RootNavigator() {
       <Stack.Screen name="ChooseRace" component={ChooseRaceScreen} />
       <Stack.Screen name="RaceForm" component={RaceFormScreen} />
       <Stack.Screen name="BetForm" component={BetFormScreen} />
+      <Stack.Screen name="DrillDown" component={DrillDownScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="AboutImporting" component={AboutImportingScreen} />
       <Stack.Screen name="CompleteRaces" component={CompleteRacesScreen} />

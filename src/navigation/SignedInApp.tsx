@@ -8,6 +8,7 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import { colors } from '@/constants/theme';
 import type { Database } from '@/database/database';
 import { useServices } from '@/hooks/app/useServices';
+import { BetListProvider } from '@/hooks/bets/useBetListState';
 import { EntryDateProvider } from '@/hooks/bets/useEntryDate';
 import { PeriodProvider } from '@/hooks/bets/usePeriod';
 import { SharedFilterProvider } from '@/hooks/bets/useSharedFilter';
@@ -37,18 +38,20 @@ export function SignedInApp({ database }: { database: Database }) {
     <DatabaseProvider database={database}>
       <PeriodProvider>
         <SharedFilterProvider>
-          <EntryDateProvider>
-            <ToastProvider>
-              <NavigationContainer
-                ref={navigationRef}
-                theme={NAVIGATION_THEME}
-                onReady={recordCurrentScreen}
-                onStateChange={recordCurrentScreen}
-              >
-                <RootNavigator />
-              </NavigationContainer>
-            </ToastProvider>
-          </EntryDateProvider>
+          <BetListProvider>
+            <EntryDateProvider>
+              <ToastProvider>
+                <NavigationContainer
+                  ref={navigationRef}
+                  theme={NAVIGATION_THEME}
+                  onReady={recordCurrentScreen}
+                  onStateChange={recordCurrentScreen}
+                >
+                  <RootNavigator />
+                </NavigationContainer>
+              </ToastProvider>
+            </EntryDateProvider>
+          </BetListProvider>
         </SharedFilterProvider>
       </PeriodProvider>
     </DatabaseProvider>

@@ -2,31 +2,21 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
-import type { Bet, BetFilter, BetType } from '@/domain/bet';
+import type { Bet, BetFilter } from '@/domain/bet';
 import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
 import type { PickedFile } from '@/services/appServices';
 
-/** An additional, removable filter on the Bets list. Its fields override the screen's own. */
+/** The bets behind a point or row of a report. Its fields override those of the shared filter. */
 export interface BetScope {
-  /** The text of the filter chip, in the UI language. */
+  /** The title of the list, in the UI language. */
   label: string;
   filter: BetFilter;
 }
 
-export interface BetListParams {
-  scope?: BetScope;
-  betType?: BetType;
-  /** Undefined while the search field is closed. */
-  searchText?: string;
-  /** The list clears any filter that hides this bet, and scrolls to it. */
-  savedBet?: Bet;
-  highlightedBetId?: string;
-}
-
 export type TabParams = {
   Home: undefined;
-  Bets: BetListParams | undefined;
+  Bets: undefined;
   Analysis: undefined;
   Settings: undefined;
 };
@@ -39,6 +29,7 @@ export type RootStackParams = {
   RaceForm: { date: IsoDate; race?: Race };
   /** With bet, the screen edits it. Otherwise it adds one. */
   BetForm: { race: Race; bet?: Bet };
+  DrillDown: BetScope;
   Import: { files: PickedFile[] };
   AboutImporting: undefined;
   CompleteRaces: undefined;

@@ -1,14 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-
-import { type BetCursor, type BetPage, hasBets, listBets } from '@/database/betQueries';
-import { groupTotals } from '@/database/totalsQueries';
-import type { Bet, BetFilter } from '@/domain/bet';
-import { useDatabase } from '@/hooks/database/useDatabase';
+import { hasBets, listBetDates } from '@/database/betQueries';
+import { groupTotals, type GroupTotals } from '@/database/totalsQueries';
+import type { BetFilter } from '@/domain/bet';
+import type { DateRange } from '@/domain/dates';
+import type { FilterCriteria } from '@/domain/filterCriteria';
+import { EMPTY_TOTALS } from '@/domain/totals';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
-const PAGE_SIZE = 50;
-const LATEST_BET_COUNT = 5;
+export type DailyTotals = GroupTotals<'date'>;
 
 export function useHasBets() {
   return useDatabaseQuery(['hasBets'], hasBets);
@@ -20,30 +18,16 @@ export function useDailyTotals(filter: BetFilter) {
   );
 }
 
-export function useLatestBets(filter: BetFilter) {
-  return useDatabaseQuery(['latestBets', filter], async (database) => {
-    const { bets } = await listBets(database, filter, { limit: LATEST_BET_COUNT });
-    return bets;
-  });
-}
+/** The days include those that have only fully refunded bets, whose totals are empty. */
+export function useCalendarMonth(criteria: FilterCriteria, dateRange: DateRange) {
+  const filter = { ...criteria, dateRange };
 
-function flattenPages({ pages }: InfiniteData<BetPage>): Bet[] {
-  return pages.flatMap((page) => page.bets);
-}
-
-/** Returns the bets of the pages that are loaded so far, newest first. */
-export function usePagedBets(filter: BetFilter) {
-  const database = useDatabase();
-
-  return useInfiniteQuery({
-    queryKey: ['betPages', filter],
-    queryFn: ({ pageParam }) => listBets(database, filter, { cursor: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: null as BetCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-    subscribed: useIsFocused(),
-    placeholderData: keepPreviousData,
-    // Without its pages the list would lose its scroll position while another screen is open.
-    gcTime: Infinity,
+  return useDatabaseQuery(['calendarMonth', filter], async (database) => {
+    const dates = await listBetDates(database, filter);
+    const dailyTotals = await groupTotals(database, 'date', filter);
+    const days = dates.map(
+      (date) => dailyTotals.find((totals) => totals.date === date) ?? { ...EMPTY_TOTALS, date },
+    );
+    return { dateRange, days };
   });
 }

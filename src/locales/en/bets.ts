@@ -1,17 +1,15 @@
 export const bets = {
-  home: {
-    currency: 'yen',
-    add: 'Add bet',
-    import: 'Import',
-    export: 'Export',
-    latestBets: 'Latest bets',
-    seeAll: 'See all',
-  },
-  rowLabel:
-    '{{race}}, {{date}}, {{betType}}, stake {{stake}}, payout {{payout}}, profit {{profit}}',
   dayTotal: 'Day total {{profit}}',
-  filters: { allBetTypes: 'All bet types', remove: 'Remove filter: {{label}}' },
-  search: { open: 'Search', close: 'Close search', placeholder: 'Search races and notes' },
+  calendar: {
+    title: 'Calendar',
+    days: 'Days',
+    day: '{{date}}, {{bets}}, profit {{profit}}',
+    noBets: 'No bets on this day',
+    noMatch: 'No matching bets on this day',
+    addBet: 'Add a bet on this day',
+    futureDay: 'Log an advance ticket on race day.',
+  },
+  search: { open: 'Search', close: 'Close search', placeholder: 'Race, horses or note' },
   noBets: {
     title: 'No bets yet',
     message: 'Log your first ticket, or bring in your history from a CSV file.',
@@ -24,7 +22,9 @@ export const bets = {
   },
   noMatch: {
     title: 'No matching bets',
-    message: 'Try another word or bet type, or a longer period.',
-    clearFilters: 'Clear filters',
+    filterMessage: 'Remove a filter, or choose a longer period.',
+    searchMessage: 'Try a race, a course, a grade or horses: Arima Kinen, Oi 12R, G1, 3-7.',
+    drillDownMessage: 'These bets were changed or deleted.',
+    goBack: 'Back to the chart',
   },
 } as const;

@@ -2,18 +2,17 @@ import type { bets as english } from '@/locales/en/bets';
 import type { Translation } from '@/locales/translation';
 
 export const bets: Translation<typeof english> = {
-  home: {
-    currency: '円',
-    add: '記録する',
-    import: '取り込む',
-    export: '書き出す',
-    latestBets: '最近の馬券',
-    seeAll: 'すべて見る',
-  },
-  rowLabel: '{{race}}、{{date}}、{{betType}}、購入金額{{stake}}、払戻金{{payout}}、収支{{profit}}',
   dayTotal: 'この日の収支 {{profit}}',
-  filters: { allBetTypes: '全式別', remove: '絞り込みを解除：{{label}}' },
-  search: { open: '検索', close: '検索を閉じる', placeholder: 'レース名・メモで検索' },
+  calendar: {
+    title: 'カレンダー',
+    days: '日付',
+    day: '{{date}}、{{bets}}、収支{{profit}}',
+    noBets: 'この日の記録はありません',
+    noMatch: 'この日に該当する馬券はありません',
+    addBet: 'この日の馬券を記録',
+    futureDay: '前売りの馬券は、レース当日に記録してください。',
+  },
+  search: { open: '検索', close: '検索を閉じる', placeholder: 'レース・買い目・メモ' },
   noBets: {
     title: 'まだ記録がありません',
     message: '最初の馬券を記録しましょう。\nCSVからの取り込みもできます。',
@@ -26,7 +25,9 @@ export const bets: Translation<typeof english> = {
   },
   noMatch: {
     title: '該当する馬券なし',
-    message: 'キーワードや式別、期間を\n変えてみてください。',
-    clearFilters: '絞り込みを解除',
+    filterMessage: '条件を減らすか、\n期間を広げてみてください。',
+    searchMessage: 'レース名や競馬場、買い目で探せます。\n例：有馬記念、大井 12R、G1、3-7',
+    drillDownMessage: '馬券が変更または削除されました。',
+    goBack: 'グラフに戻る',
   },
 };

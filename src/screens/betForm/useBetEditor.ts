@@ -9,10 +9,10 @@ import type { Bet, BetDetails } from '@/domain/bet';
 import { type BetFormInput, betFormSchema } from '@/domain/formSchemas';
 import { formatInteger } from '@/domain/numberFormat';
 import type { Race } from '@/domain/race';
+import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
 import { useAddBet, useUpdateBet } from '@/hooks/bets/useBetMutations';
 import { useEntryDate } from '@/hooks/bets/useEntryDate';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
-import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
 import { useToast } from '@/hooks/ui/useToast';
 
@@ -29,7 +29,7 @@ function toFormInput({ betType, stakeYen, payoutYen, note }: BetDetails): BetFor
 /** The state and actions of the bet form. It edits bet, or adds bets when bet is undefined. */
 export function useBetEditor(race: Race, bet: Bet | undefined) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { showNewBet, showEditedBet } = useBetListNavigation();
   const showToast = useToast();
   const { setEntryDate } = useEntryDate();
   const addBet = useAddBet();
@@ -45,7 +45,11 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   const discardGuard = useDiscardGuard(form.formState.isDirty || isRaceChanged);
 
   function showInBetList(savedBet: Bet) {
-    navigation.popTo('Tabs', { screen: 'Bets', params: { savedBet }, merge: true });
+    if (bet) {
+      showEditedBet(savedBet.id);
+    } else {
+      void showNewBet(savedBet.id);
+    }
   }
 
   function closeForm(savedBet: Bet) {

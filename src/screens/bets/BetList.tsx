@@ -1,72 +1,72 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 
 import { BetRow } from '@/components/BetRow';
-import { LoadFailure } from '@/components/LoadFailure';
+import { QueryContent } from '@/components/QueryContent';
 import { CardSegment } from '@/components/ui/CardSegment';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { TabScrollView } from '@/components/ui/TabScrollView';
+import type { SkeletonCardProps } from '@/components/ui/SkeletonCard';
 import { spacing } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
-import { useDailyTotals, usePagedBets } from '@/hooks/bets/useBetQueries';
+import { useBetListState } from '@/hooks/bets/useBetListState';
+import type { DailyTotals } from '@/hooks/bets/useBetQueries';
+import type { PagedBets } from '@/hooks/bets/usePagedBets';
 import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
-import { BetListSummary } from './BetListSummary';
 import { DayHeader } from './DayHeader';
-import { EmptyBetList } from './EmptyBetList';
-import { useBetListFilter } from './useBetListFilter';
-import { useSavedBetReveal } from './useSavedBetReveal';
+import { useSavedBetScroll } from './useSavedBetScroll';
 
-const SKELETON_CARDS = [
-  { shape: 'figures', height: 69 },
-  { shape: 'rows', height: 126 },
-  { shape: 'rows', height: 190 },
-  { shape: 'rows', height: 126 },
-] as const;
+/** The height above the tab bar that a toast covers, with its margins. */
+const TOAST_AREA_HEIGHT = 88;
 
-export function BetList() {
-  const { filter, filterKey } = useBetListFilter();
-  const betsQuery = usePagedBets(filter);
-  const dailyTotalsQuery = useDailyTotals(filter);
+interface BetListProps {
+  pagedBets: PagedBets;
+  /** Undefined while they load. */
+  dailyTotals: DailyTotals[] | undefined;
+  skeletonCards: readonly SkeletonCardProps[];
+  emptyState: ReactElement;
+  header: ReactElement | null;
+  footer?: ReactElement | null;
+}
+
+/** The scrolling list of bets, in one card for each day. */
+export function BetList({
+  pagedBets: { query, setVisibleIndex },
+  dailyTotals,
+  skeletonCards,
+  emptyState,
+  header,
+  footer,
+}: BetListProps) {
+  const { savedBetId } = useBetListState();
   const listRef = useRef<FlashListRef<Bet>>(null);
-  const paddingBottom = useTabBarHeight() + spacing.screen;
+  const coveredHeight = useTabBarHeight() + TOAST_AREA_HEIGHT;
+  const { bets = [], filterKey } = (query.isError ? undefined : query.data) ?? {};
   const totalsByDate = useMemo(
-    () => new Map(dailyTotalsQuery.data?.map((totals) => [totals.date, totals])),
-    [dailyTotalsQuery.data],
+    () => new Map(dailyTotals?.map((totals) => [totals.date, totals])),
+    [dailyTotals],
   );
 
+  // A header that is still in view stays in place: the calendar is used again from there.
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset()) {
+      list.scrollToTop({ animated: false });
+    }
   }, [filterKey]);
   useScrollToTop(listRef);
-  const highlightedBetId = useSavedBetReveal(betsQuery, listRef);
-
-  function refetchQueries() {
-    void betsQuery.refetch();
-    void dailyTotalsQuery.refetch();
-  }
-
-  if (betsQuery.isError || dailyTotalsQuery.isError) {
-    return (
-      <TabScrollView>
-        <LoadFailure onRetry={refetchQueries} />
-      </TabScrollView>
-    );
-  }
-
-  const bets = betsQuery.data;
-  if (!bets?.length) {
-    return (
-      <TabScrollView>{bets ? <EmptyBetList /> : <Skeleton cards={SKELETON_CARDS} />}</TabScrollView>
-    );
-  }
+  useSavedBetScroll(
+    listRef,
+    bets.findIndex((bet) => bet.id === savedBetId),
+    coveredHeight,
+  );
 
   return (
     <FlashList
       ref={listRef}
       data={bets}
-      keyExtractor={(bet) => bet.id}
+      // A bet whose race moved to an earlier day can still be in an earlier page under its old date.
+      keyExtractor={(bet) => `${bet.race.date} ${bet.id}`}
       renderItem={({ item: bet, index }) => {
         const { date } = bet.race;
         const isFirstOfDate = bets[index - 1]?.race.date !== date;
@@ -74,19 +74,24 @@ export function BetList() {
           <>
             {isFirstOfDate && <DayHeader date={date} totals={totalsByDate.get(date)} />}
             <CardSegment isFirst={isFirstOfDate} isLast={bets[index + 1]?.race.date !== date}>
-              <BetRow bet={bet} isHighlighted={bet.id === highlightedBetId} />
+              <BetRow bet={bet} isHighlighted={bet.id === savedBetId} />
             </CardSegment>
           </>
         );
       }}
-      ListHeaderComponent={<BetListSummary dailyTotals={dailyTotalsQuery.data} />}
-      onEndReached={() => void betsQuery.fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryContent query={query} skeletonCards={skeletonCards}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={footer}
+      onScroll={() => setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)}
       // Otherwise a bet that is added at the top would stay above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: coveredHeight }}
     />
   );
 }

@@ -1,44 +1,42 @@
-import IconSearch from '@tabler/icons-react-native/IconSearch';
-import { useTranslation } from 'react-i18next';
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ActiveFilterChips } from '@/components/filter/ActiveFilterChips';
+import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { useBetListState } from '@/hooks/bets/useBetListState';
+import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 
-import { BetFilterBar } from './BetFilterBar';
-import { BetList } from './BetList';
-import { SearchField } from './SearchField';
-import { useBetListFilter } from './useBetListFilter';
+import { BetsHeader } from './BetsHeader';
+import { BetTypeChip } from './BetTypeChip';
+import { BetCalendar } from './calendar/BetCalendar';
+import { EmptyBetList } from './EmptyBetList';
+import { FilteredBetList } from './FilteredBetList';
 
 export function BetsScreen() {
-  const { t } = useTranslation();
-  const { params, updateParams } = useBetListFilter();
+  const { filter } = useSharedFilter();
+  const { searchText, calendar, resetCount } = useBetListState();
 
   return (
     <Screen>
-      {params.searchText === undefined ? (
-        <TabHeader
-          title={t('common.tabs.Bets')}
-          trailing={
-            <IconButton
-              icon={IconSearch}
-              label={t('bets.search.open')}
-              onPress={() => updateParams({ searchText: '' })}
-            />
-          }
-        />
+      <BetsHeader />
+      {calendar && searchText === undefined ? (
+        <>
+          <ActiveFilterChips />
+          <BetCalendar key={resetCount} position={calendar} />
+        </>
       ) : (
-        <TabHeader
-          title={
-            <SearchField
-              onSearch={(searchText) => updateParams({ searchText })}
-              onClose={() => updateParams({ searchText: undefined })}
-            />
-          }
-        />
+        <>
+          <ActiveFilterChips>
+            <PeriodSelector icon={IconCalendar} />
+            <BetTypeChip />
+          </ActiveFilterChips>
+          <FilteredBetList
+            key={resetCount}
+            filter={searchText ? { ...filter, searchText } : filter}
+            emptyState={<EmptyBetList />}
+          />
+        </>
       )}
-      <BetFilterBar />
-      <BetList />
     </Screen>
   );
 }

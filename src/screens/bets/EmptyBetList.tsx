@@ -6,36 +6,43 @@ import { NoBetsState } from '@/components/NoBetsState';
 import { QueryContent } from '@/components/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ALL_TIME } from '@/domain/period';
+import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
+import { useBetListState } from '@/hooks/bets/useBetListState';
 import { useHasBets } from '@/hooks/bets/useBetQueries';
+import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 
-import { useBetListFilter } from './useBetListFilter';
-
-/** States why the list is empty: the account, the period or the other filters. */
+/** States why the Bets tab is empty: the account, the period or the other filters. */
 export function EmptyBetList() {
   const { t } = useTranslation();
   const hasBetsQuery = useHasBets();
-  const { isNarrowed, updateParams } = useBetListFilter();
+  const { dateRange, setPeriod } = usePeriod();
+  const { hasCriteria } = useSharedFilter();
+  const { searchText } = useBetListState();
+  const { showAllBets } = useBetListNavigation();
 
   function renderState(hasBets: boolean) {
     if (!hasBets) {
       return <NoBetsState />;
     }
-    if (!isNarrowed) {
+    if (!hasCriteria && !searchText) {
       return <EmptyPeriodState />;
     }
     return (
       <EmptyState
         icon={IconSearchOff}
         title={t('bets.noMatch.title')}
-        message={t('bets.noMatch.message')}
+        message={t(searchText ? 'bets.noMatch.searchMessage' : 'bets.noMatch.filterMessage')}
       >
-        <Button
-          variant="secondary"
-          label={t('bets.noMatch.clearFilters')}
-          onPress={() =>
-            updateParams({ scope: undefined, betType: undefined, searchText: undefined })
-          }
-        />
+        <Button variant="secondary" label={t('filter.clear')} onPress={showAllBets} />
+        {dateRange && (
+          <Button
+            variant="secondary"
+            label={t('bets.emptyPeriod.showAllTime')}
+            onPress={() => setPeriod(ALL_TIME)}
+          />
+        )}
       </EmptyState>
     );
   }

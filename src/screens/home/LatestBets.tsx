@@ -11,7 +11,7 @@ import type { Bet } from '@/domain/bet';
 import { getShortDateStyle } from '@/domain/dateFormat';
 import type { BetTotals } from '@/domain/totals';
 import { useToday } from '@/hooks/app/useToday';
-import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
 
 import { TodayProfit } from './TodayProfit';
 
@@ -22,7 +22,7 @@ interface LatestBetsProps {
 
 export function LatestBets({ bets, todayTotals }: LatestBetsProps) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { showAllBets } = useBetListNavigation();
   const today = useToday();
 
   if (bets.length === 0) {
@@ -36,10 +36,7 @@ export function LatestBets({ bets, todayTotals }: LatestBetsProps) {
           {t('home.latestBets')}
         </AppText>
         {todayTotals.betCount > 0 && <TodayProfit totals={todayTotals} />}
-        <TextButton
-          label={t('home.seeAll')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Bets', params: {} })}
-        />
+        <TextButton label={t('home.seeAll')} onPress={showAllBets} />
       </View>
       <ListCard>
         {bets.map((bet) => (

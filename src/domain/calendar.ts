@@ -1,0 +1,46 @@
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+
+import { type IsoDate, shiftDate, toIsoDate, toLocalDate } from './dates';
+import type { Language } from './language';
+import { formatProfit, MINUS_SIGN } from './numberFormat';
+import { getMonthRange } from './period';
+
+const WEEK_DAY_COUNT = 7;
+
+/** In descending order of size. */
+const AMOUNT_UNITS = {
+  en: [
+    { size: 1e9, suffix: 'B' },
+    { size: 1e6, suffix: 'M' },
+    { size: 1e3, suffix: 'k' },
+  ],
+  ja: [
+    { size: 1e8, suffix: '億' },
+    { size: 1e4, suffix: '万' },
+  ],
+};
+
+/**
+ * Returns the whole weeks that cover the month of monthDate. They start on Monday, which keeps the
+ * two days of a race weekend together.
+ */
+export function listMonthWeeks(monthDate: IsoDate): IsoDate[][] {
+  const { startDate, endDate } = getMonthRange(monthDate);
+  const interval = { start: toLocalDate(startDate), end: toLocalDate(endDate) };
+  return eachWeekOfInterval(interval, { weekStartsOn: 1 }).map((monday) =>
+    Array.from({ length: WEEK_DAY_COUNT }, (_, index) => shiftDate(toIsoDate(monday), index)),
+  );
+}
+
+/** Formats profitYen to fit a day of the calendar: `−900`, `+12.3k`, `+123k`, `+1.2万`. */
+export function formatCompactProfit(profitYen: number, language: Language): string {
+  // Rounding comes first, so that 999,990 becomes 1M and not 1000k.
+  const amountYen = Number(Math.abs(profitYen).toPrecision(3));
+  const unit = AMOUNT_UNITS[language].find(({ size }) => amountYen >= size);
+  if (!unit) {
+    return formatProfit(profitYen);
+  }
+  const unitCount = Math.abs(profitYen) / unit.size;
+  const digits = Number(unitCount.toFixed(unitCount < 100 ? 1 : 0));
+  return `${profitYen > 0 ? '+' : MINUS_SIGN}${digits}${unit.suffix}`;
+}
