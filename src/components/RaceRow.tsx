@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
-import type { RaceWithBetCount } from '@/database/raceQueries';
+import type { RaceWithBetCount } from '@/domain/raceDay';
 import { parseRaceNumber } from '@/domain/raceIdentity';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useRaceConditions } from '@/hooks/races/useRaceConditions';
@@ -17,6 +17,7 @@ interface RaceRowProps {
   onPress: () => void;
 }
 
+/** A race under the heading or the field that names its course. */
 export function RaceRow({ race, isSelected = false, onPress }: RaceRowProps) {
   const { t } = useTranslation();
   const name = race.name[useLanguage()];
@@ -31,7 +32,7 @@ export function RaceRow({ race, isSelected = false, onPress }: RaceRowProps) {
   return (
     <ListRow
       title={name}
-      subtitle={subtitle}
+      subtitle={subtitle || undefined}
       accessibilityLabel={[name, race.grade, subtitle].filter(Boolean).join(', ')}
       leading={<RaceBadge race={race} />}
       trailing={isSelected ? <IconCheck size={20} color={colors.accent} /> : undefined}

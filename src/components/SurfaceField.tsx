@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGrid } from '@/components/ui/ChipGrid';
 import { Field, type FieldProps } from '@/components/ui/Field';
-import { type Surface, SURFACES } from '@/domain/race';
+import type { Surface } from '@/domain/race';
 
 interface SurfaceFieldProps extends Pick<FieldProps, 'ref'> {
+  surfaces: readonly Surface[];
   surface: Surface | null;
   onChange: (surface: Surface) => void;
-  isInvalid?: boolean;
+  isInvalid: boolean;
 }
 
-export function SurfaceField({ surface, onChange, isInvalid = false, ref }: SurfaceFieldProps) {
+export function SurfaceField({ surfaces, surface, onChange, isInvalid, ref }: SurfaceFieldProps) {
   const { t } = useTranslation();
   const label = t('entry.raceForm.surface');
 
@@ -22,11 +23,11 @@ export function SurfaceField({ surface, onChange, isInvalid = false, ref }: Surf
     >
       <ChipGrid
         label={label}
-        values={SURFACES}
+        values={surfaces}
         selectedValue={surface}
         getLabel={(value) => t(`common.surfaces.${value}`)}
         onSelect={onChange}
-        maxColumnCount={SURFACES.length}
+        maxColumnCount={surfaces.length}
       />
     </Field>
   );

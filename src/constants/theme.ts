@@ -35,6 +35,15 @@ export const colors = {
   inverseText: '#161638',
 } as const;
 
+export const gradeColors = {
+  G1: colors.grade1,
+  G2: colors.grade2,
+  G3: colors.grade3,
+  Jpn1: colors.grade1,
+  Jpn2: colors.grade2,
+  Jpn3: colors.grade3,
+} as const;
+
 export const gradients = {
   screen: {
     colors: ['#161638', '#1F1B42', '#4B3652', '#834437'],

@@ -1,10 +1,10 @@
 import { groupBy } from '@/domain/groupBy';
 import type { Race } from '@/domain/race';
-import { findSameRace } from '@/domain/raceIdentity';
 
+import { reconcileCustomRaces } from './customRaceReconciliation';
 import type { SqlConnection } from './database';
 import { selectRaces } from './raceRows';
-import { mergeCustomRace, upsertRaces } from './raceWrites';
+import { upsertRaces } from './raceWrites';
 
 interface MasterData {
   version: string;
@@ -22,37 +22,36 @@ export async function isMasterDataOlderThan(
   return rows.length === 0;
 }
 
-async function mergeIntoMasterRaces(
-  connection: SqlConnection,
-  masterRaces: readonly Race[],
-): Promise<void> {
-  const customRaces = await selectRaces(
-    connection,
-    `source = 'custom'
-     AND (date, course_id) IN (SELECT date, course_id FROM races WHERE source = 'master')`,
-    [],
-  );
-  const masterRacesByDate = groupBy(masterRaces, (race) => race.date);
-  for (const customRace of customRaces) {
-    const masterRace = findSameRace(customRace, masterRacesByDate.get(customRace.date) ?? []);
-    if (masterRace) {
-      await mergeCustomRace(connection, customRace.id, masterRace.id);
-    }
-  }
+/** Exports from before the update hold the stored date, so a changed date keeps it as scheduled. */
+function keepScheduledDate(race: Race, storedRace: Race | undefined): Race {
+  const scheduledDate = race.scheduledDate ?? storedRace?.scheduledDate ?? storedRace?.date ?? null;
+  return { ...race, scheduledDate: scheduledDate === race.date ? null : scheduledDate };
 }
 
-/** Gives each unnumbered race its stored number, which the user confirmed in an import. */
-async function addConfirmedNumbers(
-  connection: SqlConnection,
-  races: readonly Race[],
-): Promise<Race[]> {
+/** A confirmed number stays with its race, and no other race of the meeting receives it. */
+function keepConfirmedNumber(race: Race, confirmedRaces: readonly Race[]): Race {
+  const confirmedRace = confirmedRaces.find(({ id }) => id === race.id);
+  if (confirmedRace) {
+    return { ...race, raceNumber: confirmedRace.raceNumber, isNumberConfirmed: true };
+  }
+  const isNumberTaken = confirmedRaces.some(
+    ({ courseId, raceNumber }) => courseId === race.courseId && raceNumber === race.raceNumber,
+  );
+  return isNumberTaken ? { ...race, raceNumber: null } : race;
+}
+
+/** Returns the bundled races with the values that only this database knows. */
+async function addStoredValues(connection: SqlConnection, races: readonly Race[]): Promise<Race[]> {
   const storedRaces = await selectRaces(connection, "source = 'master'", []);
   const storedRacesById = new Map(storedRaces.map((race) => [race.id, race]));
-  return races.map((race) => {
-    const storedRace = storedRacesById.get(race.id);
-    const isSameMeeting = storedRace?.date === race.date && storedRace.courseId === race.courseId;
-    return isSameMeeting ? { ...race, raceNumber: race.raceNumber ?? storedRace.raceNumber } : race;
-  });
+  const datesById = new Map(races.map(({ id, date }) => [id, date]));
+  const confirmedRacesByDate = groupBy(
+    storedRaces.filter((race) => race.isNumberConfirmed),
+    (race) => datesById.get(race.id),
+  );
+  return races
+    .map((race) => keepScheduledDate(race, storedRacesById.get(race.id)))
+    .map((race) => keepConfirmedNumber(race, confirmedRacesByDate.get(race.date) ?? []));
 }
 
 /** Does the work of the foreign key's cascade, which is off during a launch. */
@@ -64,18 +63,18 @@ async function copyRaceDatesToBets(connection: SqlConnection): Promise<void> {
 }
 
 /**
- * Inserts and updates master races, and removes none. A custom race that now equals a master race
- * is merged into it. Call it in a transaction.
+ * Inserts and updates master races, and removes none. Custom races are then completed from their
+ * cards and merged where they equal another race. Call it in a transaction.
  */
 export async function seedMasterData(
   connection: SqlConnection,
   { version, races }: MasterData,
   timeMs: number,
 ): Promise<void> {
-  const numberedRaces = await addConfirmedNumbers(connection, races);
-  await upsertRaces(connection, numberedRaces);
+  const masterRaces = await addStoredValues(connection, races);
+  await upsertRaces(connection, masterRaces);
   await copyRaceDatesToBets(connection);
-  await mergeIntoMasterRaces(connection, numberedRaces);
+  await reconcileCustomRaces(connection, masterRaces);
   await connection.runAsync(
     'INSERT OR REPLACE INTO master_meta (id, version, updated_at) VALUES (1, ?, ?)',
     [version, timeMs],

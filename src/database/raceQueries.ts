@@ -1,6 +1,14 @@
 import type { BetFilter } from '@/domain/bet';
-import type { DateRange, IsoDate } from '@/domain/dates';
+import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
+import {
+  createRaceDay,
+  hasNumberedRaces,
+  listActiveCourseIds,
+  listEarlierWeekdays,
+  type RaceDay,
+  type RaceWithBetCount,
+} from '@/domain/raceDay';
 
 import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
@@ -13,10 +21,6 @@ import {
   toRace,
 } from './raceRows';
 import { selectRows } from './selectRows';
-
-export interface RaceWithBetCount extends Race {
-  betCount: number;
-}
 
 interface RaceRowWithBetCount extends RaceRow {
   betCount: number;
@@ -54,17 +58,45 @@ export async function listRacesOnDate(
   return rows.map(toRaceWithBetCount);
 }
 
-/** Returns the number of master and custom races on each date of dateRange that has any. */
-export async function countRacesByDate(
+async function listCourseIdsWithBets(
   database: Database,
-  { startDate, endDate }: DateRange,
-): Promise<Record<IsoDate, number>> {
-  const rows = await selectRows<{ date: IsoDate; raceCount: number }>(
+  dates: readonly IsoDate[],
+): Promise<string[]> {
+  const rows = await selectRows<{ courseId: string }>(
     database,
-    'SELECT date, count(*) AS raceCount FROM races WHERE date BETWEEN ? AND ? GROUP BY date',
-    [startDate, endDate],
+    `SELECT course_id AS courseId FROM races
+     WHERE date IN (SELECT value FROM json_each(?)) AND EXISTS (
+       SELECT 1 FROM bets WHERE ${RACE_JOIN_CONDITION_SQL} AND bets.deleted_at IS NULL
+     )
+     GROUP BY course_id ORDER BY max(date) DESC, course_id`,
+    [JSON.stringify(dates)],
   );
-  return Object.fromEntries(rows.map(({ date, raceCount }) => [date, raceCount]));
+  return rows.map((row) => row.courseId);
+}
+
+export async function getRaceDay(database: Database, date: IsoDate): Promise<RaceDay> {
+  const races = await listRacesOnDate(database, date);
+  const weekdayCourseIds = await listCourseIdsWithBets(database, listEarlierWeekdays(date));
+  return createRaceDay(date, races, weekdayCourseIds);
+}
+
+/** Returns, for each of dates, the number of courses with a JRA meeting or a stored race. */
+export async function countMeetingsByDate(
+  database: Database,
+  dates: readonly IsoDate[],
+): Promise<Record<IsoDate, number>> {
+  const rows = await selectRows<{ date: IsoDate; courseId: string }>(
+    database,
+    `SELECT DISTINCT date, course_id AS courseId FROM races
+     WHERE date IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(dates)],
+  );
+  return Object.fromEntries(
+    dates.map((date) => {
+      const rowsOnDate = rows.filter((row) => row.date === date);
+      return [date, listActiveCourseIds(date, rowsOnDate).filter(hasNumberedRaces).length];
+    }),
+  );
 }
 
 export async function findLatestRaceDate(
@@ -111,4 +143,20 @@ export async function listRacesWithoutDistance(
     [...condition.params, limit, offset],
   );
   return rows.map(toRaceWithBetCount);
+}
+
+/** Counts the races that listRacesWithoutDistance lists. */
+export async function countRacesWithoutDistance(
+  database: Database,
+  filter: BetFilter,
+): Promise<number> {
+  const condition = buildCountedBetsSql(filter);
+  const [row] = await selectRows<{ raceCount: number }>(
+    database,
+    `SELECT count(*) AS raceCount FROM races
+     WHERE ${MISSING_DISTANCE_SQL}
+       AND EXISTS (SELECT 1 FROM bets WHERE ${RACE_JOIN_CONDITION_SQL} AND ${condition.sql})`,
+    condition.params,
+  );
+  return row?.raceCount ?? 0;
 }

@@ -49,17 +49,26 @@ export function upsertRaces(connection: SqlConnection, races: readonly Race[]): 
   });
 }
 
-/** Moves every bet of customRaceId, deleted ones included, to targetRaceId, and removes the race. */
-export async function mergeCustomRace(
+/** Moves every bet of sourceRaceId, deleted ones included, to targetRaceId. */
+export async function moveBets(
   connection: SqlConnection,
-  customRaceId: string,
+  sourceRaceId: string,
   targetRaceId: string,
 ): Promise<void> {
   await connection.runAsync(
     `UPDATE bets SET (race_date, race_key) = (SELECT date, race_key FROM races WHERE id = ?)
      WHERE (race_date, race_key) = (SELECT date, race_key FROM races WHERE id = ?)`,
-    [targetRaceId, customRaceId],
+    [targetRaceId, sourceRaceId],
   );
+}
+
+/** Moves the bets of customRaceId to targetRaceId, and removes the custom race. */
+export async function mergeCustomRace(
+  connection: SqlConnection,
+  customRaceId: string,
+  targetRaceId: string,
+): Promise<void> {
+  await moveBets(connection, customRaceId, targetRaceId);
   await connection.runAsync('DELETE FROM races WHERE id = ?', [customRaceId]);
 }
 
@@ -100,8 +109,8 @@ export function addCustomRace(database: Database, details: RaceDetails): Promise
 }
 
 /**
- * Replaces the details of a custom race, and returns the race that holds its bets afterwards:
- * another race when the new details describe that one.
+ * Replaces the details of a custom race, which need not be stored yet. Returns the race that holds
+ * its bets afterwards: another race when the new details describe that one.
  */
 export function updateCustomRace(
   database: Database,
@@ -110,9 +119,19 @@ export function updateCustomRace(
 ): Promise<Race> {
   return database.runTransaction(async (connection) => {
     const [race] = await selectRaces(connection, 'id = ?', [raceId]);
-    if (race?.source !== 'custom') {
-      throw new Error(`No custom race has raceId "${raceId}"`);
+    if (race?.source === 'master') {
+      throw new Error(`raceId "${raceId}" is a master race: expected a custom race`);
     }
     return saveCustomRace(connection, raceId, details);
+  });
+}
+
+/** Stores the surface and distanceM of a custom race. It merges nothing, so it can be undone. */
+export function setRaceConditions(database: Database, race: Race): Promise<Race> {
+  return database.runTransaction(async (connection) => {
+    const storedRace = await storeRace(connection, race);
+    const updatedRace = { ...storedRace, surface: race.surface, distanceM: race.distanceM };
+    await upsertRaces(connection, [updatedRace]);
+    return updatedRace;
   });
 }

@@ -1,29 +1,27 @@
-import type { Race } from './race';
-
 /** Three course ids, most likely first. */
 export type CourseSuggestions = [string, string, string];
 
 const DEFAULT_COURSE_IDS: CourseSuggestions = ['tokyo', 'hanshin', 'oi'];
 
-interface CourseEvidence {
-  racesOnDate: readonly Pick<Race, 'courseId'>[];
+interface CourseCandidates {
+  /** The courses that the race step lists for the date. */
+  listedCourseIds: readonly string[];
   /** A meeting spans consecutive days, so these courses probably race on the date too. */
-  racesOnAdjacentDates: readonly Pick<Race, 'courseId'>[];
-  /** Latest first. */
+  adjacentCourseIds: readonly string[];
+  /** The courses of the latest bets, latest first. */
   recentCourseIds: readonly string[];
 }
 
 /** Returns the courses at which an unlisted race most likely took place. */
 export function suggestCourseIds({
-  racesOnDate,
-  racesOnAdjacentDates,
+  listedCourseIds,
+  adjacentCourseIds,
   recentCourseIds,
-}: CourseEvidence): CourseSuggestions {
-  const activeCourseIds = racesOnDate.map((race) => race.courseId);
+}: CourseCandidates): CourseSuggestions {
   const rankedCourseIds = new Set([
-    ...recentCourseIds.filter((courseId) => activeCourseIds.includes(courseId)),
-    ...activeCourseIds,
-    ...racesOnAdjacentDates.map((race) => race.courseId),
+    ...recentCourseIds.filter((courseId) => listedCourseIds.includes(courseId)),
+    ...listedCourseIds,
+    ...adjacentCourseIds,
     ...recentCourseIds,
     ...DEFAULT_COURSE_IDS,
   ]);

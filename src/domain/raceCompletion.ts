@@ -1,7 +1,7 @@
 import type { NameSource, RaceDetails } from './race';
 import { findCardRace } from './raceCards';
 import { parseRaceClass } from './raceClassNames';
-import { resolveRaceNumber } from './raceIdentity';
+import { createRaceReference, resolveRaceNumber } from './raceIdentity';
 
 const NAME_PRIORITIES: Record<NameSource, number> = { generated: 0, card: 1, user: 2, master: 3 };
 
@@ -46,4 +46,13 @@ export function completeFromRaceCard<Details extends RaceDetails>(details: Detai
   return race.name.ja === cardRace.name.ja
     ? { ...completedRace, name: cardRace.name, nameSource: cardRace.nameSource }
     : completedRace;
+}
+
+/** Returns the race of a number with the details of its card. A null raceNumber is the whole day. */
+export function createNumberedRace({
+  date,
+  courseId,
+  raceNumber,
+}: Pick<RaceDetails, 'date' | 'courseId' | 'raceNumber'>): RaceDetails {
+  return completeFromRaceCard(createRaceReference({ date, courseId, raceNumber, typedName: '' }));
 }

@@ -18,6 +18,7 @@ interface CustomRaceNameInput {
 }
 
 export const MAX_RACE_NUMBER = 12;
+export const RACE_NUMBERS = Array.from({ length: MAX_RACE_NUMBER }, (_, index) => index + 1);
 
 const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
 
@@ -176,7 +177,8 @@ function findByTypedName<Candidate extends RaceReference>(
   }
   const isExactMatch = ({ raceNumber, surface, distanceM }: Candidate) =>
     raceNumber === null && surface === reference.surface && distanceM === reference.distanceM;
-  return matches.length === 1 ? matches[0] : matches.find(isExactMatch);
+  // A whole day with a distance comes from a file, and stands for only some of the day's bets.
+  return matches.length === 1 && !isWholeDay(reference) ? matches[0] : matches.find(isExactMatch);
 }
 
 /**

@@ -23,10 +23,10 @@ export type TabParams = {
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** With currentRace, the screen changes the race of the open bet form. */
-  ChooseRace: { currentRace: Race } | undefined;
+  /** With currentRace, the screen changes the race of the open bet form. It opens on date. */
+  ChooseRace: { currentRace?: Race; date?: IsoDate } | undefined;
   /** With race, the screen corrects that custom race. Otherwise it adds one on date. */
-  RaceForm: { date: IsoDate; race?: Race };
+  RaceForm: { date: IsoDate; courseId?: string; race?: Race };
   /** With bet, the screen edits it. Otherwise it adds one. */
   BetForm: { race: Race; bet?: Bet };
   DrillDown: BetScope;

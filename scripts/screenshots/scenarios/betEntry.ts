@@ -8,11 +8,6 @@ function openRaceStep({ app, t }: ScenarioContext): Promise<void> {
   return app.tapControl(t('common.tabs.newBet'));
 }
 
-async function openRaceForm(context: ScenarioContext): Promise<void> {
-  await openRaceStep(context);
-  await context.app.tapControl(new RegExp(`^${context.t('entry.raceForm.addTitle')}`));
-}
-
 async function fillBetForm(
   context: ScenarioContext,
   stake = '1000',
@@ -42,57 +37,8 @@ function createScenarioGroup(
     });
 }
 
-const defineRaceStep = createScenarioGroup(openRaceStep);
-const defineRaceForm = createScenarioGroup(openRaceForm);
 const defineBetForm = createScenarioGroup(fillBetForm);
 const defineEditForm = createScenarioGroup(openLatestBet);
-
-defineRaceStep(
-  'race-step-default',
-  { bets: [{ race: '2026-hopeful-stakes' }, { race: { date: '2026-12-26', raceNumber: 7 } }] },
-  async ({ app }) => {
-    await app.tapControl(/26/, 'radio');
-    await app.waitForText('7R');
-  },
-);
-
-defineRaceStep('race-step-no-races', { bets: [], now: '2026-12-28T12:00:00+09:00' }, ({ app, t }) =>
-  app.waitForText(t('entry.chooseRace.noRaces.title')),
-);
-
-defineRaceStep(
-  'race-step-out-of-range',
-  { bets: [], now: '2028-01-05T12:00:00+09:00' },
-  ({ app, t }) => app.waitForText(t('entry.chooseRace.outOfRange.title')),
-);
-
-defineRaceStep('race-step-date-picker', { bets: [] }, async ({ app, page, t }) => {
-  await app.tapControl(new RegExp(`^${t('entry.chooseRace.date')}:`));
-  await page.getByRole('dialog').waitFor();
-});
-
-defineRaceForm('race-form-default', { bets: [], ...HOPEFUL_STAKES_DAY }, async ({ app, t }) => {
-  await app.tapControl(/^(Nakayama|中山)$/, 'radio');
-  await app.tapControl('9R', 'radio');
-  await app.tapControl(t('common.surfaces.turf'), 'radio');
-  await app.tapControl('1,600', 'radio');
-  await app.waitForText(t('common.distanceCategories.short'));
-});
-
-defineRaceForm('race-form-errors', { bets: [] }, async ({ app, t }) => {
-  await app.tapControl(t('common.actions.continue'));
-  await app.waitForText(t('entry.errors.nameRequired'));
-});
-
-defineRaceForm('race-form-already-listed', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
-  await app.tapControl('11R', 'radio');
-  await app.waitForText(t('entry.raceForm.alreadyListed'));
-});
-
-defineRaceForm('race-form-all-courses', { bets: [] }, async ({ app, t }) => {
-  await app.tapControl(t('entry.raceForm.allCourses'));
-  await app.waitForText(t('entry.raceForm.organisers.central'));
-});
 
 defineBetForm('bet-form-default', HOPEFUL_STAKES_DAY, ({ app }) => app.waitForText('250.0%'));
 

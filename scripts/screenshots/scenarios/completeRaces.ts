@@ -17,9 +17,8 @@ function defineCompleteRacesScenario(
   );
 }
 
-async function completeRace({ app, t }: ScenarioContext): Promise<void> {
-  await app.tapControl(t('common.surfaces.dirt'), 'radio');
-  await app.tapControl('1,200', 'radio');
+function completeRace({ app }: ScenarioContext): Promise<void> {
+  return app.tapControl(/^(Dirt 1,200|ダ1200)$/);
 }
 
 function waitForLastRace({ app, t }: ScenarioContext): Promise<void> {

@@ -33,9 +33,23 @@ SELECT race_key, id, source, date, course_id, race_number, surface, distance_m, 
   CASE WHEN source = 'master' THEN 'master' WHEN name_en = name_ja THEN 'user' ELSE 'generated' END
 FROM races;
 
+-- Master data 2027.01, the only one of version 1, has no number for these. The user confirmed it.
+UPDATE new_races SET is_number_confirmed = 1
+WHERE source = 'master' AND race_number IS NOT NULL AND (
+  date > '2027-01-04'
+  OR id IN (
+    '2011-keisei-hai', '2011-falcon-stakes', '2011-hanshin-daishoten',
+    '2018-empress-hai', '2018-hokkaido-sprint-cup', '2018-cluster-cup'
+  )
+  OR date < '2010' AND id <> '2009-kobe-shimbun-hai'
+    AND NOT (grade = 'G1' AND date BETWEEN '2006-02-19' AND '2006-06-25')
+);
+
 DROP TABLE races;
 ALTER TABLE new_races RENAME TO races;
 CREATE UNIQUE INDEX races_by_date ON races (date, race_key);
+-- Lets the totals by course and distance read the races in the order of their groups.
+CREATE INDEX races_by_conditions ON races (course_id, surface, distance_m, date);
 `;
 
 /** Schema version 3: jump races, classes, name sources, confirmed numbers and postponements. */

@@ -1,9 +1,5 @@
-import { countRacesWithoutDistance } from '@/database/analysisQueries';
-import { listRacesWithoutDistance } from '@/database/raceQueries';
-import { updateCustomRace } from '@/database/raceWrites';
-import type { Race } from '@/domain/race';
+import { countRacesWithoutDistance, listRacesWithoutDistance } from '@/database/raceQueries';
 import { usePeriod } from '@/hooks/bets/usePeriod';
-import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 /** Counts the period's races that have no distance, and reads the one after skippedCount of them. */
@@ -17,8 +13,4 @@ export function useNextIncompleteRace(skippedCount: number) {
     });
     return { race, raceCount: await countRacesWithoutDistance(database, filter) };
   });
-}
-
-export function useUpdateRace() {
-  return useDatabaseMutation((database, race: Race) => updateCustomRace(database, race.id, race));
 }

@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Race } from '@/domain/race';
+import type { RaceConditions } from '@/domain/commonDistances';
+import { formatInteger } from '@/domain/numberFormat';
+import type { RaceDetails } from '@/domain/race';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
-/** Returns the surface and distance of race as text, such as `Turf 2,500 m`. */
-export function useRaceConditions({ surface, distanceM }: Race): string {
+/** Returns the surface and distance of race, such as `Turf 2,500 m`, or false with neither. */
+export function useRaceConditions({ surface, distanceM }: RaceDetails): string | false {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const text = t('entry.race.conditions', {
+    surface: surface === null ? '' : t(`common.surfaces.${surface}`),
+    distance: distanceM === null ? '' : formatDistance(distanceM),
+  }).trim();
+  return text !== '' && text;
+}
 
-  if (distanceM === null) {
-    return t('entry.race.noDistance');
-  }
-  const distance = formatDistance(distanceM);
-  return surface === null
-    ? distance
-    : t('entry.race.conditions', { surface: t(`common.surfaces.${surface}`), distance });
+/** Returns a function that formats the label of a chip, such as `Dirt 1,800`. */
+export function useConditionsLabel(): (conditions: RaceConditions) => string {
+  const { t } = useTranslation();
+  return ({ surface, distanceM }) =>
+    t(`entry.race.chipConditions.${surface}`, { distanceM, distance: formatInteger(distanceM) });
 }

@@ -1,30 +1,45 @@
 import { useQuery } from '@tanstack/react-query';
 
+import type { Database } from '@/database/database';
 import {
-  countRacesByDate,
+  countMeetingsByDate,
   findLatestRaceDate,
+  getRaceDay,
   listRacesOnDate,
   listRecentCourseIds,
 } from '@/database/raceQueries';
-import { addCustomRace, updateCustomRace } from '@/database/raceWrites';
 import { suggestCourseIds } from '@/domain/courseSuggestions';
-import { type DateRange, type IsoDate, shiftDate } from '@/domain/dates';
-import type { RaceDetails } from '@/domain/race';
+import { type IsoDate, shiftDate } from '@/domain/dates';
+import { findPreviousMeetingDate, listActiveCourseIds } from '@/domain/raceDay';
 import { useDatabase } from '@/hooks/database/useDatabase';
-import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 export function useRaceDay(date: IsoDate) {
-  return useDatabaseQuery(['raceDay', date], async (database) => ({
-    races: await listRacesOnDate(database, date),
-    latestRaceDate: await findLatestRaceDate(database, date),
-  }));
+  return useDatabaseQuery(['raceDay', date], (database) => getRaceDay(database, date));
 }
 
-export function useRaceCounts(dateRange: DateRange) {
-  return useDatabaseQuery(['raceCounts', dateRange], (database) =>
-    countRacesByDate(database, dateRange),
+/** Reads the latest date before date that has a JRA meeting or a stored race. */
+export function usePreviousRaceDate(date: IsoDate) {
+  return useDatabaseQuery(['previousRaceDate', date], async (database) => {
+    const dates = [await findLatestRaceDate(database, date), findPreviousMeetingDate(date)];
+    return (
+      dates
+        .filter((raceDate) => raceDate !== null)
+        .sort()
+        .at(-1) ?? null
+    );
+  });
+}
+
+/** Reads the number of courses with races on each of dates. */
+export function useMeetingCounts(dates: readonly IsoDate[]) {
+  return useDatabaseQuery(['meetingCounts', dates], (database) =>
+    countMeetingsByDate(database, dates),
   );
+}
+
+async function readActiveCourseIds(database: Database, date: IsoDate): Promise<string[]> {
+  return listActiveCourseIds(date, await listRacesOnDate(database, date));
 }
 
 /** Reads once for each form: a cached result would become its initial course before the refetch. */
@@ -35,23 +50,14 @@ export function useSuggestedCourseIds(date: IsoDate) {
     queryKey: ['suggestedCourseIds', date],
     queryFn: async () =>
       suggestCourseIds({
-        racesOnDate: await listRacesOnDate(database, date),
-        racesOnAdjacentDates: [
-          ...(await listRacesOnDate(database, shiftDate(date, 1))),
-          ...(await listRacesOnDate(database, shiftDate(date, -1))),
+        listedCourseIds: (await getRaceDay(database, date)).courseIds,
+        adjacentCourseIds: [
+          ...(await readActiveCourseIds(database, shiftDate(date, 1))),
+          ...(await readActiveCourseIds(database, shiftDate(date, -1))),
         ],
         recentCourseIds: await listRecentCourseIds(database),
       }),
     staleTime: 'static',
     gcTime: 0,
   });
-}
-
-/** Updates the custom race with raceId, or adds one when raceId is undefined. */
-export function useSaveCustomRace(raceId: string | undefined) {
-  return useDatabaseMutation((database, details: RaceDetails) =>
-    raceId === undefined
-      ? addCustomRace(database, details)
-      : updateCustomRace(database, raceId, details),
-  );
 }

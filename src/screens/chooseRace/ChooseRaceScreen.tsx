@@ -1,42 +1,85 @@
-import IconPencilPlus from '@tabler/icons-react-native/IconPencilPlus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { DateField } from '@/components/DateField';
+import { GradedRaceQuestion } from '@/components/GradedRaceQuestion';
 import { QueryContent } from '@/components/QueryContent';
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
+import { hasNumberedRaces, type RaceDay } from '@/domain/raceDay';
 import { useToday } from '@/hooks/app/useToday';
 import { useEntryDate } from '@/hooks/bets/useEntryDate';
-import { useRaceDay } from '@/hooks/races/useRaces';
+import { useRaceChoice } from '@/hooks/races/useRaceChoice';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { DayStrip } from './DayStrip';
+import { ChooseRaceActions } from './ChooseRaceActions';
+import { CourseSection } from './CourseSection';
+import { DateSelector } from './DateSelector';
 import { NoRacesCard } from './NoRacesCard';
-import { RacesByCourse } from './RacesByCourse';
+
+const SKELETON_CARDS = [
+  { shape: 'rows', height: 174 },
+  { shape: 'rows', height: 174 },
+] as const;
 
 export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseRace'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const currentRace = route.params?.currentRace;
+  const { currentRace, date: initialDate } = route.params ?? {};
   const { getEntryDate } = useEntryDate();
-  const [selectedDate, setSelectedDate] = useState(() => currentRace?.date ?? getEntryDate());
+  const [selectedDate, setSelectedDate] = useState(
+    () => currentRace?.date ?? initialDate ?? getEntryDate(),
+  );
   // With no selection, the date advances with today.
   const date = selectedDate ?? today;
-  const raceDayQuery = useRaceDay(date);
+  const [addedCourseIds, setAddedCourseIds] = useState<string[]>([]);
+  const { raceDayQuery, chooseRace, question } = useRaceChoice(date, selectRace);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   function selectRace(race: Race) {
     // Returns to the bet form when one is open, and opens one otherwise.
     navigation.navigate('BetForm', { race }, { pop: true, merge: true });
+  }
+
+  function selectDate(newDate: IsoDate | undefined) {
+    setSelectedDate(newDate);
+    setAddedCourseIds([]);
+  }
+
+  function addCourse(courseId: string) {
+    if (hasNumberedRaces(courseId)) {
+      setAddedCourseIds([courseId, ...addedCourseIds]);
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    } else {
+      navigation.navigate('RaceForm', { date, courseId });
+    }
+  }
+
+  function renderRaceDay(raceDay: RaceDay) {
+    // currentRace may not be stored yet, and its course must be listed all the same.
+    const currentCourseIds = currentRace?.date === raceDay.date ? [currentRace.courseId] : [];
+    const courseIds = new Set([
+      ...addedCourseIds,
+      ...raceDay.courseIds,
+      ...currentCourseIds.filter(hasNumberedRaces),
+    ]);
+    if (courseIds.size === 0) {
+      return <NoRacesCard date={raceDay.date} onSelectDate={selectDate} />;
+    }
+    return [...courseIds].map((courseId) => (
+      <CourseSection
+        key={courseId}
+        raceDay={raceDay}
+        courseId={courseId}
+        currentRace={currentRace}
+        onSelectRace={selectRace}
+        onSelectNumber={(raceNumber) => chooseRace(courseId, raceNumber)}
+      />
+    ));
   }
 
   return (
@@ -50,57 +93,24 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
         }
       />
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
-        style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <DateField
-          label={t('entry.chooseRace.date')}
-          date={date}
-          onChange={setSelectedDate}
-          trailing={
-            date !== today && (
-              <Chip
-                label={t('entry.chooseRace.today')}
-                onPress={() => setSelectedDate(undefined)}
-                style={styles.todayChip}
-              />
-            )
-          }
-        />
-        <DayStrip selectedDate={date} onSelect={setSelectedDate} />
-        <QueryContent query={raceDayQuery} skeletonCards={[{ shape: 'rows', height: 140 }]}>
-          {({ races, latestRaceDate }) =>
-            races.length === 0 ? (
-              <NoRacesCard
-                date={date}
-                latestRaceDate={latestRaceDate}
-                onSelectDate={setSelectedDate}
-              />
-            ) : (
-              <RacesByCourse races={races} selectedRaceId={currentRace?.id} onSelect={selectRace} />
-            )
-          }
+        <DateSelector date={date} onChange={selectDate} />
+        <QueryContent query={raceDayQuery} skeletonCards={SKELETON_CARDS}>
+          {renderRaceDay}
         </QueryContent>
       </ScrollView>
-      <ScreenFooter>
-        <ListCard style={styles.notListedCard}>
-          <ListRow
-            title={t('entry.raceForm.addTitle')}
-            subtitle={t('entry.chooseRace.notListedHint')}
-            leading={<IconBadge icon={IconPencilPlus} color={colors.accent} />}
-            onPress={() => navigation.navigate('RaceForm', { date })}
-          />
-        </ListCard>
-      </ScreenFooter>
+      <ChooseRaceActions
+        onAddCourse={addCourse}
+        onEnterRace={() => navigation.navigate('RaceForm', { date, courseId: addedCourseIds[0] })}
+      />
+      <GradedRaceQuestion question={question} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // The footer follows a short list directly, and stays on screen below a long one.
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  todayChip: { borderRadius: 11 },
-  notListedCard: { borderStyle: 'dashed', borderColor: colors.strongBorder },
 });

@@ -12,13 +12,14 @@ const DOT_SIZE = 5;
 
 interface DayButtonProps {
   date: IsoDate;
-  raceCount: number;
+  meetingCount: number;
+  isFuture: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** A day of the strip, with a dot for each race. */
-export function DayButton({ date, raceCount, isSelected, onPress }: DayButtonProps) {
+/** A day of the strip, with a dot for each course that races. A future day has no fill. */
+export function DayButton({ date, meetingCount, isFuture, isSelected, onPress }: DayButtonProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const textColor = isSelected ? colors.inverseText : undefined;
@@ -27,9 +28,9 @@ export function DayButton({ date, raceCount, isSelected, onPress }: DayButtonPro
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${formatDate(date, 'weekdayMonthDay')}, ${t('common.raceCount', { count: raceCount })}`}
+      label={`${formatDate(date, 'weekdayMonthDay')}, ${t('entry.chooseRace.meetingCount', { count: meetingCount })}`}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selected]}
+      style={[styles.day, isFuture && styles.future, isSelected && styles.selected]}
     >
       <AppText variant="caption" color={textColor}>
         {formatDate(date, 'weekday')}
@@ -38,7 +39,7 @@ export function DayButton({ date, raceCount, isSelected, onPress }: DayButtonPro
         {formatDate(date, 'day')}
       </AppText>
       <View style={styles.dots}>
-        {Array.from({ length: Math.min(raceCount, MAX_DOT_COUNT) }, (_, index) => (
+        {Array.from({ length: Math.min(meetingCount, MAX_DOT_COUNT) }, (_, index) => (
           <View key={index} style={styles.dot} />
         ))}
       </View>
@@ -50,11 +51,14 @@ const styles = StyleSheet.create({
   day: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radii.tile,
     backgroundColor: colors.chip,
   },
+  future: { borderColor: colors.border, backgroundColor: 'transparent' },
   selected: { backgroundColor: colors.selected },
-  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginTop: 3 },
+  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginBottom: 2 },
   dot: { width: DOT_SIZE, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

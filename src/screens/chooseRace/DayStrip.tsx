@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { sizes, spacing } from '@/constants/theme';
-import { type IsoDate, shiftDate } from '@/domain/dates';
+import type { IsoDate } from '@/domain/dates';
 import { listStripDates } from '@/domain/dayStrip';
 import { useToday } from '@/hooks/app/useToday';
-import { useRaceCounts } from '@/hooks/races/useRaces';
+import { useMeetingCounts } from '@/hooks/races/useRaces';
 
 import { DayButton } from './DayButton';
 
@@ -32,11 +32,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps) {
   const dayCount = countFittingDays(useWindowDimensions().width);
   const [centerDate, setCenterDate] = useState(selectedDate);
   const dates = listStripDates(centerDate, today, dayCount);
-  // The days beyond both ends already have their dots when the strip moves.
-  const raceCountsByDate = useRaceCounts({
-    startDate: shiftDate(centerDate, -dayCount),
-    endDate: shiftDate(centerDate, dayCount),
-  }).data;
+  const meetingCountsByDate = useMeetingCounts(dates).data;
 
   if (selectedDate !== centerDate && !dates.slice(1, -1).includes(selectedDate)) {
     setCenterDate(selectedDate);
@@ -53,7 +49,8 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps) {
         <DayButton
           key={date}
           date={date}
-          raceCount={raceCountsByDate?.[date] ?? 0}
+          meetingCount={meetingCountsByDate?.[date] ?? 0}
+          isFuture={date > today}
           isSelected={date === selectedDate}
           onPress={() => selectDate(date)}
         />

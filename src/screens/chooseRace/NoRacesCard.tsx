@@ -9,18 +9,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors, spacing } from '@/constants/theme';
 import { type IsoDate, toLocalDate } from '@/domain/dates';
 import { getCoveredYears } from '@/domain/masterData';
+import { usePreviousRaceDate } from '@/hooks/races/useRaces';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface NoRacesCardProps {
   date: IsoDate;
-  /** The latest date before date that has a race. */
-  latestRaceDate: IsoDate | null;
   onSelectDate: (date: IsoDate) => void;
 }
 
-export function NoRacesCard({ date, latestRaceDate, onSelectDate }: NoRacesCardProps) {
+export function NoRacesCard({ date, onSelectDate }: NoRacesCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const latestRaceDate = usePreviousRaceDate(date).data;
   const { firstYear, lastYear } = getCoveredYears('central');
   const year = toLocalDate(date).getFullYear();
   const reason = year < firstYear || year > lastYear ? 'outOfRange' : 'noRaces';
@@ -32,7 +32,7 @@ export function NoRacesCard({ date, latestRaceDate, onSelectDate }: NoRacesCardP
         subtitle={t(`entry.chooseRace.${reason}.message`, { firstYear, lastYear })}
         leading={<IconBadge icon={IconCalendarOff} color={colors.info} />}
       />
-      {latestRaceDate !== null && (
+      {latestRaceDate && (
         <Button
           size="compact"
           variant="secondary"

@@ -51,7 +51,7 @@ export function CompleteRacesScreen({ navigation }: RootScreenProps<'CompleteRac
           race={race}
           header={header}
           notice={notice}
-          onComplete={(surface, distanceM) => completeRace(race, surface, distanceM)}
+          onComplete={(conditions) => completeRace(race, conditions)}
           onSkip={() => changeSkippedCount(skippedCount + 1)}
         />
       ) : (

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playSaveHaptic } from '@/components/ui/haptics';
-import type { Race, Surface } from '@/domain/race';
-import { useUpdateRace } from '@/hooks/races/useIncompleteRaces';
+import type { RaceConditions } from '@/domain/commonDistances';
+import type { Race } from '@/domain/race';
+import { useSetRaceConditions } from '@/hooks/races/useRaceMutations';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { Toast } from '@/hooks/ui/useToast';
 
@@ -11,7 +12,7 @@ import type { Toast } from '@/hooks/ui/useToast';
 export function useRaceCompletion() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { mutate: updateRace } = useUpdateRace();
+  const { mutate: updateRace } = useSetRaceConditions();
   const [status, setStatus] = useState<Toast | null>(null);
 
   function clearStatus() {
@@ -26,7 +27,7 @@ export function useRaceCompletion() {
     updateRace(race, { onSuccess: clearStatus, onError: showFailure });
   }
 
-  function completeRace(race: Race, surface: Surface, distanceM: number) {
+  function completeRace(race: Race, { surface, distanceM }: RaceConditions) {
     function showSuccess() {
       playSaveHaptic();
       setStatus({

@@ -3,20 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CourseSheet } from '@/components/CourseSheet';
 import { Chip } from '@/components/ui/Chip';
-import { ChipGrid } from '@/components/ui/ChipGrid';
 import { Field } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
-import { getRacecourse, RACECOURSES } from '@/domain/masterData';
-import type { Organiser } from '@/domain/race';
+import { getRacecourse } from '@/domain/masterData';
 import { useLanguage } from '@/hooks/app/useLanguage';
-
-const ORGANISERS = ['central', 'local'] as const;
-
-function listCourseIds(organiser: Organiser): string[] {
-  return RACECOURSES.filter((course) => course.organiser === organiser).map((course) => course.id);
-}
 
 interface CourseFieldProps {
   courseId: string;
@@ -33,22 +25,13 @@ export function CourseField({ courseId, suggestedCourseIds, onChange }: CourseFi
     ? suggestedCourseIds
     : [...suggestedCourseIds.slice(0, -1), courseId];
 
-  function selectCourse(id: string) {
-    onChange(id);
-    setIsSheetOpen(false);
-  }
-
-  function getCourseName(id: string): string {
-    return getRacecourse(id).name[language];
-  }
-
   return (
     <Field label={t('entry.raceForm.course')}>
       <View style={styles.chips}>
         {shortcutIds.map((id) => (
           <Chip
             key={id}
-            label={getCourseName(id)}
+            label={getRacecourse(id).name[language]}
             isSelected={id === courseId}
             onPress={() => onChange(id)}
             style={styles.shortcut}
@@ -62,24 +45,13 @@ export function CourseField({ courseId, suggestedCourseIds, onChange }: CourseFi
           style={styles.shortcut}
         />
       </View>
-      <Sheet
+      <CourseSheet
         isOpen={isSheetOpen}
         title={t('entry.raceForm.allCourses')}
+        selectedCourseId={courseId}
+        onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}
-      >
-        {ORGANISERS.map((organiser) => (
-          <Field key={organiser} label={t(`entry.raceForm.organisers.${organiser}`)}>
-            <ChipGrid
-              label={t(`entry.raceForm.organisers.${organiser}`)}
-              values={listCourseIds(organiser)}
-              selectedValue={courseId}
-              getLabel={getCourseName}
-              onSelect={selectCourse}
-              maxColumnCount={3}
-            />
-          </Field>
-        ))}
-      </Sheet>
+      />
     </Field>
   );
 }

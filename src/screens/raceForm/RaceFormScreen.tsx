@@ -4,6 +4,7 @@ import { LoadFailure } from '@/components/LoadFailure';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { createEmptyRaceInput, toRaceFormInput } from '@/domain/raceForm';
 import { useSuggestedCourseIds } from '@/hooks/races/useRaces';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -16,11 +17,11 @@ const SKELETON_CARDS = [
   { shape: 'text', height: 72 },
 ] as const;
 
-/** Loads the course suggestions, the first of which is the form's initial course. */
+/** Loads the course suggestions, the first of which is the form's default course. */
 export function RaceFormScreen({ navigation, route }: RootScreenProps<'RaceForm'>) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { date, race } = route.params;
+  const { date, courseId, race } = route.params;
   const suggestionsQuery = useSuggestedCourseIds(date);
   const header = (
     <ScreenHeader
@@ -41,7 +42,15 @@ export function RaceFormScreen({ navigation, route }: RootScreenProps<'RaceForm'
       </FormScreen>
     );
   }
+  const defaultValues = race
+    ? toRaceFormInput(race)
+    : createEmptyRaceInput(date, courseId ?? suggestionsQuery.data[0]);
   return (
-    <RaceForm header={header} date={date} race={race} suggestedCourseIds={suggestionsQuery.data} />
+    <RaceForm
+      header={header}
+      defaultValues={defaultValues}
+      race={race}
+      suggestedCourseIds={suggestionsQuery.data}
+    />
   );
 }

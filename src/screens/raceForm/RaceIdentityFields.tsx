@@ -1,21 +1,26 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGrid } from '@/components/ui/ChipGrid';
+import { RaceNumberGrid } from '@/components/RaceNumberGrid';
 import { TextField } from '@/components/ui/TextField';
-import type { RaceFormInput } from '@/domain/formSchemas';
-import { OVERSEAS_COURSE_ID } from '@/domain/race';
-import { createCustomRaceName, MAX_RACE_NUMBER, parseRaceNumber } from '@/domain/raceIdentity';
+import { OVERSEAS_COURSE_ID, type RaceDetails } from '@/domain/race';
+import type { RaceFormInput } from '@/domain/raceForm';
+import { isWholeDay, parseCourseAndNumber, RACE_NUMBERS } from '@/domain/raceIdentity';
 import { MAX_RACE_NAME_LENGTH } from '@/domain/validation';
 import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { CourseField } from './CourseField';
 
-const RACE_NUMBERS = Array.from({ length: MAX_RACE_NUMBER }, (_, index) => index + 1);
 const TRAILING_DIGIT_PATTERN = /[0-9０-９]\s*$/;
 
-/** The course, name and number. Until the user types a name, it is generated from the other two. */
-export function RaceIdentityFields({ suggestedCourseIds }: { suggestedCourseIds: string[] }) {
+interface RaceIdentityFieldsProps {
+  /** The race that the form describes at present. Its name is the placeholder. */
+  details: RaceDetails;
+  suggestedCourseIds: string[];
+}
+
+/** The course, name and number. A name such as `京都10R` selects the other two. */
+export function RaceIdentityFields({ details, suggestedCourseIds }: RaceIdentityFieldsProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { field: courseField } = useController<RaceFormInput, 'courseId'>({ name: 'courseId' });
@@ -24,24 +29,26 @@ export function RaceIdentityFields({ suggestedCourseIds }: { suggestedCourseIds:
     name: 'typedName',
   });
   const { ref: nameRef, value: name, onChange: setName } = nameField;
-  const nameErrorMessage =
-    nameState.error?.message === 'tooLong'
-      ? t('entry.errors.tooLong', { max: MAX_RACE_NAME_LENGTH })
-      : t('entry.errors.nameRequired');
+  const isOverseas = courseField.value === OVERSEAS_COURSE_ID;
 
   function setCourseAndNumber(courseId: string, raceNumber: number | null) {
     courseField.onChange(courseId);
     numberField.onChange(raceNumber);
-    if (name.trim() === '' || parseRaceNumber(name) !== null) {
-      setName(createCustomRaceName({ courseId, raceNumber, typedName: '' }).name[language]);
+  }
+
+  function selectCourseAndNumber(courseId: string, raceNumber: number | null) {
+    setCourseAndNumber(courseId, raceNumber);
+    if (parseCourseAndNumber(name)) {
+      setName('');
     }
   }
 
   function handleNameChange(typedName: string) {
     setName(typedName);
+    const typedIdentity = parseCourseAndNumber(typedName);
     // A trailing digit may still become a name such as 3歳未勝利, so it does not select a number.
-    if (!TRAILING_DIGIT_PATTERN.test(typedName)) {
-      numberField.onChange(parseRaceNumber(typedName) ?? numberField.value);
+    if (typedIdentity && !TRAILING_DIGIT_PATTERN.test(typedName)) {
+      setCourseAndNumber(typedIdentity.courseId ?? courseField.value, typedIdentity.raceNumber);
     }
   }
 
@@ -50,33 +57,30 @@ export function RaceIdentityFields({ suggestedCourseIds }: { suggestedCourseIds:
       <CourseField
         courseId={courseField.value}
         suggestedCourseIds={suggestedCourseIds}
-        onChange={(courseId) => setCourseAndNumber(courseId, numberField.value)}
+        onChange={(courseId) => selectCourseAndNumber(courseId, numberField.value)}
       />
       <TextField
         ref={nameRef}
         label={t('entry.raceForm.name')}
-        hint={
-          courseField.value === OVERSEAS_COURSE_ID ? t('entry.raceForm.overseasHint') : undefined
+        hint={t(isOverseas ? 'entry.raceForm.overseasHint' : 'entry.raceForm.nameHint')}
+        placeholder={
+          isWholeDay(details) ? t('entry.raceForm.namePlaceholder') : details.name[language]
         }
-        placeholder={t('entry.raceForm.namePlaceholder')}
         value={name}
         onChangeText={handleNameChange}
-        errorMessage={nameState.error && nameErrorMessage}
+        errorMessage={nameState.error && t('entry.errors.tooLong', { max: MAX_RACE_NAME_LENGTH })}
         autoCorrect={false}
         enterKeyHint="done"
         shortcuts={
-          <ChipGrid
-            label={t('entry.raceForm.number')}
-            values={RACE_NUMBERS}
-            selectedValue={numberField.value}
-            getLabel={(raceNumber) => `${raceNumber}R`}
+          <RaceNumberGrid
+            raceNumbers={RACE_NUMBERS}
+            selectedNumber={numberField.value}
             onSelect={(raceNumber) =>
-              setCourseAndNumber(
+              selectCourseAndNumber(
                 courseField.value,
                 raceNumber === numberField.value ? null : raceNumber,
               )
             }
-            maxColumnCount={6}
           />
         }
       />

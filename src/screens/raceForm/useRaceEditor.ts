@@ -1,84 +1,85 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { CourseSuggestions } from '@/domain/courseSuggestions';
-import type { IsoDate } from '@/domain/dates';
-import { type RaceFormInput, type RaceFormOutput, raceFormSchema } from '@/domain/formSchemas';
-import type { Language } from '@/domain/language';
-import { formatInteger } from '@/domain/numberFormat';
-import type { Race, RaceDetails } from '@/domain/race';
-import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
-import { useLanguage } from '@/hooks/app/useLanguage';
-import { useRaceDay, useSaveCustomRace } from '@/hooks/races/useRaces';
+import { findPossibleMasterRace } from '@/domain/gradedNumbers';
+import type { Race } from '@/domain/race';
+import { addBetCount } from '@/domain/raceDay';
+import {
+  createRaceEntry,
+  type RaceFormInput,
+  raceFormSchema,
+  readValidFields,
+} from '@/domain/raceForm';
+import type { GradedQuestion } from '@/hooks/races/useRaceChoice';
+import { useSaveRaceEntry } from '@/hooks/races/useRaceMutations';
+import { useRaceDay } from '@/hooks/races/useRaces';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
 
-export interface RaceEditorOptions {
-  date: IsoDate;
-  /** The custom race to correct. Undefined adds a race. */
-  race: Race | undefined;
-  suggestedCourseIds: CourseSuggestions;
-}
-
-function createFormInput(
-  { date, race, suggestedCourseIds }: RaceEditorOptions,
-  language: Language,
-): RaceFormInput {
-  return {
-    date,
-    courseId: race?.courseId ?? suggestedCourseIds[0],
-    raceNumber: race?.raceNumber ?? null,
-    typedName: race?.name[language] ?? '',
-    surface: race?.surface ?? null,
-    distanceM: race?.distanceM ? formatInteger(race.distanceM) : '',
-    grade: race?.grade ?? null,
-  };
-}
-
-function toRaceDetails({ surface, distanceM, grade, ...identity }: RaceFormOutput): RaceDetails {
-  return { ...createRaceReference(identity), surface, distanceM, grade, raceClass: null };
-}
-
-/** The state and actions of the manual race form. */
-export function useRaceEditor(options: RaceEditorOptions) {
+/** The state and actions of the race form. It corrects race, or adds one when race is undefined. */
+export function useRaceEditor(defaultValues: RaceFormInput, race: Race | undefined) {
   const navigation = useRootNavigation();
-  const saveCustomRace = useSaveCustomRace(options.race?.id);
+  const saveRaceEntry = useSaveRaceEntry();
   const { saveStatus, runSave } = useSaveStatus();
-  const form = useForm({
-    resolver: zodResolver(raceFormSchema),
-    defaultValues: createFormInput(options, useLanguage()),
-  });
+  const form = useForm({ resolver: zodResolver(raceFormSchema), defaultValues });
   const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const [gradedQuestion, setGradedQuestion] = useState<GradedQuestion | null>(null);
+  const [mergeTarget, setMergeTarget] = useState<Race | null>(null);
 
-  const [date, courseId, raceNumber, typedName] = useWatch({
-    control: form.control,
-    name: ['date', 'courseId', 'raceNumber', 'typedName'],
-  });
-  const racesOnDate = useRaceDay(date).data?.races ?? [];
-  const sameRace = findSameRace(
-    createRaceReference({ date, courseId, raceNumber, typedName }),
-    racesOnDate.filter((race) => race.id !== options.race?.id),
-  );
-  // A race that lacks its surface or distance still needs those fields.
-  const listedRace = sameRace?.surface && sameRace.distanceM ? sameRace : null;
+  const input = { ...defaultValues, ...useWatch({ control: form.control }) };
+  const races = useRaceDay(input.date).data?.races ?? [];
+  const racesOnInitialDate = useRaceDay(defaultValues.date).data?.races ?? [];
+  const editedRace = race ? addBetCount(race, racesOnInitialDate) : null;
+  const entry = createRaceEntry(readValidFields(input), editedRace, races);
 
-  function saveRace(details: RaceDetails) {
-    return runSave(async () => {
-      const race = await saveCustomRace.mutateAsync(details);
+  function saveEntry() {
+    setMergeTarget(null);
+    void runSave(async () => {
+      const savedRace = await saveRaceEntry.mutateAsync(entry);
       discardGuard.disableGuard();
       // Returns to the bet form when one is open, and replaces this screen with one otherwise.
-      navigation.popTo('BetForm', { race }, { merge: true });
+      navigation.popTo('BetForm', { race: savedRace }, { merge: true });
     });
   }
 
-  function submitForm() {
-    if (listedRace) {
-      void saveRace(listedRace);
+  function saveOrAskToMerge(sameRace: Race | null) {
+    if (sameRace && entry.betCount > 0) {
+      setMergeTarget(sameRace);
     } else {
-      void form.handleSubmit((output) => saveRace(toRaceDetails(output)))();
+      saveEntry();
     }
   }
 
-  return { form, discardGuard, saveStatus, listedRace, submitForm };
+  function submitEntry() {
+    const { raceNumber } = entry.details;
+    const masterRace = findPossibleMasterRace(entry.details, races);
+    if (entry.sameRace || !entry.isNewNumber || !masterRace || raceNumber === null) {
+      saveOrAskToMerge(entry.sameRace);
+      return;
+    }
+    setGradedQuestion({
+      masterRace,
+      raceNumber,
+      onAnswer: (confirmedRace) => {
+        setGradedQuestion(null);
+        saveOrAskToMerge(confirmedRace);
+      },
+      onCancel: () => setGradedQuestion(null),
+    });
+  }
+
+  return {
+    form,
+    entry,
+    discardGuard,
+    saveStatus,
+    gradedQuestion,
+    mergeTarget,
+    // The condition fields are hidden while sameRace is shown, so they cannot block it.
+    submitForm: () => (entry.sameRace ? submitEntry() : void form.handleSubmit(submitEntry)()),
+    saveEntry,
+    cancelMerge: () => setMergeTarget(null),
+  };
 }

@@ -1,0 +1,63 @@
+import { type IsoDate, shiftDate } from './dates';
+import { getRacecourse, RACECOURSES } from './masterData';
+import { OTHER_COURSE_ID, OVERSEAS_COURSE_ID, type Race } from './race';
+import { listMeetingCourseIds } from './raceCards';
+
+export interface RaceWithBetCount extends Race {
+  betCount: number;
+}
+
+export interface RaceDay {
+  date: IsoDate;
+  /** The master and custom races that are stored for date. */
+  races: RaceWithBetCount[];
+  /** The courses that the race step lists. */
+  courseIds: string[];
+}
+
+const HABIT_WEEK_COUNT = 4;
+/** JRA's longest break is the one at the new year. */
+const MAX_BREAK_DAY_COUNT = 10;
+
+/** Returns false for the courses that stand for many, where a number alone identifies no race. */
+export function hasNumberedRaces(courseId: string): boolean {
+  return courseId !== OVERSEAS_COURSE_ID && courseId !== OTHER_COURSE_ID;
+}
+
+/** Returns race with its betCount in races, which is 0 for a race that is not stored yet. */
+export function addBetCount(race: Race, races: readonly RaceWithBetCount[]): RaceWithBetCount {
+  return { ...race, betCount: races.find(({ id }) => id === race.id)?.betCount ?? 0 };
+}
+
+/** Returns the dates that share the weekday of date in the HABIT_WEEK_COUNT weeks before it. */
+export function listEarlierWeekdays(date: IsoDate): IsoDate[] {
+  return Array.from({ length: HABIT_WEEK_COUNT }, (_, index) => shiftDate(date, -7 * (index + 1)));
+}
+
+/** Returns the JRA meetings of date and the courses of its stored races, in the master's order. */
+export function listActiveCourseIds(
+  date: IsoDate,
+  races: readonly Pick<Race, 'courseId'>[],
+): string[] {
+  const courseIds = new Set([...listMeetingCourseIds(date), ...races.map((race) => race.courseId)]);
+  return RACECOURSES.map(({ id }) => id).filter((id) => courseIds.has(id));
+}
+
+/** NAR's fixtures are not bundled, so a NAR course is listed when it is among weekdayCourseIds. */
+export function createRaceDay(
+  date: IsoDate,
+  races: RaceWithBetCount[],
+  weekdayCourseIds: readonly string[],
+): RaceDay {
+  const localCourseIds = weekdayCourseIds.filter((id) => getRacecourse(id).organiser === 'local');
+  const courseIds = [...new Set([...listActiveCourseIds(date, races), ...localCourseIds])];
+  return { date, races, courseIds };
+}
+
+/** Returns the latest date of a JRA meeting in the MAX_BREAK_DAY_COUNT days before date, or null. */
+export function findPreviousMeetingDate(date: IsoDate): IsoDate | null {
+  const dates = Array.from({ length: MAX_BREAK_DAY_COUNT }, (_, index) =>
+    shiftDate(date, -index - 1),
+  );
+  return dates.find((earlierDate) => listMeetingCourseIds(earlierDate).length > 0) ?? null;
+}
