@@ -10,7 +10,7 @@ import {
 
 type AmountResult<Value = number> = ParseResult<Value, IntegerErrorReason>;
 
-export type TicketStatus = 'pending' | 'refunded' | 'lost';
+type TicketStatus = 'pending' | 'refunded' | 'lost';
 
 const VALUE_SEPARATOR_PATTERN = /[/／]/;
 /** Excel's accounting format writes 0 as `¥ -`. */
@@ -51,10 +51,9 @@ export function parseNetStake(text: string): AmountResult {
   return parseYen(text) === 0 ? { isValid: true, value: 0 } : parseTotalStake(text);
 }
 
-/** Reads a payout or a refund. Blank text, and a word for a lost or pending ticket, is 0. */
+/** Reads a payout or a refund. Blank text, and a word for a status, is 0. */
 export function parsePayoutCell(text: string): AmountResult {
-  const status = findStatus(text);
-  const isZero = status === 'lost' || status === 'pending' || ACCOUNTING_ZERO_PATTERN.test(text);
+  const isZero = findStatus(text) !== null || ACCOUNTING_ZERO_PATTERN.test(text);
   return parsePayout(isZero ? '' : text);
 }
 

@@ -11,6 +11,8 @@ export interface BetTypeCell {
 }
 
 const WORD_SEPARATOR_PATTERN = /[\s_-]/g;
+/** The method of a plain ticket, which says nothing about its horses. */
+const PLAIN_METHOD_PATTERN = /^\(?通常\)?/;
 const ABBREVIATED_TYPE_PATTERN = /^[\s・+&/、,]*[単複]/;
 
 /** The English names are the codes with other separators. */
@@ -57,7 +59,11 @@ export function parseBetType(
   }
 
   const match = NAMED_TYPES.find(({ name }) => normalizedText.startsWith(name));
-  const suffix = normalizedText.slice(match?.name.length).trim();
+  const suffix = normalizedText
+    .slice(match?.name.length)
+    .trim()
+    .replace(PLAIN_METHOD_PATTERN, '')
+    .trim();
   if (!match || namesSecondType(suffix)) {
     return { isValid: false, reason: text === '' ? 'required' : 'unknownBetType' };
   }

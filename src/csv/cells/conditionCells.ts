@@ -25,14 +25,6 @@ const SURFACE_PATTERNS: Record<Surface, RegExp> = {
   dirt: /^(?:dirt|ダ)/,
   jump: /^(?:jump|障)/,
 };
-const CLASS_PATTERNS: Record<RaceClass, RegExp> = {
-  newcomer: /^newcomer$|新馬/,
-  maiden: /^maiden$|未勝利/,
-  class_1: /^class[ _]?1$|1勝|\b500万/,
-  class_2: /^class[ _]?2$|2勝|1000万/,
-  class_3: /^class[ _]?3$|3勝|1600万/,
-  open: /^(?:open|op|l)$|オープン|リステッド/,
-};
 /** What surrounds the distance in `芝・左 1600m`, `障3000` and `芝1600(外)`. */
 const DISTANCE_DECORATION_PATTERN =
   /turf|dirt|jump|ダート|障害|直線|回り|[芝ダ障右左内外直・()\s]/g;
@@ -65,6 +57,7 @@ export function findGrade(text: string): Grade | null {
   return GRADES.find((grade) => grade.toLowerCase() === spelling) ?? null;
 }
 
+/** Reads the code that an export writes. Other files give the class through the race's name. */
 export function findRaceClass(text: string): RaceClass | null {
-  return RACE_CLASSES.find((raceClass) => CLASS_PATTERNS[raceClass].test(foldText(text))) ?? null;
+  return RACE_CLASSES.find((raceClass) => raceClass === foldText(text)) ?? null;
 }

@@ -22,10 +22,10 @@ const SPECIFIC_HEADERS: Record<Field, string> = {
   surface: 'surface 芝/ダート 芝・ダート 芝ダート 芝/ダ 芝・ダ 芝ダ',
   distance: 'distance distancem 距離',
   grade: 'grade グレード 格付け',
-  raceClass: 'raceclass クラス',
   weekday: 'weekday 曜日',
   // An export
   refundedStake: 'refundedstake',
+  raceClass: 'raceclass',
   // JRA's download
   payoutOrRefund: '払戻/返還金額',
   outcome: '的中/返還',

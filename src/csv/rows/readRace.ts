@@ -68,10 +68,7 @@ function createStatedRaceReader(indexes: FieldIndexes) {
       return distance;
     }
     const surface = readSurface(row);
-    const raceNumber = number.value.raceNumber ?? name.value.raceNumber;
-    const isOnlyNumber =
-      'raceNumber' in indexes && raceNumber !== null && raceNumber === name.value.raceNumber;
-    const nameText = isOnlyNumber ? '' : name.value.nameText;
+    const { nameText } = name.value;
     const foreignCourseName = course.isValid ? course.value.foreignCourseName : '';
     return {
       isValid: true,
@@ -80,11 +77,12 @@ function createStatedRaceReader(indexes: FieldIndexes) {
         courseId: course.isValid
           ? course.value.courseId
           : (number.value.courseId ?? name.value.courseId),
-        raceNumber,
+        raceNumber: number.value.raceNumber ?? name.value.raceNumber,
         nameText: foreignCourseName === '' ? nameText : `${foreignCourseName} ${nameText}`,
         grade: readGrade(row),
         raceClass: readClass(row),
-        surface: surface.surface ?? distance.value.surface,
+        // A jump race is run on turf or dirt, which its surface column may name.
+        surface: distance.value.surface ?? surface.surface,
         distanceM: distance.value.distanceM ?? surface.distanceM,
       },
     };
@@ -127,7 +125,7 @@ export function createRaceReader(indexes: FieldIndexes) {
       return stated;
     }
     const { courseId, raceNumber, grade, raceClass, surface, distanceM, nameText } = stated.value;
-    const key = [date, courseId, raceNumber, grade, raceClass, surface, distanceM, nameText].join();
+    const key = `${date}${courseId}${raceNumber}${grade}${raceClass}${surface}${distanceM} ${nameText}`;
     let race = racesByKey.get(key);
     if (!race) {
       race = createRace(stated.value, gradedRacesByDate.get(date) ?? []);

@@ -3,9 +3,10 @@ import { type CellResult, createCellError } from '@/csv/cells/cellReader';
 import type { ColumnMapping, FieldIndexes } from '@/csv/columns/mapping';
 import { unescapeFormula } from '@/csv/formulaEscaping';
 import { getCell, type Row } from '@/csv/table/table';
+import type { BetType } from '@/domain/bet';
 import { readSelection } from '@/domain/selection/parseSelection';
 import { MAX_SELECTION_TEXT_LENGTH, type Selection } from '@/domain/selection/selection';
-import { MAX_NOTE_LENGTH, parseNote } from '@/domain/validation';
+import { isBlank, MAX_NOTE_LENGTH, parseNote } from '@/domain/validation';
 
 const NO_SELECTION: CellResult<null> = { isValid: true, value: null };
 const EMPTY_NOTE: CellResult<string> = { isValid: true, value: '' };
@@ -16,9 +17,16 @@ function joinTexts(first: string, second: string): string {
   return first === '' || second === '' ? first + second : `${first} ${second}`;
 }
 
+function parseSelectionCell(text: string, betType: BetType): CellResult<Selection | null> {
+  const selection = isBlank(text) ? null : readSelection(unescapeFormula(text), betType);
+  return selection?.method === 'text' && selection.text.length > MAX_SELECTION_TEXT_LENGTH
+    ? createCellError('selection', 'tooLong')
+    : { isValid: true, value: selection };
+}
+
 /** JRA writes the method after the bet type, and the horses in another column. */
 export function createSelectionReader(indexes: FieldIndexes) {
-  const selectionsByKey = new Map<string, Selection | null>();
+  const selectionsByKey = new Map<string, CellResult<Selection | null>>();
 
   return (row: Row, { betType, suffix }: BetTypeCell): CellResult<Selection | null> => {
     const text = joinTexts(suffix, getCell(row, indexes.selection));
@@ -26,11 +34,12 @@ export function createSelectionReader(indexes: FieldIndexes) {
       return NO_SELECTION;
     }
     const key = `${betType} ${text}`;
-    const selection = selectionsByKey.get(key) ?? readSelection(unescapeFormula(text), betType);
-    selectionsByKey.set(key, selection);
-    return selection?.method === 'text' && selection.text.length > MAX_SELECTION_TEXT_LENGTH
-      ? createCellError('selection', 'tooLong')
-      : { isValid: true, value: selection };
+    let selection = selectionsByKey.get(key);
+    if (!selection) {
+      selection = parseSelectionCell(text, betType);
+      selectionsByKey.set(key, selection);
+    }
+    return selection;
   };
 }
 

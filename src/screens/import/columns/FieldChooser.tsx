@@ -52,6 +52,7 @@ const FIELD_GROUPS = [
 
 /** These are offered only for a file whose headers name them, such as JRA's or an export. */
 const RARE_FIELDS: (Field | null)[] = [
+  'raceClass',
   'weekday',
   'refundedStake',
   'payoutOrRefund',
