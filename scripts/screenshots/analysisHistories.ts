@@ -1,7 +1,8 @@
-import { BET_TYPES } from '@/domain/bet';
+import { BET_TYPES, STANDARD_BET_TYPES } from '@/domain/bet';
 import { shiftDate } from '@/domain/dates';
 import { RACECOURSES } from '@/domain/masterData';
 
+import { readChartSample } from '../../e2e/support/chartSamples';
 import type { ExplicitBet } from '../../e2e/support/explicitHistory';
 
 const DISTANCES_M = [1200, 1800, 1400, 2400, 2000];
@@ -32,6 +33,7 @@ const ORDINARY_BETS = createVariedBets(72, 4);
 /** The histories that every chart must look right with. */
 export const CHART_HISTORIES = {
   'one-bet': [{ payoutYen: 2500 }],
+  'two-years': readChartSample('two-years'),
   'only-losses': createVariedBets(72, 6).map((bet) => ({ ...bet, payoutYen: 0 })),
   'huge-payout': [...ORDINARY_BETS, { betType: 'trifecta', stakeYen: 100, payoutYen: 5_000_000 }],
   'largest-amounts': [
@@ -51,4 +53,19 @@ export const BETS_WITHOUT_DISTANCE: ExplicitBet[] = [3, 5].map((raceNumber) => (
   race: { raceNumber, surface: null, distanceM: null },
 }));
 
-export const PARTLY_INCOMPLETE_BETS = [...createVariedBets(8, 4), ...BETS_WITHOUT_DISTANCE];
+export const BETS_WITH_EXCLUSIONS: ExplicitBet[] = [
+  ...createVariedBets(8, 2),
+  ...BETS_WITHOUT_DISTANCE,
+  { race: { raceNumber: 4, surface: 'jump', distanceM: 2880 }, payoutYen: 3400 },
+  {
+    race: { courseId: 'other', raceNumber: null, surface: null, distanceM: null },
+    betType: 'win5',
+  },
+];
+
+/** Eight bet types that returned 45% to 73%. */
+export const LOW_RATE_BETS: ExplicitBet[] = STANDARD_BET_TYPES.flatMap((betType, index) => [
+  { betType, payoutYen: 1800 + ((index * 5) % 8) * 160 },
+  { betType, stakeYen: 1500 },
+  { betType, stakeYen: 1500 },
+]);

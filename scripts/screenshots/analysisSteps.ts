@@ -22,3 +22,19 @@ export function getTableHeading({ page, t }: ScenarioContext, viewKey: ViewKey):
     viewKey === 'heatmap' ? t('analysis.heatmap.distanceTable') : t(`analysis.${viewKey}.table`);
   return page.getByRole('heading', { name });
 }
+
+/** Scrolls the open view until locator is in the middle of the screen. */
+export async function centerOnScreen(locator: Locator): Promise<void> {
+  // This call also waits until the pager has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+/** Selects the shared period on Home, whose menu is the same at every window width. */
+export async function selectPeriod(
+  { app, t }: ScenarioContext,
+  optionLabel: string,
+): Promise<void> {
+  await app.tapControl(`${t('common.period.title')}: ${t('common.period.allTime')}`);
+  await app.tapControl(optionLabel, 'radio');
+}

@@ -1,10 +1,18 @@
 import type { BetFilter } from '@/domain/bet';
-import type { Amounts } from '@/domain/totals';
+import { type Amounts, type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
 import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
-import { RACE_JOIN_CONDITION_SQL } from './raceRows';
+import { DISTANCE_CATEGORY_SQL, MISSING_DISTANCE_SQL } from './raceRows';
 import { selectRows } from './selectRows';
+import { buildRacesWithBetsSql, TOTALS_COLUMNS_SQL } from './totalsQueries';
+
+/** The bets that no heatmap cell holds, for one reason. */
+export interface HeatmapExclusion extends BetTotals {
+  /** `noSingleRace` covers whole days and the course `other`. */
+  reason: 'jump' | 'missingDistance' | 'noSingleRace';
+  raceCount: number;
+}
 
 /** Returns the most profitable bet that matches filter, or null when none made a profit. */
 export async function findBiggestWin(
@@ -22,18 +30,30 @@ export async function findBiggestWin(
   return biggestWin ?? null;
 }
 
-/** Counts the races that have no distance and a bet that matches filter. */
-export async function countRacesWithoutDistance(
-  database: Database,
-  filter: BetFilter,
-): Promise<number> {
+/** Returns the totals of the pending bets that match filter. */
+export async function getPendingTotals(database: Database, filter: BetFilter): Promise<BetTotals> {
   const condition = buildCountedBetsSql(filter);
-  const [row] = await selectRows<{ raceCount: number }>(
+  const [totals] = await selectRows<BetTotals>(
     database,
-    `SELECT count(*) AS raceCount FROM races
-     WHERE distance_m IS NULL
-       AND EXISTS (SELECT 1 FROM bets WHERE ${RACE_JOIN_CONDITION_SQL} AND ${condition.sql})`,
+    `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE is_pending AND ${condition.sql} HAVING betCount > 0`,
     condition.params,
   );
-  return row?.raceCount ?? 0;
+  return totals ?? EMPTY_TOTALS;
+}
+
+export function listHeatmapExclusions(
+  database: Database,
+  filter: BetFilter,
+): Promise<HeatmapExclusion[]> {
+  const source = buildRacesWithBetsSql(filter);
+  return selectRows(
+    database,
+    `SELECT CASE
+         WHEN races.surface = 'jump' THEN 'jump'
+         WHEN ${MISSING_DISTANCE_SQL} THEN 'missingDistance'
+         ELSE 'noSingleRace'
+       END AS reason, count(DISTINCT races.race_key) AS raceCount, ${TOTALS_COLUMNS_SQL}
+     ${source.sql} AND ${DISTANCE_CATEGORY_SQL} IS NULL GROUP BY reason ORDER BY reason`,
+    source.params,
+  );
 }

@@ -2,15 +2,20 @@
 
 import { assessWinImpact } from '@/domain/analysis/biggestWin';
 import { createHeatmapRows, findDefaultCell, sumByDistance } from '@/domain/analysis/heatmap';
-import { createProfitSeries, findMaxDrawdown, sumByMonth } from '@/domain/analysis/profitSeries';
-import { compareGroups, getGroupReturnRate } from '@/domain/analysis/ranking';
+import {
+  createProfitSeries,
+  findMaxDrawdown,
+  sumByCalendarUnit,
+} from '@/domain/analysis/profitSeries';
+import { compareGroups, getGroupReturnRate, sortByStake } from '@/domain/analysis/ranking';
 import { compareStakes, sumByStakeBand } from '@/domain/analysis/stakeBands';
 import { BET_TYPES, type BetFilter } from '@/domain/bet';
+import type { DateRange } from '@/domain/dates';
 import { findMaxBy, findMinBy } from '@/domain/extremes';
 import { SURFACES } from '@/domain/race';
 import { type BetTotals, calculateProfit, sumTotals } from '@/domain/totals';
 
-import { countRacesWithoutDistance, findBiggestWin } from './analysisQueries';
+import { findBiggestWin, listHeatmapExclusions } from './analysisQueries';
 import type { Database } from './database';
 import { getRaceByKey } from './raceQueries';
 import { groupTotals, listRaceTotals } from './totalsQueries';
@@ -28,19 +33,45 @@ export type EfficiencyReport = ReportOf<typeof loadEfficiencyReport>;
 export type CourseReport = ReportOf<typeof loadCourseReport>;
 export type HeatmapReport = ReportOf<typeof loadHeatmapReport>;
 
-export async function loadProfitReport(database: Database, filter: BetFilter) {
+/** The elapsed dates of a month or a year, and the same dates of the one before. */
+export interface ComparedRanges {
+  current: DateRange;
+  previous: DateRange;
+}
+
+async function loadPreviousPeriod(database: Database, filter: BetFilter, dateRange: DateRange) {
+  const days = await groupTotals(database, 'date', { ...filter, dateRange });
+  const series = createProfitSeries(days, dateRange);
+  return series && { dateRange, series, totals: sumTotals(days) };
+}
+
+export async function loadProfitReport(
+  database: Database,
+  filter: BetFilter,
+  comparedRanges?: ComparedRanges,
+) {
   const days = await groupTotals(database, 'date', filter);
-  const series = createProfitSeries(days);
+  const series = createProfitSeries(days, comparedRanges?.current);
   const bestDay = findMaxBy(days, calculateProfit);
   const worstDay = findMinBy(days, calculateProfit);
   if (!series || !bestDay || !worstDay) {
     return null;
   }
-  const months = sumByMonth(days, filter.dateRange);
-  const totals = sumTotals(months);
-  const maxDrawdown = findMaxDrawdown(series.days);
-  const winImpact = assessWinImpact(totals, await findBiggestWin(database, filter));
-  return { series, months, totals, bestDay, worstDay, maxDrawdown, winImpact };
+  const totals = sumTotals(days);
+  return {
+    dateRange: filter.dateRange,
+    series,
+    totals,
+    years: sumByCalendarUnit(days, 'year', filter.dateRange),
+    months: sumByCalendarUnit(days, 'month', filter.dateRange),
+    bestDay,
+    worstDay,
+    maxDrawdown: findMaxDrawdown(series.days),
+    winImpact: assessWinImpact(totals, await findBiggestWin(database, filter)),
+    previous: comparedRanges
+      ? await loadPreviousPeriod(database, filter, comparedRanges.previous)
+      : null,
+  };
 }
 
 export async function loadBetTypeReport(database: Database, filter: BetFilter) {
@@ -64,8 +95,8 @@ export async function loadEfficiencyReport(database: Database, filter: BetFilter
 }
 
 export async function loadCourseReport(database: Database, filter: BetFilter) {
-  const courses = await groupTotals(database, 'course', filter);
-  const mostStakedCourse = findMaxBy(courses, ({ stakeYen }) => stakeYen);
+  const courses = sortByStake(await groupTotals(database, 'course', filter));
+  const [mostStakedCourse] = courses;
   if (!mostStakedCourse) {
     return null;
   }
@@ -98,10 +129,11 @@ export async function loadHeatmapReport(database: Database, filter: BetFilter) {
     ),
   );
   const cells = rows.flatMap((row) => row.cells).filter(hasAnyBet);
-  const surfaces = SURFACES.map((surface) => ({
+  const surfaces = [...SURFACES, null].map((surface) => ({
     surface,
     ...sumTotals(groups.filter((group) => group.surface === surface)),
   }));
+  const hasExclusions = groups.some(({ distanceCategory }) => distanceCategory === null);
   return {
     cells,
     rows,
@@ -109,9 +141,6 @@ export async function loadHeatmapReport(database: Database, filter: BetFilter) {
     comparison: compareGroups(cells, getGroupReturnRate),
     distances: sumByDistance(cells).filter(hasAnyBet),
     surfaces: surfaces.filter(hasAnyBet),
-    withoutDistance: {
-      raceCount: await countRacesWithoutDistance(database, filter),
-      ...sumTotals(groups.filter(({ distanceCategory }) => distanceCategory === null)),
-    },
+    exclusions: hasExclusions ? await listHeatmapExclusions(database, filter) : [],
   };
 }

@@ -1,12 +1,21 @@
 import { expect } from '@playwright/test';
 
+import { readChartSample } from '../../../e2e/support/chartSamples';
 import {
   ALL_COURSE_BETS,
+  BETS_WITH_EXCLUSIONS,
   BETS_WITHOUT_DISTANCE,
   CHART_HISTORIES,
-  PARTLY_INCOMPLETE_BETS,
+  LOW_RATE_BETS,
 } from '../analysisHistories';
-import { getTableHeading, openView, selectView, VIEW_KEYS } from '../analysisSteps';
+import {
+  centerOnScreen,
+  getTableHeading,
+  openView,
+  selectPeriod,
+  selectView,
+  VIEW_KEYS,
+} from '../analysisSteps';
 import { defineScenario } from '../defineScenario';
 
 const TWENTY_YEAR_HISTORY = { betCount: 40_000, seed: 1 };
@@ -14,10 +23,6 @@ const JANUARY_NOW = '2027-01-09T12:00:00+09:00';
 
 for (const viewKey of VIEW_KEYS) {
   defineScenario(`analysis-${viewKey}-demo`, {}, (context) => openView(context, viewKey));
-
-  defineScenario(`analysis-${viewKey}-demo-in-january`, { now: JANUARY_NOW }, (context) =>
-    openView(context, viewKey),
-  );
 
   defineScenario(`analysis-${viewKey}-no-bets`, { bets: [] }, async (context) => {
     await selectView(context, viewKey);
@@ -34,10 +39,7 @@ for (const viewKey of VIEW_KEYS) {
   for (const [historyName, bets] of Object.entries(tableHistories)) {
     defineScenario(`analysis-${viewKey}-${historyName}-table`, { bets }, async (context) => {
       await openView(context, viewKey);
-      const heading = getTableHeading(context, viewKey);
-      // This call also waits until the pager has stopped moving.
-      await heading.scrollIntoViewIfNeeded();
-      await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await centerOnScreen(getTableHeading(context, viewKey));
     });
   }
 }
@@ -79,26 +81,87 @@ defineScenario('analysis-heatmap-hit-rate', {}, async (context) => {
   await context.app.waitForText(/^100%$/);
 });
 
-defineScenario(
-  'analysis-heatmap-some-distances-missing',
-  { bets: PARTLY_INCOMPLETE_BETS },
-  (context) => openView(context, 'heatmap'),
+defineScenario('analysis-betTypes-low-rates', { bets: LOW_RATE_BETS }, (context) =>
+  openView(context, 'betTypes'),
 );
+
+const VIEW_KEYS_BY_SAMPLE = {
+  'outlier-20-courses': 'courses',
+  'outlier-26-courses': 'courses',
+  'losses-26-courses': 'courses',
+  'equal-profit-courses': 'courses',
+  'scatter-8-races': 'efficiency',
+} as const;
+
+for (const [sampleName, viewKey] of Object.entries(VIEW_KEYS_BY_SAMPLE)) {
+  defineScenario(
+    `analysis-${viewKey}-${sampleName}`,
+    { bets: readChartSample(sampleName) },
+    (context) => openView(context, viewKey),
+  );
+}
+
+defineScenario(
+  'analysis-courses-last-page',
+  { bets: readChartSample('outlier-26-courses') },
+  async (context) => {
+    await openView(context, 'courses');
+    const nextButton = context.page.getByRole('button', { name: context.t('analysis.pager.next') });
+    while (await nextButton.isEnabled()) {
+      await nextButton.tap();
+    }
+  },
+);
+
+for (const [historyName, bets] of Object.entries({
+  exclusions: BETS_WITH_EXCLUSIONS,
+  'missing-surface': readChartSample('missing-surface'),
+})) {
+  defineScenario(`analysis-heatmap-${historyName}`, { bets }, async (context) => {
+    await openView(context, 'heatmap');
+    await centerOnScreen(getTableHeading(context, 'heatmap'));
+  });
+}
 
 defineScenario(
   'analysis-heatmap-all-distances-missing',
   { bets: BETS_WITHOUT_DISTANCE },
   async (context) => {
     await selectView(context, 'heatmap');
-    await context.app.waitForText(context.t('analysis.completeRaces.title'));
+    await context.app.waitForText(context.t('analysis.heatmap.noCells'));
   },
 );
 
+const COMPARISONS = {
+  'this-year': ['thisYear', {}],
+  'this-month': ['thisMonth', {}],
+  'this-year-in-january': ['thisYear', { now: JANUARY_NOW }],
+  'this-year-of-two': ['thisYear', { bets: CHART_HISTORIES['two-years'] }],
+} as const;
+
+for (const [name, [periodKey, options]] of Object.entries(COMPARISONS)) {
+  defineScenario(`analysis-profit-${name}`, options, async (context) => {
+    await selectPeriod(context, context.t(`common.period.${periodKey}`));
+    await openView(context, 'profit');
+  });
+}
+
+defineScenario('analysis-profit-selected-day', {}, async (context) => {
+  await openView(context, 'profit');
+  await context.page.getByRole('slider').locator('svg').first().waitFor();
+  await context.page.getByRole('slider').tap({ position: { x: 150, y: 40 } });
+});
+
+defineScenario('analysis-empty-period', { bets: [{ race: '2026-japan-cup' }] }, async (context) => {
+  await selectPeriod(context, context.t('common.period.thisMonth'));
+  await selectView(context, 'profit');
+  await context.app.waitForText(context.t('analysis.empty.title'));
+});
+
 defineScenario('analysis-custom-range', {}, async (context) => {
   const { app, page, t } = context;
-  await app.tapControl(`${t('common.period.title')}: ${t('common.period.allTime')}`);
-  await app.tapControl(t('common.period.customRange'), 'radio');
-  await page.getByText(t('common.period.lastMonth')).tap();
+  await selectPeriod(context, t('common.period.customRange'));
+  await page.getByText(t('common.period.lastWeek')).tap();
   await app.tapControl(t('common.period.apply'));
   await openView(context, 'profit');
 });

@@ -1,100 +1,130 @@
 import { memo, useMemo } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { VictoryScatter } from 'victory-native';
 
 import { colors, getProfitColor } from '@/constants/theme';
 import type { GroupTotals } from '@/database/totalsQueries';
-import {
-  type Bubble,
-  type BubbleLayout,
-  createBubbleLayout,
-  findTappedBubbleGroup,
-} from '@/domain/charts/bubbleLayout';
+import type { Page } from '@/domain/analysis/pages';
+import { type BubbleLayout, createBubbleLayout } from '@/domain/charts/bubbleLayout';
 import type { Size } from '@/domain/charts/geometry';
-import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/rateAxis';
+import { findTappedColumn } from '@/domain/charts/plot';
+import {
+  BREAK_EVEN_RATE,
+  getPlottedRate,
+  isAboveRateCap,
+  RATE_CAPS,
+} from '@/domain/charts/rateAxis';
 import { createTrianglesPath } from '@/domain/charts/svgPaths';
-import { getRacecourse } from '@/domain/masterData';
 import { calculateProfit } from '@/domain/totals';
-import { useLanguage } from '@/hooks/app/useLanguage';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 
-import { ChartLabel } from './ChartLabel';
 import { ChartTouchArea } from './ChartTouchArea';
+import { ColumnLabels } from './ColumnLabels';
 import { PlotAxes } from './PlotAxes';
 import type { Selection } from './useSelection';
+import { getPlotProps } from './victoryParts';
 
 type CourseTotals = GroupTotals<'course'>;
 
 interface BubbleChartProps {
   size: Size;
   courses: readonly CourseTotals[];
+  page: Page<CourseTotals>;
   selection: Selection<CourseTotals>;
 }
 
-interface CourseBubbleProps {
-  bubble: Bubble<CourseTotals>;
-  isSelected: boolean;
+interface BubblesProps {
+  layout: BubbleLayout;
+  courses: readonly CourseTotals[];
 }
 
-const AxesLayer = memo(function AxesLayer({ plot, bubbles }: BubbleLayout<CourseTotals>) {
-  const labelBoxes = bubbles.flatMap(({ labelBox }) => labelBox ?? []);
-
+const AxesLayer = memo(function AxesLayer({ plot }: Pick<BubbleLayout, 'plot'>) {
   return (
     <Svg {...plot.size}>
-      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} labelBoxes={labelBoxes} />
+      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} />
     </Svg>
   );
 });
 
-const CourseBubble = memo(function CourseBubble({ bubble, isSelected }: CourseBubbleProps) {
-  const { group, label, labelBox } = bubble;
-  const color = getProfitColor(calculateProfit(group));
+/** A stem from the break-even line locates a bubble, however small its stake. */
+function BubbleStems({ layout: { plot, scaleRadius }, courses }: BubblesProps) {
+  const breakEvenY = plot.scaleY(BREAK_EVEN_RATE);
+
+  return courses.map((course, index) => {
+    const offsetY = plot.scaleY(getPlottedRate(course, plot.yAxis)) - breakEvenY;
+    const length = Math.max(0, Math.abs(offsetY) - scaleRadius(course.stakeYen));
+    return (
+      <Line
+        key={course.courseId}
+        x1={plot.scaleX(index)}
+        x2={plot.scaleX(index)}
+        y1={breakEvenY}
+        y2={breakEvenY + Math.sign(offsetY) * length}
+        stroke={getProfitColor(calculateProfit(course))}
+        strokeOpacity={0.5}
+      />
+    );
+  });
+}
+
+function Bubbles({ layout: { plot, scaleRadius }, courses }: BubblesProps) {
+  const getColor = ({ datum }: { datum?: CourseTotals }) =>
+    getProfitColor(datum ? calculateProfit(datum) : 0);
+  const bubbles = courses.map((course, index) => ({
+    ...course,
+    x: index,
+    y: getPlottedRate(course, plot.yAxis),
+    size: scaleRadius(course.stakeYen),
+  }));
+  const cappedPoints = bubbles
+    .filter((bubble) => isAboveRateCap(bubble, RATE_CAPS.bubble))
+    .map(({ x, size }) => ({ x: plot.scaleX(x), y: Math.max(plot.box.top - size - 8, 7) }));
 
   return (
     <>
-      <Circle
-        cx={bubble.x}
-        cy={bubble.y}
-        r={bubble.radius}
-        fill={color}
-        fillOpacity={isSelected ? 0.5 : 0.28}
-        stroke={isSelected ? colors.selected : color}
-        strokeWidth={isSelected ? 2 : 1.5}
+      <VictoryScatter
+        {...getPlotProps(plot)}
+        data={bubbles}
+        style={{ data: { fill: getColor, fillOpacity: 0.35, stroke: getColor, strokeWidth: 1.5 } }}
       />
-      {isAboveRateAxis(group) && (
-        <Path d={createTrianglesPath([bubble])} fill={isSelected ? colors.selected : color} />
-      )}
-      {labelBox && (
-        <ChartLabel
-          x={(labelBox.left + labelBox.right) / 2}
-          y={(labelBox.top + labelBox.bottom) / 2}
-          text={label}
-          isEmphasized={isSelected}
-        />
+      {cappedPoints.length > 0 && (
+        <Path d={createTrianglesPath(cappedPoints)} fill={colors.profit} />
       )}
     </>
   );
-});
+}
 
-export function BubbleChart({ size, courses, selection }: BubbleChartProps) {
-  const language = useLanguage();
-  const { plot, bubbles } = useMemo(
-    () =>
-      createBubbleLayout(courses, size, ({ courseId }) => getRacecourse(courseId).name[language]),
-    [courses, size, language],
+/** One labelled column for each course of page. A tap anywhere in a column selects its course. */
+export function BubbleChart({ size, courses, page, selection }: BubbleChartProps) {
+  const { getCourseLabel } = useAnalysisLabels();
+  const layout = useMemo(
+    () => createBubbleLayout(courses, page.capacity, size),
+    [courses, page.capacity, size],
   );
+  const { plot, labelsTop } = layout;
+  const selectedIndex = page.items.indexOf(selection.item);
 
   return (
     <ChartTouchArea
       size={size}
-      staticLayer={<AxesLayer plot={plot} bubbles={bubbles} />}
-      onTouch={(target) => selection.selectItem(findTappedBubbleGroup(bubbles, target))}
+      staticLayer={<AxesLayer plot={plot} />}
+      onTouch={(target) => selection.selectItem(findTappedColumn(plot, page.items, target))}
     >
-      {bubbles.map((bubble) => (
-        <CourseBubble
-          key={bubble.group.courseId}
-          bubble={bubble}
-          isSelected={bubble.group.courseId === selection.item.courseId}
-        />
-      ))}
+      <Rect
+        x={plot.scaleX(selectedIndex - 0.5)}
+        width={plot.scaleX(1) - plot.scaleX(0)}
+        height={labelsTop - 2}
+        rx={12}
+        fill={colors.chip}
+      />
+      <BubbleStems layout={layout} courses={page.items} />
+      <Bubbles layout={layout} courses={page.items} />
+      <ColumnLabels
+        plot={plot}
+        labels={page.items.map(({ courseId }) => getCourseLabel(courseId))}
+        selectedIndex={selectedIndex}
+        top={labelsTop}
+      />
     </ChartTouchArea>
   );
 }

@@ -1,10 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import type { Point, Size } from '@/domain/charts/geometry';
-import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 
 import { ChartDragContext } from './ChartDragContext';
 
@@ -28,18 +27,18 @@ export function ChartTouchArea({
   isDraggable = false,
   children,
 }: ChartTouchAreaProps) {
-  const setIsDragging = useRequiredContext(ChartDragContext, 'ChartDragContext');
+  const setIsDragging = use(ChartDragContext);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onTouch);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .enabled(isDraggable)
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart((point) => {
-      setIsDragging(true);
+      setIsDragging?.(true);
       onTouch(point);
     })
     .onUpdate(onTouch)
-    .onEnd(() => setIsDragging(false));
+    .onEnd(() => setIsDragging?.(false));
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

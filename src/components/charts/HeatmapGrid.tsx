@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { colors, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { getCellKey, type HeatmapCell, type HeatmapRow } from '@/domain/analysis/heatmap';
+import type { Page } from '@/domain/analysis/pages';
 import { DISTANCE_CATEGORIES } from '@/domain/race';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useLanguage } from '@/hooks/app/useLanguage';
@@ -14,7 +15,7 @@ import { HeatmapTile } from './HeatmapTile';
 import type { Selection } from './useSelection';
 
 interface HeatmapGridProps {
-  rows: readonly HeatmapRow[];
+  page: Page<HeatmapRow>;
   metric: HeatmapMetric;
   summary: string;
   selection: Selection<HeatmapCell>;
@@ -23,7 +24,7 @@ interface HeatmapGridProps {
 /** Fits the longest course name of each language. */
 const COURSE_COLUMN_WIDTHS = { en: 74, ja: 48 };
 
-export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridProps) {
+export function HeatmapGrid({ page, metric, summary, selection }: HeatmapGridProps) {
   const { t } = useTranslation();
   const { getCourseLabel } = useAnalysisLabels();
   const courseColumnStyle = { width: COURSE_COLUMN_WIDTHS[useLanguage()] };
@@ -35,28 +36,18 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
         <View style={courseColumnStyle} />
         {DISTANCE_CATEGORIES.map((category) => (
           <View key={category} style={styles.columnHeading}>
-            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.heading}>
+            <AppText variant="label" numberOfLines={1} style={styles.heading}>
               {t(`common.distanceCategories.${category}`)}
             </AppText>
-            <AppText
-              variant="tabLabel"
-              color={colors.secondaryText}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <AppText variant="tabLabel" color={colors.secondaryText} align="center">
               {t(`analysis.heatmap.${rangesKey}.${category}`)}
             </AppText>
           </View>
         ))}
       </View>
-      {rows.map(({ courseId, cells }) => (
+      {page.items.map(({ courseId, cells }) => (
         <View key={courseId} style={styles.row}>
-          <AppText
-            variant="label"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={[styles.heading, courseColumnStyle]}
-          >
+          <AppText variant="label" numberOfLines={1} style={[styles.heading, courseColumnStyle]}>
             {getCourseLabel(courseId)}
           </AppText>
           {cells.map((cell) => (
@@ -70,6 +61,7 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
           ))}
         </View>
       ))}
+      {page.items.length < page.capacity && <View style={styles.missingRow} />}
     </View>
   );
 }
@@ -77,6 +69,8 @@ export function HeatmapGrid({ rows, metric, summary, selection }: HeatmapGridPro
 const styles = StyleSheet.create({
   grid: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Keeps the pager in one position on every page.
+  missingRow: { height: sizes.touchTarget },
   columnHeading: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
   heading: { fontSize: 13 },
 });

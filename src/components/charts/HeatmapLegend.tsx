@@ -4,36 +4,58 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
+import { formatTickRate } from '@/domain/charts/rateAxis';
 
 import { HEATMAP_COLORS, HEATMAP_METRICS, type HeatmapMetric } from './heatmapMetrics';
-import { LegendItem } from './LegendItem';
+import { ColorSample, LegendItem } from './LegendItem';
+import { ProfitMark } from './ProfitMark';
 
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 0 };
 
+/** The middle of the return-rate scale is break-even. */
 export function HeatmapLegend({ metric }: { metric: HeatmapMetric }) {
   const { t } = useTranslation();
+  const { maxRate } = HEATMAP_METRICS[metric];
 
   return (
     <View aria-hidden style={styles.legend}>
-      <AppText variant="caption">0%</AppText>
       <LinearGradient
         colors={HEATMAP_COLORS}
         start={GRADIENT_START}
         end={GRADIENT_END}
         style={styles.scale}
-      />
-      <AppText
-        variant="caption"
-        style={styles.maxRate}
-      >{`${HEATMAP_METRICS[metric].maxRate}%`}</AppText>
-      <LegendItem color={colors.heatmapEmpty} label={t('analysis.heatmap.noBets')} />
+      >
+        <View style={styles.middleTick} />
+      </LinearGradient>
+      <View style={styles.rates}>
+        <AppText variant="caption" style={styles.endRate}>
+          {formatTickRate(0)}
+        </AppText>
+        <AppText variant="caption">
+          {metric === 'returnRate' ? t('analysis.heatmap.breakEven') : formatTickRate(maxRate / 2)}
+        </AppText>
+        <AppText variant="caption" align="right" style={styles.endRate}>
+          {formatTickRate(maxRate)}
+        </AppText>
+      </View>
+      <View style={styles.marks}>
+        <LegendItem label={t('analysis.heatmap.profitable')}>
+          <ProfitMark />
+        </LegendItem>
+        <LegendItem label={t('analysis.heatmap.noBets')}>
+          <ColorSample color={colors.heatmapEmpty} />
+        </LegendItem>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  scale: { flex: 1, height: spacing.sm, borderRadius: radii.pill },
-  maxRate: { marginRight: spacing.sm },
+  legend: { gap: 2 },
+  scale: { height: spacing.sm, alignItems: 'center', borderRadius: radii.pill },
+  middleTick: { flex: 1, width: 2, backgroundColor: colors.text },
+  rates: { flexDirection: 'row' },
+  endRate: { flex: 1 },
+  marks: { flexDirection: 'row', justifyContent: 'center', gap: spacing.card },
 });

@@ -6,11 +6,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes } from '@/constants/theme';
 import type { HeatmapCell } from '@/domain/analysis/heatmap';
 import { formatRate } from '@/domain/numberFormat';
+import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { ChartLabel } from './ChartLabel';
 import { getHeatmapColor, HEATMAP_METRICS, type HeatmapMetric } from './heatmapMetrics';
+import { ProfitMark } from './ProfitMark';
 
 interface HeatmapTileProps {
   cell: HeatmapCell;
@@ -35,16 +37,21 @@ export function HeatmapTile({ cell, metric, isSelected, onPress }: HeatmapTilePr
   const rateFontSize = RATE_FONT_SIZES[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const rate = HEATMAP_METRICS[metric].calculateRate(cell);
   const hasBets = rate !== null;
+  const isProfitable = calculateProfit(cell) > 0;
   const color = getHeatmapColor(rate, metric);
   const rateText = hasBets && rate > MAX_TILE_RATE ? `${MAX_TILE_RATE}%+` : formatRate(rate);
   const betCountText = t('common.betCount', { count: cell.betCount });
   const valueText = hasBets ? `${formatRate(rate)}, ${betCountText}` : t('analysis.heatmap.noBets');
+  const labelParts = [getCellLabel(cell), valueText];
+  if (isProfitable) {
+    labelParts.push(t('analysis.heatmap.profitable'));
+  }
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${getCellLabel(cell)}, ${valueText}`}
+      label={labelParts.join(', ')}
       isDisabled={!hasBets}
       onPress={onPress}
       style={[
@@ -70,6 +77,7 @@ export function HeatmapTile({ cell, metric, isSelected, onPress }: HeatmapTilePr
           />
         )}
       </Svg>
+      {isProfitable && <ProfitMark isOnCorner />}
     </Touchable>
   );
 }

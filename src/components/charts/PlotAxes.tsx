@@ -2,18 +2,15 @@ import { VictoryAxis } from 'victory-native';
 
 import { colors } from '@/constants/theme';
 import type { Axis } from '@/domain/charts/axes';
-import type { Box } from '@/domain/charts/geometry';
 import { LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
 import { type Plot, TICK_LABEL_GAP } from '@/domain/charts/plot';
 
 import { ChartLabel } from './ChartLabel';
-import { GridLine, HiddenPart } from './victoryParts';
+import { getPlotProps, GridLine, HiddenPart } from './victoryParts';
 
 interface PlotAxesProps {
   plot: Plot;
   breakEvenValue: number;
-  /** The labels inside the plot, which no grid line may cross. */
-  labelBoxes?: readonly Box[];
 }
 
 function getTickProps({ ticks }: Axis) {
@@ -24,14 +21,10 @@ function getTickProps({ ticks }: Axis) {
 }
 
 /** Tick labels and horizontal grid lines. The line at breakEvenValue is dashed. */
-export function PlotAxes({ plot, breakEvenValue, labelBoxes = [] }: PlotAxesProps) {
-  const { size, box, xAxis, yAxis } = plot;
-  const padding = { ...box, right: size.width - box.right, bottom: size.height - box.bottom };
+export function PlotAxes({ plot, breakEvenValue }: PlotAxesProps) {
+  const { xAxis, yAxis } = plot;
   const sharedProps = {
-    ...size,
-    padding,
-    domain: { x: xAxis.domain, y: yAxis.domain },
-    standalone: false,
+    ...getPlotProps(plot),
     axisComponent: <HiddenPart />,
     tickComponent: <HiddenPart />,
     tickLabelComponent: <ChartLabel />,
@@ -44,8 +37,8 @@ export function PlotAxes({ plot, breakEvenValue, labelBoxes = [] }: PlotAxesProp
         {...getTickProps(yAxis)}
         dependentAxis
         orientation="left"
-        offsetX={padding.left}
-        gridComponent={<GridLine breakEvenValue={breakEvenValue} labelBoxes={labelBoxes} />}
+        offsetX={sharedProps.padding.left}
+        gridComponent={<GridLine breakEvenValue={breakEvenValue} />}
         // Victory renders gridComponent only when the grid style has a stroke.
         style={{ grid: { stroke: colors.border }, tickLabels: { padding: TICK_LABEL_GAP } }}
       />
@@ -54,7 +47,7 @@ export function PlotAxes({ plot, breakEvenValue, labelBoxes = [] }: PlotAxesProp
           {...sharedProps}
           {...getTickProps(xAxis)}
           orientation="bottom"
-          offsetY={padding.bottom}
+          offsetY={sharedProps.padding.bottom}
           gridComponent={<HiddenPart />}
           style={{ tickLabels: { padding: TICK_LABEL_GAP + LABEL_HEIGHT / 2 } }}
         />

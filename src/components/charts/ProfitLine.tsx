@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { scaleLinear } from 'victory-vendor/d3-scale';
 
 import { colors } from '@/constants/theme';
-import { createLinearScale } from '@/domain/charts/geometry';
 import type { ProfitShape } from '@/domain/charts/profitLayout';
 
 const LINE_WIDTH = 2;
@@ -15,7 +15,7 @@ export function ProfitLine({ shape }: { shape: ProfitShape }) {
   const { linePath, areaPath, topY, zeroY, bottomY } = shape;
   const lineGradientId = useId();
   const areaGradientId = useId();
-  const zeroOffset = createLinearScale([topY, bottomY], [0, 1])(zeroY);
+  const zeroOffset = scaleLinear([topY, bottomY], [0, 1])(zeroY);
 
   return (
     <>

@@ -1,89 +1,91 @@
 import { memo, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { applyOpacity, colors, getProfitColor } from '@/constants/theme';
+import { colors, getProfitColor } from '@/constants/theme';
 import type { RaceTotals } from '@/database/totalsQueries';
 import type { Size } from '@/domain/charts/geometry';
-import { BREAK_EVEN_RATE, isAboveRateAxis } from '@/domain/charts/rateAxis';
+import type { Plot } from '@/domain/charts/plot';
+import { BREAK_EVEN_RATE, isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
 import {
-  createScatterLayout,
-  findTappedPoint,
-  type ScatterLayout,
+  createScatterPlot,
+  findNearestRace,
+  getRacePoint,
+  type ScatterAxes,
 } from '@/domain/charts/scatterLayout';
-import { createTrianglesPath } from '@/domain/charts/svgPaths';
+import { createDotsPath, createTrianglesPath } from '@/domain/charts/svgPaths';
 import { groupBy } from '@/domain/groupBy';
 import { calculateProfit } from '@/domain/totals';
-import { useLanguage } from '@/hooks/app/useLanguage';
 
 import { ChartTouchArea } from './ChartTouchArea';
-import { Dots } from './Dots';
 import { PlotAxes } from './PlotAxes';
 import { PointMarker } from './PointMarker';
-import type { Selection } from './useSelection';
 
 interface ScatterChartProps {
   size: Size;
+  axes: ScatterAxes;
   races: readonly RaceTotals[];
-  selection: Selection<RaceTotals>;
+  selectedRace: RaceTotals;
+  onTapRace: (race: RaceTotals | undefined) => void;
 }
 
 const DOT_OPACITY = 0.7;
 
-function getDotDiameter(pointCount: number): number {
-  if (pointCount <= 200) {
+function getDotDiameter(raceCount: number): number {
+  if (raceCount <= 200) {
     return 8;
   }
-  return pointCount <= 1000 ? 5 : 3;
+  return raceCount <= 1000 ? 5 : 3;
 }
 
-const ScatterLayer = memo(function ScatterLayer({ plot, points }: ScatterLayout<RaceTotals>) {
-  const cappedPoints = points.filter(({ race }) => isAboveRateAxis(race));
-  const pointsByColor = groupBy(
-    points.filter(({ race }) => !isAboveRateAxis(race)),
-    ({ race }) => getProfitColor(calculateProfit(race)),
+/** Draws all dots of a colour as one path: VictoryScatter would mount a view for each race. */
+const ScatterLayer = memo(function ScatterLayer({
+  plot,
+  races,
+}: {
+  plot: Plot;
+  races: readonly RaceTotals[];
+}) {
+  const racesByMark = groupBy(races, (race) =>
+    isAboveRateCap(race, RATE_CAPS.scatter) ? 'triangle' : getProfitColor(calculateProfit(race)),
   );
 
   return (
     <Svg {...plot.size}>
       <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} />
-      {[...pointsByColor].map(([color, colorPoints]) => (
-        <Dots
-          key={color}
-          points={colorPoints}
-          color={applyOpacity(color, DOT_OPACITY)}
-          diameter={getDotDiameter(points.length)}
-        />
-      ))}
-      {cappedPoints.length > 0 && (
-        <Path d={createTrianglesPath(cappedPoints)} fill={colors.profit} />
-      )}
+      {[...racesByMark].map(([mark, markRaces]) => {
+        const points = markRaces.map((race) => getRacePoint(plot, race));
+        return mark === 'triangle' ? (
+          <Path key={mark} d={createTrianglesPath(points)} fill={colors.profit} />
+        ) : (
+          <Path
+            key={mark}
+            d={createDotsPath(points)}
+            fill="none"
+            stroke={mark}
+            strokeOpacity={DOT_OPACITY}
+            strokeWidth={getDotDiameter(races.length)}
+            strokeLinecap="round"
+          />
+        );
+      })}
     </Svg>
   );
 });
 
-export function ScatterChart({ size, races, selection }: ScatterChartProps) {
-  const language = useLanguage();
-  const { plot, points } = useMemo(
-    () => createScatterLayout(races, size, language),
-    [races, size, language],
-  );
-  const selectedPoint = points.find(({ race }) => race.raceKey === selection.item.raceKey);
+export function ScatterChart({ size, axes, races, selectedRace, onTapRace }: ScatterChartProps) {
+  const plot = useMemo(() => createScatterPlot(axes, size), [axes, size]);
 
   return (
     <ChartTouchArea
       size={size}
-      staticLayer={<ScatterLayer plot={plot} points={points} />}
-      onTouch={(target) =>
-        selection.selectItem(findTappedPoint(points, target, selectedPoint)?.race)
-      }
+      staticLayer={<ScatterLayer plot={plot} races={races} />}
+      onTouch={(target) => onTapRace(findNearestRace(plot, races, target))}
     >
-      {selectedPoint && (
-        <PointMarker
-          point={selectedPoint}
-          color={getProfitColor(calculateProfit(selection.item))}
-          isCapped={isAboveRateAxis(selection.item)}
-        />
-      )}
+      <PointMarker
+        point={getRacePoint(plot, selectedRace)}
+        color={getProfitColor(calculateProfit(selectedRace))}
+        isCapped={isAboveRateCap(selectedRace, RATE_CAPS.scatter)}
+      />
     </ChartTouchArea>
   );
 }

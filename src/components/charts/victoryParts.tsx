@@ -1,7 +1,7 @@
 import { Line } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import { type Box, splitLineAroundBoxes } from '@/domain/charts/geometry';
+import type { Plot } from '@/domain/charts/plot';
 
 /** Victory supplies these props: the ends of the line, and the tick value as datum. */
 interface VictoryLineProps {
@@ -12,27 +12,29 @@ interface VictoryLineProps {
   datum?: number;
 }
 
-interface GridLineProps extends VictoryLineProps {
-  breakEvenValue: number;
-  /** The line leaves a gap at each of these boxes that it crosses. */
-  labelBoxes: readonly Box[];
-}
-
 export const BREAK_EVEN_STROKE = { stroke: colors.placeholderText, strokeDasharray: '3 4' };
 
+/** Returns the props with which a Victory component draws on plot, inside an existing Svg. */
+export function getPlotProps({ size, box, xAxis, yAxis }: Plot) {
+  return {
+    ...size,
+    standalone: false,
+    padding: { ...box, right: size.width - box.right, bottom: size.height - box.bottom },
+    domain: { x: xAxis.domain, y: yAxis.domain },
+    scale: { x: xAxis.scaleType, y: yAxis.scaleType },
+  };
+}
+
 export function GridLine({
-  x1 = 0,
-  x2 = 0,
-  y1: y = 0,
+  x1,
+  y1,
+  x2,
+  y2,
   datum,
   breakEvenValue,
-  labelBoxes,
-}: GridLineProps) {
+}: VictoryLineProps & { breakEvenValue: number }) {
   const stroke = datum === breakEvenValue ? BREAK_EVEN_STROKE : { stroke: colors.border };
-
-  return splitLineAroundBoxes([x1, x2], y, labelBoxes).map(([left, right]) => (
-    <Line key={left} x1={left} y1={y} x2={right} y2={y} {...stroke} />
-  ));
+  return <Line x1={x1} y1={y1} x2={x2} y2={y2} {...stroke} />;
 }
 
 export function SpokeLine({ x1, y1, x2, y2 }: VictoryLineProps) {

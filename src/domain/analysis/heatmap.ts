@@ -19,16 +19,6 @@ export interface HeatmapRow extends BetTotals {
   cells: HeatmapCell[];
 }
 
-export interface HeatmapPage {
-  pageIndex: number;
-  startRowIndex: number;
-  /** Exclusive. */
-  endRowIndex: number;
-}
-
-/** With more rows, a tapped cell and the header that shows its values do not fit on one screen. */
-const PAGE_ROW_COUNT = 6;
-
 export function getCellKey({ courseId, distanceCategory }: HeatmapCell): string {
   return `${courseId}/${distanceCategory}`;
 }
@@ -54,12 +44,4 @@ export function createHeatmapRows(cells: readonly HeatmapCell[]): HeatmapRow[] {
 /** Returns the cell that is selected when rows appear: the most staked one of the first row. */
 export function findDefaultCell(rows: readonly HeatmapRow[]): HeatmapCell | undefined {
   return findMaxBy(rows[0]?.cells ?? [], ({ stakeYen }) => stakeYen);
-}
-
-/** Returns one page of rowCount rows. The last page overlaps the one before, so that it is full. */
-export function getHeatmapPage(rowCount: number, requestedPageIndex: number): HeatmapPage {
-  // A shorter period can have fewer pages.
-  const pageIndex = Math.min(requestedPageIndex, Math.ceil(rowCount / PAGE_ROW_COUNT) - 1);
-  const endRowIndex = Math.min((pageIndex + 1) * PAGE_ROW_COUNT, rowCount);
-  return { pageIndex, startRowIndex: Math.max(endRowIndex - PAGE_ROW_COUNT, 0), endRowIndex };
 }

@@ -1,14 +1,14 @@
 import { toDayNumber } from '@/domain/charts/timeAxis';
 import { type DateRange, type IsoDate, shiftDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
-import { getMonthRange } from '@/domain/period';
+import { getMonthRange, getYearRange } from '@/domain/period';
 import { type BetTotals, calculateProfit, sumTotals } from '@/domain/totals';
 
 export interface DatedTotals extends BetTotals {
   date: IsoDate;
 }
 
-export interface MonthTotals extends BetTotals {
+export interface RangeTotals extends BetTotals {
   dateRange: DateRange;
 }
 
@@ -18,8 +18,9 @@ export interface ProfitDay extends DatedTotals {
 }
 
 export interface ProfitSeries {
-  /** The day before the first bet, when the cumulative profit is 0. */
+  /** The day before the line's dates, when the cumulative profit is 0. */
   originDate: IsoDate;
+  endDate: IsoDate;
   days: ProfitDay[];
   lastDay: ProfitDay;
   /** The bounds of the cumulative profit, including the initial 0. */
@@ -34,8 +35,14 @@ export interface Drawdown {
   dateRange: DateRange;
 }
 
-/** Accumulates dailyTotals, which are in date order. Returns null when there are none. */
-export function createProfitSeries(dailyTotals: readonly DatedTotals[]): ProfitSeries | null {
+/**
+ * Accumulates dailyTotals, which are in date order, or returns null when there are none. The line
+ * covers dateRange, which defaults to the first and last of their dates.
+ */
+export function createProfitSeries(
+  dailyTotals: readonly DatedTotals[],
+  dateRange?: DateRange,
+): ProfitSeries | null {
   const days: ProfitDay[] = [];
   let cumulativeProfitYen = 0;
   let minProfitYen = 0;
@@ -52,7 +59,15 @@ export function createProfitSeries(dailyTotals: readonly DatedTotals[]): ProfitS
   if (!firstDay || !lastDay) {
     return null;
   }
-  return { originDate: shiftDate(firstDay.date, -1), days, lastDay, minProfitYen, maxProfitYen };
+  const { startDate, endDate } = dateRange ?? { startDate: firstDay.date, endDate: lastDay.date };
+  return {
+    originDate: shiftDate(startDate, -1),
+    endDate,
+    days,
+    lastDay,
+    minProfitYen,
+    maxProfitYen,
+  };
 }
 
 /** Returns the largest fall from an earlier peak or the initial 0, or null when there is no fall. */
@@ -78,16 +93,24 @@ export function findMaxDrawdown(days: readonly ProfitDay[]): Drawdown | null {
   return maxDrawdown;
 }
 
-/** Sums days, which are in date order, by month: newest first, each limited to periodRange. */
-export function sumByMonth(
+const CALENDAR_UNITS = {
+  month: { prefixLength: 'YYYY-MM'.length, getRange: getMonthRange },
+  year: { prefixLength: 'YYYY'.length, getRange: getYearRange },
+};
+
+/** Sums days, which are in date order, by unit: newest first, each limited to periodRange. */
+export function sumByCalendarUnit(
   days: readonly DatedTotals[],
+  unit: keyof typeof CALENDAR_UNITS,
   periodRange: DateRange | undefined,
-): MonthTotals[] {
-  return [...groupBy(days, ({ date }) => date.slice(0, 7))].reverse().map(([month, monthDays]) => {
-    const monthRange = getMonthRange(`${month}-01`);
+): RangeTotals[] {
+  const { prefixLength, getRange } = CALENDAR_UNITS[unit];
+  const daysByPrefix = groupBy(days, ({ date }) => date.slice(0, prefixLength));
+  return [...daysByPrefix].reverse().map(([prefix, unitDays]) => {
+    const unitRange = getRange(`${prefix}-01-01`.slice(0, 'YYYY-MM-DD'.length));
     return {
-      dateRange: intersectRanges(monthRange, periodRange ?? monthRange),
-      ...sumTotals(monthDays),
+      dateRange: intersectRanges(unitRange, periodRange ?? unitRange),
+      ...sumTotals(unitDays),
     };
   });
 }

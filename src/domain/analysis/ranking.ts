@@ -7,7 +7,9 @@ import {
 } from '@/domain/totals';
 
 export type Comparison<Group> =
-  | { kind: 'tooFewBets' | 'equal' }
+  | { kind: 'tooFewBets' }
+  /** group is one of the compared groups, which all have its value. */
+  | { kind: 'equal'; group: Group }
   | {
       kind: 'different';
       best: Group;
@@ -32,12 +34,12 @@ export function getOutcome(group: Amounts): 'gain' | 'even' | 'loss' {
   return profitYen > 0 ? 'gain' : 'loss';
 }
 
-/** Returns a copy of groups, highest return rate first. The profit decides between equal rates. */
-export function sortByReturnRate<Group extends Amounts>(groups: readonly Group[]): Group[] {
+/** Returns a copy of groups, highest profit first. The return rate decides between equal profits. */
+export function sortByProfit<Group extends Amounts>(groups: readonly Group[]): Group[] {
   return [...groups].sort(
     (first, second) =>
-      getGroupReturnRate(second) - getGroupReturnRate(first) ||
-      calculateProfit(second) - calculateProfit(first),
+      calculateProfit(second) - calculateProfit(first) ||
+      getGroupReturnRate(second) - getGroupReturnRate(first),
   );
 }
 
@@ -58,7 +60,7 @@ export function compareGroups<Group extends BetTotals>(
     return { kind: 'tooFewBets' };
   }
   if (getValue(best) === getValue(worst)) {
-    return { kind: 'equal' };
+    return { kind: 'equal', group: best };
   }
   return {
     kind: 'different',

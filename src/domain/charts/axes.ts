@@ -1,3 +1,5 @@
+import { scaleLinear, scaleLog } from 'victory-vendor/d3-scale';
+
 import type { Language } from '@/domain/language';
 import { formatInteger, MINUS_SIGN } from '@/domain/numberFormat';
 
@@ -10,15 +12,18 @@ export interface Tick {
 }
 
 export interface Axis {
+  scaleType: 'linear' | 'log';
   domain: Interval;
   ticks: Tick[];
 }
 
+/** Maps a value on an axis to a coordinate. */
+export type Scale = (value: number) => number;
+
+/** d3 returns between 3 and 8 ticks for this count. */
+const APPROXIMATE_TICK_COUNT = 4;
 const MIN_AMOUNT_SPAN_YEN = 100;
-const MAX_INTERVAL_COUNT = 5;
 const MIN_LABEL_GAP = 8;
-/** An outer tick that is farther than this fraction of a step from the data only wastes space. */
-const MAX_UNUSED_STEP_FRACTION = 0.75;
 
 const AMOUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
   en: [
@@ -40,66 +45,58 @@ function formatTickAmount(amountYen: number, language: Language): string {
   return amountYen < 0 ? `${MINUS_SIGN}${text}` : text;
 }
 
-/** Returns the smallest of 1, 2, 5, 10, 20, 25, 50, 100 and so on that is at least minStep. */
-export function getRoundStep(minStep: number): number {
-  const powerOfTen = 10 ** Math.floor(Math.log10(Math.max(minStep, 1)));
-  const steps = [1, 2, 2.5, 5].map((factor) => factor * powerOfTen);
-  return steps.find((step) => Number.isInteger(step) && step >= minStep) ?? 10 * powerOfTen;
+export function createScale({ scaleType, domain }: Axis, range: Interval): Scale {
+  return scaleType === 'log' ? scaleLog(domain, range) : scaleLinear(domain, range);
 }
 
-/** Returns the multiples of step from start to end, inclusive. */
-export function listMultiples(step: number, [start, end]: Interval): number[] {
-  const firstFactor = Math.ceil(start / step);
-  const count = Math.floor(end / step) - firstFactor + 1;
-  return Array.from({ length: count }, (_, index) => (firstFactor + index) * step);
+/** Returns evenly spaced round values that enclose interval. */
+export function listRoundValues(interval: Interval): number[] {
+  return scaleLinear().domain(interval).nice(APPROXIMATE_TICK_COUNT).ticks(APPROXIMATE_TICK_COUNT);
 }
 
-export function getTickStep([min, max]: Interval): number {
-  return getRoundStep((max - min) / MAX_INTERVAL_COUNT);
-}
-
-/** Returns evenly spaced round values that enclose the interval. */
-export function listRoundValues([min, max]: Interval): number[] {
-  const step = getTickStep([min, max]);
-  return listMultiples(step, [Math.floor(min / step) * step, Math.ceil(max / step) * step]);
-}
-
-export function createAxis(values: number[], formatLabel: (value: number) => string): Axis {
+/** Returns a linear axis from the least to the greatest of tickValues. */
+export function createAxis(tickValues: number[], formatLabel: (value: number) => string): Axis {
   return {
-    domain: [Math.min(...values), Math.max(...values)],
-    ticks: values.map((value) => ({ value, label: formatLabel(value) })),
+    scaleType: 'linear',
+    domain: [Math.min(...tickValues), Math.max(...tickValues)],
+    ticks: tickValues.map((value) => ({ value, label: formatLabel(value) })),
   };
 }
 
-/** Returns an axis that encloses the amounts. Each end is the next tick, if that is near enough. */
 export function createAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
-  const endYen = Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN);
-  const marginYen = getTickStep([minYen, endYen]) * MAX_UNUSED_STEP_FRACTION;
-  const values = listRoundValues([minYen, endYen]).filter(
-    (value) => value >= minYen - marginYen && value <= endYen + marginYen,
-  );
+  const values = listRoundValues([minYen, Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN)]);
+  return createAxis(values, (value) => formatTickAmount(value, language));
+}
+
+/** Returns an axis with a tick at each power of ten. interval must be above 0. */
+export function createLogAmountAxis(interval: Interval, language: Language): Axis {
+  const powersOfTen = scaleLog()
+    .domain(interval)
+    .nice()
+    .ticks()
+    .filter((value) => /^10*$/.test(String(value)));
   return {
-    domain: [Math.min(minYen, ...values), Math.max(endYen, ...values)],
-    ticks: values.map((value) => ({ value, label: formatTickAmount(value, language) })),
+    ...createAxis(powersOfTen, (value) => formatTickAmount(value, language)),
+    scaleType: 'log',
   };
 }
 
-/** The domain and tick values of this axis are base-10 exponents. */
-export function createLogAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
-  const exponents = listMultiples(1, [
-    Math.floor(Math.log10(minYen)),
-    Math.ceil(Math.log10(maxYen)),
-  ]);
-  return createAxis(exponents, (exponent) => formatTickAmount(10 ** exponent, language));
+/** Returns an unlabelled axis of equal columns, on which a column's centre is at its index. */
+export function createColumnAxis(columnCount: number): Axis {
+  return { scaleType: 'linear', domain: [-0.5, columnCount - 0.5], ticks: [] };
 }
 
-/** Drops every second tick of an evenly spaced axis whose labels do not fit in availableWidth. */
-export function fitTicksToWidth(axis: Axis, availableWidth: number): Axis {
+/** Returns the least distance between centres at which no two of labels touch. */
+export function getMinLabelSpacing(labels: readonly string[]): number {
+  return Math.max(...labels.map(estimateLabelWidth)) + MIN_LABEL_GAP;
+}
+
+/** Drops every second tick of an evenly spaced axis whose labels do not fit in axisWidth. */
+export function fitTicksToWidth(axis: Axis, axisWidth: number): Axis {
   const { ticks } = axis;
-  const labelWidth = Math.max(...ticks.map(({ label }) => estimateLabelWidth(label)));
   // Half of the first label lies before the start of the axis.
-  const requiredWidth = (ticks.length - 0.5) * (labelWidth + MIN_LABEL_GAP);
-  return requiredWidth <= availableWidth
+  const requiredWidth = (ticks.length - 0.5) * getMinLabelSpacing(ticks.map(({ label }) => label));
+  return requiredWidth <= axisWidth
     ? axis
     : { ...axis, ticks: ticks.filter((_, index) => index % 2 === 0) };
 }

@@ -1,5 +1,7 @@
-import type { Axis } from './axes';
-import { type Box, createLinearScale, type Scale, type Size } from './geometry';
+import { findMinBy } from '@/domain/extremes';
+
+import { type Axis, createScale, type Scale } from './axes';
+import type { Box, Point, Size } from './geometry';
 import { estimateLabelWidth, LABEL_HEIGHT } from './labelMetrics';
 
 /** A Cartesian coordinate system inside a chart. */
@@ -21,7 +23,7 @@ interface VerticalPadding {
 export const TICK_LABEL_GAP = 9;
 
 /** Fits the selection marker of a point on the edge of the plot. */
-export const EDGE_PADDING = 10;
+const EDGE_PADDING = 10;
 
 const DEFAULT_PADDING = { top: EDGE_PADDING, bottom: TICK_LABEL_GAP + LABEL_HEIGHT + 2 };
 
@@ -30,12 +32,12 @@ export function calculateYAxisWidth({ ticks }: Axis): number {
 }
 
 /** Returns how far the last tick label would extend past the end of an axis of axisWidth. */
-function calculateLabelOverflow({ domain, ticks }: Axis, axisWidth: number): number {
-  const lastTick = ticks.at(-1);
+function calculateLabelOverflow(axis: Axis, axisWidth: number): number {
+  const lastTick = axis.ticks.at(-1);
   if (!lastTick) {
     return 0;
   }
-  const distanceToEnd = createLinearScale(domain, [axisWidth, 0])(lastTick.value);
+  const distanceToEnd = createScale(axis, [axisWidth, 0])(lastTick.value);
   return estimateLabelWidth(lastTick.label) / 2 - distanceToEnd;
 }
 
@@ -54,7 +56,16 @@ export function createPlot(
     box,
     xAxis,
     yAxis,
-    scaleX: createLinearScale(xAxis.domain, [box.left, box.right]),
-    scaleY: createLinearScale(yAxis.domain, [box.bottom, box.top]),
+    scaleX: createScale(xAxis, [box.left, box.right]),
+    scaleY: createScale(yAxis, [box.bottom, box.top]),
   };
+}
+
+/** Returns the item in the column nearest to target, on a plot whose xAxis is a column axis. */
+export function findTappedColumn<Item>(
+  { scaleX }: Plot,
+  items: readonly Item[],
+  target: Point,
+): Item | undefined {
+  return findMinBy(items, (item) => Math.abs(scaleX(items.indexOf(item)) - target.x));
 }

@@ -1,11 +1,13 @@
+import { scaleLinear } from 'victory-vendor/d3-scale';
+
 import type { ProfitDay, ProfitSeries } from '@/domain/analysis/profitSeries';
 import { findMinBy } from '@/domain/extremes';
 import type { Language } from '@/domain/language';
 
 import { createAmountAxis } from './axes';
-import { createLinearScale, type Point, type Size } from './geometry';
+import type { Point, Size } from './geometry';
 import { calculateYAxisWidth, createPlot, type Plot } from './plot';
-import { createLinePath, downsampleLine } from './svgPaths';
+import { createAreaPath, createLinePath, downsampleLine } from './svgPaths';
 import { createTimeAxis, toDayNumber } from './timeAxis';
 
 type Scales = Pick<Plot, 'scaleX' | 'scaleY'>;
@@ -27,8 +29,16 @@ const MAX_RIGHT_PADDING = 26;
 /** Fits the end dot. */
 const SPARKLINE_PADDING = 7;
 
+function createDateScale({ originDate, endDate }: ProfitSeries, left: number, right: number) {
+  return scaleLinear([toDayNumber(originDate), toDayNumber(endDate)], [left, right]);
+}
+
 export function getDayPoint({ scaleX, scaleY }: Scales, day: ProfitDay): Point {
   return { x: scaleX(day.dayNumber), y: scaleY(day.cumulativeProfitYen) };
+}
+
+export function getEndPoint({ scaleX, scaleY }: Scales, series: ProfitSeries): Point {
+  return { x: scaleX(toDayNumber(series.endDate)), y: scaleY(series.lastDay.cumulativeProfitYen) };
 }
 
 export function findNearestDay(
@@ -40,43 +50,69 @@ export function findNearestDay(
 }
 
 /** The line stays level through a long gap, where a slope would suggest results on days with no bet. */
-function listLinePoints(scales: Scales, days: readonly ProfitDay[]): Point[] {
-  return days.flatMap((day, index) => {
+function listLinePoints(scales: Scales, series: ProfitSeries): Point[] {
+  let previousDayNumber = toDayNumber(series.originDate);
+  let previousY = scales.scaleY(0);
+  const points = [{ x: scales.scaleX(previousDayNumber), y: previousY }];
+  for (const day of series.days) {
+    if (day.dayNumber - previousDayNumber > MAX_SLOPED_GAP_DAYS) {
+      points.push({ x: scales.scaleX(day.dayNumber - 1), y: previousY });
+    }
     const point = getDayPoint(scales, day);
-    const nextDay = days[index + 1];
-    return nextDay && nextDay.dayNumber - day.dayNumber > MAX_SLOPED_GAP_DAYS
-      ? [point, { x: scales.scaleX(nextDay.dayNumber - 1), y: point.y }]
-      : point;
-  });
+    points.push(point);
+    previousDayNumber = day.dayNumber;
+    previousY = point.y;
+  }
+  if (toDayNumber(series.endDate) > previousDayNumber) {
+    points.push(getEndPoint(scales, series));
+  }
+  return downsampleLine(points);
 }
 
 export function createProfitShape(scales: Scales, series: ProfitSeries): ProfitShape {
-  const origin = { x: scales.scaleX(toDayNumber(series.originDate)), y: scales.scaleY(0) };
-  const points = [origin, ...listLinePoints(scales, series.days)];
-  const linePath = createLinePath(downsampleLine(points));
+  const points = listLinePoints(scales, series);
+  const zeroY = scales.scaleY(0);
   return {
-    linePath,
-    areaPath: `${linePath}V${origin.y}Z`,
+    linePath: createLinePath(points),
+    areaPath: createAreaPath(points, zeroY),
     topY: scales.scaleY(series.maxProfitYen),
-    zeroY: origin.y,
+    zeroY,
     bottomY: scales.scaleY(series.minProfitYen),
-    endPoint: getDayPoint(scales, series.lastDay),
+    endPoint: getEndPoint(scales, series),
   };
 }
 
-export function createProfitPlot(series: ProfitSeries, size: Size, language: Language): Plot {
-  const yAxis = createAmountAxis([series.minProfitYen, series.maxProfitYen], language);
-  const dateRange = { startDate: series.originDate, endDate: series.lastDay.date };
+/** Returns the line of previousSeries across the whole plot, which spans the period after it. */
+export function createPreviousLinePath(
+  { box, scaleY }: Plot,
+  previousSeries: ProfitSeries,
+): string {
+  const scaleX = createDateScale(previousSeries, box.left, box.right);
+  return createLinePath(listLinePoints({ scaleX, scaleY }, previousSeries));
+}
+
+/** Returns a plot that spans the dates of series, and the profits of both series. */
+export function createProfitPlot(
+  series: ProfitSeries,
+  previousSeries: ProfitSeries | null,
+  size: Size,
+  language: Language,
+): Plot {
+  const yAxis = createAmountAxis(
+    [
+      Math.min(series.minProfitYen, previousSeries?.minProfitYen ?? 0),
+      Math.max(series.maxProfitYen, previousSeries?.maxProfitYen ?? 0),
+    ],
+    language,
+  );
+  const dateRange = { startDate: series.originDate, endDate: series.endDate };
   const xAxisWidth = size.width - calculateYAxisWidth(yAxis) - MAX_RIGHT_PADDING;
   return createPlot(size, createTimeAxis(dateRange, xAxisWidth, language), yAxis);
 }
 
 export function createSparklineShape(series: ProfitSeries, { width, height }: Size): ProfitShape {
-  const scaleX = createLinearScale(
-    [toDayNumber(series.originDate), series.lastDay.dayNumber],
-    [1, width - SPARKLINE_PADDING],
-  );
-  const scaleY = createLinearScale(
+  const scaleX = createDateScale(series, 1, width - SPARKLINE_PADDING);
+  const scaleY = scaleLinear(
     [series.minProfitYen, series.maxProfitYen],
     [height - SPARKLINE_PADDING, SPARKLINE_PADDING],
   );

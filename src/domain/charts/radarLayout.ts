@@ -1,40 +1,66 @@
+import { pointRadial } from 'victory-vendor/d3-shape';
+
+import { getGroupReturnRate } from '@/domain/analysis/ranking';
 import { findMinBy } from '@/domain/extremes';
-import { type BetTotals, calculateHitRate, calculateReturnRate } from '@/domain/totals';
+import { type Amounts, type BetTotals, calculateHitRate } from '@/domain/totals';
 
 import { calculateDistance, type Circle, type Point, type Size } from './geometry';
 import { estimateLabelWidth, LABEL_HEIGHT } from './labelMetrics';
+import { isAboveRateCap, RATE_CAPS } from './rateAxis';
+
+export type RadarMetric = 'returnRate' | 'hitRate';
 
 export interface Spoke<Group> {
   group: Group;
   /** In radians, clockwise from the top. */
   angle: number;
-  endPoint: Point;
-  returnRatePoint: Point;
-  hitRatePoint: Point;
+  /** The distance of each rate from the centre, from 0 to 1 at the outer ring. */
+  fractions: Record<RadarMetric, number>;
+  isCapped: boolean;
   labelAnchor: 'start' | 'middle' | 'end';
   labelLines: (Point & { text: string })[];
+}
+
+export interface Ring {
+  rate: number;
+  fraction: number;
+  /** On the ring, between the first two spokes. */
+  labelPoint: Point;
 }
 
 export interface RadarLayout<Group> {
   size: Size;
   outerRing: Circle;
   spokes: Spoke<Group>[];
-  /** False with one or two spokes. */
-  isPolygon: boolean;
+  rings: Ring[];
+  hasPolygonRings: boolean;
 }
 
-/** A higher return rate is drawn on the outer ring. */
-export const MAX_RADAR_RETURN_RATE = 300;
 export const MAX_HIT_RATE = 100;
 
+const LARGEST_SCALE = { maxRate: RATE_CAPS.radar, ringRates: [100, 200, 300] };
+const SCALES = [
+  { maxRate: 100, ringRates: [50, 100] },
+  { maxRate: 150, ringRates: [50, 100, 150] },
+  { maxRate: 200, ringRates: [100, 200] },
+  LARGEST_SCALE,
+];
+
 const LABEL_GAP = 10;
-/** With fewer spokes, the edges are too steep for a label between the two outer rings. */
-const MIN_SPOKE_COUNT_FOR_INNER_LABEL = 7;
-const SCALE_LABEL_OFFSET = 7;
+/** A polygon with fewer corners has no room between its edges for the labels of the rings. */
+const MIN_POLYGON_SPOKE_COUNT = 5;
+const CIRCLE_LABEL_ANGLE = Math.PI / 6;
+
+/** Returns the smallest return-rate scale that holds every group, or else the largest. */
+export function findRadarScale(groups: readonly Amounts[]) {
+  const topRate = Math.max(...groups.map(getGroupReturnRate));
+  return SCALES.find(({ maxRate }) => maxRate >= topRate) ?? LARGEST_SCALE;
+}
 
 /** Returns the point at angle whose distance from the centre is fraction of the radius. */
 export function getPolarPoint({ x, y, radius }: Circle, angle: number, fraction: number): Point {
-  return { x: x + Math.sin(angle) * radius * fraction, y: y - Math.cos(angle) * radius * fraction };
+  const [offsetX, offsetY] = pointRadial(angle, radius * fraction);
+  return { x: x + offsetX, y: y + offsetY };
 }
 
 function getLabelAnchor(turnFraction: number): Spoke<unknown>['labelAnchor'] {
@@ -54,54 +80,63 @@ function layOutLabelLines(outerRing: Circle, angle: number, lines: string[]) {
   }));
 }
 
+/** Returns the largest ring that leaves room in size for labels, one on each spoke. */
+function fitOuterRing(labels: readonly string[], size: Size): Circle {
+  const center = { x: size.width / 2, y: size.height / 2 };
+  const radiusLimits = labels.map((label, index) => {
+    const wordWidth = Math.max(...label.split(' ').map(estimateLabelWidth));
+    return (center.x - wordWidth) / Math.abs(Math.sin((2 * Math.PI * index) / labels.length));
+  });
+  return {
+    ...center,
+    radius: Math.min(center.y - 1.5 * LABEL_HEIGHT, ...radiusLimits) - LABEL_GAP,
+  };
+}
+
 export function createRadarLayout<Group extends BetTotals>(
   groups: readonly Group[],
   size: Size,
   getLabel: (group: Group) => string,
 ): RadarLayout<Group> {
-  const sideWords = groups
-    .filter((_, index) => getLabelAnchor(index / groups.length) !== 'middle')
-    .flatMap((group) => getLabel(group).split(' '));
-  const maxWordWidth = Math.max(0, ...sideWords.map(estimateLabelWidth));
-  const center = { x: size.width / 2, y: size.height / 2 };
-  const radius = Math.min(center.x - maxWordWidth, center.y - LABEL_HEIGHT - 2) - LABEL_GAP;
-  const outerRing = { ...center, radius };
+  const outerRing = fitOuterRing(groups.map(getLabel), size);
+  const { maxRate, ringRates } = findRadarScale(groups);
+  const hasPolygonRings = groups.length >= MIN_POLYGON_SPOKE_COUNT;
 
   const spokes = groups.map((group, index) => {
     const angle = (2 * Math.PI * index) / groups.length;
-    const returnRate = Math.min(calculateReturnRate(group) ?? 0, MAX_RADAR_RETURN_RATE);
     const labelAnchor = getLabelAnchor(index / groups.length);
     // Labels beside the rings take one line a word, which leaves more width for the rings.
     const lines = labelAnchor === 'middle' ? [getLabel(group)] : getLabel(group).split(' ');
     return {
       group,
       angle,
-      endPoint: getPolarPoint(outerRing, angle, 1),
-      returnRatePoint: getPolarPoint(outerRing, angle, returnRate / MAX_RADAR_RETURN_RATE),
-      hitRatePoint: getPolarPoint(outerRing, angle, (calculateHitRate(group) ?? 0) / MAX_HIT_RATE),
+      fractions: {
+        returnRate: Math.min(getGroupReturnRate(group) / maxRate, 1),
+        hitRate: (calculateHitRate(group) ?? 0) / MAX_HIT_RATE,
+      },
+      isCapped: isAboveRateCap(group, RATE_CAPS.radar),
       labelAnchor,
       labelLines: layOutLabelLines(outerRing, angle, lines),
     };
   });
-  return { size, outerRing, spokes, isPolygon: spokes.length >= 3 };
-}
 
-/** Returns the start of the label of the outer ring, at a position that no ring crosses. */
-export function getScaleLabelPoint({ outerRing, spokes, isPolygon }: RadarLayout<unknown>): Point {
-  if (spokes.length >= MIN_SPOKE_COUNT_FOR_INNER_LABEL) {
-    const { x, y } = getPolarPoint(outerRing, 0, 5 / 6);
-    return { x: x + SCALE_LABEL_OFFSET, y: y + SCALE_LABEL_OFFSET };
-  }
-  // The middle of a polygon's first edge is nearer to the centre than its corners.
-  const angle = isPolygon ? Math.PI / spokes.length : Math.PI / 4;
-  const { x, y } = getPolarPoint(outerRing, angle, isPolygon ? Math.cos(angle) : 1);
-  return { x: x + SCALE_LABEL_OFFSET / 2, y: y - SCALE_LABEL_OFFSET };
+  // The middle of a polygon's edge is nearer to the centre than its corners.
+  const labelAngle = hasPolygonRings ? Math.PI / groups.length : CIRCLE_LABEL_ANGLE;
+  const labelFactor = hasPolygonRings ? Math.cos(labelAngle) : 1;
+  const rings = ringRates.map((rate) => ({
+    rate,
+    fraction: rate / maxRate,
+    labelPoint: getPolarPoint(outerRing, labelAngle, (labelFactor * rate) / maxRate),
+  }));
+  return { size, outerRing, spokes, rings, hasPolygonRings };
 }
 
 /** Returns the group whose spoke points most nearly towards target. */
 export function findTappedGroup<Group>(
-  spokes: readonly Spoke<Group>[],
+  { outerRing, spokes }: RadarLayout<Group>,
   target: Point,
 ): Group | undefined {
-  return findMinBy(spokes, ({ endPoint }) => calculateDistance(endPoint, target))?.group;
+  return findMinBy(spokes, ({ angle }) =>
+    calculateDistance(getPolarPoint(outerRing, angle, 1), target),
+  )?.group;
 }

@@ -3,65 +3,77 @@ import type { Language } from '@/domain/language';
 import type { Amounts } from '@/domain/totals';
 import { STAKE_LIMITS } from '@/domain/validation';
 
-import { createAmountAxis, createLogAmountAxis, fitTicksToWidth } from './axes';
+import {
+  type Axis,
+  createAmountAxis,
+  createLogAmountAxis,
+  createScale,
+  fitTicksToWidth,
+} from './axes';
 import { calculateDistance, type Point, type Size } from './geometry';
 import { calculateYAxisWidth, createPlot, type Plot } from './plot';
-import { createRateAxis, getPlottedRate } from './rateAxis';
+import { createRateAxis, getPlottedRate, RATE_CAPS } from './rateAxis';
 
-export interface RacePoint<Race> extends Point {
-  race: Race;
-}
+export type ScatterAxes = Pick<Plot, 'xAxis' | 'yAxis'>;
 
-export interface ScatterLayout<Race> {
-  plot: Plot;
-  points: RacePoint<Race>[];
-}
-
-/** Keeps the largest stake off the end of its axis. */
-const AXIS_MARGIN_FACTOR = 1.04;
-/** A linear axis is unreadable when most points are in this first fraction of it. */
+/** A linear axis is unreadable when over a quarter of the points are in this first fraction of it. */
 const CROWDED_AXIS_FRACTION = 0.05;
+/** The size of a plot on a phone, in dot diameters. Overlap is judged on it at any screen size. */
+const PLOT_SIZE_IN_DOTS = { width: 32, height: 25 };
 
-function getMaxStake(races: readonly Amounts[]): number {
-  return races.reduce((max, { stakeYen }) => Math.max(max, stakeYen), 0);
+function createStakeAxis(races: readonly Amounts[], language: Language): Axis {
+  const maxStakeYen = races.reduce((max, { stakeYen }) => Math.max(max, stakeYen), 0);
+  const crowdedRaces = races.filter(
+    ({ stakeYen }) => stakeYen < maxStakeYen * CROWDED_AXIS_FRACTION,
+  );
+  return crowdedRaces.length > races.length / 4
+    ? createLogAmountAxis([STAKE_LIMITS.min, maxStakeYen], language)
+    : createAmountAxis([0, maxStakeYen], language);
 }
 
-export function needsLogStakeAxis(races: readonly Amounts[]): boolean {
-  const crowdedStakeYen = getMaxStake(races) * CROWDED_AXIS_FRACTION;
-  return races.filter(({ stakeYen }) => stakeYen < crowdedStakeYen).length > races.length / 2;
+export function createScatterAxes(races: readonly Amounts[], language: Language): ScatterAxes {
+  return {
+    xAxis: createStakeAxis(races, language),
+    yAxis: createRateAxis(races, RATE_CAPS.scatter),
+  };
 }
 
-export function createScatterLayout<Race extends Amounts>(
+export function createScatterPlot({ xAxis, yAxis }: ScatterAxes, size: Size): Plot {
+  return createPlot(size, fitTicksToWidth(xAxis, size.width - calculateYAxisWidth(yAxis)), yAxis);
+}
+
+export function getRacePoint(
+  { scaleX, scaleY, yAxis }: Pick<Plot, 'scaleX' | 'scaleY' | 'yAxis'>,
+  race: Amounts,
+): Point {
+  return { x: scaleX(race.stakeYen), y: scaleY(getPlottedRate(race, yAxis)) };
+}
+
+/** Returns the race nearest to target. Of races at one position, it returns the last. */
+export function findNearestRace<Race extends Amounts>(
+  plot: Plot,
   races: readonly Race[],
-  size: Size,
-  language: Language,
-): ScatterLayout<Race> {
-  const isLogAxis = needsLogStakeAxis(races);
-  const xAxis = isLogAxis
-    ? createLogAmountAxis([STAKE_LIMITS.min, getMaxStake(races)], language)
-    : createAmountAxis([0, getMaxStake(races) * AXIS_MARGIN_FACTOR], language);
-  const yAxis = createRateAxis(races, { startsAtZero: true });
-  const xAxisWidth = size.width - calculateYAxisWidth(yAxis);
-  const plot = createPlot(size, fitTicksToWidth(xAxis, xAxisWidth), yAxis);
-  const points = races.map((race) => ({
-    race,
-    x: plot.scaleX(isLogAxis ? Math.log10(race.stakeYen) : race.stakeYen),
-    y: plot.scaleY(getPlottedRate(race, yAxis)),
-  }));
-  return { plot, points };
+  target: Point,
+): Race | undefined {
+  return findMinBy([...races].reverse(), (race) =>
+    calculateDistance(getRacePoint(plot, race), target),
+  );
 }
 
-/**
- * Returns the point nearest to target. Races with equal stake and payout share a position, so
- * repeated taps there cycle through them, from the last in points to the first.
- */
-export function findTappedPoint<Race>(
-  points: readonly RacePoint<Race>[],
-  target: Point,
-  selectedPoint: RacePoint<Race> | undefined,
-): RacePoint<Race> | undefined {
-  const nearestPoint = findMinBy(points, (point) => calculateDistance(point, target));
-  const candidates = points.filter(({ x, y }) => x === nearestPoint?.x && y === nearestPoint.y);
-  const selectedIndex = candidates.findIndex((point) => point === selectedPoint);
-  return candidates[selectedIndex - 1] ?? candidates.at(-1);
+/** Returns race, and then from last to first the other races whose dots overlap its dot. */
+export function listRacesAtDot<Race extends Amounts>(
+  { xAxis, yAxis }: ScatterAxes,
+  races: readonly Race[],
+  race: Race,
+): Race[] {
+  const scales = {
+    scaleX: createScale(xAxis, [0, PLOT_SIZE_IN_DOTS.width]),
+    scaleY: createScale(yAxis, [0, PLOT_SIZE_IN_DOTS.height]),
+    yAxis,
+  };
+  const center = getRacePoint(scales, race);
+  const otherRaces = races.filter(
+    (other) => other !== race && calculateDistance(getRacePoint(scales, other), center) < 1,
+  );
+  return [race, ...otherRaces.reverse()];
 }

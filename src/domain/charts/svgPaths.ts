@@ -1,19 +1,36 @@
+import { area, line } from 'victory-vendor/d3-shape';
+
 import type { Point } from './geometry';
 
 /** Markers within one grid cell of this size look like one, so only one is drawn. */
 const MARKER_CELL_SIZE = 3;
 const MAX_GRID_COLUMN_COUNT = 10_000;
 
+const lineGenerator = line<Point>(
+  ({ x }) => x,
+  ({ y }) => y,
+);
+
 function formatPoint({ x, y }: Point): string {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return `${x.toFixed(1)},${y.toFixed(1)}`;
 }
 
 export function createLinePath(points: readonly Point[]): string {
-  return `M${points.map(formatPoint).join('L')}`;
+  return lineGenerator(points) ?? '';
 }
 
 export function createPolygonPath(points: readonly Point[]): string {
   return `${createLinePath(points)}Z`;
+}
+
+/** Returns the region between the line through points and the horizontal line at baselineY. */
+export function createAreaPath(points: readonly Point[], baselineY: number): string {
+  const areaGenerator = area<Point>(
+    ({ x }) => x,
+    baselineY,
+    ({ y }) => y,
+  );
+  return areaGenerator(points) ?? '';
 }
 
 /** Keeps both ends of a line, and the highest and lowest point in each column of width 1. */

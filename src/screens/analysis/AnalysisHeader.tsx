@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ActiveFilterChips } from '@/components/filter/ActiveFilterChips';
+import { FilterButton } from '@/components/filter/FilterButton';
 import { PeriodChips } from '@/components/period/PeriodChips';
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { AppText } from '@/components/ui/AppText';
@@ -10,49 +12,42 @@ import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The window width at which the period chips fit in one row, at the default text size. */
-const MIN_CHIP_WINDOW_WIDTH = 350;
+const MIN_CHIP_WINDOW_WIDTH = 375;
 
-/** The title and the period. A menu replaces chips that would wrap and push the chart down. */
+/** The title, the period and the filter. A menu replaces period chips that would wrap. */
 export function AnalysisHeader() {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const { period } = usePeriod();
   const { width, fontScale } = useWindowDimensions();
-  const title = t('common.tabs.Analysis');
+  const hasPeriodChips = width >= MIN_CHIP_WINDOW_WIDTH * fontScale;
 
-  if (width < MIN_CHIP_WINDOW_WIDTH * fontScale) {
-    return (
-      <TabHeader
-        title={title}
-        trailing={
-          <View style={styles.selector}>
-            <PeriodSelector />
-          </View>
-        }
-      />
-    );
-  }
   return (
     <>
       <TabHeader
-        title={title}
+        title={t('common.tabs.Analysis')}
         trailing={
-          period.kind === 'custom' && (
-            <AppText variant="caption" align="right" style={styles.dateRange}>
-              {formatDateRange(period.dateRange)}
-            </AppText>
-          )
+          <View style={styles.actions}>
+            <FilterButton />
+          </View>
         }
       />
-      <View style={styles.chips}>
-        <PeriodChips />
-      </View>
+      {hasPeriodChips && (
+        <View style={styles.chips}>
+          <PeriodChips />
+          {period.kind === 'custom' && (
+            <AppText variant="caption" align="right">
+              {formatDateRange(period.dateRange)}
+            </AppText>
+          )}
+        </View>
+      )}
+      <ActiveFilterChips>{!hasPeriodChips && <PeriodSelector />}</ActiveFilterChips>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  selector: { flex: 1, alignItems: 'flex-end' },
-  dateRange: { flexShrink: 1 },
-  chips: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  actions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingBottom: 6 },
 });

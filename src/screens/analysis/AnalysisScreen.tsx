@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
 
+import { ViewTabBar } from '@/components/analysis/ViewTabBar';
 import { ChartDragContext } from '@/components/charts/ChartDragContext';
 import { Screen } from '@/components/ui/Screen';
+import { TabScrollView } from '@/components/ui/TabScrollView';
 
 import { AnalysisHeader } from './AnalysisHeader';
 import { BetTypesView } from './betTypes/BetTypesView';
@@ -13,7 +15,6 @@ import { CoursesView } from './courses/CoursesView';
 import { EfficiencyView } from './efficiency/EfficiencyView';
 import { HeatmapView } from './heatmap/HeatmapView';
 import { ProfitView } from './profit/ProfitView';
-import { ViewTabBar } from './ViewTabBar';
 
 const VIEWS = [
   { key: 'profit', Scene: memo(ProfitView) },
@@ -45,7 +46,9 @@ export function AnalysisScreen() {
             <ViewTabBar tabs={routes} selectedIndex={index} position={position} onSelect={jumpTo} />
           )}
           renderScene={({ route }) => (
-            <route.Scene isVisible={isFocused && route === routes[index]} />
+            <TabScrollView>
+              <route.Scene isVisible={isFocused && route === routes[index]} />
+            </TabScrollView>
           )}
         />
       </ChartDragContext>

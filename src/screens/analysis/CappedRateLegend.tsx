@@ -2,15 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
-import { MAX_AXIS_RATE } from '@/domain/charts/rateAxis';
 
-/** Explains the triangles on the top edge of a return-rate axis. */
-export function CappedRateLegend() {
+/** Explains the triangles on the edge of a chart. */
+export function CappedRateLegend({
+  rateCap,
+  color = colors.profit,
+}: {
+  rateCap: number;
+  color?: string;
+}) {
   const { t } = useTranslation();
 
   return (
-    <AppText variant="caption" color={colors.profit}>
-      {t('analysis.cappedRate', { maxRate: MAX_AXIS_RATE })}
+    <AppText variant="caption" color={color}>
+      {t('analysis.cappedRate', { maxRate: rateCap })}
     </AppText>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { InsightCard } from '@/components/analysis/InsightCard';
 import type { GroupTotals } from '@/database/totalsQueries';
 import { JRA_PAYOUT_RATES } from '@/domain/analysis/payoutRates';
 import { getOutcome } from '@/domain/analysis/ranking';
@@ -7,7 +8,6 @@ import { formatRate } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { InsightCard } from '@/screens/analysis/InsightCard';
 
 export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {
   const { t } = useTranslation();
@@ -18,9 +18,13 @@ export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {
     betType: t(`common.betTypes.${group.betType}`),
     amount: formatYen(Math.abs(calculateProfit(group))),
   });
-  const message = t('analysis.betTypes.insight.message', {
-    ...formatTotals(group),
-    jraRate: formatRate(JRA_PAYOUT_RATES[group.betType] ?? null),
-  });
+  const jraRate = JRA_PAYOUT_RATES[group.betType];
+  const message =
+    jraRate === undefined
+      ? t('analysis.betTypes.insight.result', formatTotals(group))
+      : t('analysis.betTypes.insight.resultWithJraRate', {
+          ...formatTotals(group),
+          jraRate: formatRate(jraRate),
+        });
   return <InsightCard insights={[{ title, message }]} />;
 }

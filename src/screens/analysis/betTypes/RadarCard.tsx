@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { LegendItem } from '@/components/charts/LegendItem';
+import { ChartCard } from '@/components/analysis/ChartCard';
+import { getReturnRateValues } from '@/components/analysis/pointValues';
+import { ColorSample, LegendItem } from '@/components/charts/LegendItem';
 import { RADAR_COLORS, RadarChart } from '@/components/charts/RadarChart';
 import { useSelection } from '@/components/charts/useSelection';
 import type { BetTypeReport } from '@/database/analysisReports';
-import { MAX_HIT_RATE, MAX_RADAR_RETURN_RATE } from '@/domain/charts/radarLayout';
+import { findRadarScale, MAX_HIT_RATE } from '@/domain/charts/radarLayout';
+import { isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
-import { ChartCard } from '@/screens/analysis/ChartCard';
-import { getReturnRateValues } from '@/screens/analysis/pointValues';
+import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
+
+const CHART_HEIGHT = 256;
 
 export function RadarCard({ report: { betTypes, largestResultType } }: { report: BetTypeReport }) {
   const { t } = useTranslation();
@@ -26,16 +30,22 @@ export function RadarCard({ report: { betTypes, largestResultType } }: { report:
       }}
       summary={t('analysis.betTypes.summary', { count: betTypes.length })}
       onStep={selection.selectAdjacentItem}
+      chartHeight={CHART_HEIGHT}
       legend={
         <>
           <LegendItem
-            color={RADAR_COLORS.returnRate}
-            label={t('analysis.betTypes.returnRateScale', { maxRate: MAX_RADAR_RETURN_RATE })}
-          />
-          <LegendItem
-            color={RADAR_COLORS.hitRate}
-            label={t('analysis.betTypes.hitRateScale', { maxRate: MAX_HIT_RATE })}
-          />
+            label={t('analysis.betTypes.returnRateScale', {
+              maxRate: findRadarScale(betTypes).maxRate,
+            })}
+          >
+            <ColorSample color={RADAR_COLORS.returnRate} />
+          </LegendItem>
+          <LegendItem label={t('analysis.betTypes.hitRateScale', { maxRate: MAX_HIT_RATE })}>
+            <ColorSample color={RADAR_COLORS.hitRate} />
+          </LegendItem>
+          {betTypes.some((group) => isAboveRateCap(group, RATE_CAPS.radar)) && (
+            <CappedRateLegend rateCap={RATE_CAPS.radar} color={RADAR_COLORS.returnRate} />
+          )}
         </>
       }
     >

@@ -1,22 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChartCard } from '@/components/analysis/ChartCard';
+import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { BubbleChart } from '@/components/charts/BubbleChart';
 import { useSelection } from '@/components/charts/useSelection';
 import { AppText } from '@/components/ui/AppText';
 import type { CourseReport } from '@/database/analysisReports';
-import { isAboveRateAxis } from '@/domain/charts/rateAxis';
+import { findPage } from '@/domain/analysis/pages';
+import { MAX_BUBBLE_COLUMN_COUNTS } from '@/domain/charts/bubbleLayout';
+import { isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
-import { ChartCard, DEFAULT_CHART_HEIGHT } from '@/screens/analysis/ChartCard';
-import { getReturnRateValues } from '@/screens/analysis/pointValues';
+import { CoursePager } from '@/screens/analysis/CoursePager';
 
-/** Many courses make the chart taller, so that their labels still fit. */
-const CHART_HEIGHT_PER_COURSE = 16;
+const CHART_HEIGHT = 256;
 
 export function BubbleCard({ report: { courses, mostStakedCourse } }: { report: CourseReport }) {
   const { t } = useTranslation();
   const { getCourseLabel, formatTotals } = useAnalysisLabels();
   const selection = useSelection(courses, ({ courseId }) => courseId, mostStakedCourse);
+  const maxColumnCount = MAX_BUBBLE_COLUMN_COUNTS[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const page = findPage(courses, courses.indexOf(selection.item), maxColumnCount);
   const { courseId } = selection.item;
   const title = getCourseLabel(courseId);
 
@@ -30,15 +35,24 @@ export function BubbleCard({ report: { courses, mostStakedCourse } }: { report: 
       }}
       summary={t('analysis.courses.summary', { count: courses.length })}
       onStep={selection.selectAdjacentItem}
-      chartHeight={Math.max(DEFAULT_CHART_HEIGHT, courses.length * CHART_HEIGHT_PER_COURSE)}
+      chartHeight={CHART_HEIGHT}
       legend={
         <>
           <AppText variant="caption">{t('analysis.courses.caption')}</AppText>
-          {courses.some(isAboveRateAxis) && <CappedRateLegend />}
+          {courses.some((course) => isAboveRateCap(course, RATE_CAPS.bubble)) && (
+            <CappedRateLegend rateCap={RATE_CAPS.bubble} />
+          )}
         </>
       }
+      footer={
+        <CoursePager
+          page={page}
+          courseCount={courses.length}
+          onSelectPage={([firstCourse]) => selection.selectItem(firstCourse)}
+        />
+      }
     >
-      {(size) => <BubbleChart size={size} courses={courses} selection={selection} />}
+      {(size) => <BubbleChart size={size} courses={courses} page={page} selection={selection} />}
     </ChartCard>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ComparisonInsight } from '@/components/analysis/ComparisonInsight';
+import type { Insight } from '@/components/analysis/InsightCard';
 import type { CourseReport } from '@/database/analysisReports';
 import type { GroupTotals } from '@/database/totalsQueries';
 import { getOutcome } from '@/domain/analysis/ranking';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
-import { ComparisonInsight } from '@/screens/analysis/ComparisonInsight';
-import type { Insight } from '@/screens/analysis/InsightCard';
 
 export function CourseInsight({ report: { comparison, bestWinImpact } }: { report: CourseReport }) {
   const { t } = useTranslation();
@@ -37,6 +37,7 @@ export function CourseInsight({ report: { comparison, bestWinImpact } }: { repor
 
   return (
     <ComparisonInsight
+      measure="profit"
       comparison={comparison}
       subject={t('analysis.courses.insight.subject')}
       describeDifference={(best, worst) => [describeBestCourse(best), describeWorstCourse(worst)]}

@@ -2,12 +2,12 @@ import IconChartBubble from '@tabler/icons-react-native/IconChartBubble';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportView } from '@/components/analysis/ReportView';
+import { TotalsTable } from '@/components/analysis/TotalsTable';
 import type { CourseReport } from '@/database/analysisReports';
-import { sortByReturnRate } from '@/domain/analysis/ranking';
+import { sortByProfit } from '@/domain/analysis/ranking';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useCourseReport } from '@/hooks/analysis/useAnalysisReports';
-import { ReportView } from '@/screens/analysis/ReportView';
-import { TotalsTable } from '@/screens/analysis/TotalsTable';
 
 import { BubbleCard } from './BubbleCard';
 import { CourseInsight } from './CourseInsight';
@@ -22,7 +22,7 @@ const CoursesContent = memo(function CoursesContent({ report }: { report: Course
       <CourseInsight report={report} />
       <TotalsTable
         title={t('analysis.courses.table')}
-        groups={sortByReturnRate(report.courses)}
+        groups={sortByProfit(report.courses)}
         describeGroup={({ courseId }) => ({
           title: getCourseLabel(courseId),
           filter: { courseId },

@@ -2,15 +2,14 @@ import IconChartDots from '@tabler/icons-react-native/IconChartDots';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ComparisonInsight } from '@/components/analysis/ComparisonInsight';
+import type { Insight } from '@/components/analysis/InsightCard';
+import { ReportView } from '@/components/analysis/ReportView';
+import { TotalsTable } from '@/components/analysis/TotalsTable';
 import type { EfficiencyReport } from '@/database/analysisReports';
-import { sortByReturnRate } from '@/domain/analysis/ranking';
 import type { StakeBand } from '@/domain/analysis/stakeBands';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useEfficiencyReport } from '@/hooks/analysis/useAnalysisReports';
-import { ComparisonInsight } from '@/screens/analysis/ComparisonInsight';
-import type { Insight } from '@/screens/analysis/InsightCard';
-import { ReportView } from '@/screens/analysis/ReportView';
-import { TotalsTable } from '@/screens/analysis/TotalsTable';
 
 import { ScatterCard } from './ScatterCard';
 
@@ -37,13 +36,14 @@ const EfficiencyContent = memo(function EfficiencyContent({
     <>
       <ScatterCard report={report} />
       <ComparisonInsight
+        measure="returnRate"
         comparison={report.comparison}
         subject={t('analysis.efficiency.insight.subject')}
         describeDifference={describeDifference}
       />
       <TotalsTable
         title={t('analysis.efficiency.table')}
-        groups={sortByReturnRate(report.stakeBands)}
+        groups={report.stakeBands}
         describeGroup={({ stakeRange }) => ({
           title: getStakeRangeLabel(stakeRange),
           filter: { raceStakeRange: stakeRange },

@@ -1,30 +1,34 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartCard } from '@/components/analysis/ChartCard';
+import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { ScatterChart } from '@/components/charts/ScatterChart';
-import { useSelection } from '@/components/charts/useSelection';
 import { LoadFailure } from '@/components/LoadFailure';
 import { AppText } from '@/components/ui/AppText';
 import type { EfficiencyReport } from '@/database/analysisReports';
-import { isAboveRateAxis } from '@/domain/charts/rateAxis';
-import { needsLogStakeAxis } from '@/domain/charts/scatterLayout';
+import { isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
+import { createScatterAxes, type ScatterAxes } from '@/domain/charts/scatterLayout';
+import { formatRaceLabel } from '@/domain/raceLabels';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useRaceByKey } from '@/hooks/analysis/useAnalysisReports';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
-import { ChartCard } from '@/screens/analysis/ChartCard';
-import { getReturnRateValues } from '@/screens/analysis/pointValues';
 
-const ScatterLegend = memo(function ScatterLegend({ races }: Pick<EfficiencyReport, 'races'>) {
+import { useDotSelection } from './useDotSelection';
+
+const ScatterLegend = memo(function ScatterLegend({
+  axes,
+  races,
+}: Pick<EfficiencyReport, 'races'> & { axes: ScatterAxes }) {
   const { t } = useTranslation();
 
   return (
     <>
-      <AppText variant="caption">
-        {t(`analysis.efficiency.${needsLogStakeAxis(races) ? 'logAxis' : 'linearAxis'}`)}
-      </AppText>
-      {races.some(isAboveRateAxis) && <CappedRateLegend />}
+      <AppText variant="caption">{t(`analysis.efficiency.axis.${axes.xAxis.scaleType}`)}</AppText>
+      {races.some((race) => isAboveRateCap(race, RATE_CAPS.scatter)) && (
+        <CappedRateLegend rateCap={RATE_CAPS.scatter} />
+      )}
     </>
   );
 });
@@ -37,11 +41,15 @@ export function ScatterCard({
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
-  // Details that wrapped for only some races would move the chart between taps.
-  const detailSeparator = useIsNarrowWindow() ? '\n' : ' · ';
-  const selection = useSelection(races, ({ raceKey }) => raceKey, latestTotals);
-  const raceQuery = useRaceByKey(selection.item.raceKey);
+  const axes = useMemo(() => createScatterAxes(races, language), [races, language]);
+  const { selectedRace, indexInDot, dotRaceCount, tapRace, selectAdjacentRace } = useDotSelection(
+    axes,
+    races,
+    latestTotals,
+  );
+  const raceQuery = useRaceByKey(selectedRace.raceKey);
   const race = raceQuery.data ?? latestRace;
+  const title = formatRaceLabel(race, language);
 
   if (raceQuery.isError) {
     return <LoadFailure onRetry={() => void raceQuery.refetch()} />;
@@ -49,21 +57,33 @@ export function ScatterCard({
   return (
     <ChartCard
       values={{
-        title: race.name[language],
-        details: [
-          formatDate(race.date, 'yearMonthDay'),
-          t('analysis.efficiency.amounts', formatTotals(selection.item)),
-        ].join(detailSeparator),
-        scope: { label: race.name[language], filter: { raceId: race.id } },
-        ...getReturnRateValues(selection.item),
+        title,
+        details: t('analysis.efficiency.details', {
+          date: formatDate(race.date, 'compactYearMonthDay'),
+          ...formatTotals(selectedRace),
+        }),
+        note:
+          dotRaceCount > 1
+            ? t('analysis.efficiency.sharedDot', { position: indexInDot + 1, total: dotRaceCount })
+            : t('analysis.efficiency.singleDot'),
+        scope: { label: title, filter: { raceId: race.id } },
+        ...getReturnRateValues(selectedRace),
       }}
       summary={t('analysis.efficiency.summary', {
         races: t('common.raceCount', { count: races.length }),
       })}
-      onStep={selection.selectAdjacentItem}
-      legend={<ScatterLegend races={races} />}
+      onStep={selectAdjacentRace}
+      legend={<ScatterLegend axes={axes} races={races} />}
     >
-      {(size) => <ScatterChart size={size} races={races} selection={selection} />}
+      {(size) => (
+        <ScatterChart
+          size={size}
+          axes={axes}
+          races={races}
+          selectedRace={selectedRace}
+          onTapRace={tapRace}
+        />
+      )}
     </ChartCard>
   );
 }

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChartHeader } from '@/components/analysis/ChartHeader';
+import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { HeatmapGrid } from '@/components/charts/HeatmapGrid';
 import { HeatmapLegend } from '@/components/charts/HeatmapLegend';
 import type { HeatmapMetric } from '@/components/charts/heatmapMetrics';
@@ -9,17 +11,11 @@ import { useSelection } from '@/components/charts/useSelection';
 import { Card } from '@/components/ui/Card';
 import { colors, spacing } from '@/constants/theme';
 import type { HeatmapReport } from '@/database/analysisReports';
-import {
-  findDefaultCell,
-  getCellKey,
-  getHeatmapPage,
-  type HeatmapCell,
-} from '@/domain/analysis/heatmap';
+import { findDefaultCell, getCellKey, type HeatmapCell } from '@/domain/analysis/heatmap';
+import { findPage } from '@/domain/analysis/pages';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
-import { ChartHeader } from '@/screens/analysis/ChartHeader';
-import { getReturnRateValues } from '@/screens/analysis/pointValues';
+import { CoursePager } from '@/screens/analysis/CoursePager';
 
-import { CoursePager } from './CoursePager';
 import { MetricToggle } from './MetricToggle';
 
 interface HeatmapCardProps {
@@ -27,23 +23,20 @@ interface HeatmapCardProps {
   defaultCell: HeatmapCell;
 }
 
+/** With more rows, a tapped cell and the header that shows its values do not fit on one screen. */
+const MAX_PAGE_ROW_COUNT = 6;
+
+/** Shows the page that holds the selected cell, so that the header always names a visible one. */
 export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCardProps) {
   const { t } = useTranslation();
   const { getCellLabel, formatTotals } = useAnalysisLabels();
   const [metric, setMetric] = useState<HeatmapMetric>('returnRate');
-  const [pageIndex, setPageIndex] = useState(0);
   const selection = useSelection(cells, getCellKey, defaultCell);
-  const page = getHeatmapPage(rows.length, pageIndex);
-  const pageRows = rows.slice(page.startRowIndex, page.endRowIndex);
   const { courseId, distanceCategory } = selection.item;
+  const rowIndex = rows.findIndex((row) => row.courseId === courseId);
+  const page = findPage(rows, rowIndex, MAX_PAGE_ROW_COUNT);
   const title = getCellLabel(selection.item);
   const figures = formatTotals(selection.item);
-
-  function selectPage(nextPageIndex: number) {
-    const { startRowIndex } = getHeatmapPage(rows.length, nextPageIndex);
-    setPageIndex(nextPageIndex);
-    selection.selectItem(findDefaultCell(rows.slice(startRowIndex)));
-  }
 
   return (
     <Card style={styles.card}>
@@ -58,15 +51,17 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
       />
       <MetricToggle selectedMetric={metric} onSelect={setMetric} />
       <HeatmapGrid
-        rows={pageRows}
+        page={page}
         metric={metric}
         summary={t('analysis.heatmap.summary', { count: rows.length })}
         selection={selection}
       />
       <HeatmapLegend metric={metric} />
-      {rows.length > pageRows.length && (
-        <CoursePager page={page} courseCount={rows.length} onSelectPage={selectPage} />
-      )}
+      <CoursePager
+        page={page}
+        courseCount={rows.length}
+        onSelectPage={(pageRows) => selection.selectItem(findDefaultCell(pageRows))}
+      />
     </Card>
   );
 }

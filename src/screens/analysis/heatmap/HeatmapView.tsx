@@ -2,23 +2,23 @@ import IconLayoutGrid from '@tabler/icons-react-native/IconLayoutGrid';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ComparisonInsight } from '@/components/analysis/ComparisonInsight';
+import type { Insight } from '@/components/analysis/InsightCard';
+import { ReportView } from '@/components/analysis/ReportView';
+import { TotalsTable } from '@/components/analysis/TotalsTable';
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeatmapReport } from '@/database/analysisReports';
 import type { HeatmapCell } from '@/domain/analysis/heatmap';
-import { sortByReturnRate } from '@/domain/analysis/ranking';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useHeatmapReport } from '@/hooks/analysis/useAnalysisReports';
-import { ComparisonInsight } from '@/screens/analysis/ComparisonInsight';
-import type { Insight } from '@/screens/analysis/InsightCard';
-import { ReportView } from '@/screens/analysis/ReportView';
-import { TotalsTable } from '@/screens/analysis/TotalsTable';
 
+import { ExclusionsCard } from './ExclusionsCard';
 import { HeatmapCard } from './HeatmapCard';
-import { MissingDistanceNotice } from './MissingDistanceNotice';
 
 const HeatmapContent = memo(function HeatmapContent({ report }: { report: HeatmapReport }) {
   const { t } = useTranslation();
   const { getCellLabel, formatTotals } = useAnalysisLabels();
-  const { defaultCell, withoutDistance } = report;
+  const { defaultCell } = report;
 
   function describeCell(rank: 'best' | 'worst', cell: HeatmapCell): Insight {
     return {
@@ -29,16 +29,19 @@ const HeatmapContent = memo(function HeatmapContent({ report }: { report: Heatma
 
   return (
     <>
-      {defaultCell && <HeatmapCard report={report} defaultCell={defaultCell} />}
-      {withoutDistance.raceCount > 0 && (
-        <MissingDistanceNotice
-          raceCount={withoutDistance.raceCount}
-          betCount={withoutDistance.betCount}
-          isHeatmapEmpty={!defaultCell}
+      {defaultCell ? (
+        <HeatmapCard report={report} defaultCell={defaultCell} />
+      ) : (
+        <EmptyState
+          icon={IconLayoutGrid}
+          title={t('analysis.empty.title')}
+          message={t('analysis.heatmap.noCells')}
         />
       )}
+      <ExclusionsCard exclusions={report.exclusions} />
       {defaultCell && (
         <ComparisonInsight
+          measure="returnRate"
           comparison={report.comparison}
           subject={t('analysis.heatmap.insight.subject')}
           describeDifference={(best, worst) => [
@@ -49,7 +52,7 @@ const HeatmapContent = memo(function HeatmapContent({ report }: { report: Heatma
       )}
       <TotalsTable
         title={t('analysis.heatmap.distanceTable')}
-        groups={sortByReturnRate(report.distances)}
+        groups={report.distances}
         describeGroup={({ distanceCategory }) => ({
           title: t(`common.distanceCategories.${distanceCategory}`),
           filter: { distanceCategory },
@@ -57,9 +60,9 @@ const HeatmapContent = memo(function HeatmapContent({ report }: { report: Heatma
       />
       <TotalsTable
         title={t('analysis.heatmap.surfaceTable')}
-        groups={sortByReturnRate(report.surfaces)}
+        groups={report.surfaces}
         describeGroup={({ surface }) => ({
-          title: t(`common.surfaces.${surface}`),
+          title: surface ? t(`common.surfaces.${surface}`) : t('analysis.heatmap.noSurface'),
           filter: { surface },
         })}
       />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { InsightCard } from '@/components/analysis/InsightCard';
 import type { ProfitReport } from '@/database/analysisReports';
 import { formatRate } from '@/domain/numberFormat';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { InsightCard } from '@/screens/analysis/InsightCard';
 
 export function BiggestWinInsight({ report: { totals, winImpact } }: { report: ProfitReport }) {
   const { t } = useTranslation();

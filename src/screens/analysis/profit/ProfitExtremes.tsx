@@ -1,66 +1,56 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BetCountLink } from '@/components/analysis/BetCountLink';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/ListCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { getProfitColor, spacing } from '@/constants/theme';
 import type { ProfitReport } from '@/database/analysisReports';
 import type { DatedTotals } from '@/domain/analysis/profitSeries';
+import { getOutcome } from '@/domain/analysis/ranking';
 import type { DateRange } from '@/domain/dates';
 import { formatProfit } from '@/domain/numberFormat';
 import { calculateProfit } from '@/domain/totals';
+import { useShowBets } from '@/hooks/analysis/useShowBets';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
-import { BetCountLink } from '@/screens/analysis/BetCountLink';
-import { useShowBets } from '@/screens/analysis/useShowBets';
 
-import { useDateScope } from './useDateScope';
-
-interface FigureProps {
+interface ExtremeRowProps {
   label: string;
   value: string;
   color?: string;
-}
-
-interface ExtremeFigureProps extends FigureProps {
   betCount: number;
   dateRange: DateRange;
 }
 
-function Figure({ label, value, color }: FigureProps) {
-  const isNarrow = useIsNarrowWindow();
-
-  return (
-    <View style={styles.figure}>
-      <AppText variant="caption">{label}</AppText>
-      <AppText variant={isNarrow ? 'smallFigure' : 'figure'} color={color}>
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
-function ExtremeFigure({ label, value, color, betCount, dateRange }: ExtremeFigureProps) {
+function ExtremeRow({ label, value, color, betCount, dateRange }: ExtremeRowProps) {
   const { t } = useTranslation();
   const showBets = useShowBets();
-  const scope = useDateScope(dateRange);
+  const dates = useFormatters().formatDateRange(dateRange);
 
   return (
     <Touchable
-      label={`${label} ${value}, ${scope.label}, ${t('common.betCount', { count: betCount })}`}
-      onPress={() => showBets(scope)}
-      style={styles.figure}
+      label={`${label} ${value}, ${dates}, ${t('common.betCount', { count: betCount })}`}
+      onPress={() => showBets({ label: dates, filter: { dateRange } })}
+      style={styles.row}
     >
-      <Figure label={label} value={value} color={color} />
-      <BetCountLink betCount={betCount} />
+      <View style={styles.names}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="caption">{dates}</AppText>
+      </View>
+      <View style={styles.figures}>
+        <AppText variant="smallFigure" color={color}>
+          {value}
+        </AppText>
+        <BetCountLink betCount={betCount} />
+      </View>
     </Touchable>
   );
 }
 
-function DayFigure({ label, day }: { label: string; day: DatedTotals }) {
+function DayRow({ label, day }: { label: string; day: DatedTotals }) {
   return (
-    <ExtremeFigure
+    <ExtremeRow
       label={label}
       value={formatProfit(calculateProfit(day))}
       color={getProfitColor(calculateProfit(day))}
@@ -79,30 +69,30 @@ export function ProfitExtremes({
   const { formatYen } = useFormatters();
 
   return (
-    <Card style={styles.card}>
-      <DayFigure label={t('analysis.profit.bestDay')} day={bestDay} />
-      <DayFigure label={t('analysis.profit.worstDay')} day={worstDay} />
-      {maxDrawdown ? (
-        <ExtremeFigure
+    <ListCard>
+      <DayRow label={t(`analysis.profit.bestDay.${getOutcome(bestDay)}`)} day={bestDay} />
+      {worstDay.date !== bestDay.date && (
+        <DayRow label={t(`analysis.profit.worstDay.${getOutcome(worstDay)}`)} day={worstDay} />
+      )}
+      {maxDrawdown && (
+        <ExtremeRow
           label={t('analysis.profit.maxDrawdown')}
           value={formatYen(maxDrawdown.amountYen)}
           betCount={maxDrawdown.betCount}
           dateRange={maxDrawdown.dateRange}
         />
-      ) : (
-        <Figure label={t('analysis.profit.maxDrawdown')} value={formatYen(0)} />
       )}
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingVertical: spacing.gap,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
   },
-  figure: { gap: 2 },
+  names: { flex: 1, gap: 2 },
+  figures: { alignItems: 'flex-end' },
 });

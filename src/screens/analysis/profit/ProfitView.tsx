@@ -1,22 +1,29 @@
 import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ReportView } from '@/components/analysis/ReportView';
 import type { ProfitReport } from '@/database/analysisReports';
 import { useProfitReport } from '@/hooks/analysis/useAnalysisReports';
-import { ReportView } from '@/screens/analysis/ReportView';
 
 import { BiggestWinInsight } from './BiggestWinInsight';
-import { MonthTable } from './MonthTable';
+import { CalendarTable } from './CalendarTable';
+import { PreviousPeriodInsight } from './PreviousPeriodInsight';
 import { ProfitCard } from './ProfitCard';
 import { ProfitExtremes } from './ProfitExtremes';
 
 const ProfitContent = memo(function ProfitContent({ report }: { report: ProfitReport }) {
+  const { t } = useTranslation();
+  const { totals, previous, years, months } = report;
+
   return (
     <>
       <ProfitCard report={report} />
+      {previous && <PreviousPeriodInsight totals={totals} previous={previous} />}
       <ProfitExtremes report={report} />
       <BiggestWinInsight report={report} />
-      <MonthTable months={report.months} />
+      {years.length > 1 && <CalendarTable title={t('analysis.profit.yearTable')} groups={years} />}
+      <CalendarTable title={t('analysis.profit.table')} groups={months} />
     </>
   );
 });

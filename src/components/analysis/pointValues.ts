@@ -7,6 +7,8 @@ import type { BetScope } from '@/navigation/routes';
 export interface PointValues {
   title: string;
   details: string;
+  /** A further line. A chart gives one for every point or none, so that it does not move. */
+  note?: string;
   figure: string;
   figureColor: string;
   betCount: number;

@@ -16,11 +16,13 @@ interface ChartCardProps {
   /** Called with 1 or -1 when a screen reader steps through the points. */
   onStep: (indexOffset: number) => void;
   chartHeight?: number;
-  legend: ReactNode;
+  legend?: ReactNode;
+  /** Controls below the legend. */
+  footer?: ReactNode;
   children: (size: Size) => ReactNode;
 }
 
-export const DEFAULT_CHART_HEIGHT = 236;
+const DEFAULT_CHART_HEIGHT = 236;
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -30,6 +32,7 @@ export function ChartCard({
   onStep,
   chartHeight = DEFAULT_CHART_HEIGHT,
   legend,
+  footer,
   children,
 }: ChartCardProps) {
   return (
@@ -49,7 +52,8 @@ export function ChartCard({
       >
         {children}
       </ChartFrame>
-      <View style={styles.legend}>{legend}</View>
+      {legend !== undefined && <View style={styles.legend}>{legend}</View>}
+      {footer}
     </Card>
   );
 }

@@ -12,8 +12,8 @@ import type { BetTotals } from '@/domain/totals';
 import { type RowDescription, TotalsRow } from './TotalsRow';
 
 interface TotalsTableProps<Group> {
-  title: string;
-  /** Replaces the heading of the return-rate column. */
+  title?: string;
+  /** Replaces the names of the figures beside title. */
   orderControl?: ReactNode;
   groups: readonly Group[];
   describeGroup: (group: Group) => RowDescription;
@@ -38,16 +38,18 @@ export function TotalsTable<Group extends BetTotals>({
   }
   return (
     <>
-      <SectionHeader
-        title={title}
-        trailing={
-          orderControl ?? (
-            <AppText variant="caption" color={colors.text}>
-              {t('common.figures.returnRate')}
-            </AppText>
-          )
-        }
-      />
+      {title !== undefined && (
+        <SectionHeader
+          title={title}
+          trailing={
+            orderControl ?? (
+              <AppText variant="caption" color={colors.text}>
+                {t('analysis.table.figures')}
+              </AppText>
+            )
+          }
+        />
+      )}
       <ListCard>
         {groups.slice(0, visibleRowCount).map((group) => {
           const description = describeGroup(group);

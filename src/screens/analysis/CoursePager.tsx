@@ -5,37 +5,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import type { HeatmapPage } from '@/domain/analysis/heatmap';
+import type { Page } from '@/domain/analysis/pages';
 
-interface CoursePagerProps {
-  page: HeatmapPage;
+interface CoursePagerProps<Item> {
+  page: Page<Item>;
   courseCount: number;
-  onSelectPage: (pageIndex: number) => void;
+  onSelectPage: (pageItems: Item[]) => void;
 }
 
-export function CoursePager({ page, courseCount, onSelectPage }: CoursePagerProps) {
+/** Steps through the pages of a chart that has one item for each course. */
+export function CoursePager<Item>({ page, courseCount, onSelectPage }: CoursePagerProps<Item>) {
   const { t } = useTranslation();
 
+  if (page.items.length === courseCount) {
+    return null;
+  }
   return (
     <View style={styles.pager}>
       <IconButton
-        label={t('analysis.heatmap.previousPage')}
+        label={t('analysis.pager.previous')}
         icon={IconChevronLeft}
-        isDisabled={page.startRowIndex === 0}
-        onPress={() => onSelectPage(page.pageIndex - 1)}
+        isDisabled={page.previousPageItems.length === 0}
+        onPress={() => onSelectPage(page.previousPageItems)}
       />
       <AppText variant="control" align="center" style={styles.position}>
-        {t('analysis.heatmap.page', {
-          first: page.startRowIndex + 1,
-          last: page.endRowIndex,
+        {t('analysis.pager.position', {
+          first: page.startIndex + 1,
+          last: page.startIndex + page.items.length,
           total: courseCount,
         })}
       </AppText>
       <IconButton
-        label={t('analysis.heatmap.nextPage')}
+        label={t('analysis.pager.next')}
         icon={IconChevronRight}
-        isDisabled={page.endRowIndex === courseCount}
-        onPress={() => onSelectPage(page.pageIndex + 1)}
+        isDisabled={page.nextPageItems.length === 0}
+        onPress={() => onSelectPage(page.nextPageItems)}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SceneRendererProps } from 'react-native-tab-view';
 
@@ -12,24 +12,34 @@ interface ViewTabBarProps {
   selectedIndex: number;
   position: SceneRendererProps['position'];
   onSelect: (key: string) => void;
+  /** The least distance between two tabs. */
+  gap?: number;
 }
 
 /** Five titles at the regular size need a window of this width. */
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 
-/** Underlined tabs spread over the width. They scroll only when large text makes them wider. */
-export function ViewTabBar({ tabs, selectedIndex, position, onSelect }: ViewTabBarProps) {
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+/** Underlined tabs spread over the width. Tabs that do not fit scroll to centre the selected one. */
+export function ViewTabBar({
+  tabs,
+  selectedIndex,
+  position,
+  onSelect,
+  gap = spacing.xs,
+}: ViewTabBarProps) {
+  const windowWidth = useWindowDimensions().width;
+  const isCompact = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
-  const isSelectionNearEnd = selectedIndex > tabs.length / 2;
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedCenterX = (contentWidth * (selectedIndex + 0.5)) / tabs.length;
+  const scrollX = Math.max(
+    0,
+    Math.min(selectedCenterX - windowWidth / 2, contentWidth - windowWidth),
+  );
 
   useEffect(() => {
-    if (isSelectionNearEnd) {
-      scrollViewRef.current?.scrollToEnd({ animated: false });
-    } else {
-      scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-    }
-  }, [isSelectionNearEnd]);
+    scrollViewRef.current?.scrollTo({ x: scrollX, animated: false });
+  }, [scrollX]);
 
   function selectTab(key: string) {
     playSelectionHaptic();
@@ -50,10 +60,11 @@ export function ViewTabBar({ tabs, selectedIndex, position, onSelect }: ViewTabB
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={setContentWidth}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" style={[styles.bar, isCompact && styles.compactBar]}>
+      <View role="tablist" style={[styles.bar, { gap }, isCompact && styles.compactBar]}>
         {tabs.map(({ key, title }, index) => (
           <Touchable
             key={key}
@@ -84,7 +95,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   bar: {
     flexGrow: 1,
-    gap: spacing.xs,
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginHorizontal: spacing.screen,

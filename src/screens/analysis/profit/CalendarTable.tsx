@@ -3,23 +3,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TotalsTable } from '@/components/analysis/TotalsTable';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
-import type { MonthTotals } from '@/domain/analysis/profitSeries';
-import { sortByReturnRate } from '@/domain/analysis/ranking';
+import type { RangeTotals } from '@/domain/analysis/profitSeries';
+import { sortByProfit } from '@/domain/analysis/ranking';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { TotalsTable } from '@/screens/analysis/TotalsTable';
 
-export function MonthTable({ months }: { months: readonly MonthTotals[] }) {
+/** Lists years or months. One that the period cuts short is named by its dates. */
+export function CalendarTable({
+  title,
+  groups,
+}: {
+  title: string;
+  groups: readonly RangeTotals[];
+}) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const [isRanked, setIsRanked] = useState(false);
   const order = t(`analysis.profit.orders.${isRanked ? 'best' : 'newest'}`);
 
   return (
     <TotalsTable
-      title={t('analysis.profit.table')}
+      title={title}
       orderControl={
         <Touchable
           label={t('analysis.profit.changeOrder', { order })}
@@ -30,9 +37,9 @@ export function MonthTable({ months }: { months: readonly MonthTotals[] }) {
           <AppText variant="control">{order}</AppText>
         </Touchable>
       }
-      groups={isRanked ? sortByReturnRate(months) : months}
+      groups={isRanked ? sortByProfit(groups) : groups}
       describeGroup={({ dateRange }) => ({
-        title: formatDate(dateRange.startDate, 'yearMonth'),
+        title: formatDateRange(dateRange),
         filter: { dateRange },
       })}
     />

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing, typography } from '@/constants/theme';
+import { colors, spacing, typography } from '@/constants/theme';
+import { useShowBets } from '@/hooks/analysis/useShowBets';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { BetCountLink } from './BetCountLink';
 import type { PointValues } from './pointValues';
-import { useShowBets } from './useShowBets';
 
 /** A longer figure is set smaller, so that the title stays readable. */
 const MAX_LARGE_FIGURE_LENGTHS = { narrow: 8, regular: 12 };
@@ -17,7 +17,8 @@ const MAX_LARGE_FIGURE_LENGTHS = { narrow: 8, regular: 12 };
 export function ChartHeader({ values }: { values: PointValues }) {
   const { t } = useTranslation();
   const showBets = useShowBets();
-  const maxLargeFigureLength = MAX_LARGE_FIGURE_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const isNarrow = useIsNarrowWindow();
+  const maxLargeFigureLength = MAX_LARGE_FIGURE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
   const bets = t('common.betCount', { count: values.betCount });
 
   return (
@@ -27,13 +28,7 @@ export function ChartHeader({ values }: { values: PointValues }) {
       style={styles.header}
     >
       <View style={styles.titleRow}>
-        <AppText
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.75}
-          style={styles.text}
-        >
+        <AppText variant="heading" numberOfLines={1} style={styles.text}>
           {values.title}
         </AppText>
         <AppText
@@ -44,11 +39,16 @@ export function ChartHeader({ values }: { values: PointValues }) {
         </AppText>
       </View>
       <View style={styles.detailsRow}>
-        <AppText variant="caption" style={styles.text}>
+        <AppText variant="caption" style={[styles.text, isNarrow && styles.narrowDetails]}>
           {values.details}
         </AppText>
         <BetCountLink betCount={values.betCount} />
       </View>
+      {values.note !== undefined && (
+        <AppText variant="caption" color={colors.info} numberOfLines={1}>
+          {values.note}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -63,4 +63,6 @@ const styles = StyleSheet.create({
   },
   detailsRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
+  // Details that wrapped for only some points would move the chart between taps.
+  narrowDetails: { minHeight: 2 * typography.caption.lineHeight },
 });

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Insight, InsightCard } from '@/components/analysis/InsightCard';
+import type { ProfitReport } from '@/database/analysisReports';
+import { MIN_COMPARISON_BET_COUNT } from '@/domain/analysis/ranking';
+import { type BetTotals, calculateProfit } from '@/domain/totals';
+import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+
+interface PreviousPeriodInsightProps {
+  totals: BetTotals;
+  previous: NonNullable<ProfitReport['previous']>;
+}
+
+function getChange(differenceYen: number): 'better' | 'same' | 'worse' {
+  if (differenceYen === 0) {
+    return 'same';
+  }
+  return differenceYen > 0 ? 'better' : 'worse';
+}
+
+/** Compares a month or a year with the same dates of the one before. */
+export function PreviousPeriodInsight({ totals, previous }: PreviousPeriodInsightProps) {
+  const { t } = useTranslation();
+  const { formatYen, formatDateRange } = useFormatters();
+  const { formatTotals } = useAnalysisLabels();
+  const previousFigures = formatTotals(previous.totals);
+  const differenceYen = calculateProfit(totals) - calculateProfit(previous.totals);
+  const placeholders = {
+    ...formatTotals(totals),
+    amount: formatYen(Math.abs(differenceYen)),
+    previousPeriod: formatDateRange(previous.dateRange),
+    previousBets: previousFigures.bets,
+    previousRate: previousFigures.returnRate,
+    minBetCount: MIN_COMPARISON_BET_COUNT,
+  };
+  const insight: Insight =
+    Math.min(totals.betCount, previous.totals.betCount) < MIN_COMPARISON_BET_COUNT
+      ? {
+          title: t('analysis.comparison.tooFewBets.title'),
+          message: t('analysis.profit.previous.tooFewBets', placeholders),
+        }
+      : {
+          title: t(`analysis.profit.previous.${getChange(differenceYen)}`, placeholders),
+          message: t('analysis.profit.previous.rates', placeholders),
+        };
+
+  return <InsightCard insights={[insight]} />;
+}
