@@ -1,0 +1,81 @@
+import { getGrossStake } from '@/domain/bet';
+import { groupBy } from '@/domain/groupBy';
+
+import type { PairingRule } from './pairingRules';
+import { hasRefundConflict, isFullyRefunded, type Ticket } from './ticket';
+
+export interface Pair {
+  row: Ticket;
+  bet: Ticket;
+}
+
+/**
+ * The ways in which two tickets have one stake, from the strongest evidence to the weakest. Null
+ * excludes a ticket. The net stake is last, or a partly refunded ticket would take the bet of a
+ * cheaper ticket.
+ */
+const STAKE_KEY_GETTERS: readonly ((ticket: Ticket) => string | null)[] = [
+  (ticket) => (ticket.note === '' ? null : `${getGrossStake(ticket)} ${ticket.note}`),
+  (ticket) => `${getGrossStake(ticket)} ${ticket.race.name.ja}`,
+  (ticket) => `${getGrossStake(ticket)}`,
+  (ticket) => (isFullyRefunded(ticket) ? null : `${ticket.stakeYen}`),
+];
+
+function canPair(row: Ticket, bet: Ticket): boolean {
+  const haveDifferentSelections =
+    row.selectionKey !== null && bet.selectionKey !== null && row.selectionKey !== bet.selectionKey;
+  return !haveDifferentSelections && !hasRefundConflict([row], [bet]);
+}
+
+/** Pairs each row with the oldest unpaired bet that has its key and that accepts allows. */
+function pairByKey(
+  rows: readonly Ticket[],
+  bets: readonly Ticket[],
+  getKey: (ticket: Ticket, isRow: boolean) => string | null,
+  accepts: (row: Ticket, bet: Ticket) => boolean,
+): Pair[] {
+  const betsByKey = groupBy(bets, (bet) => getKey(bet, false));
+  betsByKey.delete(null);
+  // Equal rows fail alike, so thousands of them cost one search.
+  const failedSignatures = new Set<string>();
+  const pairs: Pair[] = [];
+  for (const row of rows) {
+    const candidates = betsByKey.get(getKey(row, true));
+    if (!candidates || failedSignatures.has(row.signature)) {
+      continue;
+    }
+    const bet = candidates.find((candidate) => accepts(row, candidate));
+    if (bet) {
+      pairs.push({ row, bet });
+      candidates.splice(candidates.indexOf(bet), 1);
+    } else {
+      failedSignatures.add(row.signature);
+    }
+  }
+  return pairs;
+}
+
+/** Returns the pairs that rule finds and isRejected does not exclude. A ticket is in at most one. */
+export function findPairs(
+  rule: PairingRule,
+  rows: readonly Ticket[],
+  bets: readonly Ticket[],
+  isRejected: (row: Ticket, bet: Ticket) => boolean,
+): Pair[] {
+  const pairedTickets = new Set<Ticket>();
+  const isUnpaired = (ticket: Ticket) => !pairedTickets.has(ticket);
+
+  return STAKE_KEY_GETTERS.flatMap((getStakeKey) => {
+    const pairs = pairByKey(
+      rows.filter(isUnpaired),
+      bets.filter(isUnpaired),
+      (ticket, isRow) => {
+        const stakeKey = getStakeKey(ticket);
+        return stakeKey && `${rule.getKey(ticket, isRow)} ${ticket.betType} ${stakeKey}`;
+      },
+      (row, bet) => canPair(row, bet) && rule.accepts(row, bet) && !isRejected(row, bet),
+    );
+    pairs.forEach(({ row, bet }) => pairedTickets.add(row).add(bet));
+    return pairs;
+  });
+}

@@ -1,0 +1,58 @@
+import type { StoredBet } from '@/domain/storedRecords';
+
+/**
+ * `certain`: a duplicate or an update. The others are questions. `alike`: the same race, type and
+ * stake. `unnumbered`: alike, but one side's race has no number. `storedTotal` and `fileTotal`: that
+ * side is one total, to which the tickets of the other side add up.
+ */
+export type MatchKind = 'certain' | 'alike' | 'unnumbered' | 'storedTotal' | 'fileTotal';
+
+/** `separate` keeps both sides. For a certain match, it is "Add anyway". */
+export type MatchAnswer = 'same' | 'sameWithFilePayout' | 'separate';
+
+/** Rows and stored bets that may be the same tickets. Only a total has several on one side. */
+export interface Match {
+  /** The same in every preview of the same files. */
+  id: string;
+  kind: MatchKind;
+  rows: StoredBet[];
+  bets: StoredBet[];
+  /** The user's answer, or else the preselected one. */
+  answer: MatchAnswer;
+}
+
+export interface MatchAnswers {
+  byMatchId: ReadonlyMap<string, MatchAnswer>;
+  /** Replaces the preselected answer of every question. */
+  forAllQuestions: 'same' | 'separate' | null;
+}
+
+export const NO_MATCH_ANSWERS: MatchAnswers = { byMatchId: new Map(), forAllQuestions: null };
+
+export function isOneTicket({ answer }: Match): boolean {
+  return answer !== 'separate';
+}
+
+export function isQuestion({ kind }: Match): boolean {
+  return kind !== 'certain';
+}
+
+/** A row has at most one certain match, so the row's id identifies it. */
+export function createCertainMatch(row: StoredBet, bet: StoredBet, answers: MatchAnswers): Match {
+  const answer = answers.byMatchId.get(row.id) ?? 'same';
+  return { id: row.id, kind: 'certain', rows: [row], bets: [bet], answer };
+}
+
+export function createQuestion(
+  { kind, rows, bets, answer }: Omit<Match, 'id'>,
+  answers: MatchAnswers,
+): Match {
+  const id = [kind, ...rows.concat(bets).map((record) => record.id)].join(' ');
+  return {
+    id,
+    kind,
+    rows,
+    bets,
+    answer: answers.byMatchId.get(id) ?? answers.forAllQuestions ?? answer,
+  };
+}

@@ -1,0 +1,91 @@
+import type { IsoDate } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
+import type { ProgressReporter } from '@/domain/progress';
+import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
+
+import { createCertainMatch, isOneTicket, isQuestion, type Match, type MatchAnswers } from './match';
+import { matchPairs } from './matchPairs';
+import { matchTotals } from './matchTotals';
+import { createTicket, getSignature, type Ticket } from './ticket';
+
+/** Pairs the rows and bets that are equal in every field, which needs no selection to be expanded. */
+function matchIdenticalBets(rows: StoredBet[], bets: StoredBet[], answers: MatchAnswers): Match[] {
+  // Reversed, so that pop returns the oldest bet.
+  const betsBySignature = groupBy([...bets].reverse(), getSignature);
+  const matches: Match[] = [];
+  for (const row of rows) {
+    const bet = betsBySignature.get(getSignature(row))?.pop();
+    if (bet) {
+      matches.push(createCertainMatch(row, bet, answers));
+    }
+  }
+  return matches;
+}
+
+function collectRecords(matches: Match[]): Set<StoredBet> {
+  return new Set(matches.flatMap(({ rows, bets }) => rows.concat(bets)));
+}
+
+/** Matches the rows of one file and date with the bets of that date. */
+export function matchDay(
+  rows: StoredBet[],
+  bets: StoredBet[],
+  getRace: RaceLookup,
+  answers: MatchAnswers,
+): Match[] {
+  const identicalMatches = matchIdenticalBets(rows, bets, answers);
+  if (identicalMatches.length === Math.min(rows.length, bets.length)) {
+    return identicalMatches;
+  }
+
+  const identicalRecords = collectRecords(identicalMatches);
+  const createTickets = (records: StoredBet[]) =>
+    records
+      .filter((record) => !identicalRecords.has(record))
+      .map((record) => createTicket(record, getRace));
+  const rowTickets = createTickets(rows);
+  const betTickets = createTickets(bets);
+  const pairMatches = matchPairs(rowTickets, betTickets, answers);
+
+  const mergedRecords = collectRecords(pairMatches.filter(isOneTicket));
+  const certainRecords = collectRecords(pairMatches.filter((match) => !isQuestion(match)));
+  const isUnmerged = ({ record }: Ticket) => !mergedRecords.has(record);
+  const totalMatches = matchTotals(
+    rowTickets.filter(isUnmerged),
+    betTickets.filter(isUnmerged),
+    ({ record }) => !certainRecords.has(record),
+    answers,
+  );
+  return [...identicalMatches, ...pairMatches, ...totalMatches];
+}
+
+/** The rows of one file on one date, and the bets that are stored on that date before the file. */
+export interface ComparedDay {
+  date: IsoDate;
+  rows: StoredBet[];
+  bets: StoredBet[];
+  matches: Match[];
+}
+
+/** Matches the rows of one file with bets. It omits the dates that have no bet. */
+export async function matchBets(
+  rows: readonly StoredBet[],
+  bets: readonly StoredBet[],
+  getRace: RaceLookup,
+  answers: MatchAnswers,
+  reportProgress: ProgressReporter,
+): Promise<ComparedDay[]> {
+  const getDate = ({ raceId }: StoredBet) => getRace(raceId).date;
+  const betsByDate = groupBy(bets, getDate);
+  const rowsByDate = groupBy(bets.length === 0 ? [] : rows, getDate);
+  const days: ComparedDay[] = [];
+  for (const [date, dayRows] of rowsByDate) {
+    const dayBets = betsByDate.get(date);
+    if (dayBets) {
+      const matches = matchDay(dayRows, dayBets, getRace, answers);
+      days.push({ date, rows: dayRows, bets: dayBets, matches });
+      await reportProgress(days.length / rowsByDate.size);
+    }
+  }
+  return days;
+}

@@ -1,0 +1,89 @@
+import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
+import { parseNote } from '@/domain/validation';
+
+import type { Match } from './match';
+import { findHorseSelection, isFullyRefunded } from './ticket';
+
+const MERGED_FIELDS = [
+  'raceId',
+  'stakeYen',
+  'refundYen',
+  'payoutYen',
+  'isPending',
+  'selection',
+  'note',
+] as const;
+
+/** Returns bet itself when changes change nothing, so that the plan has no operation for it. */
+function updateBet(bet: StoredBet, changes: Partial<StoredBet>): StoredBet {
+  const updatedBet = { ...bet, ...changes };
+  return MERGED_FIELDS.every((field) => updatedBet[field] === bet[field]) ? bet : updatedBet;
+}
+
+/** Returns true when the user can choose between the payouts of a pair. */
+export function hasPayoutChoice({ kind, rows: [row], bets: [bet] }: Match): boolean {
+  const isPairQuestion = kind === 'alike' || kind === 'unnumbered';
+  if (!isPairQuestion || !row || !bet) {
+    return false;
+  }
+  return bet.payoutYen > 0 && row.payoutYen !== bet.payoutYen && !row.isPending;
+}
+
+function mergePair(row: StoredBet, bet: StoredBet, match: Match, getRace: RaceLookup): StoredBet {
+  // The row's stake is net of its refund, so taking both subtracts nothing twice.
+  const { stakeYen, refundYen } = row.refundYen > bet.refundYen ? row : bet;
+  const takesPayout = bet.payoutYen === 0 || match.answer === 'sameWithFilePayout';
+  const isMoved = match.kind === 'unnumbered' && getRace(bet.raceId).raceNumber === null;
+  // A note that both sides share is not a selection that the bet lacks.
+  const rowSelection = row.selection ?? (row.note === bet.note ? null : findHorseSelection(row));
+  return updateBet(bet, {
+    raceId: isMoved ? row.raceId : bet.raceId,
+    stakeYen,
+    refundYen,
+    payoutYen: takesPayout ? row.payoutYen : bet.payoutYen,
+    isPending: bet.isPending && row.isPending,
+    selection: bet.selection ?? rowSelection,
+  });
+}
+
+/** A ticket keeps its own note alone when the two do not fit in one. */
+function joinNotes(note: string, totalNote: string): string {
+  const joinedNote = parseNote(`${note} ${totalNote}`);
+  return note.includes(totalNote) || !joinedNote.isValid ? note : joinedNote.value;
+}
+
+function mergeTotal(total: StoredBet, parts: StoredBet[]): StoredBet[] {
+  const hasPayout = parts.some((part) => part.payoutYen > 0);
+  const paidPart = hasPayout ? undefined : parts.find((part) => !isFullyRefunded(part));
+  return parts.map((part) => {
+    const note = joinNotes(part.note, total.note);
+    return updateBet(part, {
+      payoutYen: part === paidPart ? total.payoutYen : part.payoutYen,
+      isPending: part.isPending && total.isPending,
+      // A note that was wholly a selection no longer is one after the join.
+      selection: part.selection ?? (note === part.note ? null : findHorseSelection(part)),
+      note,
+    });
+  });
+}
+
+/**
+ * Returns the bets that remain when the two sides of match are the same tickets. Each has the id of
+ * the record that it continues: a row for a stored total, and otherwise a stored bet.
+ */
+export function mergeMatch(match: Match, getRace: RaceLookup): StoredBet[] {
+  const { kind, rows, bets } = match;
+  const [row] = rows;
+  const [bet] = bets;
+  if (!row || !bet) {
+    throw new Error(`Match "${match.id}" has an empty side: expected a row and a bet`);
+  }
+  switch (kind) {
+    case 'storedTotal':
+      return mergeTotal(bet, rows);
+    case 'fileTotal':
+      return mergeTotal(row, bets);
+    default:
+      return [mergePair(row, bet, match, getRace)];
+  }
+}

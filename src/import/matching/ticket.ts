@@ -1,0 +1,55 @@
+import type { BetDetails } from '@/domain/bet';
+import type { Race } from '@/domain/race';
+import { createSelectionKey } from '@/domain/selection/expandSelection';
+import { parseSelection } from '@/domain/selection/parseSelection';
+import type { HorseSelection } from '@/domain/selection/selection';
+import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
+
+/** A row or a stored bet, with the derived values that matching compares. */
+export interface Ticket extends StoredBet {
+  record: StoredBet;
+  race: Race;
+  selectionKey: string | null;
+  signature: string;
+}
+
+/** Returns the selection by which bet is matched: its own, or a note that is wholly a selection. */
+export function findHorseSelection({ selection, note, betType }: BetDetails): HorseSelection | null {
+  if (selection !== null) {
+    return selection.method === 'text' ? null : selection;
+  }
+  return note === '' ? null : parseSelection(note, betType);
+}
+
+export function getSelectionKey(bet: BetDetails): string | null {
+  return createSelectionKey(findHorseSelection(bet), bet.betType);
+}
+
+/** Returns a key that is equal for two bets exactly when they differ only in id. */
+export function getSignature(bet: StoredBet): string {
+  const { raceId, betType, stakeYen, refundYen, payoutYen, isPending, selection, note } = bet;
+  return JSON.stringify([raceId, betType, stakeYen, refundYen, payoutYen, isPending, selection, note]);
+}
+
+export function createTicket(record: StoredBet, getRace: RaceLookup): Ticket {
+  return {
+    ...record,
+    record,
+    race: getRace(record.raceId),
+    selectionKey: getSelectionKey(record),
+    signature: getSignature(record),
+  };
+}
+
+export function isFullyRefunded({ stakeYen }: BetDetails): boolean {
+  return stakeYen === 0;
+}
+
+/** Returns true when a side of which every ticket is fully refunded faces a payout above 0. */
+export function hasRefundConflict(rows: readonly BetDetails[], bets: readonly BetDetails[]): boolean {
+  const hasPayout = ({ payoutYen }: BetDetails) => payoutYen > 0;
+  return (
+    (rows.every(isFullyRefunded) && bets.some(hasPayout)) ||
+    (bets.every(isFullyRefunded) && rows.some(hasPayout))
+  );
+}

@@ -1,0 +1,76 @@
+import { createCustomRace } from '@/domain/race';
+import { completeFromRaceCard } from '@/domain/raceCompletion';
+import { createRaceReference } from '@/domain/raceIdentity';
+import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
+import { isOneTicket, NO_MATCH_ANSWERS } from '@/import/matching/match';
+import { matchDay } from '@/import/matching/matchBets';
+
+import type { RaceQuestion } from './raceQuestions';
+
+function moveBets(
+  bets: StoredBet[],
+  isMoved: (bet: StoredBet) => boolean,
+  raceId: string,
+): StoredBet[] {
+  return bets.map((bet) => (isMoved(bet) ? { ...bet, raceId } : bet));
+}
+
+/** Returns the stored bets of a master race that are the files' tickets of its former number. */
+function findBetsOfFormerNumber(bets: StoredBet[], { race, rows }: RaceQuestion): Set<StoredBet> {
+  const formerRows = rows
+    .filter((row) => row.race.raceNumber === race.raceNumber)
+    .map((row, index) => ({ ...row, id: String(index), raceId: race.id }));
+  const raceBets = bets.filter((bet) => bet.raceId === race.id);
+  const matches = matchDay(formerRows, raceBets, () => race, NO_MATCH_ANSWERS);
+  return new Set(matches.filter(isOneTicket).flatMap((match) => match.bets));
+}
+
+/** Gives the master race its answer, and returns the tickets of its former number to that number. */
+function renumberMasterRace(records: StoredRecords, question: RaceQuestion): StoredRecords {
+  const { race, raceNumber } = question;
+  if (race.raceNumber === raceNumber) {
+    return records;
+  }
+  const masterRace = { ...race, raceNumber, isNumberConfirmed: raceNumber !== null };
+  const races = records.races.map((other) => (other === race ? masterRace : other));
+  if (race.raceNumber === null) {
+    return { races, bets: records.bets };
+  }
+
+  const details = completeFromRaceCard(createRaceReference({ ...race, typedName: '' }));
+  const customRace = createCustomRace(`race-former-${race.id}`, details);
+  const movedBets = findBetsOfFormerNumber(records.bets, question);
+  return {
+    races: [...races, customRace],
+    bets: moveBets(records.bets, (bet) => movedBets.has(bet), customRace.id),
+  };
+}
+
+/** A custom race with the confirmed number is the master race. */
+function mergeCustomRace(records: StoredRecords, question: RaceQuestion): StoredRecords {
+  const { race, raceNumber } = question;
+  const customRace = records.races.find(
+    (other) =>
+      other.source === 'custom' &&
+      other.date === race.date &&
+      other.courseId === race.courseId &&
+      other.raceNumber === raceNumber,
+  );
+  if (!customRace || raceNumber === null) {
+    return records;
+  }
+  return {
+    races: records.races.filter((other) => other !== customRace),
+    bets: moveBets(records.bets, (bet) => bet.raceId === customRace.id, race.id),
+  };
+}
+
+/** Returns stored with the race numbers that answer questions. */
+export function applyRaceAnswers(
+  stored: StoredRecords,
+  questions: readonly RaceQuestion[],
+): StoredRecords {
+  // Every number is released before any is merged, so that two master races can exchange theirs.
+  const renumberedRecords = questions.reduce(renumberMasterRace, stored);
+  return questions.reduce(mergeCustomRace, renumberedRecords);
+}
