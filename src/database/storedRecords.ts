@@ -1,27 +1,12 @@
-import type { BetDetails } from '@/domain/bet';
-import type { DateRange } from '@/domain/dates';
+import type { DateRange, IsoDate } from '@/domain/dates';
 import { PROGRESS_BATCH_SIZE, type ProgressReporter, scaleProgress } from '@/domain/progress';
-import type { Race } from '@/domain/race';
+import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
 
 import { BET_DETAIL_COLUMNS_SQL, type BetDetailsRow, toBetDetails } from './betRows';
 import type { Database, SqlConnection } from './database';
 import { RACE_COLUMNS_SQL, type RaceRow, toRace } from './raceRows';
 
-export interface StoredBet extends BetDetails {
-  id: string;
-  raceId: string;
-}
-
 type StoredBetRow = BetDetailsRow & Pick<StoredBet, 'id' | 'raceId'>;
-
-/** A consistent copy of an account's races and bets. */
-export interface StoredRecords {
-  races: Race[];
-  /** Oldest first, without deleted bets. */
-  bets: StoredBet[];
-  /** The value of getRevision when the copy was made. */
-  revision: number;
-}
 
 interface PagedQuery {
   columnsSql: string;
@@ -46,13 +31,17 @@ const BETS_QUERY: PagedQuery = {
   orderSql: 'race_date, created_at, bet_key',
 };
 
-/** Returns a number that increases with every row written through connection. */
-export async function getRevision(connection: SqlConnection): Promise<number> {
-  const [row] = await connection.getAllAsync<{ revision: number }>(
-    'SELECT total_changes() AS revision',
-    [],
+/** Extends dateRange to the actual dates of the races that were postponed from within it. */
+async function coverPostponedRaces(
+  connection: SqlConnection,
+  { startDate, endDate }: DateRange,
+): Promise<DateRange> {
+  const rows = await connection.getAllAsync<{ date: IsoDate }>(
+    'SELECT date FROM races WHERE scheduled_date BETWEEN ? AND ?',
+    [startDate, endDate],
   );
-  return row?.revision ?? 0;
+  const dates = [startDate, endDate, ...rows.map((row) => row.date)].sort();
+  return { startDate: dates[0] ?? startDate, endDate: dates.at(-1) ?? endDate };
 }
 
 async function selectInPages<Row>(
@@ -78,13 +67,14 @@ async function selectInPages<Row>(
   return rows;
 }
 
-/** Reads the races and bets of dateRange in one queued operation, so that no write intervenes. */
+/** Reads the races and bets of requestedRange in one queued operation, so that no write intervenes. */
 export function readStoredRecords(
   database: Database,
   reportProgress: ProgressReporter,
-  dateRange = ALL_DATES,
+  requestedRange = ALL_DATES,
 ): Promise<StoredRecords> {
   return database.runQuery(async (connection) => {
+    const dateRange = await coverPostponedRaces(connection, requestedRange);
     const reportRaces = scaleProgress(reportProgress, 0, 0.3);
     const reportBets = scaleProgress(reportProgress, 0.3, 1);
     const raceRows = await selectInPages<RaceRow>(connection, RACES_QUERY, dateRange, reportRaces);
@@ -95,7 +85,6 @@ export function readStoredRecords(
       reportBets,
     );
     const bets = betRows.map((row) => ({ ...toBetDetails(row), id: row.id, raceId: row.raceId }));
-    const revision = await getRevision(connection);
-    return { races: raceRows.map(toRace), bets, revision };
+    return { races: raceRows.map(toRace), bets };
   });
 }

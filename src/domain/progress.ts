@@ -18,6 +18,15 @@ export function scaleProgress(
   return (fraction) => reportProgress(startFraction + fraction * (endFraction - startFraction));
 }
 
+/** Returns a reporter for part partIndex of an operation with partCount equal parts. */
+export function splitProgress(
+  reportProgress: ProgressReporter,
+  partIndex: number,
+  partCount: number,
+): ProgressReporter {
+  return scaleProgress(reportProgress, partIndex / partCount, (partIndex + 1) / partCount);
+}
+
 /** Passes items to processBatch in order, and reports progress after each batch. */
 export async function processInBatches<Item>(
   items: readonly Item[],

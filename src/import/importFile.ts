@@ -7,10 +7,12 @@ export interface ImportFile extends FileRows {
   name: string;
 }
 
+const ROW_ID_PREFIX = 'row-';
+
 /** Returns the bet that row adds. Its id is the same in every preview, so answers can refer to it. */
 export function createRowBet(fileId: number, row: ValidRow, raceId: string): StoredBet {
   return {
-    id: `row-${fileId}-${row.rowNumber}`,
+    id: `${ROW_ID_PREFIX}${fileId}-${row.rowNumber}`,
     raceId,
     betType: row.betType,
     stakeYen: row.stakeYen,
@@ -20,4 +22,9 @@ export function createRowBet(fileId: number, row: ValidRow, raceId: string): Sto
     selection: row.selection,
     note: row.note,
   };
+}
+
+/** Returns true for a bet that a file of the import adds, and false for a stored one. */
+export function isRowBet({ id }: StoredBet): boolean {
+  return id.startsWith(ROW_ID_PREFIX);
 }

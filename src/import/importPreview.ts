@@ -1,11 +1,11 @@
 import { type ImportPlan, type PlanSummary, summarizePlan } from '@/domain/importPlan';
-import { type ProgressReporter, scaleProgress } from '@/domain/progress';
+import { type ProgressReporter, scaleProgress, splitProgress } from '@/domain/progress';
 import { createRaceLookup, type StoredRecords } from '@/domain/storedRecords';
 
 import { createPlan } from './createPlan';
 import type { ImportFile } from './importFile';
-import { applyMatches, type UnpairedDay } from './matching/applyMatches';
-import { type Match, type MatchAnswers, NO_MATCH_ANSWERS } from './matching/match';
+import { applyMatches, type MatchOutcomes } from './matching/applyMatches';
+import { isQuestion, type Match, type MatchAnswers, NO_MATCH_ANSWERS } from './matching/match';
 import { matchBets } from './matching/matchBets';
 import { applyRaceAnswers } from './races/applyRaceAnswers';
 import { listRaceQuestions, type RaceAnswers, type RaceQuestion } from './races/raceQuestions';
@@ -16,11 +16,9 @@ export interface ImportAnswers {
   matches: MatchAnswers;
 }
 
-export interface ImportPreview {
+export interface ImportPreview extends MatchOutcomes {
   raceQuestions: RaceQuestion[];
-  /** Duplicates, updates and questions, each with its answer. */
-  matches: Match[];
-  unpairedDays: UnpairedDay[];
+  matchQuestions: Match[];
   /** The stored records after the import. Its races include those of every match. */
   result: StoredRecords;
   plan: ImportPlan;
@@ -41,22 +39,30 @@ export async function createImportPreview(
 ): Promise<ImportPreview> {
   const raceQuestions = listRaceQuestions(files, stored, answers.races);
   let result = applyRaceAnswers(stored, raceQuestions);
-  let matches: Match[] = [];
-  let unpairedDays: UnpairedDay[] = [];
+  const fileOutcomes: (MatchOutcomes & { questions: Match[] })[] = [];
 
   for (const [index, file] of files.entries()) {
-    const reportFile = scaleProgress(reportProgress, index / files.length, (index + 1) / files.length);
+    const reportFile = splitProgress(reportProgress, index, files.length);
     const { races, rows } = await resolveRaces(file, result.races, scaleProgress(reportFile, 0, 0.5));
     const getRace = createRaceLookup(races);
     const reportMatching = scaleProgress(reportFile, 0.5, 1);
     const days = await matchBets(rows, result.bets, getRace, answers.matches, reportMatching);
-    const applied = applyMatches(rows, result.bets, days, getRace);
+    const { bets, ...outcomes } = applyMatches(rows, result.bets, days, getRace);
 
-    result = { races, bets: applied.bets };
-    matches = matches.concat(days.flatMap((day) => day.matches));
-    unpairedDays = unpairedDays.concat(applied.unpairedDays);
+    result = { races, bets };
+    const questions = days.flatMap((day) => day.matches.filter(isQuestion));
+    fileOutcomes.push({ ...outcomes, questions });
   }
 
   const plan = createPlan(stored, result);
-  return { raceQuestions, matches, unpairedDays, result, plan, summary: summarizePlan(plan) };
+  return {
+    raceQuestions,
+    matchQuestions: fileOutcomes.flatMap((outcomes) => outcomes.questions),
+    duplicates: fileOutcomes.flatMap((outcomes) => outcomes.duplicates),
+    updates: fileOutcomes.flatMap((outcomes) => outcomes.updates),
+    unpairedDays: fileOutcomes.flatMap((outcomes) => outcomes.unpairedDays),
+    result,
+    plan,
+    summary: summarizePlan(plan),
+  };
 }

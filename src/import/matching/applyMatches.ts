@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/dates';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 
-import { isOneTicket } from './match';
+import { isOneTicket, type Match } from './match';
 import type { ComparedDay } from './matchBets';
 import { mergeMatch } from './mergeMatch';
 
@@ -12,10 +12,27 @@ export interface UnpairedDay {
   bets: StoredBet[];
 }
 
-interface AppliedMatches {
+export interface MatchOutcomes {
+  /** The matches that are one ticket and change no result. The bet may still gain a selection. */
+  duplicates: Match[];
+  /** The other matches that are one ticket. */
+  updates: Match[];
+  unpairedDays: UnpairedDay[];
+}
+
+interface AppliedMatches extends MatchOutcomes {
   /** The stored bets after their matches, then the rows that are added. */
   bets: StoredBet[];
-  unpairedDays: UnpairedDay[];
+}
+
+function hasSameResult(bet: StoredBet, mergedBet: StoredBet | undefined): boolean {
+  return (
+    mergedBet?.id === bet.id &&
+    mergedBet.raceId === bet.raceId &&
+    mergedBet.refundYen === bet.refundYen &&
+    mergedBet.payoutYen === bet.payoutYen &&
+    mergedBet.isPending === bet.isPending
+  );
 }
 
 /** Merges the matches of days that are one ticket, and adds the other rows. */
@@ -27,11 +44,15 @@ export function applyMatches(
 ): AppliedMatches {
   /** What each merged row and bet becomes. Undefined when the other side continues it. */
   const successors = new Map<StoredBet, StoredBet | undefined>();
+  const duplicates: Match[] = [];
+  const updates: Match[] = [];
   for (const match of days.flatMap((day) => day.matches).filter(isOneTicket)) {
     const mergedBets = mergeMatch(match, getRace);
     const isStoredTotal = match.kind === 'storedTotal';
     match.rows.forEach((row, index) => successors.set(row, isStoredTotal ? mergedBets[index] : undefined));
     match.bets.forEach((bet, index) => successors.set(bet, isStoredTotal ? undefined : mergedBets[index]));
+    const isDuplicate = match.bets.every((bet, index) => hasSameResult(bet, mergedBets[index]));
+    (isDuplicate ? duplicates : updates).push(match);
   }
 
   const isUnpaired = (record: StoredBet) => !successors.has(record);
@@ -40,6 +61,8 @@ export function applyMatches(
       .concat(rows)
       .map((record) => (isUnpaired(record) ? record : successors.get(record)))
       .filter((record) => record !== undefined),
+    duplicates,
+    updates,
     unpairedDays: days
       .map((day) => ({
         date: day.date,

@@ -23,11 +23,11 @@ export interface Match {
 
 export interface MatchAnswers {
   byMatchId: ReadonlyMap<string, MatchAnswer>;
-  /** Replaces the preselected answer of every question. */
-  forAllQuestions: 'same' | 'separate' | null;
+  /** True keeps both sides of every question that byMatchId lacks, and proposes no other partner. */
+  keepsOthersSeparate: boolean;
 }
 
-export const NO_MATCH_ANSWERS: MatchAnswers = { byMatchId: new Map(), forAllQuestions: null };
+export const NO_MATCH_ANSWERS: MatchAnswers = { byMatchId: new Map(), keepsOthersSeparate: false };
 
 export function isOneTicket({ answer }: Match): boolean {
   return answer !== 'separate';
@@ -53,6 +53,6 @@ export function createQuestion(
     kind,
     rows,
     bets,
-    answer: answers.byMatchId.get(id) ?? answers.forAllQuestions ?? answer,
+    answer: answers.byMatchId.get(id) ?? (answers.keepsOthersSeparate ? 'separate' : answer),
   };
 }
