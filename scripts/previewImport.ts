@@ -1,81 +1,132 @@
-/** Prints, as JSON, the import preview of one file against an empty account. */
+/** Prints, as JSON, the import preview of one file against an account that other files fill. */
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { readFiles } from '@/csv/file/readFiles';
-import {
-  createImportPreview,
-  type ImportPreview,
-  INITIAL_ANSWERS,
-} from '@/csv/preview/importPreview';
+import { listMissingFields } from '@/csv/columns/mapping';
 import { getDateInJapan } from '@/domain/dates';
 import { listMasterRaces } from '@/domain/masterData';
 import { ignoreProgress } from '@/domain/progress';
+import { formatSelection } from '@/domain/selection/formatSelection';
+import { createRaceLookup, type StoredBet, type StoredRecords } from '@/domain/storedRecords';
+import { openFiles, type ReadFile, readFiles } from '@/hooks/import/importPipeline';
+import { createImportPreview, type ImportPreview, NO_ANSWERS } from '@/import/importPreview';
 import { createI18n } from '@/locales/i18n';
-import { describeInvalidRow, describeRefusal } from '@/screens/import/importMessages';
+import {
+  describeFileError,
+  describeInvalidRow,
+  describeMissingFields,
+} from '@/screens/import/fileMessages';
+
+const USAGE = 'Usage: npm run -s preview-import -- [--account FILE]... FILE';
 
 const { t } = createI18n('en');
 
-function createReport({ changes, duplicateRows, invalidRows, refundedRows }: ImportPreview) {
-  return {
-    validRowCount: changes.addedBets.length,
-    duplicateRowCount: duplicateRows.length,
-    invalidRowCount: invalidRows.length,
-    refundedRowCount: refundedRows.length,
-    masterRaceBetCount: changes.masterRaceBetCount,
-    ...changes.addedAmounts,
-    bets: changes.addedBets.map(({ race, betType, stakeYen, payoutYen, note }) => ({
+function createReport(file: ReadFile, preview: ImportPreview) {
+  const { summary, plan } = preview;
+  const getRace = createRaceLookup(preview.result.races);
+  const duplicateRows = preview.duplicates.flatMap((match) => match.rows);
+  const refundedDuplicateCount = duplicateRows.filter((row) => row.stakeYen === 0).length;
+
+  function describeBet({ raceId, betType, selection, ...bet }: StoredBet) {
+    const race = getRace(raceId);
+    return {
       date: race.date,
       courseId: race.courseId,
-      masterRaceId: race.storedRace?.id ?? null,
+      masterRaceId: race.source === 'master' ? race.id : null,
       raceNumber: race.raceNumber,
       raceName: race.name.en,
       grade: race.grade,
       surface: race.surface,
       distanceM: race.distanceM,
       betType,
-      stakeYen,
-      payoutYen,
-      note,
+      selection: selection && formatSelection(selection, betType),
+      stakeYen: bet.stakeYen,
+      refundYen: bet.refundYen,
+      payoutYen: bet.payoutYen,
+      isPending: bet.isPending,
+      note: bet.note,
+    };
+  }
+
+  return {
+    validRowCount: summary.addedBetCount,
+    duplicateRowCount: duplicateRows.length - refundedDuplicateCount,
+    invalidRowCount: file.invalidRows.length,
+    refundedRowCount: summary.refundedBetCount + refundedDuplicateCount,
+    updatedBetCount: summary.updatedBetCount,
+    removedBetCount: summary.removedBetCount,
+    masterRaceBetCount: preview.masterRaceBetCount,
+    ...summary.amounts,
+    ignoredColumns: file.ignoredHeaders,
+    bets: plan.betOperations.flatMap(({ before, after }) =>
+      !before && after && after.stakeYen > 0 ? describeBet(after) : [],
+    ),
+    updatedBets: plan.betOperations.flatMap(({ before, after }) =>
+      before && after ? describeBet(after) : [],
+    ),
+    questions: preview.matchQuestions.map(({ kind, answer, rows, bets }) => ({
+      kind,
+      answer,
+      rows: rows.map(describeBet),
+      bets: bets.map(describeBet),
     })),
-    invalidRows: invalidRows.map((row) => ({
+    invalidRows: file.invalidRows.map((row) => ({
       rowNumber: row.rowNumber,
-      column: row.column,
+      column: row.field,
       value: row.value,
       reason: row.reason,
       message: describeInvalidRow(row, t),
+      date: row.date,
+      stakeYen: row.stakeYen,
     })),
   };
 }
 
-async function printPreview([fileArgument, ...otherArguments]: string[]): Promise<void> {
-  if (fileArgument === undefined || otherArguments.length > 0) {
-    throw new Error('Usage: npm run -s preview-import -- FILE');
-  }
+async function createSourceFile(name: string) {
   // npm runs a script in the project root, and passes the caller's directory as INIT_CWD.
-  const filePath = path.resolve(String(process.env.INIT_CWD ?? ''), fileArgument);
+  const filePath = path.resolve(String(process.env.INIT_CWD ?? ''), name);
   const { size: sizeBytes } = await stat(filePath);
-  const file = { name: fileArgument, sizeBytes, readBytes: () => readFile(filePath) };
-
-  const { ticketFiles, refusedFiles } = await readFiles(
-    [file],
-    getDateInJapan(Date.now()),
-    ignoreProgress,
-  );
-  if (refusedFiles[0]) {
-    throw new Error(`Refused ${fileArgument}: ${describeRefusal(refusedFiles[0].refusal, t)}`);
-  }
-  const emptyAccount = { races: listMasterRaces(), bets: [], revision: 0 };
-  const preview = await createImportPreview(
-    ticketFiles,
-    emptyAccount,
-    INITIAL_ANSWERS,
-    ignoreProgress,
-  );
-  console.log(JSON.stringify(createReport(preview), null, 2));
+  return { name, sizeBytes, readBytes: () => readFile(filePath) };
 }
 
-printPreview(process.argv.slice(2)).catch((error: unknown) => {
+async function readNamedFiles(names: string[]): Promise<ReadFile[]> {
+  const sourceFiles = await Promise.all(names.map(createSourceFile));
+  const { files, failedFiles } = await openFiles(sourceFiles, async () => null, ignoreProgress);
+  if (failedFiles[0]) {
+    const { name, error } = failedFiles[0];
+    throw new Error(`Cannot import ${name}: ${describeFileError(error, t)}`);
+  }
+  for (const { name, mapping } of files) {
+    const missingFields = listMissingFields(mapping);
+    if (missingFields.length > 0) {
+      throw new Error(`Cannot import ${name}: ${describeMissingFields(missingFields, t)}`);
+    }
+  }
+  return readFiles(files, getDateInJapan(Date.now()), ignoreProgress);
+}
+
+async function printPreview(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { account: { type: 'string', multiple: true, default: [] } },
+    allowPositionals: true,
+  });
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+
+  const files = await readNamedFiles([...values.account, ...positionals]);
+  let account: StoredRecords = { races: listMasterRaces(), bets: [] };
+  for (const file of files) {
+    const preview = await createImportPreview([file], account, NO_ANSWERS, ignoreProgress);
+    account = preview.result;
+    if (file === files.at(-1)) {
+      console.log(JSON.stringify(createReport(file, preview), null, 2));
+    }
+  }
+}
+
+printPreview().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

@@ -24,6 +24,8 @@ interface BetRowProps {
   bet: Bet;
   dateStyle?: DateStyle;
   isHighlighted?: boolean;
+  /** For a bet that is not stored yet, or must not change. */
+  isReadOnly?: boolean;
 }
 
 /** One bet in a list. Pressing it opens the bet for editing. */
@@ -31,6 +33,7 @@ export const BetRow = memo(function BetRow({
   bet,
   dateStyle = 'monthDay',
   isHighlighted = false,
+  isReadOnly = false,
 }: BetRowProps) {
   const { t } = useTranslation();
   const { language, formatDate, formatYen } = useFormatters();
@@ -62,13 +65,13 @@ export const BetRow = memo(function BetRow({
     <AppText variant="caption">{joinDetails([text.date, location ?? false, text.betType])}</AppText>
   );
 
-  return (
-    <Touchable
-      label={labelParts.filter(Boolean).join(t('home.betRow.separator'))}
-      accessibilityHint={bet.note}
-      onPress={() => navigation.navigate('BetForm', { race, bet })}
-      style={[rowStyles.row, styles.compact, isHighlighted && styles.highlighted]}
-    >
+  const label = labelParts.filter(Boolean).join(t('home.betRow.separator'));
+  const rowProps = {
+    accessibilityHint: bet.note,
+    style: [rowStyles.row, styles.compact, isHighlighted && styles.highlighted],
+  };
+  const content = (
+    <>
       <RaceBadge race={race} />
       <View style={[rowStyles.text, styles.lines]}>
         <View style={styles.title}>
@@ -99,6 +102,20 @@ export const BetRow = memo(function BetRow({
           </AppText>
         )}
       </View>
+    </>
+  );
+
+  return isReadOnly ? (
+    <View accessible aria-label={label} {...rowProps}>
+      {content}
+    </View>
+  ) : (
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('BetForm', { race, bet })}
+      {...rowProps}
+    >
+      {content}
     </Touchable>
   );
 });

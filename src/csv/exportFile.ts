@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
-import type { StoredBet, StoredRecords } from '@/database/storedRecords';
 import type { IsoDate } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { getRacecourse } from '@/domain/masterData';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { Race } from '@/domain/race';
+import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
 
 import { FORMULA_PATTERN } from './formulaEscaping';
 

@@ -23,9 +23,18 @@ export interface ImportPreview extends MatchOutcomes {
   result: StoredRecords;
   plan: ImportPlan;
   summary: PlanSummary;
+  /** The number of added bets that are on master races, without fully refunded ones. */
+  masterRaceBetCount: number;
 }
 
 export const NO_ANSWERS: ImportAnswers = { races: {}, matches: NO_MATCH_ANSWERS };
+
+function countMasterRaceBets({ betOperations }: ImportPlan, { races }: StoredRecords): number {
+  const raceIds = new Set(races.filter((race) => race.source === 'master').map((race) => race.id));
+  return betOperations.filter(
+    ({ before, after }) => !before && after && after.stakeYen > 0 && raceIds.has(after.raceId),
+  ).length;
+}
 
 /**
  * Computes what importing files changes in stored, which must cover their dates. Each file is
@@ -43,7 +52,11 @@ export async function createImportPreview(
 
   for (const [index, file] of files.entries()) {
     const reportFile = splitProgress(reportProgress, index, files.length);
-    const { races, rows } = await resolveRaces(file, result.races, scaleProgress(reportFile, 0, 0.5));
+    const { races, rows } = await resolveRaces(
+      file,
+      result.races,
+      scaleProgress(reportFile, 0, 0.5),
+    );
     const getRace = createRaceLookup(races);
     const reportMatching = scaleProgress(reportFile, 0.5, 1);
     const days = await matchBets(rows, result.bets, getRace, answers.matches, reportMatching);
@@ -64,5 +77,6 @@ export async function createImportPreview(
     result,
     plan,
     summary: summarizePlan(plan),
+    masterRaceBetCount: countMasterRaceBets(plan, stored),
   };
 }

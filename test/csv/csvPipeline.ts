@@ -2,19 +2,30 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { formatExportFile } from '@/csv/exportFile';
-import { readFiles } from '@/csv/file/readFiles';
-import {
-  createImportPreview,
-  type ImportAnswers,
-  INITIAL_ANSWERS,
-} from '@/csv/preview/importPreview';
 import type { Database } from '@/database/database';
-import { writeImport } from '@/database/importWrites';
+import { applyImport } from '@/database/importWrites';
 import { readStoredRecords } from '@/database/storedRecords';
 import type { Language } from '@/domain/language';
 import { ignoreProgress } from '@/domain/progress';
+import {
+  answerDraft,
+  createDraft,
+  type ImportDraft,
+  openFiles,
+  readFiles,
+} from '@/hooks/import/importPipeline';
+import { NO_ANSWERS } from '@/import/importPreview';
+import type { Match, MatchAnswer } from '@/import/matching/match';
+import type { RaceAnswers } from '@/import/races/raceQuestions';
 
 export type FileContent = string | Uint8Array;
+
+interface PreviewOptions {
+  today?: string;
+  raceNumbers?: RaceAnswers;
+  /** Answers each question, and each duplicate and update. Undefined keeps the preselected answer. */
+  answerMatch?: (match: Match, draft: ImportDraft) => MatchAnswer | undefined;
+}
 
 const TODAY = '2027-01-10';
 
@@ -31,7 +42,7 @@ export function readSample(fileName: string): Buffer {
   return readFileSync(path.join(__dirname, '../fixtures/csv', fileName));
 }
 
-export function readContents(contents: FileContent[], today = TODAY) {
+async function readContents(contents: FileContent[], today: string) {
   const sourceFiles = contents.map((content, index) => {
     const bytes = Buffer.from(content);
     return {
@@ -40,37 +51,49 @@ export function readContents(contents: FileContent[], today = TODAY) {
       readBytes: () => Promise.resolve(bytes),
     };
   });
-  return readFiles(sourceFiles, today, ignoreProgress);
+  const { files, failedFiles } = await openFiles(sourceFiles, async () => null, ignoreProgress);
+  if (failedFiles.length > 0) {
+    throw new Error(`Unexpected failedFiles: ${JSON.stringify(failedFiles)}`);
+  }
+  return readFiles(files, today, ignoreProgress);
 }
 
-/** Returns the tickets and invalid rows of content, or its refusal. */
-export async function readCsv(content: FileContent) {
-  const { ticketFiles, refusedFiles } = await readContents([content]);
-  const { tickets, invalidRows } = ticketFiles[0] ?? {};
-  return { tickets, invalidRows, refusal: refusedFiles[0]?.refusal };
+/** Answers the matches of draft, and then those that the answers give rise to. */
+async function answerMatches(
+  draft: ImportDraft,
+  answerMatch: NonNullable<PreviewOptions['answerMatch']>,
+): Promise<ImportDraft> {
+  const { answers, preview } = draft;
+  const byMatchId = new Map(answers.matches.byMatchId);
+  for (const match of [...preview.matchQuestions, ...preview.duplicates, ...preview.updates]) {
+    if (!byMatchId.has(match.id)) {
+      byMatchId.set(match.id, answerMatch(match, draft) ?? match.answer);
+    }
+  }
+  if (byMatchId.size === answers.matches.byMatchId.size) {
+    return draft;
+  }
+  const nextAnswers = { ...answers, matches: { ...answers.matches, byMatchId } };
+  return answerMatches(await answerDraft(draft, nextAnswers, ignoreProgress), answerMatch);
 }
 
+/** Returns the preview of contents with their automatic mappings, and the draft that holds it. */
 export async function previewCsv(
   database: Database,
   contents: FileContent | FileContent[],
-  { today, ...answers }: Partial<ImportAnswers> & { today?: string } = {},
+  { today = TODAY, raceNumbers = {}, answerMatch }: PreviewOptions = {},
 ) {
-  const { ticketFiles, refusedFiles, dateRange } = await readContents([contents].flat(), today);
-  if (refusedFiles.length > 0) {
-    throw new Error(`Unexpected refusedFiles: ${JSON.stringify(refusedFiles)}`);
-  }
-  const stored = await readStoredRecords(database, ignoreProgress, dateRange ?? undefined);
-  return createImportPreview(
-    ticketFiles,
-    stored,
-    { ...INITIAL_ANSWERS, ...answers },
-    ignoreProgress,
-  );
+  const files = await readContents([contents].flat(), today);
+  const answers = { ...NO_ANSWERS, races: raceNumbers };
+  const initialDraft = await createDraft(database, files, answers, ignoreProgress);
+  const draft = answerMatch ? await answerMatches(initialDraft, answerMatch) : initialDraft;
+  return { ...draft.preview, files, revision: draft.revision };
 }
 
-export async function importCsv(...[database, contents, answers]: Parameters<typeof previewCsv>) {
-  const preview = await previewCsv(database, contents, answers);
-  await writeImport(database, preview.changes, ignoreProgress);
+export async function importCsv(...[database, contents, options]: Parameters<typeof previewCsv>) {
+  const preview = await previewCsv(database, contents, options);
+  const fileNames = preview.files.map((file) => file.name);
+  await applyImport(database, { ...preview, fileNames }, ignoreProgress);
   return preview;
 }
 

@@ -18,7 +18,11 @@ import type { DateRange, IsoDate } from '@/domain/dates';
 import { type ProgressReporter, scaleProgress, splitProgress } from '@/domain/progress';
 import type { StoredRecords } from '@/domain/storedRecords';
 import type { ImportFile } from '@/import/importFile';
-import { createImportPreview, type ImportAnswers, type ImportPreview } from '@/import/importPreview';
+import {
+  createImportPreview,
+  type ImportAnswers,
+  type ImportPreview,
+} from '@/import/importPreview';
 
 export interface OpenedFile extends Pick<ImportFile, 'id' | 'name'> {
   table: Table;

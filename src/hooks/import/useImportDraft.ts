@@ -24,14 +24,17 @@ import {
 } from './importPipeline';
 
 /** The step that the user sees before the write. A step with no question is skipped. */
-export type DraftStep =
+export type DraftStep = {
+  /** Set when the user came from this draft's preview, to which Back returns. */
+  previewDraft?: ImportDraft;
+} & (
   | { name: 'reading' | 'failed' | 'fileErrors' }
-  /** With draft, the user came from its preview. */
-  | { name: 'columns'; file: OpenedFile; files: OpenedFile[]; draft?: ImportDraft }
+  | { name: 'columns'; file: OpenedFile; files: OpenedFile[] }
   | { name: 'matches'; draft: ImportDraft; questions: Match[] }
   | { name: 'races' | 'unpairedDays'; draft: ImportDraft }
   /** While isUpdating, the preview of draft does not yet reflect its answers. */
-  | { name: 'preview'; draft: ImportDraft; isUpdating?: boolean };
+  | { name: 'preview'; draft: ImportDraft; isUpdating?: boolean }
+);
 
 /** Returns the questions of draft that the user has not answered, or else its preview. */
 function getMatchStep(draft: ImportDraft): DraftStep {
@@ -59,22 +62,21 @@ export function useImportDraft(pickedFiles: readonly PickedFile[]) {
   const [step, setStep] = useState<DraftStep>({ name: 'reading' });
   const [failedFiles, setFailedFiles] = useState<FailedFile[]>([]);
 
-  async function loadStep(getStep: (reportProgress: ProgressReporter) => Promise<DraftStep>) {
+  function loadStep(getStep: (reportProgress: ProgressReporter) => Promise<DraftStep>) {
     const reportProgress = startTask();
-    try {
-      const nextStep = await getStep(reportProgress);
-      await reportProgress(1);
-      setStep(nextStep);
-    } catch (error) {
-      if (!(error instanceof TaskCancelledError)) {
-        setStep({ name: 'failed' });
-      }
-    }
+    getStep(reportProgress)
+      // The last report rejects when a later task has replaced this one.
+      .then((nextStep) => reportProgress(1).then(() => setStep(nextStep)))
+      .catch((error: unknown) => {
+        if (!(error instanceof TaskCancelledError)) {
+          setStep({ name: 'failed' });
+        }
+      });
   }
 
   function replaceStep(getStep: Parameters<typeof loadStep>[0], interimStep?: DraftStep) {
     setStep(interimStep ?? { name: 'reading' });
-    void loadStep(getStep);
+    loadStep(getStep);
   }
 
   async function previewFiles(
@@ -135,7 +137,7 @@ export function useImportDraft(pickedFiles: readonly PickedFile[]) {
     );
   }
 
-  const loadFirstStep = useEffectEvent(() => void loadStep(openPickedFiles));
+  const loadFirstStep = useEffectEvent(() => loadStep(openPickedFiles));
   useEffect(() => loadFirstStep(), []);
 
   return {

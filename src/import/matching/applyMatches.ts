@@ -49,8 +49,12 @@ export function applyMatches(
   for (const match of days.flatMap((day) => day.matches).filter(isOneTicket)) {
     const mergedBets = mergeMatch(match, getRace);
     const isStoredTotal = match.kind === 'storedTotal';
-    match.rows.forEach((row, index) => successors.set(row, isStoredTotal ? mergedBets[index] : undefined));
-    match.bets.forEach((bet, index) => successors.set(bet, isStoredTotal ? undefined : mergedBets[index]));
+    match.rows.forEach((row, index) =>
+      successors.set(row, isStoredTotal ? mergedBets[index] : undefined),
+    );
+    match.bets.forEach((bet, index) =>
+      successors.set(bet, isStoredTotal ? undefined : mergedBets[index]),
+    );
     const isDuplicate = match.bets.every((bet, index) => hasSameResult(bet, mergedBets[index]));
     (isDuplicate ? duplicates : updates).push(match);
   }

@@ -19,8 +19,9 @@ interface PairChanges {
 export interface MatchDescription {
   rows: Bet[];
   bets: Bet[];
-  /** The first bet that remains when the two sides are the same. */
-  mergedBet: Bet;
+  /** The total, or the one bet that a pair becomes. */
+  subject: Bet;
+  isTotal: boolean;
   /** True when the stored side comes from an earlier file of the same import. */
   isAgainstEarlierFile: boolean;
   hasPayoutChoice: boolean;
@@ -34,12 +35,14 @@ export interface MatchDescription {
 export function describeMatch(match: Match, getRace: RaceLookup): MatchDescription {
   const toBet = (bet: StoredBet) => ({ ...bet, race: getRace(bet.raceId) });
   const mergedBets = mergeMatch(match, getRace);
-  const parts = match.kind === 'storedTotal' ? match.rows : match.bets;
+  const [parts, [otherSide]] =
+    match.kind === 'storedTotal' ? [match.rows, match.bets] : [match.bets, match.rows];
   const [before] = parts;
   const [after] = mergedBets;
-  if (!before || !after) {
-    throw new Error(`Match "${match.id}" leaves no bet: expected at least one`);
+  if (!before || !after || !otherSide) {
+    throw new Error(`Match "${match.id}" has an empty side: expected a row and a bet`);
   }
+  const isTotal = match.kind === 'storedTotal' || match.kind === 'fileTotal';
   const getChange = <Field extends keyof StoredBet>(field: Field) =>
     after[field] === before[field] ? null : after[field];
   const paidBet = mergedBets.find((bet, index) => bet.payoutYen !== parts[index]?.payoutYen);
@@ -47,7 +50,8 @@ export function describeMatch(match: Match, getRace: RaceLookup): MatchDescripti
   return {
     rows: match.rows.map(toBet),
     bets: match.bets.map(toBet),
-    mergedBet: toBet(after),
+    subject: toBet(isTotal ? otherSide : after),
+    isTotal,
     isAgainstEarlierFile: match.bets.every(isRowBet),
     hasPayoutChoice: hasPayoutChoice(match),
     changes: {

@@ -3,7 +3,13 @@ import { groupBy } from '@/domain/groupBy';
 import type { ProgressReporter } from '@/domain/progress';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 
-import { createCertainMatch, isOneTicket, isQuestion, type Match, type MatchAnswers } from './match';
+import {
+  createCertainMatch,
+  isOneTicket,
+  isQuestion,
+  type Match,
+  type MatchAnswers,
+} from './match';
 import { matchPairs } from './matchPairs';
 import { matchTotals } from './matchTotals';
 import { createTicket, getSignature, type Ticket } from './ticket';

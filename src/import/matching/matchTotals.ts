@@ -32,7 +32,11 @@ function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean {
 /** Returns a number that is higher for a total that covers more tickets. */
 function getBreadth({ ticket }: Total): number {
   const isAnyCourse = ticket.race.courseId === OTHER_COURSE_ID;
-  return Number(ticket.betType === 'other') + Number(!coversOneRace(ticket)) * 2 + Number(isAnyCourse) * 2;
+  return (
+    Number(ticket.betType === 'other') +
+    Number(!coversOneRace(ticket)) * 2 +
+    Number(isAnyCourse) * 2
+  );
 }
 
 function sumAmounts(tickets: readonly Ticket[], getAmount: StakeGetter): number {

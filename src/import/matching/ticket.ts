@@ -14,7 +14,11 @@ export interface Ticket extends StoredBet {
 }
 
 /** Returns the selection by which bet is matched: its own, or a note that is wholly a selection. */
-export function findHorseSelection({ selection, note, betType }: BetDetails): HorseSelection | null {
+export function findHorseSelection({
+  selection,
+  note,
+  betType,
+}: BetDetails): HorseSelection | null {
   if (selection !== null) {
     return selection.method === 'text' ? null : selection;
   }
@@ -28,7 +32,16 @@ export function getSelectionKey(bet: BetDetails): string | null {
 /** Returns a key that is equal for two bets exactly when they differ only in id. */
 export function getSignature(bet: StoredBet): string {
   const { raceId, betType, stakeYen, refundYen, payoutYen, isPending, selection, note } = bet;
-  return JSON.stringify([raceId, betType, stakeYen, refundYen, payoutYen, isPending, selection, note]);
+  return JSON.stringify([
+    raceId,
+    betType,
+    stakeYen,
+    refundYen,
+    payoutYen,
+    isPending,
+    selection,
+    note,
+  ]);
 }
 
 export function createTicket(record: StoredBet, getRace: RaceLookup): Ticket {
@@ -46,7 +59,10 @@ export function isFullyRefunded({ stakeYen }: BetDetails): boolean {
 }
 
 /** Returns true when a side of which every ticket is fully refunded faces a payout above 0. */
-export function hasRefundConflict(rows: readonly BetDetails[], bets: readonly BetDetails[]): boolean {
+export function hasRefundConflict(
+  rows: readonly BetDetails[],
+  bets: readonly BetDetails[],
+): boolean {
   const hasPayout = ({ payoutYen }: BetDetails) => payoutYen > 0;
   return (
     (rows.every(isFullyRefunded) && bets.some(hasPayout)) ||

@@ -91,7 +91,9 @@ function listMeetingQuestions(
     ...editableRaces.filter(({ raceNumber }) => raceNumber !== null && fileNumbers.has(raceNumber)),
     ...editableRaces.filter(({ raceNumber }) => raceNumber === null),
   ];
-  const fixedRaces = storedRaces.filter((race) => race.source === 'master' && !races.includes(race));
+  const fixedRaces = storedRaces.filter(
+    (race) => race.source === 'master' && !races.includes(race),
+  );
   const raceNumbers = [...fileNumbers]
     .filter((number) => !fixedRaces.some((race) => race.raceNumber === number))
     .sort((first, second) => first - second);

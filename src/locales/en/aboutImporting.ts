@@ -30,9 +30,10 @@ export const aboutImporting = {
   },
   lastImport: {
     title: 'Last import',
-    addedCount: '{{betCount, number}} added',
-    updatedCount: '{{betCount, number}} updated',
-    separator: ', ',
+    counts: '{{addedCount, number}} added, {{updatedCount, number}} updated',
+    question: 'Undo this import?',
+    effect: 'Your bets and races go back to how they were before it.',
+    confirm: 'Undo import',
     limit: 'You can undo it until you close Hanasa, or change a bet or a race.',
   },
 } as const;

@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const aboutImporting: Translation<typeof english> = {
   title: '取り込みについて',
-  summary: 'ファイルの用意と取り消し',
+  summary: 'ファイルの用意・元に戻す',
   chooseFiles: 'ファイルを選ぶ',
   guides: {
     jra: {
@@ -33,9 +33,10 @@ export const aboutImporting: Translation<typeof english> = {
   },
   lastImport: {
     title: '前回の取り込み',
-    addedCount: '追加{{betCount, number}}件',
-    updatedCount: '更新{{betCount, number}}件',
-    separator: '・',
-    limit: 'アプリを終了するか、馬券やレースを変更するまで取り消せます。',
+    counts: '追加{{addedCount, number}}件・更新{{updatedCount, number}}件',
+    question: '取り込みを元に戻しますか？',
+    effect: '馬券とレースが、取り込む前の状態に戻ります。',
+    confirm: '取り込む前に戻す',
+    limit: 'アプリを終了するか、馬券やレースを変更するまで元に戻せます。',
   },
 };

@@ -11,14 +11,17 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useCsvImportPicker } from '@/hooks/import/useCsvImportPicker';
+import { useLastImport } from '@/hooks/import/useLastImport';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { type Guide, GUIDES } from './guides';
 import { GuideSheet } from './GuideSheet';
+import { LastImportCard } from './LastImportCard';
 
 export function AboutImportingScreen({ navigation }: RootScreenProps<'AboutImporting'>) {
   const { t } = useTranslation();
   const pickFiles = useCsvImportPicker();
+  const lastImport = useLastImport();
   // The guide outlives isOpen, so that the sheet keeps its text while it closes.
   const [sheet, setSheet] = useState<{ guide: Guide; isOpen: boolean }>({
     guide: GUIDES[0],
@@ -40,6 +43,7 @@ export function AboutImportingScreen({ navigation }: RootScreenProps<'AboutImpor
             />
           ))}
         </ListCard>
+        {lastImport && <LastImportCard lastImport={lastImport} />}
       </ScrollView>
       <ScreenFooter>
         <Button label={t('aboutImporting.chooseFiles')} onPress={pickFiles} />

@@ -6,21 +6,19 @@ import { formatProfit, MINUS_SIGN } from '@/domain/numberFormat';
 import { type Amounts, calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
-/** The change in the account's totals. Refunds of logged bets can make the stake negative. */
+/** The change in the account's totals. A refund or a corrected payout can make one negative. */
 export function AddedFigures({ amounts }: { amounts: Amounts }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
   const profitYen = calculateProfit(amounts);
-  const stakeSign = amounts.stakeYen < 0 ? MINUS_SIGN : '';
+  const formatChange = (changeYen: number) =>
+    (changeYen < 0 ? MINUS_SIGN : '') + formatYen(Math.abs(changeYen));
 
   return (
     <FigureRow
       figures={[
-        {
-          label: t('common.figures.stake'),
-          value: stakeSign + formatYen(Math.abs(amounts.stakeYen)),
-        },
-        { label: t('common.figures.payout'), value: formatYen(amounts.payoutYen) },
+        { label: t('common.figures.stake'), value: formatChange(amounts.stakeYen) },
+        { label: t('common.figures.payout'), value: formatChange(amounts.payoutYen) },
         {
           label: t('common.figures.profit'),
           value: formatProfit(profitYen),

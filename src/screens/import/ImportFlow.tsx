@@ -1,75 +1,47 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCsvImport } from '@/hooks/import/useCsvImport';
-import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
+import { useImportDraft } from '@/hooks/import/useImportDraft';
+import { useImportWrite } from '@/hooks/import/useImportWrite';
+import { useToast } from '@/hooks/ui/useToast';
 import type { PickedFile } from '@/services/appServices';
 
-import { ImportDone } from './ImportDone';
-import { ImportFailure } from './ImportFailure';
-import { ImportProgress } from './ImportProgress';
-import { ImportRefusal } from './ImportRefusal';
-import { PreviewSummary } from './PreviewSummary';
-import { RaceConfirmation } from './RaceConfirmation';
-import { ResultConfirmation } from './ResultConfirmation';
+import { DraftSteps } from './DraftSteps';
+import { getMainChange } from './mainChange';
+import { ImportDone } from './result/ImportDone';
+import { ImportFailure } from './result/ImportFailure';
+import { ImportProgress } from './result/ImportProgress';
+import { StepHeader } from './StepHeader';
 
 export function ImportFlow({ pickedFiles }: { pickedFiles: PickedFile[] }) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const { state, progress, ...actions } = useCsvImport(pickedFiles);
-  const closeScreen = () => navigation.goBack();
+  const showToast = useToast();
+  const importDraft = useImportDraft(pickedFiles);
+  const { state, progress, startImport, cancelImport, dismissFailure } = useImportWrite({
+    onStale: importDraft.refreshDraft,
+    onDoneAfterClose: (summary) => {
+      const { kind, count } = getMainChange(summary);
+      showToast({ message: t(`csv.done.${kind}`, { count }), tone: 'success' });
+    },
+  });
 
-  function renderState() {
-    switch (state.status) {
-      case 'reading':
-        return <ImportProgress stage="reading" progress={progress} onCancel={closeScreen} />;
-      case 'refused':
-        return <ImportRefusal refusedFiles={state.refusedFiles} />;
-      case 'races':
-        return (
-          <RaceConfirmation
-            initialQuestions={state.preview.raceQuestions}
-            onConfirm={actions.answerRaces}
-          />
-        );
-      case 'results':
-        return (
-          <ResultConfirmation
-            pairs={state.preview.resultPairs}
-            onAnswer={(areSameTickets) =>
-              actions.answerResults({ ...state.preview.answers, areSameTickets })
-            }
-          />
-        );
-      case 'summary':
-        return (
-          <PreviewSummary
-            files={state.files}
-            preview={state.preview}
-            onShowStep={actions.showStep}
-            onImport={() => actions.startImport(state.preview.changes)}
-            onClose={closeScreen}
-          />
-        );
-      case 'importing':
-        return (
-          <ImportProgress stage="importing" progress={progress} onCancel={actions.reloadPreview} />
-        );
-      case 'done':
-        return <ImportDone changes={state.changes} />;
-      case 'failed':
-        return <ImportFailure onRetry={actions.reloadPreview} />;
-    }
+  if (state.status === 'idle' || state.status === 'stale') {
+    return (
+      <DraftSteps
+        importDraft={importDraft}
+        isRefreshed={state.status === 'stale'}
+        onImport={startImport}
+      />
+    );
   }
 
   return (
     <>
-      <ScreenHeader
-        title={t('preview' in state ? 'csv.previewTitle' : 'csv.title')}
-        backKind="close"
-        onBack={closeScreen}
-      />
-      {renderState()}
+      <StepHeader title={t('csv.title')} />
+      {state.status === 'writing' && (
+        <ImportProgress stage="importing" progress={progress} onCancel={cancelImport} />
+      )}
+      {state.status === 'failed' && <ImportFailure stage="importing" onRetry={dismissFailure} />}
+      {state.status === 'done' && <ImportDone summary={state.summary} />}
     </>
   );
 }
