@@ -6,6 +6,7 @@ import type { Language } from '@/domain/language';
 
 import type { LaunchOptions } from '../../e2e/support/appDriver';
 import { type AppFixtures, test } from '../../e2e/support/fixtures';
+import { emulateSafeArea, PHONES } from '../../e2e/support/phones';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
@@ -19,6 +20,14 @@ interface ScenarioOptions extends LaunchOptions {
 export interface ScenarioContext extends AppFixtures {
   page: Page;
   language: Language;
+}
+
+async function saveScreenshot(page: Page, directoryName: string, name: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`),
+    animations: 'disabled',
+  });
 }
 
 /**
@@ -36,11 +45,15 @@ export function defineScenario(
     test(name, async ({ app, page, t, language }, { project }) => {
       await app.launchApp(launchOptions);
       await reachState({ app, page, t, language });
-      await page.waitForTimeout(SETTLE_DURATION_MS);
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
-        animations: 'disabled',
-      });
+      if (project.name !== `${language}-both`) {
+        await saveScreenshot(page, project.name, name);
+        return;
+      }
+      for (const { viewport, safeAreaInsets } of [PHONES.medium, PHONES.small]) {
+        await emulateSafeArea(page, safeAreaInsets);
+        await page.setViewportSize(viewport);
+        await saveScreenshot(page, `${language}-${viewport.width}`, name);
+      }
     });
   });
 }

@@ -21,9 +21,16 @@ const projects = LANGUAGES.flatMap((language) =>
   }),
 );
 
+/** These reach each state once, on the medium phone, and then shrink the window to the small one. */
+const resizingProjects = LANGUAGES.map((language) => ({
+  name: `${language}-both`,
+  default: false,
+  use: { language, deviceScaleFactor: 1 },
+}));
+
 export default defineConfig<AppOptions>(baseConfig, {
   testDir: 'scenarios',
   testMatch: '*.ts',
   use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
-  projects,
+  projects: [...projects, ...resizingProjects],
 });

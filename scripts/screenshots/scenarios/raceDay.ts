@@ -81,11 +81,15 @@ async function showBudgetOnHome(context: ScenarioContext, presetLabel: string): 
 defineScenario('home-race-day', RACE_DAY, (context) => showBudgetOnHome(context, '50,000'));
 defineScenario('home-over-budget', RACE_DAY, (context) => showBudgetOnHome(context, '10,000'));
 
-defineScenario('home-backup-reminder', { bets: { betCount: 120, seed: 1 } }, async ({ page, t }) => {
-  await page.getByText(t('home.backup.export')).evaluate((element) => {
-    element.scrollIntoView({ block: 'center' });
-  });
-});
+defineScenario(
+  'home-backup-reminder',
+  { bets: { betCount: 120, seed: 1 } },
+  async ({ page, t }) => {
+    await page.getByText(t('home.backup.export')).evaluate((element) => {
+      element.scrollIntoView({ block: 'center' });
+    });
+  },
+);
 
 defineScenario('bets-race-day', RACE_DAY, async ({ app, t }) => {
   await app.tapControl(t('common.tabs.Bets'), 'tab');
