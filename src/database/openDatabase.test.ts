@@ -50,6 +50,15 @@ describe('seeding', () => {
   });
 });
 
+it('enforces foreign keys after the launch', async () => {
+  const deleteRaceOfBet = async (database) => {
+    await addTestBet(database);
+    await database.runTransaction((connection) => connection.execAsync('DELETE FROM races'));
+  };
+
+  await expect(file.runSession(deleteRaceOfBet)).rejects.toThrow('FOREIGN KEY constraint failed');
+});
+
 describe('the next launch', () => {
   it('finds a bet whose save was still running when the database was closed', async () => {
     await file.runSession((database) =>

@@ -2,8 +2,10 @@ import { addTestBet, addTestRace, createTestDatabase } from '@test/database/test
 
 import { deleteBet } from './betWrites';
 import {
-  countRacesByDate,
+  countMeetingsByDate,
+  countRacesWithoutDistance,
   findLatestRaceDate,
+  getRaceDay,
   listRacesOnDate,
   listRacesWithoutDistance,
   listRecentCourseIds,
@@ -41,13 +43,53 @@ describe('listRacesOnDate', () => {
   });
 });
 
-describe('countRacesByDate', () => {
-  it('counts master and custom races on the dates that have any', async () => {
-    await addTestRace(database, { date: '2026-12-27' });
+describe('getRaceDay', () => {
+  async function addBetAt(date, courseId) {
+    return addTestBet(database, { raceId: (await addTestRace(database, { date, courseId })).id });
+  }
 
-    expect(
-      await countRacesByDate(database, { startDate: '2026-12-27', endDate: '2026-12-29' }),
-    ).toEqual({ '2026-12-27': 2, '2026-12-29': 1 });
+  async function listCourseIds(date) {
+    return (await getRaceDay(database, date)).courseIds;
+  }
+
+  it.each([
+    ['JRA meetings', '2027-01-09', ['nakayama', 'kyoto']],
+    ['course of a NAR graded race', '2026-12-29', ['oi']],
+  ])('lists the %s', async (_description, date, expected) => {
+    expect(await listCourseIds(date)).toEqual(expected);
+  });
+
+  it('lists a course with a bet on that day', async () => {
+    await addBetAt('2027-01-09', 'saga');
+
+    expect(await listCourseIds('2027-01-09')).toEqual(['nakayama', 'kyoto', 'saga']);
+  });
+
+  it('lists a NAR course with a bet on that weekday four weeks before', async () => {
+    await addBetAt('2026-12-12', 'kochi');
+
+    expect(await listCourseIds('2027-01-09')).toEqual(['nakayama', 'kyoto', 'kochi']);
+  });
+
+  it.each([
+    ['on another weekday', '2027-01-03', 'kochi'],
+    ['five weeks before', '2026-12-05', 'kochi'],
+    ['at a JRA course', '2026-12-26', 'hanshin'],
+  ])('ignores a bet %s', async (_description, date, courseId) => {
+    await addBetAt(date, courseId);
+
+    expect(await listCourseIds('2027-01-09')).toEqual(['nakayama', 'kyoto']);
+  });
+});
+
+describe('countMeetingsByDate', () => {
+  it('counts the JRA meetings and the other courses with a stored race', async () => {
+    await addTestRace(database, { date: '2026-12-27', courseId: 'kochi' });
+
+    expect(await countMeetingsByDate(database, ['2026-12-27', '2026-12-28'])).toEqual({
+      '2026-12-27': 3,
+      '2026-12-28': 0,
+    });
   });
 });
 
@@ -95,6 +137,20 @@ describe('listRacesWithoutDistance', () => {
       { date: '2026-12-06', betCount: 2 },
       { date: '2026-12-05', betCount: 1 },
     ]);
+  });
+
+  it.each([
+    ['a whole day', { raceNumber: null }],
+    ['a jump race', { surface: 'jump' }],
+    ['a race with no course', { courseId: 'other' }],
+  ])('neither lists nor counts %s', async (_description, fields) => {
+    const race = await addTestRace(database, { distanceM: null, ...fields });
+    await addTestBet(database, { raceId: race.id });
+
+    expect([
+      await listRacesWithoutDistance(database, {}, firstPage),
+      await countRacesWithoutDistance(database, {}),
+    ]).toEqual([[], 0]);
   });
 
   it('returns limit races from offset', async () => {

@@ -1,11 +1,11 @@
 import { suggestCourseIds } from './courseSuggestions';
 
-const NO_EVIDENCE = { racesOnDate: [], racesOnAdjacentDates: [], recentCourseIds: [] };
+const NO_CANDIDATES = { listedCourseIds: [], adjacentCourseIds: [], recentCourseIds: [] };
 
 it('ranks the date above adjacent dates, and those above recent bets', () => {
   const courseIds = suggestCourseIds({
-    racesOnDate: [{ courseId: 'nakayama' }],
-    racesOnAdjacentDates: [{ courseId: 'kyoto' }],
+    listedCourseIds: ['nakayama'],
+    adjacentCourseIds: ['kyoto'],
     recentCourseIds: ['kochi', 'saga'],
   });
 
@@ -14,8 +14,8 @@ it('ranks the date above adjacent dates, and those above recent bets', () => {
 
 it('puts the course of the latest bet first among the courses of the date', () => {
   const [courseId] = suggestCourseIds({
-    ...NO_EVIDENCE,
-    racesOnDate: [{ courseId: 'kyoto' }, { courseId: 'nakayama' }],
+    ...NO_CANDIDATES,
+    listedCourseIds: ['kyoto', 'nakayama'],
     recentCourseIds: ['nakayama', 'kyoto'],
   });
 
@@ -23,5 +23,5 @@ it('puts the course of the latest bet first among the courses of the date', () =
 });
 
 it('suggests three major courses when nothing is known', () => {
-  expect(suggestCourseIds(NO_EVIDENCE)).toEqual(['tokyo', 'hanshin', 'oi']);
+  expect(suggestCourseIds(NO_CANDIDATES)).toEqual(['tokyo', 'hanshin', 'oi']);
 });

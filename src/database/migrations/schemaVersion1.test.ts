@@ -1,0 +1,218 @@
+import { writeFileSync } from 'node:fs';
+
+import { listMasterRaces } from '@/domain/masterData';
+import { createDatabaseFile } from '@test/database/databaseFile';
+import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { getRace, listAllBets } from '@test/database/testDatabase';
+
+import { migrateSchema, MIGRATIONS } from './migrations';
+
+let file;
+
+beforeEach(() => {
+  file = createDatabaseFile();
+  writeFileSync(file.filePath, '');
+});
+afterEach(() => file.remove());
+
+const DEFAULT_ROWS = {
+  races: {
+    source: 'custom',
+    date: '2026-12-27',
+    course_id: 'nakayama',
+    name_en: 'Nakayama 9R',
+    name_ja: '中山9R',
+    folded_names: '',
+  },
+  bets: {
+    race_date: '2026-12-27',
+    race_key: 1,
+    bet_type: 'win',
+    stake_yen: 1000,
+    payout_yen: 0,
+    note: '',
+    folded_note: '',
+    created_at: 0,
+    updated_at: 0,
+  },
+  refunded_tickets: {
+    date: '2026-12-27',
+    course_id: 'nakayama',
+    race_number: 9,
+    name_en: 'Nakayama 9R',
+    name_ja: '中山9R',
+    bet_type: 'win',
+    refund_yen: 500,
+  },
+};
+
+/** Writes a file of schema version 1 that holds rowsByTable, with DEFAULT_ROWS filled in. */
+async function writeVersion1(rowsByTable) {
+  const connection = openSqliteConnection(file.filePath);
+  await connection.execAsync('PRAGMA foreign_keys = OFF; BEGIN');
+  await migrateSchema(connection, MIGRATIONS.slice(0, 1));
+  await connection.execAsync("INSERT INTO master_meta VALUES (1, '2027.01', 0)");
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    for (const fields of rows) {
+      const row = { ...DEFAULT_ROWS[table], ...fields };
+      const columns = Object.keys(row);
+      await connection.runAsync(
+        `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`,
+        Object.values(row),
+      );
+    }
+  }
+  await connection.execAsync('COMMIT');
+  await connection.closeAsync();
+}
+
+function createNames(name) {
+  return { name_en: name, name_ja: name };
+}
+
+function toMasterRow({ id, date, courseId, raceNumber, grade }) {
+  return { id, source: 'master', date, course_id: courseId, race_number: raceNumber, grade };
+}
+
+describe('ordinary races', () => {
+  it('gain the details of their cards', async () => {
+    await writeVersion1({ races: [{ id: 'r', race_number: 9 }], bets: [{ id: 'b' }] });
+
+    expect(await file.runSession((database) => getRace(database, 'r'))).toMatchObject({
+      name: { en: 'Nakayama 9R', ja: 'グッドラックハンデキャップ' },
+      raceClass: 'class_2',
+      surface: 'turf',
+      distanceM: 2500,
+    });
+  });
+
+  it('stay searchable by their number in Japanese', async () => {
+    await writeVersion1({ races: [{ id: 'r', race_number: 9 }], bets: [{ id: 'b' }] });
+
+    expect(
+      await file.runSession((database) => listAllBets(database, { searchText: '中山9R' })),
+    ).toHaveLength(1);
+  });
+});
+
+describe('half-width kana that iOS folded wrongly', () => {
+  it('no longer keep a race apart from its master race', async () => {
+    const race = { id: 'r', date: '2026-11-29', course_id: 'tokyo' };
+    await writeVersion1({
+      races: [{ ...race, ...createNames('ｼﾞｬﾊﾟﾝｶｯﾌﾟ') }],
+      bets: [{ id: 'b', race_date: '2026-11-29' }],
+    });
+
+    expect(await file.runSession(listAllBets)).toMatchObject([{ race: { id: '2026-japan-cup' } }]);
+  });
+
+  it('no longer keep two custom races apart', async () => {
+    await writeVersion1({
+      races: [
+        { id: 'first', course_id: 'kochi', ...createNames('ｺﾞｰﾙﾄﾞ特別') },
+        { id: 'second', course_id: 'kochi', ...createNames('ゴールド特別') },
+      ],
+      bets: [{ id: 'a' }, { id: 'b', race_key: 2 }],
+    });
+
+    const bets = await file.runSession(listAllBets);
+
+    expect(bets.map((bet) => bet.race.id)).toEqual(['first', 'first']);
+  });
+
+  it('become searchable in a note', async () => {
+    const note = { note: 'ﾄﾞｳﾃﾞｭｰｽ', folded_note: 'ドウデュース'.normalize('NFD') };
+    await writeVersion1({ races: [{ id: 'r', race_number: 9 }], bets: [{ id: 'b', ...note }] });
+
+    expect(
+      await file.runSession((database) => listAllBets(database, { searchText: 'ドウデュース' })),
+    ).toMatchObject([{ note: 'ﾄﾞｳﾃﾞｭｰｽ' }]);
+  });
+});
+
+describe('the numbers of master races', () => {
+  const masterRaces = listMasterRaces();
+
+  async function listConfirmedRaceIds() {
+    const rows = await file.runSession((database) =>
+      database.runQuery((connection) =>
+        connection.getAllAsync('SELECT id FROM races WHERE is_number_confirmed', []),
+      ),
+    );
+    return rows.map((row) => row.id);
+  }
+
+  it('count as confirmed exactly where the master data had none', async () => {
+    const rows = masterRaces.map((race) => toMasterRow({ ...race, raceNumber: race.raceNumber ?? 9 }));
+    await writeVersion1({ races: rows });
+
+    expect(await listConfirmedRaceIds()).toEqual(
+      masterRaces.filter((race) => race.raceNumber === null).map((race) => race.id),
+    );
+  });
+
+  it('do not count as confirmed where the user gave none', async () => {
+    await writeVersion1({ races: masterRaces.map(toMasterRow) });
+
+    expect(await listConfirmedRaceIds()).toEqual([]);
+  });
+});
+
+describe('refunded tickets', () => {
+  it('become refunded bets on their stored race', async () => {
+    await writeVersion1({ races: [{ id: 'r', race_number: 9 }], refunded_tickets: [{}] });
+
+    expect(await file.runSession(listAllBets)).toMatchObject([
+      { betType: 'win', stakeYen: 0, refundYen: 500, payoutYen: 0, race: { id: 'r' } },
+    ]);
+  });
+
+  it('share one new race when theirs was purged', async () => {
+    await writeVersion1({ refunded_tickets: [{}, {}, { bet_type: 'place' }] });
+
+    const bets = await file.runSession(listAllBets);
+
+    expect(bets.map((bet) => bet.race)).toEqual(Array(3).fill(bets[0].race));
+  });
+
+  it('stay apart overseas when only the foreign course differs', async () => {
+    const tickets = ['シャティン（香港）', 'メイダン（UAE）'].map((name) => ({
+      course_id: 'overseas',
+      ...createNames(name),
+    }));
+    await writeVersion1({ refunded_tickets: tickets });
+
+    const bets = await file.runSession(listAllBets);
+
+    expect(bets.map((bet) => bet.race.name.ja)).toEqual(['メイダン（UAE）', 'シャティン（香港）']);
+  });
+});
+
+it('keeps the stake of a bet whose stake and refund exceed the limit', async () => {
+  await writeVersion1({
+    races: [{ id: 'r', race_number: 9 }],
+    bets: [{ id: 'b', stake_yen: 9_999_900, refund_yen: 500 }],
+  });
+
+  expect(await file.runSession(listAllBets)).toMatchObject([
+    { stakeYen: 9_999_900, refundYen: 100 },
+  ]);
+});
+
+describe('a bet that refers to no race', () => {
+  beforeEach(() => writeVersion1({ bets: [{ id: 'b', race_key: 999_999 }] }));
+
+  it('fails foreign_key_check', async () => {
+    await expect(file.runSession(listAllBets)).rejects.toThrow(
+      'foreign_key_check found 1 violations',
+    );
+  });
+
+  it('leaves the file byte for byte as it was', async () => {
+    const expectedChecksum = file.calculateChecksum();
+
+    await Promise.allSettled([file.runSession(listAllBets)]);
+
+    expect(file.calculateChecksum()).toBe(expectedChecksum);
+  });
+});
