@@ -10,7 +10,7 @@ import {
   RACECOURSES,
 } from './masterData';
 import { GRADES, SURFACES } from './race';
-import { createRaceReference, findSameRace } from './raceIdentity';
+import { getRaceNameKey } from './raceNameKey';
 
 const races = listMasterRaces();
 
@@ -60,6 +60,11 @@ describe('the bundled asset', () => {
 
   it.each([
     ['a real date', ({ date }) => shiftDate(date, 0) === date],
+    [
+      'a scheduled date that is another real date, or none',
+      ({ date, scheduledDate }) =>
+        scheduledDate === null || (scheduledDate !== date && shiftDate(scheduledDate, 0) === scheduledDate),
+    ],
     ['a known course', ({ courseId }) => RACECOURSES.some(({ id }) => id === courseId)],
     ['a known grade', ({ grade }) => GRADES.includes(grade)],
     ['a known surface', ({ surface }) => SURFACES.includes(surface)],
@@ -80,14 +85,8 @@ describe('the bundled asset', () => {
   });
 
   it('resolves every spelling of a race name to that name alone', () => {
-    const meeting = { date: '2026-12-27', courseId: 'nakayama', raceNumber: null };
-    const candidates = masterData.raceNames.map((entry) => ({ ...meeting, ...entry }));
-
-    const unresolvedSpellings = candidates.flatMap((candidate) =>
-      listSpellings(candidate).filter(
-        (typedName) =>
-          findSameRace(createRaceReference({ ...meeting, typedName }), candidates) !== candidate,
-      ),
+    const unresolvedSpellings = masterData.raceNames.flatMap((entry) =>
+      listSpellings(entry).filter((spelling) => getRaceNameKey(spelling) !== entry.id),
     );
 
     expect(unresolvedSpellings).toEqual([]);

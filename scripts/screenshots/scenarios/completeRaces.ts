@@ -11,7 +11,7 @@ function defineCompleteRacesScenario(
     { bets: BETS_WITHOUT_DISTANCE },
     async (context) => {
       await selectView(context, 'heatmap');
-      await context.app.tapControl(context.t('analysis.completeRaces.title'));
+      await context.app.tapControl(/no distance|距離が未入力/);
       await reachState(context);
     },
   );
@@ -23,12 +23,12 @@ function completeRace({ app }: ScenarioContext): Promise<void> {
 
 function waitForLastRace({ app, t }: ScenarioContext): Promise<void> {
   return app.waitForText(
-    t('analysis.completeRaces.remaining', { races: t('common.raceCount', { count: 1 }) }),
+    t('entry.completeRaces.remaining', { races: t('common.raceCount', { count: 1 }) }),
   );
 }
 
 defineCompleteRacesScenario('first', ({ app, t }) =>
-  app.waitForText(t('analysis.completeRaces.hint')),
+  app.waitForText(t('entry.completeRaces.hint')),
 );
 
 defineCompleteRacesScenario('saved', async (context) => {
@@ -39,20 +39,20 @@ defineCompleteRacesScenario('saved', async (context) => {
 defineCompleteRacesScenario('save-failed', async (context) => {
   await context.app.setControls({ faults: { databaseWrite: 'fail' } });
   await completeRace(context);
-  await context.app.waitForText(context.t('analysis.completeRaces.saveFailed'));
+  await context.app.waitForText(context.t('entry.race.saveFailed'));
 });
 
 defineCompleteRacesScenario('skipped', async (context) => {
   const { app, t } = context;
-  await app.tapControl(t('analysis.completeRaces.skip'));
+  await app.tapControl(t('entry.completeRaces.skip'));
   await waitForLastRace(context);
-  await app.tapControl(t('analysis.completeRaces.skip'));
-  await app.waitForText(t('analysis.completeRaces.skipped.title'));
+  await app.tapControl(t('entry.completeRaces.skip'));
+  await app.waitForText(t('entry.completeRaces.skipped.title'));
 });
 
 defineCompleteRacesScenario('finished', async (context) => {
   await completeRace(context);
   await waitForLastRace(context);
   await completeRace(context);
-  await context.app.waitForText(context.t('analysis.completeRaces.finished.title'));
+  await context.app.waitForText(context.t('entry.completeRaces.finished.title'));
 });

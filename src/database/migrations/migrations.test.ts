@@ -87,9 +87,9 @@ describe('a file of the first released schema', () => {
       ]),
     ).toEqual([
       ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
-      ['2026-12-27', 'nakayama', '中山9R', 'dirt', 1200],
+      ['2026-12-27', 'nakayama', 'グッドラックハンデキャップ', 'dirt', 1200],
       ['2026-12-27', 'nakayama', '有馬記念', 'turf', 2500],
-      ['2026-12-27', 'hanshin', '阪神7R', null, null],
+      ['2026-12-27', 'hanshin', '3歳以上1勝クラス', 'dirt', 1400],
       ['2026-12-13', 'overseas', 'シャティン（香港）', 'turf', 2000],
       ['2026-07-01', 'oi', '帝王賞', 'dirt', 2000],
       ['2026-06-06', 'hanshin', '3歳未勝利', null, null],

@@ -1,10 +1,10 @@
 import { countRacesWithoutDistance, listRacesWithoutDistance } from '@/database/raceQueries';
-import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
-/** Counts the period's races that have no distance, and reads the one after skippedCount of them. */
+/** Counts the filtered races with no distance, and reads the one after skippedCount of them. */
 export function useNextIncompleteRace(skippedCount: number) {
-  const filter = { dateRange: usePeriod().dateRange };
+  const { filter } = useSharedFilter();
 
   return useDatabaseQuery(['nextIncompleteRace', filter, skippedCount], async (database) => {
     const [race] = await listRacesWithoutDistance(database, filter, {

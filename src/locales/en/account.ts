@@ -41,8 +41,12 @@ export const account = {
     importCsv: 'Import CSV',
     importSources: 'From Hanasa, a spreadsheet or JRA',
     masterData: 'Master data version',
-    coverage:
-      'JRA {{central.firstYear}}–{{central.lastYear}} · NAR\u00A0{{local.firstYear}}–{{local.lastYear}}',
+    coverage: {
+      central: 'JRA graded races {{firstYear}}–{{lastYear}}',
+      local: 'NAR dirt graded races {{firstYear}}–{{lastYear}}',
+      cards: 'JRA race cards {{firstYear}}–{{lastYear}}',
+      fixtures: 'JRA fixtures {{year}}',
+    },
     appVersion: 'Hanasa {{version}}',
   },
   signOut: {

@@ -179,21 +179,4 @@ export const analysis = {
       },
     },
   },
-  completeRaces: {
-    title: 'Add distances',
-    remaining: '{{races}} left',
-    hint: 'Tap a surface and a distance to save.',
-    skip: 'Skip',
-    saved: 'Saved: {{surface}} {{distance}}',
-    saveFailed: 'Could not save. Try again.',
-    finished: {
-      title: 'Every race has a distance',
-      message: 'The heatmap now counts all the bets of this period.',
-    },
-    skipped: {
-      title: 'That was the last race',
-      message: 'You skipped {{races}}, which the heatmap still leaves out.',
-      review: 'Review skipped races',
-    },
-  },
 } as const;

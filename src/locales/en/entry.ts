@@ -89,6 +89,22 @@ export const entry = {
     alreadyListed: 'This race is already listed',
     willMerge: 'Its bets will move to this race',
   },
+  completeRaces: {
+    title: 'Add distances',
+    remaining: '{{races}} left',
+    hint: 'A tap saves',
+    skip: 'Skip',
+    saved: 'Saved: {{surface}} {{distance}}',
+    finished: {
+      title: 'Every race has a distance',
+      message: 'The heatmap counts every flat race that you bet on.',
+    },
+    skipped: {
+      title: 'That was the last race',
+      message: 'You skipped {{races}}, which the heatmap still leaves out.',
+      review: 'Review skipped races',
+    },
+  },
   betForm: {
     changeRace: 'Change',
     optionalDistance: 'Distance is optional',

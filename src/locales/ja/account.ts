@@ -42,9 +42,13 @@ export const account: Translation<typeof english> = {
     exporting: 'ファイルを作成中… {{percent}}%',
     importCsv: 'CSVを取り込む',
     importSources: 'Hanasa・表計算・JRAに対応',
-    masterData: '重賞データ',
-    coverage:
-      '中央 {{central.firstYear}}〜{{central.lastYear}}\n地方 {{local.firstYear}}〜{{local.lastYear}}',
+    masterData: 'レースデータ',
+    coverage: {
+      central: '中央の重賞 {{firstYear}}〜{{lastYear}}',
+      local: '地方のダート重賞 {{firstYear}}〜{{lastYear}}',
+      cards: '中央の全レース {{firstYear}}〜{{lastYear}}',
+      fixtures: '中央の開催日程 {{year}}',
+    },
     appVersion: 'Hanasa {{version}}',
   },
   signOut: {

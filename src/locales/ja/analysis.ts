@@ -173,21 +173,4 @@ export const analysis: Translation<typeof english> = {
       },
     },
   },
-  completeRaces: {
-    title: '距離を入力',
-    remaining: '残り{{races}}',
-    hint: '芝・ダートと距離を選ぶと保存されます',
-    skip: 'スキップ',
-    saved: '{{surface}}{{distance}}で保存',
-    saveFailed: '保存できませんでした。もう一度お試しください。',
-    finished: {
-      title: 'すべて入力済みです',
-      message: 'この期間のすべての馬券がヒートマップに反映されています。',
-    },
-    skipped: {
-      title: 'これで最後です',
-      message: 'スキップした{{races}}は、まだヒートマップに反映されていません。',
-      review: 'スキップ分を入力',
-    },
-  },
 };

@@ -80,6 +80,22 @@ export const entry: Translation<typeof english> = {
     alreadyListed: 'このレースは登録済みです',
     willMerge: '馬券はこのレースに移動します',
   },
+  completeRaces: {
+    title: '距離を入力',
+    remaining: '残り{{races}}',
+    hint: 'タップで保存',
+    skip: 'スキップ',
+    saved: '{{surface}}{{distance}}で保存',
+    finished: {
+      title: 'すべて入力済みです',
+      message: '平地のレースはすべてヒートマップに反映されています。',
+    },
+    skipped: {
+      title: 'これで最後です',
+      message: 'スキップした{{races}}は、まだヒートマップに反映されていません。',
+      review: 'スキップ分を入力',
+    },
+  },
   betForm: {
     changeRace: '変更',
     optionalDistance: '距離は任意',

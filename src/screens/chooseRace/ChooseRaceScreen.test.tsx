@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { addTestBet, addTestRace } from '@test/database/testDatabase';
 import { renderApp } from '@test/screens/renderApp';
 import {
   openBetForm,
@@ -36,22 +35,11 @@ it('groups the races under their racecourses', async () => {
   expect(screen.getByRole('heading', { name: 'Hanshin' })).toBeOnTheScreen();
 });
 
-it("lists the user's own race with its bet count", async () => {
-  await renderRaceDay('2026-12-27', {
-    seedDatabase: async (database) =>
-      addTestBet(database, { raceId: (await addTestRace(database)).id }),
-  });
-
-  expect(
-    await screen.findByRole('button', { name: 'Nakayama 9R, Dirt 1,800 m · 1 bet logged' }),
-  ).toBeOnTheScreen();
-});
-
-it('gives the race count of each day in the strip', async () => {
+it('gives the meeting count of each day in the strip', async () => {
   await renderRaceDay('2026-12-26');
 
-  expect(await screen.findByRole('radio', { name: 'Sat, Dec 26, 2 races' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Fri, Dec 25, 0 races' })).not.toBeChecked();
+  expect(await screen.findByRole('radio', { name: 'Sat, Dec 26, 2 meetings' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Fri, Dec 25, 0 meetings' })).not.toBeChecked();
 });
 
 it('opens on the date in Japan while it is still the day before in UTC', async () => {
@@ -72,6 +60,30 @@ it('does not let the picker select a future date', async () => {
   expect(screen.getByRole('button', { name: 'Race date: Sat, Jan 9, 2027' })).toBeOnTheScreen();
 });
 
+describe('pressing a future day', () => {
+  beforeEach(async () => {
+    const { user } = await renderApp();
+    await pressButton(user, 'New bet');
+    await selectOption(user, /^Sun, Jan 10/);
+  });
+
+  it('says that an advance ticket is logged on race day', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Bought an advance ticket? Log it on race day, Sun, Jan 10.',
+    );
+  });
+
+  it('keeps the date', () => {
+    expect(screen.getByRole('radio', { name: /^Sat, Jan 9/ })).toBeChecked();
+  });
+});
+
+it('says "no bundled race" on the day of the 2017 Tokyo Daishoten', async () => {
+  await renderRaceDay('2017-12-29');
+
+  expect(await screen.findByText('No bundled race on this day')).toBeOnTheScreen();
+});
+
 it('goes to the latest race day with one tap on a day with no race', async () => {
   const { user } = await renderRaceDay('2026-12-28');
 
@@ -83,7 +95,7 @@ it('goes to the latest race day with one tap on a day with no race', async () =>
 it('states the bundled years for a date before them', async () => {
   await renderRaceDay('2005-12-25');
 
-  expect(await screen.findByText(/^Graded races are listed for 2006–2027/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Races are bundled for 2006–2027/)).toBeOnTheScreen();
 });
 
 it('returns to today on "Today"', async () => {

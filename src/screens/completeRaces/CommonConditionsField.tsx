@@ -29,7 +29,7 @@ export function CommonConditionsField({ race, onSelect }: CommonConditionsFieldP
     .sort(compareConditions);
 
   return (
-    <Field label={t('entry.raceForm.commonDistances')} hint={t('analysis.completeRaces.hint')}>
+    <Field label={t('entry.raceForm.commonDistances')} hint={t('entry.completeRaces.hint')}>
       <View style={styles.grid}>
         {options.map((conditions) => (
           <View key={formatConditions(conditions)} style={styles.cell}>

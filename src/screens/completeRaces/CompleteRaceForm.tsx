@@ -50,7 +50,7 @@ export function CompleteRaceForm({
             {notice}
             <View style={styles.actions}>
               <Button
-                label={t('analysis.completeRaces.skip')}
+                label={t('entry.completeRaces.skip')}
                 variant="secondary"
                 onPress={onSkip}
                 style={styles.action}

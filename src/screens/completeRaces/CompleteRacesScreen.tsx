@@ -32,8 +32,8 @@ export function CompleteRacesScreen({ navigation }: RootScreenProps<'CompleteRac
   const notice = status && <Notice {...status} />;
   const header = (
     <ScreenHeader
-      title={t('analysis.completeRaces.title')}
-      subtitle={race && t('analysis.completeRaces.remaining', { races })}
+      title={t('entry.completeRaces.title')}
+      subtitle={race && t('entry.completeRaces.remaining', { races })}
       onBack={() => navigation.goBack()}
     />
   );

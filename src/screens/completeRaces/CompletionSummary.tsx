@@ -26,8 +26,8 @@ export function CompletionSummary({
       <EmptyState
         icon={IconCircleCheck}
         color={colors.profit}
-        title={t('analysis.completeRaces.finished.title')}
-        message={t('analysis.completeRaces.finished.message')}
+        title={t('entry.completeRaces.finished.title')}
+        message={t('entry.completeRaces.finished.message')}
       >
         {doneButton}
       </EmptyState>
@@ -36,14 +36,14 @@ export function CompletionSummary({
   return (
     <EmptyState
       icon={IconRulerMeasure}
-      title={t('analysis.completeRaces.skipped.title')}
-      message={t('analysis.completeRaces.skipped.message', {
+      title={t('entry.completeRaces.skipped.title')}
+      message={t('entry.completeRaces.skipped.message', {
         races: t('common.raceCount', { count: skippedCount }),
       })}
     >
       {doneButton}
       <Button
-        label={t('analysis.completeRaces.skipped.review')}
+        label={t('entry.completeRaces.skipped.review')}
         variant="secondary"
         onPress={onReviewSkipped}
       />

@@ -20,7 +20,7 @@ export function useRaceCompletion() {
   }
 
   function showFailure() {
-    setStatus({ tone: 'error', message: t('analysis.completeRaces.saveFailed') });
+    setStatus({ tone: 'error', message: t('entry.race.saveFailed') });
   }
 
   function restoreRace(race: Race) {
@@ -32,7 +32,7 @@ export function useRaceCompletion() {
       playSaveHaptic();
       setStatus({
         tone: 'success',
-        message: t('analysis.completeRaces.saved', {
+        message: t('entry.completeRaces.saved', {
           surface: t(`common.surfaces.${surface}`),
           distance: formatDistance(distanceM),
         }),

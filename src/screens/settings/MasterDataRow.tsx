@@ -7,6 +7,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import { getCoveredYears, MASTER_DATA_VERSION } from '@/domain/masterData';
+import { FIXTURE_YEAR, RACE_CARD_YEARS } from '@/domain/raceCards';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 export function MasterDataRow() {
@@ -15,13 +16,18 @@ export function MasterDataRow() {
     () => ({ central: getCoveredYears('central'), local: getCoveredYears('local') }),
     [],
   );
-  const coverageText = t('account.settings.coverage', coveredYears);
+  const coverageLines = [
+    t('account.settings.coverage.central', { ...coveredYears.central }),
+    t('account.settings.coverage.local', { ...coveredYears.local }),
+    t('account.settings.coverage.cards', { ...RACE_CARD_YEARS }),
+    t('account.settings.coverage.fixtures', { year: FIXTURE_YEAR }),
+  ];
   const isNarrow = useIsNarrowWindow();
 
   return (
     <ListRow
       title={t('account.settings.masterData')}
-      subtitle={isNarrow ? `${MASTER_DATA_VERSION}\n${coverageText}` : coverageText}
+      subtitle={(isNarrow ? [MASTER_DATA_VERSION, ...coverageLines] : coverageLines).join('\n')}
       leading={<IconBadge icon={IconCalendar} color={colors.warning} />}
       trailing={!isNarrow && <AppText variant="label">{MASTER_DATA_VERSION}</AppText>}
     />
