@@ -1,6 +1,7 @@
 import { formatCourseDistances, formatRaceCards } from './formatAssets';
 
-const CARD_HEADER = 'date,course_id,race_number,name_ja,race_class,age_condition,surface,distance_m';
+const CARD_HEADER =
+  'date,course_id,race_number,name_ja,race_class,age_condition,surface,distance_m';
 const NO_FIXTURES = 'date,course_id\n';
 
 it('writes a meeting on one line, with its races by number', () => {

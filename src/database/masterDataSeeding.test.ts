@@ -192,7 +192,11 @@ describe('the scheduled date', () => {
   });
 
   it('brings a custom race of that date to the master race', async () => {
-    const betId = await addBetOnCustomRace({ date: '2099-12-25', raceNumber: null, name: '有馬記念' });
+    const betId = await addBetOnCustomRace({
+      date: '2099-12-25',
+      raceNumber: null,
+      name: '有馬記念',
+    });
 
     await updateMasterData([{ ...newRace, scheduledDate: '2099-12-25' }]);
 
@@ -208,14 +212,17 @@ describe('a number that the user confirmed as 10R', () => {
     confirmRaceNumber(database, { race: derby, raceNumber: 10, shouldLeaveBets: false }),
   );
 
-  it.each([{ raceNumber: 11 }, { date: '2027-06-01' }])('survives an update to %j', async (fields) => {
-    await updateMasterData([{ ...derby, ...fields }]);
+  it.each([{ raceNumber: 11 }, { date: '2027-06-01' }])(
+    'survives an update to %j',
+    async (fields) => {
+      await updateMasterData([{ ...derby, ...fields }]);
 
-    expect(await getRace(database, derby.id)).toMatchObject({
-      raceNumber: 10,
-      isNumberConfirmed: true,
-    });
-  });
+      expect(await getRace(database, derby.id)).toMatchObject({
+        raceNumber: 10,
+        isNumberConfirmed: true,
+      });
+    },
+  );
 
   it('keeps the bets of 11R apart when the update says 11R', async () => {
     const betId = await addBetOnCustomRace({ date: derby.date, courseId: 'tokyo', raceNumber: 11 });

@@ -31,7 +31,10 @@ async function addBetOnNumber(raceNumber) {
 it('stores the number as confirmed', async () => {
   await confirmNumber(10);
 
-  expect(await getRace(database, RACE_ID)).toMatchObject({ raceNumber: 10, isNumberConfirmed: true });
+  expect(await getRace(database, RACE_ID)).toMatchObject({
+    raceNumber: 10,
+    isNumberConfirmed: true,
+  });
 });
 
 it('merges the custom race that has the number', async () => {

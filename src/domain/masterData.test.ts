@@ -63,7 +63,8 @@ describe('the bundled asset', () => {
     [
       'a scheduled date that is another real date, or none',
       ({ date, scheduledDate }) =>
-        scheduledDate === null || (scheduledDate !== date && shiftDate(scheduledDate, 0) === scheduledDate),
+        scheduledDate === null ||
+        (scheduledDate !== date && shiftDate(scheduledDate, 0) === scheduledDate),
     ],
     ['a known course', ({ courseId }) => RACECOURSES.some(({ id }) => id === courseId)],
     ['a known grade', ({ grade }) => GRADES.includes(grade)],

@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getRacecourse, listMasterRaces } from './masterData';
@@ -56,7 +56,9 @@ describe('the assets', () => {
   const directory = path.join(__dirname, '../../assets/race-cards');
   const fileNames = readdirSync(directory);
   const meetings = fileNames
-    .flatMap((fileName) => Object.keys(require(path.join(directory, fileName))))
+    .flatMap((fileName) =>
+      Object.keys(JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'))),
+    )
     .map((key) => key.split(' '))
     .map(([date, courseId]) => ({ date, courseId, races: listCardRaces(date, courseId) }));
   const cardRaces = meetings.flatMap((meeting) => meeting.races);

@@ -54,9 +54,9 @@ describe('completeFromRaceCard', () => {
   it.each(['en', 'ja'])('restores the same race from its name in %s', (language) => {
     const race = createNumberedRace({ date: '2026-12-27', courseId: 'nakayama', raceNumber: 1 });
 
-    expect(completeFromRaceCard(createDetails({ raceNumber: 1, name: race.name[language] }))).toEqual(
-      race,
-    );
+    expect(
+      completeFromRaceCard(createDetails({ raceNumber: 1, name: race.name[language] })),
+    ).toEqual(race);
   });
 
   it('marks a race as a jump race when only its distance is known', () => {
@@ -81,7 +81,12 @@ describe('completeFromRaceCard', () => {
 });
 
 describe('completeRaceDetails', () => {
-  const details = createDetails({ name: '冬至特別', grade: 'G3', surface: 'turf', distanceM: 1600 });
+  const details = createDetails({
+    name: '冬至特別',
+    grade: 'G3',
+    surface: 'turf',
+    distanceM: 1600,
+  });
 
   it('fills in the unknown fields', () => {
     const race = createDetails({ raceNumber: null, name: '冬至特別' });

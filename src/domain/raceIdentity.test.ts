@@ -5,7 +5,6 @@ import {
   parseRaceNumber,
 } from './raceIdentity';
 
-
 function createReference(raceNumber, typedName) {
   return createRaceReference({
     date: '2026-12-27',
@@ -52,9 +51,12 @@ describe('createRaceReference', () => {
     expect(createReference(9, '').name).toEqual({ en: 'Nakayama 9R', ja: '中山9R' });
   });
 
-  it.each(['', 'Whole day', 'レース指定なし'])('reads "%s" with no number as the whole day', (name) => {
-    expect(createReference(null, name).name).toEqual({ en: 'Whole day', ja: 'レース指定なし' });
-  });
+  it.each(['', 'Whole day', 'レース指定なし'])(
+    'reads "%s" with no number as the whole day',
+    (name) => {
+      expect(createReference(null, name).name).toEqual({ en: 'Whole day', ja: 'レース指定なし' });
+    },
+  );
 
   it('keeps a typed name in both languages', () => {
     expect(createReference(9, '冬至特別').name).toEqual({ en: '冬至特別', ja: '冬至特別' });
@@ -77,4 +79,3 @@ describe('getTypedName', () => {
     expect(getTypedName(createReference(9, ''))).toBe('');
   });
 });
-

@@ -143,7 +143,9 @@ describe('the numbers of master races', () => {
   }
 
   it('count as confirmed exactly where the master data had none', async () => {
-    const rows = masterRaces.map((race) => toMasterRow({ ...race, raceNumber: race.raceNumber ?? 9 }));
+    const rows = masterRaces.map((race) =>
+      toMasterRow({ ...race, raceNumber: race.raceNumber ?? 9 }),
+    );
     await writeVersion1({ races: rows });
 
     expect(await listConfirmedRaceIds()).toEqual(

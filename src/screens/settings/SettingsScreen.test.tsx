@@ -13,7 +13,9 @@ it('shows the master data version and its coverage', async () => {
   await openTab(user, 'Settings');
 
   expect(await screen.findByText(MASTER_DATA_VERSION)).toBeOnTheScreen();
-  expect(screen.getByText(/^JRA graded races 2006–\d{4} NAR .* JRA race cards 2016–/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^JRA graded races 2006–\d{4} NAR .* JRA race cards 2016–/),
+  ).toBeOnTheScreen();
 });
 
 it('says when no export was ever started', async () => {
