@@ -65,3 +65,31 @@ it('escapes a race name that a spreadsheet would run', async () => {
 
   expect(await exportCsv(database)).toContain(`,Nakayama,"'=A1",win,`);
 });
+
+it.each([
+  [
+    { betType: 'quinella', selection: { method: 'box', numbers: [1, 4, 9] } },
+    'selection',
+    'quinella,1000,0,,BOX 01；04；09',
+  ],
+  [{ selection: { method: 'text', text: '=A1' } }, 'selection', `win,1000,0,,"'=A1"`],
+  [{ stakeYen: 0, refundYen: 700 }, 'refunded_stake', 'win,0,0,,700'],
+  [{ isPending: true }, 'status', 'win,1000,0,,pending'],
+])('appends one column for a bet with %j', async (details, header, cells) => {
+  await addTestBet(database, details);
+
+  expect(await exportCsv(database)).toBe(
+    `\uFEFFdate,course,race_name,bet_type,stake,payout,note,${header}\r\n` +
+      `2026-12-27,Nakayama,Arima Kinen,${cells}\r\n`,
+  );
+});
+
+it('writes the columns of a ticket after those of its race', async () => {
+  const race = await addTestRace(database);
+  const selection = { method: 'single', combinations: [[5]] };
+  await addTestBet(database, { raceId: race.id, selection, refundYen: 100, isPending: true });
+
+  expect(await exportCsv(database)).toContain(
+    'note,race_number,surface,distance_m,grade,selection,refunded_stake,status\r\n',
+  );
+});

@@ -1,21 +1,66 @@
 import Papa from 'papaparse';
 
+import type { BetDetails } from '@/domain/bet';
 import type { IsoDate } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { getRacecourse } from '@/domain/masterData';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { Race } from '@/domain/race';
-import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
+import { completeFromRaceCard } from '@/domain/raceCompletion';
+import { formatSelection } from '@/domain/selection/formatSelection';
+import { createRaceLookup, type StoredRecords } from '@/domain/storedRecords';
 
+import { BET_HEADERS, RACE_DETAIL_HEADERS } from './exportColumns';
 import { FORMULA_PATTERN } from './formulaEscaping';
 
 type Cell = string | number | null;
 
-const BET_HEADERS = ['date', 'course', 'race_name', 'bet_type', 'stake', 'payout', 'note'];
-/** Appended when a bet is on a custom race, whose details the master data cannot supply. */
-export const RACE_DETAIL_HEADERS = ['race_number', 'surface', 'distance_m', 'grade'];
+interface ColumnGroup {
+  headers: string[];
+  /** The group is written when this holds for at least one bet. */
+  isNeeded: (bet: BetDetails, race: Race) => boolean;
+  getCells: (bet: BetDetails, race: Race) => Cell[];
+}
 
 const LINE_ENDING = '\r\n';
+
+/** A race can keep the class of an earlier name, which import could not derive. */
+function hasUnderivableClass(race: Race): boolean {
+  return (
+    race.nameSource === 'user' &&
+    race.raceClass !== null &&
+    race.raceClass !== completeFromRaceCard({ ...race, raceClass: null }).raceClass
+  );
+}
+
+/** The optional columns in their order, which is released: add new ones at the end. */
+const OPTIONAL_GROUPS: ColumnGroup[] = [
+  {
+    headers: RACE_DETAIL_HEADERS,
+    isNeeded: (_bet, race) => race.source === 'custom' || race.isNumberConfirmed,
+    getCells: (_bet, race) => [race.raceNumber, race.surface, race.distanceM, race.grade],
+  },
+  {
+    headers: ['selection'],
+    isNeeded: ({ selection }) => selection !== null,
+    getCells: ({ selection, betType }) => [selection && formatSelection(selection, betType)],
+  },
+  {
+    headers: ['refunded_stake'],
+    isNeeded: ({ refundYen }) => refundYen > 0,
+    getCells: ({ refundYen }) => [refundYen],
+  },
+  {
+    headers: ['status'],
+    isNeeded: ({ isPending }) => isPending,
+    getCells: ({ isPending }) => [isPending ? 'pending' : null],
+  },
+  {
+    headers: ['race_class'],
+    isNeeded: (_bet, race) => hasUnderivableClass(race),
+    getCells: (_bet, race) => [race.raceClass],
+  },
+];
 
 export function getExportFileName(today: IsoDate): string {
   return `hanasa-${today}.csv`;
@@ -27,8 +72,8 @@ function formatLines(rows: Cell[][]): string {
   );
 }
 
-function getCells(bet: StoredBet, race: Race, language: Language): Cell[] {
-  return [
+function getCells(bet: BetDetails, race: Race, groups: ColumnGroup[], language: Language): Cell[] {
+  const cells: Cell[] = [
     race.date,
     getRacecourse(race.courseId).name[language],
     race.name[language],
@@ -36,11 +81,8 @@ function getCells(bet: StoredBet, race: Race, language: Language): Cell[] {
     bet.stakeYen,
     bet.payoutYen,
     bet.note,
-    race.raceNumber,
-    race.surface,
-    race.distanceM,
-    race.grade,
   ];
+  return cells.concat(...groups.map((group) => group.getCells(bet, race)));
 }
 
 /** Returns the text of an export of bets, in their order, with names in language. */
@@ -49,22 +91,16 @@ export async function formatExportFile(
   language: Language,
   reportProgress: ProgressReporter,
 ): Promise<string> {
-  const racesById = new Map(races.map((race) => [race.id, race]));
-
-  function getRace({ raceId }: StoredBet): Race {
-    const race = racesById.get(raceId);
-    if (!race) {
-      throw new Error(`No element of races has raceId "${raceId}"`);
-    }
-    return race;
-  }
-
-  const hasCustomRace = bets.some((bet) => getRace(bet).source === 'custom');
-  const headers = hasCustomRace ? [...BET_HEADERS, ...RACE_DETAIL_HEADERS] : BET_HEADERS;
+  const getRace = createRaceLookup(races);
+  const groups = OPTIONAL_GROUPS.filter(({ isNeeded }) =>
+    bets.some((bet) => isNeeded(bet, getRace(bet.raceId))),
+  );
+  const headers = [...BET_HEADERS, ...groups.flatMap((group) => group.headers)];
   const chunks = [Papa.BYTE_ORDER_MARK, formatLines([headers])];
   await processInBatches(bets, reportProgress, (batch) => {
-    const rows = batch.map((bet) => getCells(bet, getRace(bet), language).slice(0, headers.length));
-    chunks.push(formatLines(rows));
+    chunks.push(
+      formatLines(batch.map((bet) => getCells(bet, getRace(bet.raceId), groups, language))),
+    );
   });
   return chunks.join('');
 }

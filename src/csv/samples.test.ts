@@ -2,19 +2,22 @@ import { getTotals } from '@/database/totalsQueries';
 import { importCsv, previewCsv, readSample } from '@test/csv/csvPipeline';
 import { createTestDatabase } from '@test/database/testDatabase';
 import expectedResults from '@test/fixtures/csv/expected.json';
+import expectedLayoutResults from '@test/fixtures/csv/layouts/expected.json';
 
-describe.each(Object.entries(expectedResults))('%s', (fileName, expected) => {
+const SAMPLES = [
+  ...Object.entries(expectedResults),
+  ...Object.entries(expectedLayoutResults).map(([name, expected]) => [`layouts/${name}`, expected]),
+];
+
+describe.each(SAMPLES)('%s', (fileName, expected) => {
   it('gives the expected preview', async () => {
-    const { changes, invalidRows } = await previewCsv(
-      await createTestDatabase(),
-      readSample(fileName),
-    );
+    const preview = await previewCsv(await createTestDatabase(), readSample(fileName));
 
     expect({
-      validRowCount: changes.addedBets.length,
-      invalidRowCount: invalidRows.length,
-      masterRaceBetCount: changes.masterRaceBetCount,
-      ...changes.addedAmounts,
+      validRowCount: preview.summary.addedBetCount,
+      invalidRowCount: preview.files[0].invalidRows.length,
+      masterRaceBetCount: preview.masterRaceBetCount,
+      ...preview.summary.amounts,
     }).toEqual(expected);
   });
 
@@ -30,4 +33,19 @@ describe.each(Object.entries(expectedResults))('%s', (fileName, expected) => {
       payoutYen: expected.payoutYen,
     });
   });
+});
+
+// Commit acd1528 wrote these files. Never regenerate them.
+it.each([
+  [
+    'export-v1-en.csv',
+    { betCount: 8, hitCount: 4, stakeYen: 10_003_900, payoutYen: 1_000_006_070 },
+  ],
+  ['export-v1-ja.csv', { betCount: 120, hitCount: 21, stakeYen: 184_500, payoutYen: 103_130 }],
+])("restores the totals of the first release's %s", async (fileName, totals) => {
+  const database = await createTestDatabase();
+
+  await importCsv(database, readSample(fileName));
+
+  expect(await getTotals(database, {})).toMatchObject(totals);
 });
