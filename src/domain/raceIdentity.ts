@@ -22,7 +22,7 @@ export const RACE_NUMBERS = Array.from({ length: MAX_RACE_NUMBER }, (_, index) =
 
 const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
 
-const RACE_NUMBER_PATTERN = /^(\D*?) ?(?:第|race|r)? ?(\d{1,2}) ?(?:r|レース|競走)?$/;
+const RACE_NUMBER_PATTERN = /^(\D*?) ?(?:第|\brace|\br)? ?(\d{1,2}) ?(?:r|レース|競走)?$/;
 
 /** Reads `11`, `11R`, `５Ｒ`, `中山11R` or `Nakayama 11R`. Returns null for other text. */
 export function parseCourseAndNumber(
