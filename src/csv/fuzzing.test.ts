@@ -97,7 +97,7 @@ it('maps any header without giving one field to two columns', () => {
 
 describe("JRA's download with one corrupt byte in a ticket", () => {
   const sample = readSample('jra-sunday.csv');
-  const ticketsRange = { min: sample.indexOf('\n') + 1, max: sample.lastIndexOf('\r\n,,') - 1 };
+  const ticketsRange = { min: sample.indexOf('\n') + 1, max: sample.lastIndexOf('\n,,') - 1 };
   // A line ending that is added or lost changes the number of rows.
   const isLineEnding = (byte) => byte === 0x0a || byte === 0x0d;
   const edits = fc

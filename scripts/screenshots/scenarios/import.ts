@@ -1,9 +1,9 @@
-import { createCsv, type FileContent, JRA_HEADER, readSample } from '@test/csv/csvPipeline';
+import { createCsv, JRA_HEADER, readSample } from '@test/csv/csvPipeline';
 
 import { defineScenario, type ScenarioContext } from '../defineScenario';
+import { type Files, pickFiles } from '../importSteps';
 
 type ScenarioOptions = Parameters<typeof defineScenario>[1];
-type Files = Record<string, FileContent>;
 
 const EMPTY_ACCOUNT = { bets: [] };
 const JRA_SUNDAY = { '20261227_tohyo.csv': readSample('jra-sunday.csv') };
@@ -32,18 +32,6 @@ const LOGGED_BETS = {
 function createJraFile(...rows: string[]): Files {
   const lines = rows.map((row) => `20261227,0001,01,中山,日,${row}`);
   return { '20261227_tohyo.csv': [JRA_HEADER, ...lines].join('\n') };
-}
-
-async function pickFiles({ app, t }: ScenarioContext, files: Files) {
-  await app.tapControl(t('common.tabs.Settings'), 'tab');
-  await app.pickFiles(
-    new RegExp(t('account.settings.importSources')),
-    Object.entries(files).map(([name, content]) => ({
-      name,
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    })),
-  );
 }
 
 async function previewFiles(context: ScenarioContext, files: Files) {

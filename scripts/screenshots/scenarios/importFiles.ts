@@ -40,7 +40,9 @@ async function showFileErrors(context: ScenarioContext, files: Files) {
   await context.app.waitForText(context.t('csvFile.fileErrors.chooseAnother'));
 }
 
-defineScenario('columns-field-missing', EMPTY_ACCOUNT, (context) => openColumns(context, OWN_SHEET));
+defineScenario('columns-field-missing', EMPTY_ACCOUNT, (context) =>
+  openColumns(context, OWN_SHEET),
+);
 
 defineScenario('columns-chooser', EMPTY_ACCOUNT, async (context) => {
   await chooseStake(context);
@@ -50,7 +52,9 @@ defineScenario('columns-chooser', EMPTY_ACCOUNT, async (context) => {
 
 defineScenario('columns-unreadable-rows', EMPTY_ACCOUNT, async (context) => {
   await chooseStake(context);
-  await context.app.waitForText(context.t('csvFile.columns.readable', { readableCount: 2, count: 3 }));
+  await context.app.waitForText(
+    context.t('csvFile.columns.readable', { readableCount: 2, count: 3 }),
+  );
 });
 
 defineScenario('columns-complete', EMPTY_ACCOUNT, async (context) => {
@@ -74,7 +78,9 @@ defineScenario('columns-date-order', EMPTY_ACCOUNT, (context) =>
   }),
 );
 
-defineScenario('file-error-photo', EMPTY_ACCOUNT, (context) => showFileErrors(context, { 'IMG_0412.jpg': PHOTO }));
+defineScenario('file-error-photo', EMPTY_ACCOUNT, (context) =>
+  showFileErrors(context, { 'IMG_0412.jpg': PHOTO }),
+);
 
 defineScenario('file-error-several', EMPTY_ACCOUNT, (context) =>
   showFileErrors(context, {
