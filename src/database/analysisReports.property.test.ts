@@ -1,10 +1,6 @@
-import fc from 'fast-check';
-
-import { BET_TYPES } from '@/domain/bet';
-import { shiftDate } from '@/domain/dates';
-import { RACECOURSES } from '@/domain/masterData';
 import { calculateProfit, sumTotals } from '@/domain/totals';
-import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
+import { assertForAnyHistory } from '@test/database/anyHistory';
+import { createTestDatabase } from '@test/database/testDatabase';
 
 import {
   loadBetTypeReport,
@@ -13,30 +9,9 @@ import {
   loadHeatmapReport,
   loadProfitReport,
 } from './analysisReports';
-import { deleteBet } from './betWrites';
-import { getTotals } from './totalsQueries';
+import { getTotals, groupTotals } from './totalsQueries';
 
-const anyDate = fc.nat(120).map((dayOffset) => shiftDate('2026-09-01', dayOffset));
-const anyDateRange = fc
-  .tuple(anyDate, anyDate)
-  .map((dates) => dates.toSorted())
-  .map(([startDate, endDate]) => ({ startDate, endDate }));
-const anyBet = fc.record({
-  betType: fc.constantFrom(...BET_TYPES),
-  stakeYen: fc
-    .oneof(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 1, max: 100_000 }))
-    .map((unitCount) => unitCount * 100),
-  payoutYen: fc.oneof(fc.constant(0), fc.nat(100_000_000)).map((unitCount) => unitCount * 10),
-  isDeleted: fc.constantFrom(false, false, false, true),
-});
-const anyRace = fc.record({
-  date: anyDate,
-  courseId: fc.constantFrom(...RACECOURSES.map((course) => course.id)),
-  raceNumber: fc.integer({ min: 1, max: 12 }),
-  surface: fc.constantFrom('turf', 'dirt'),
-  distanceM: fc.option(fc.integer({ min: 1000, max: 3000 })),
-  bets: fc.array(anyBet, { minLength: 1, maxLength: 4 }),
-});
+const BREAKDOWN_KEYS = ['raceNumber', 'raceClass', 'surface', 'method', 'organiser', 'weekday'];
 
 let database;
 
@@ -46,38 +21,9 @@ beforeAll(async () => {
 
 afterAll(() => database.close());
 
-async function replaceHistory(races) {
-  await database.runTransaction((connection) =>
-    connection.execAsync(`DELETE FROM bets; DELETE FROM races WHERE source = 'custom'`),
-  );
-  for (const race of races) {
-    const { id: raceId } = await addTestRace(database, race);
-    for (const bet of race.bets) {
-      const betId = await addTestBet(database, { raceId, ...bet });
-      if (bet.isDeleted) {
-        await deleteBet(database, betId);
-      }
-    }
-  }
-}
-
-function assertForAnyHistory(checkFilter) {
-  const anyPeriod = fc.option(anyDateRange, { nil: undefined, freq: 2 });
-  return fc.assert(
-    fc.asyncProperty(
-      fc.array(anyRace, { maxLength: 20, size: 'max' }),
-      anyPeriod,
-      async (races, dateRange) => {
-        await replaceHistory(races);
-        await checkFilter({ dateRange });
-      },
-    ),
-    { seed: 1, numRuns: 25 },
-  );
-}
-
 it.each([
   ['days', loadProfitReport, (report) => report.series.days],
+  ['years', loadProfitReport, (report) => report.years],
   ['months', loadProfitReport, (report) => report.months],
   ['bet types', loadBetTypeReport, (report) => report.betTypes],
   ['races', loadEfficiencyReport, (report) => report.races],
@@ -86,12 +32,12 @@ it.each([
   [
     'heatmap cells',
     loadHeatmapReport,
-    (report) => [...report.rows.flatMap((row) => row.cells), report.withoutDistance],
+    (report) => [...report.rows.flatMap((row) => row.cells), ...report.exclusions],
   ],
-  ['distances', loadHeatmapReport, (report) => [...report.distances, report.withoutDistance]],
+  ['distances', loadHeatmapReport, (report) => [...report.distances, ...report.exclusions]],
   ['surfaces', loadHeatmapReport, (report) => report.surfaces],
 ])("adds the %s up to Home's totals", (_, loadReport, getGroups) =>
-  assertForAnyHistory(async (filter) => {
+  assertForAnyHistory(database, async (filter) => {
     const report = await loadReport(database, filter);
 
     expect(sumTotals(report ? getGroups(report) : [])).toEqual(await getTotals(database, filter));
@@ -99,7 +45,7 @@ it.each([
 );
 
 it("ends the profit line at Home's profit", () =>
-  assertForAnyHistory(async (filter) => {
+  assertForAnyHistory(database, async (filter) => {
     const report = await loadProfitReport(database, filter);
 
     expect(report?.series.lastDay.cumulativeProfitYen ?? 0).toBe(
@@ -109,6 +55,7 @@ it("ends the profit line at Home's profit", () =>
 
 // Except for a stake band, the fields that identify a group are also its filter.
 it.each([
+  ['year', loadProfitReport, (report) => report.years],
   ['month', loadProfitReport, (report) => report.months],
   ['bet type', loadBetTypeReport, (report) => report.betTypes],
   ['stake band', loadEfficiencyReport, (report) => report.stakeBands],
@@ -117,7 +64,7 @@ it.each([
   ['distance', loadHeatmapReport, (report) => report.distances],
   ['surface', loadHeatmapReport, (report) => report.surfaces],
 ])('gives each %s the totals of the bets that its filter selects', (_, loadReport, getGroups) =>
-  assertForAnyHistory(async (filter) => {
+  assertForAnyHistory(database, async (filter) => {
     const report = await loadReport(database, filter);
 
     for (const group of report ? getGroups(report) : []) {
@@ -126,3 +73,19 @@ it.each([
     }
   }),
 );
+
+describe.each(BREAKDOWN_KEYS)('the groups by %s', (groupKey) => {
+  it("add up to Home's totals", () =>
+    assertForAnyHistory(database, async (filter) => {
+      const groups = await groupTotals(database, groupKey, filter);
+
+      expect(sumTotals(groups)).toEqual(await getTotals(database, filter));
+    }));
+
+  it('each have the totals of the bets that their filter selects', () =>
+    assertForAnyHistory(database, async (filter) => {
+      for (const group of await groupTotals(database, groupKey, filter)) {
+        expect(group).toMatchObject(await getTotals(database, { ...filter, ...group }));
+      }
+    }));
+});

@@ -35,6 +35,27 @@ describe('loadProfitReport', () => {
     expect(series.days.map((day) => day.date)).toEqual(['2026-11-01', '2026-11-30']);
   });
 
+  it('applies the filter to the period before', async () => {
+    await addBetOnRace({ date: '2026-11-05' }, { betType: 'trio', stakeYen: 300 });
+    await addBetOnRace({ date: '2026-11-05' }, { betType: 'win' });
+    await addBetOnRace({ date: '2026-12-05' }, { betType: 'trio' });
+    const current = { startDate: '2026-12-01', endDate: '2026-12-31' };
+
+    const { previous } = await loadProfitReport(
+      database,
+      { dateRange: current, betType: 'trio' },
+      { current, previous: { startDate: '2026-11-01', endDate: '2026-11-30' } },
+    );
+
+    expect(previous.totals).toMatchObject({ betCount: 1, stakeYen: 300 });
+  });
+
+  it('has no report when the only bet was fully refunded', async () => {
+    await addTestBet(database, { stakeYen: 0, refundYen: 1000 });
+
+    expect(await loadProfitReport(database, {})).toBeNull();
+  });
+
   it('takes the largest profit as the biggest win, not the largest payout', async () => {
     await addTestBet(database, { stakeYen: 10_000, payoutYen: 11_000 });
     await addTestBet(database, { stakeYen: 100, payoutYen: 5000 });
@@ -110,15 +131,29 @@ describe('loadHeatmapReport', () => {
     await addBetOnRace({ raceNumber: 1, distanceM: null });
     await addBetOnRace({ raceNumber: 2, distanceM: null });
 
-    const { withoutDistance } = await loadHeatmapReport(database, {});
+    expect((await loadHeatmapReport(database, {})).exclusions).toMatchObject([
+      { reason: 'missingDistance', raceCount: 2, betCount: 3 },
+    ]);
+  });
 
-    expect(withoutDistance).toMatchObject({ raceCount: 2, betCount: 3 });
+  it.each([
+    ['a jump race', { surface: 'jump', distanceM: 3000 }, 'jump'],
+    ['a jump race with no distance', { surface: 'jump', distanceM: null }, 'jump'],
+    ['a whole day', { raceNumber: null, distanceM: null }, 'noSingleRace'],
+    ['the course "other"', { courseId: 'other', distanceM: null }, 'noSingleRace'],
+  ])('excludes %s', async (_, race, reason) => {
+    await addBetOnRace(race);
+
+    expect(await loadHeatmapReport(database, {})).toMatchObject({
+      cells: [],
+      exclusions: [{ reason, betCount: 1 }],
+    });
   });
 
   it('does not count a race with no distance whose only bet is deleted', async () => {
     await addTestBet(database);
     await deleteBet(database, await addBetOnRace({ distanceM: null }));
 
-    expect((await loadHeatmapReport(database, {})).withoutDistance.raceCount).toBe(0);
+    expect((await loadHeatmapReport(database, {})).exclusions).toEqual([]);
   });
 });

@@ -1,8 +1,5 @@
-import { sumTotals } from '@/domain/totals';
-import { generateSampleHistory, insertSampleHistory } from '@dev/sampleHistory/sampleHistory';
 import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
-import { deleteBet } from './betWrites';
 import { getRaceByKey } from './raceQueries';
 import { getTotals, groupTotals, listRaceTotals } from './totalsQueries';
 
@@ -98,6 +95,42 @@ describe('groupTotals', () => {
   });
 });
 
+describe('groupTotals for a breakdown', () => {
+  it.each([
+    ['raceNumber', 3, 11],
+    ['raceClass', 'maiden', 'G1'],
+    ['surface', 'dirt', 'turf'],
+    ['organiser', 'local', 'central'],
+    ['weekday', 3, 0],
+  ])('separates races by %s', async (groupKey, ordinaryValue, gradedValue) => {
+    const race = await addTestRace(database, {
+      date: '2026-12-23',
+      courseId: 'urawa',
+      raceNumber: 3,
+      raceClass: 'maiden',
+    });
+    await addTestBet(database, { raceId: race.id, stakeYen: 100 });
+    await addTestBet(database, { stakeYen: 200 });
+
+    const groups = await groupTotals(database, groupKey, {});
+
+    expect(groups.toSorted((first, second) => first.stakeYen - second.stakeYen)).toMatchObject([
+      { [groupKey]: ordinaryValue, stakeYen: 100 },
+      { [groupKey]: gradedValue, stakeYen: 200 },
+    ]);
+  });
+
+  it.each(['surface', 'method', 'organiser'])('counts each race of a %s once', async (groupKey) => {
+    await addTestBet(database);
+    await addTestBet(database);
+    await addTestBet(database, { raceId: '2026-japan-cup' });
+
+    expect(await groupTotals(database, groupKey, {})).toMatchObject([
+      { betCount: 3, raceCount: 2 },
+    ]);
+  });
+});
+
 describe('listRaceTotals', () => {
   it('returns no race when there are no bets', async () => {
     expect(await listRaceTotals(database, {})).toEqual([]);
@@ -121,30 +154,5 @@ describe('listRaceTotals', () => {
     const [{ raceKey }] = await listRaceTotals(database, {});
 
     expect(await getRaceByKey(database, raceKey)).toMatchObject({ id: '2026-japan-cup' });
-  });
-});
-
-describe('on a generated history with a deleted bet', () => {
-  const filter = { dateRange: { startDate: '2026-04-01', endDate: '2027-01-31' } };
-
-  beforeEach(async () => {
-    const history = generateSampleHistory({ seed: 7, betCount: 500, today: '2027-01-09' });
-    await insertSampleHistory(database, history);
-    await deleteBet(database, history.bets.at(-1).id);
-  });
-
-  it.each(['date', 'betType', 'course', 'raceConditions'])(
-    'the groups by %s add up to the totals',
-    async (groupKey) => {
-      const groups = await groupTotals(database, groupKey, filter);
-
-      expect(sumTotals(groups)).toEqual(await getTotals(database, filter));
-    },
-  );
-
-  it('the races add up to the totals', async () => {
-    const raceTotals = await listRaceTotals(database, filter);
-
-    expect(sumTotals(raceTotals)).toEqual(await getTotals(database, filter));
   });
 });

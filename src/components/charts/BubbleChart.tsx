@@ -38,6 +38,8 @@ interface BubblesProps {
   courses: readonly CourseTotals[];
 }
 
+const MAX_HIGHLIGHT_WIDTH = 72;
+
 const AxesLayer = memo(function AxesLayer({ plot }: Pick<BubbleLayout, 'plot'>) {
   return (
     <Svg {...plot.size}>
@@ -102,6 +104,7 @@ export function BubbleChart({ size, courses, page, selection }: BubbleChartProps
     [courses, page.capacity, size],
   );
   const { plot, labelsTop } = layout;
+  const highlightWidth = Math.min(plot.scaleX(1) - plot.scaleX(0), MAX_HIGHLIGHT_WIDTH);
   const selectedIndex = page.items.indexOf(selection.item);
 
   return (
@@ -111,11 +114,12 @@ export function BubbleChart({ size, courses, page, selection }: BubbleChartProps
       onTouch={(target) => selection.selectItem(findTappedColumn(plot, page.items, target))}
     >
       <Rect
-        x={plot.scaleX(selectedIndex - 0.5)}
-        width={plot.scaleX(1) - plot.scaleX(0)}
+        x={plot.scaleX(selectedIndex) - highlightWidth / 2}
+        width={highlightWidth}
         height={labelsTop - 2}
         rx={12}
-        fill={colors.chip}
+        fill={colors.selected}
+        fillOpacity={0.07}
       />
       <BubbleStems layout={layout} courses={page.items} />
       <Bubbles layout={layout} courses={page.items} />

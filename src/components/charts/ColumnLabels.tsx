@@ -1,4 +1,3 @@
-import { getMinLabelSpacing } from '@/domain/charts/axes';
 import { estimateLabelWidth, LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
 import type { Plot } from '@/domain/charts/plot';
 
@@ -13,10 +12,14 @@ interface ColumnLabelsProps {
   top: number;
 }
 
-/** One label below each column. Labels that are wider than a column alternate between two lines. */
+/** One label below each column. If two neighbours would touch, they all alternate between two lines. */
 export function ColumnLabels({ plot, labels, selectedIndex, top }: ColumnLabelsProps) {
   const columnWidth = plot.scaleX(1) - plot.scaleX(0);
-  const lineCount = getMinLabelSpacing(labels) > columnWidth ? 2 : 1;
+  const widths = labels.map(estimateLabelWidth);
+  const hasOverlap = widths.some(
+    (width, index) => index > 0 && (width + (widths[index - 1] ?? 0)) / 2 > columnWidth,
+  );
+  const lineCount = hasOverlap ? 2 : 1;
 
   return labels.map((label, index) => (
     <ChartLabel

@@ -1,6 +1,6 @@
 import { createDailyTotals, createTestTotals } from '@test/domain/testTotals';
 
-import { createProfitSeries, findMaxDrawdown, sumByMonth } from './profitSeries';
+import { createProfitSeries, findMaxDrawdown, sumByCalendarUnit } from './profitSeries';
 
 function createDays(profitsYen) {
   return createProfitSeries(createDailyTotals(profitsYen)).days;
@@ -43,21 +43,31 @@ describe('findMaxDrawdown', () => {
   });
 });
 
-describe('sumByMonth', () => {
+describe('sumByCalendarUnit', () => {
   const days = ['2025-12-28', '2026-12-05', '2026-12-06'].map((date) => ({
     date,
     ...createTestTotals(),
   }));
 
   it('keeps the same month of two years apart, newest first', () => {
-    expect(sumByMonth(days, undefined)).toMatchObject([
+    expect(sumByCalendarUnit(days, 'month', undefined)).toMatchObject([
       { dateRange: { startDate: '2026-12-01', endDate: '2026-12-31' }, stakeYen: 2000 },
       { dateRange: { startDate: '2025-12-01', endDate: '2025-12-31' }, stakeYen: 1000 },
     ]);
   });
 
+  it('sums whole years, newest first', () => {
+    expect(sumByCalendarUnit(days, 'year', undefined)).toMatchObject([
+      { dateRange: { startDate: '2026-01-01', endDate: '2026-12-31' }, stakeYen: 2000 },
+      { dateRange: { startDate: '2025-01-01', endDate: '2025-12-31' }, stakeYen: 1000 },
+    ]);
+  });
+
   it('limits the first and last month to the period', () => {
-    const months = sumByMonth(days, { startDate: '2025-12-20', endDate: '2026-12-10' });
+    const months = sumByCalendarUnit(days, 'month', {
+      startDate: '2025-12-20',
+      endDate: '2026-12-10',
+    });
 
     expect(months.map((month) => month.dateRange)).toEqual([
       { startDate: '2026-12-01', endDate: '2026-12-10' },

@@ -1,25 +1,28 @@
 import { createTestTotals } from '@test/domain/testTotals';
 
-import { compareGroups, getGroupReturnRate, sortByReturnRate } from './ranking';
+import { compareGroups, getGroupReturnRate, sortByProfit } from './ranking';
 
 function compareReturnRates(groups) {
   return compareGroups(groups.map(createTestTotals), getGroupReturnRate);
 }
 
-describe('sortByReturnRate', () => {
-  it('ranks by return rate, not by profit', () => {
+describe('sortByProfit', () => {
+  it('ranks by profit, not by return rate', () => {
     const groups = [
-      { stakeYen: 10_000, payoutYen: 15_000 },
       { stakeYen: 100, payoutYen: 300 },
+      { stakeYen: 10_000, payoutYen: 15_000 },
     ];
 
-    expect(sortByReturnRate(groups).map((group) => group.stakeYen)).toEqual([100, 10_000]);
+    expect(sortByProfit(groups).map((group) => group.stakeYen)).toEqual([10_000, 100]);
   });
 
-  it('ranks the smaller loss first when the rates are equal', () => {
-    const groups = [5000, 200].map((stakeYen) => ({ stakeYen, payoutYen: 0 }));
+  it('ranks the higher return rate first when the profits are equal', () => {
+    const groups = [
+      { stakeYen: 1000, payoutYen: 0 },
+      { stakeYen: 10_000, payoutYen: 9000 },
+    ];
 
-    expect(sortByReturnRate(groups).map((group) => group.stakeYen)).toEqual([200, 5000]);
+    expect(sortByProfit(groups).map((group) => group.stakeYen)).toEqual([10_000, 1000]);
   });
 });
 
@@ -63,6 +66,6 @@ describe('compareGroups', () => {
   });
 
   it('names no best group when the results are equal', () => {
-    expect(compareReturnRates([{ betCount: 10 }, { betCount: 20 }])).toEqual({ kind: 'equal' });
+    expect(compareReturnRates([{ betCount: 10 }, { betCount: 20 }]).kind).toBe('equal');
   });
 });

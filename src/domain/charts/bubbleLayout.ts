@@ -16,7 +16,7 @@ export interface BubbleLayout {
 }
 
 /** The most columns on one page of the chart. */
-export const MAX_BUBBLE_COLUMN_COUNTS = { narrow: 5, regular: 6 };
+export const MAX_BUBBLE_COLUMN_COUNTS = { narrow: 5, regular: 7 };
 
 const MAX_RADIUS = 30;
 /** Fits the outline of a bubble. */

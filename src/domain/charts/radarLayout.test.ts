@@ -7,31 +7,42 @@ function layOutRadar(groups) {
   return createRadarLayout(groups, { width: 320, height: 240 }, (group) => group.label ?? 'Win');
 }
 
+function layOutPayouts(payoutsYen) {
+  return layOutRadar(payoutsYen.map((payoutYen) => createTestTotals({ payoutYen })));
+}
+
 it.each([
-  [1500, 0.5],
-  [3000, 1],
+  [750, [50, 100]],
+  [1010, [50, 100, 150]],
+  [2000, [100, 200]],
+  [5_000_000, [100, 200, 300]],
+])('fits the rings to a payout of %i on ¥1,000', (payoutYen, expectedRates) => {
+  expect(layOutPayouts([450, payoutYen]).rings.map((ring) => ring.rate)).toEqual(expectedRates);
+});
+
+it.each([
+  [750, 0.75],
+  [2400, 0.8],
   [5_000_000, 1],
 ])('draws a payout of %i on ¥1,000 at %d of the radius', (payoutYen, expectedFraction) => {
-  const { outerRing, spokes } = layOutRadar([createTestTotals({ payoutYen })]);
+  expect(layOutPayouts([payoutYen]).spokes[0].fractions.returnRate).toBe(expectedFraction);
+});
 
-  expect(calculateDistance(outerRing, spokes[0].returnRatePoint) / outerRing.radius).toBeCloseTo(
-    expectedFraction,
-  );
+it('marks only a return rate above 300% as capped', () => {
+  expect(layOutPayouts([3000, 3010]).spokes.map((spoke) => spoke.isCapped)).toEqual([false, true]);
 });
 
 it('draws a hit rate of 25% at a quarter of the radius', () => {
-  const { outerRing, spokes } = layOutRadar([createTestTotals({ betCount: 4, hitCount: 1 })]);
+  const { spokes } = layOutRadar([createTestTotals({ betCount: 4, hitCount: 1 })]);
 
-  expect(calculateDistance(outerRing, spokes[0].hitRatePoint) / outerRing.radius).toBeCloseTo(0.25);
+  expect(spokes[0].fractions.hitRate).toBe(0.25);
 });
 
-it('points two spokes up and down', () => {
-  const { spokes } = layOutRadar([createTestTotals(), createTestTotals()]);
+it('puts the label of the 300% ring on the outer edge of eight spokes', () => {
+  const { outerRing, rings } = layOutPayouts(Array(8).fill(3000));
 
-  expect(spokes.map((spoke) => spoke.endPoint)).toEqual([
-    { x: 160, y: 26 },
-    { x: expect.closeTo(160), y: 214 },
-  ]);
+  // The middle of an octagon's edge is at 0.924 of its radius.
+  expect(calculateDistance(outerRing, rings[2].labelPoint) / outerRing.radius).toBeCloseTo(0.924);
 });
 
 it('selects the spoke in the direction of a tap', () => {
@@ -40,5 +51,5 @@ it('selects the spoke in the direction of a tap', () => {
     ...createTestTotals(),
   }));
 
-  expect(findTappedGroup(layOutRadar(groups).spokes, { x: 150, y: 122 }).label).toBe('Left');
+  expect(findTappedGroup(layOutRadar(groups), { x: 150, y: 122 }).label).toBe('Left');
 });

@@ -1,9 +1,9 @@
-import { createRateAxis, getPlottedRate, isAboveRateAxis } from './rateAxis';
+import { createRateAxis, getPlottedRate, isAboveRateCap, RATE_CAPS } from './rateAxis';
 
-function createAxisFor(rates, { startsAtZero = true } = {}) {
+function createAxisFor(rates, rateCap = RATE_CAPS.scatter) {
   return createRateAxis(
     rates.map((rate) => ({ stakeYen: 100, payoutYen: rate })),
-    { startsAtZero },
+    rateCap,
   );
 }
 
@@ -16,15 +16,15 @@ it('has a break-even tick between its round ticks', () => {
 });
 
 it('reaches past break-even when every bet lost', () => {
-  expect(createAxisFor([0]).domain).toEqual([0, 125]);
+  expect(createAxisFor([0]).domain).toEqual([0, 120]);
 });
 
-it('starts above 0% when no rate is near it', () => {
-  expect(createAxisFor([65, 90], { startsAtZero: false }).domain).toEqual([60, 110]);
+it('stops the bubbles at 300%', () => {
+  expect(createAxisFor([290, 301], RATE_CAPS.bubble).domain).toEqual([0, 300]);
 });
 
 it('keeps the scale of the other rates when one is 5,000,000%', () => {
-  expect(joinLabels(createAxisFor([130, 5_000_000]))).toBe('0% 50% 100% 150% >1,000%');
+  expect(joinLabels(createAxisFor([145, 5_000_000]))).toBe('0% 50% 100% 150% >1,000%');
 });
 
 it('stops at 1,000% when the other rates need the whole axis', () => {
@@ -41,5 +41,5 @@ it.each([
   [10_000, false],
   [10_010, true],
 ])('treats a payout of %i on ¥1,000 as above the axis: %s', (payoutYen, expected) => {
-  expect(isAboveRateAxis({ stakeYen: 1000, payoutYen })).toBe(expected);
+  expect(isAboveRateCap({ stakeYen: 1000, payoutYen }, RATE_CAPS.scatter)).toBe(expected);
 });

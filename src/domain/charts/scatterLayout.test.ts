@@ -1,56 +1,56 @@
-import { createScatterLayout, findTappedPoint, needsLogStakeAxis } from './scatterLayout';
-
-const SIZE = { width: 320, height: 236 };
+import {
+  createScatterAxes,
+  createScatterPlot,
+  findNearestRace,
+  getRacePoint,
+  listRacesAtDot,
+} from './scatterLayout';
 
 function createLostRaces(stakesYen) {
   return stakesYen.map((stakeYen, raceKey) => ({ raceKey, stakeYen, payoutYen: 0 }));
 }
 
-it('puts a race above 1,000% on the top edge', () => {
-  const { plot, points } = createScatterLayout(
-    [{ stakeYen: 100, payoutYen: 5_000_000 }],
-    SIZE,
-    'en',
-  );
+function createPlotFor(races, { width = 320, language = 'en' } = {}) {
+  return createScatterPlot(createScatterAxes(races, language), { width, height: 236 });
+}
 
-  expect(points[0].y).toBe(plot.box.top);
+function listStakeLabels(plot) {
+  return plot.xAxis.ticks.map((tick) => tick.label);
+}
+
+it('puts a race above 1,000% on the top edge', () => {
+  const race = { stakeYen: 100, payoutYen: 5_000_000 };
+  const plot = createPlotFor([race]);
+
+  expect(getRacePoint(plot, race).y).toBe(plot.box.top);
 });
 
 it('keeps a linear stake axis for stakes of similar size', () => {
-  expect(needsLogStakeAxis(createLostRaces([500, 2000, 8600]))).toBe(false);
+  expect(createPlotFor(createLostRaces([500, 2000, 8600])).xAxis.scaleType).toBe('linear');
 });
 
-it('switches to a logarithmic stake axis when one stake dwarfs the others', () => {
-  const { plot } = createScatterLayout(createLostRaces([500, 2000, 100_000]), SIZE, 'en');
+it('switches to a logarithmic stake axis when the small stakes would crowd together', () => {
+  const plot = createPlotFor(createLostRaces([100, 100, 200, 300, 3000, 5000, 10_000, 20_000]));
 
-  expect(plot.xAxis.ticks.map((tick) => tick.label)).toEqual(['100', '1k', '10k', '100k']);
+  expect(listStakeLabels(plot)).toEqual(['100', '1k', '10k', '100k']);
 });
 
 it('labels every second stake tick when a narrow chart cannot fit them all', () => {
-  const { plot } = createScatterLayout(
-    createLostRaces([10_000_000]),
-    { width: 246, height: 236 },
-    'ja',
-  );
+  const plot = createPlotFor(createLostRaces([10_000_000]), { width: 246, language: 'ja' });
 
-  expect(plot.xAxis.ticks.map((tick) => tick.label)).toEqual(['0', '500万', '1000万']);
+  expect(listStakeLabels(plot)).toEqual(['0', '400万', '800万']);
 });
 
-it('selects the race nearest to a tap', () => {
-  const { points } = createScatterLayout(createLostRaces([1000, 5000, 10_000]), SIZE, 'en');
+it('finds the race nearest to a tap', () => {
+  const races = createLostRaces([1000, 5000, 10_000]);
 
-  expect(findTappedPoint(points, { x: 180, y: 190 }, points[2]).race.stakeYen).toBe(5000);
+  expect(findNearestRace(createPlotFor(races), races, { x: 180, y: 190 }).stakeYen).toBe(5000);
 });
 
-it.each([
-  [2, 1],
-  [1, 0],
-  [0, 2],
-])(
-  'moves from race %i to race %i when they share the tapped position',
-  (selectedKey, expectedKey) => {
-    const { points } = createScatterLayout(createLostRaces([1000, 1000, 1000]), SIZE, 'en');
+it('lists a race and then the others that overlap it, latest first', () => {
+  const races = createLostRaces([5000, 5100, 10_000, 5000, 4900]);
 
-    expect(findTappedPoint(points, points[0], points[selectedKey]).race.raceKey).toBe(expectedKey);
-  },
-);
+  const dotRaces = listRacesAtDot(createScatterAxes(races, 'en'), races, races[3]);
+
+  expect(dotRaces.map((race) => race.raceKey)).toEqual([3, 4, 1, 0]);
+});

@@ -56,12 +56,12 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
         summary={t('analysis.heatmap.summary', { count: rows.length })}
         selection={selection}
       />
-      <HeatmapLegend metric={metric} />
       <CoursePager
         page={page}
         courseCount={rows.length}
         onSelectPage={(pageRows) => selection.selectItem(findDefaultCell(pageRows))}
       />
+      <HeatmapLegend metric={metric} />
     </Card>
   );
 }
