@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { getChartHeader, getLabelCenter, openChart, tapAtLabels } from './support/chartSteps';
 import { test } from './support/fixtures';
 
 const BETS = [
@@ -7,32 +8,6 @@ const BETS = [
   { race: '2026-takarazuka-kinen', betType: 'place', stakeYen: 2000, payoutYen: 4000 },
   { race: '2026-arima-kinen', betType: 'win', stakeYen: 5000, payoutYen: 12_500 },
 ];
-
-function getHeader(page) {
-  return page.getByRole('button', { name: /^Show 1 bet: / });
-}
-
-/** Opens a view, and returns its chart once it is drawn. */
-async function openChart({ app, page }, viewTitle, summaryPattern) {
-  await app.tapControl(viewTitle, 'tab');
-  const chart = page.getByRole('slider', { name: summaryPattern });
-  await expect(chart).not.toBeEmpty();
-  await expect(chart).toBeInViewport({ ratio: 1 });
-  return chart;
-}
-
-/** Returns the centre of a label in chart, in page coordinates, once the pager has stopped. */
-async function getLabelCenter(chart, text) {
-  await chart.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await chart.getByText(text, { exact: true }).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-async function tapAtLabels(chart, xLabel, yLabel) {
-  const { x } = await getLabelCenter(chart, xLabel);
-  const { y } = await getLabelCenter(chart, yLabel);
-  await chart.page().touchscreen.tap(x, y);
-}
 
 test.beforeEach(async ({ app }) => {
   await app.launchApp({ bets: BETS });
@@ -44,7 +19,9 @@ test('a tap on the profit line shows the nearest day', async ({ app, page }) => 
 
   await tapAtLabels(chart, 'Jul', '0');
 
-  await expect(getHeader(page)).toHaveText('Cumulative profit+1,500Jun 14, 2026 · day +2,0001 bet');
+  await expect(getChartHeader(page)).toHaveText(
+    'Cumulative profit+1,500Jun 14, 2026 · day +2,0001 bet',
+  );
 });
 
 test('holding and dragging on the profit line moves the selection', async ({ app, page }) => {
@@ -54,11 +31,11 @@ test('holding and dragging on the profit line moves the selection', async ({ app
 
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await expect(getHeader(page)).toContainText('Jun 14, 2026');
+  await expect(getChartHeader(page)).toContainText('Jun 14, 2026');
   await page.mouse.move(end.x, end.y, { steps: 10 });
   await page.mouse.up();
 
-  await expect(getHeader(page)).toContainText('Feb 22, 2026');
+  await expect(getChartHeader(page)).toContainText('Feb 22, 2026');
 });
 
 test('a tap on the radar shows the bet type of that spoke', async ({ app, page }) => {
@@ -66,7 +43,7 @@ test('a tap on the radar shows the bet type of that spoke', async ({ app, page }
 
   await tapAtLabels(chart, 'Place', 'Place');
 
-  await expect(getHeader(page)).toHaveText('Place200.0%Hit rate 100.0% · +2,0001 bet');
+  await expect(getChartHeader(page)).toHaveText('Place200.0%Hit rate 100.0% · +2,0001 bet');
 });
 
 test('a tap on the scatter shows the race at that stake and return rate', async ({ app, page }) => {
@@ -74,8 +51,8 @@ test('a tap on the scatter shows the race at that stake and return rate', async 
 
   await tapAtLabels(chart, '2k', '200%');
 
-  await expect(getHeader(page)).toHaveText(
-    'Takarazuka Kinen200.0%Jun 14, 2026 · ¥2,000 → ¥4,0001 bet',
+  await expect(getChartHeader(page)).toHaveText(
+    'Hanshin 11R Takarazuka Kinen200.0%Jun 14, 2026 · ¥2,000 → ¥4,0001 betThe only race at this dot',
   );
 });
 
@@ -84,7 +61,7 @@ test('a tap on a bubble shows its course', async ({ app, page }) => {
 
   await tapAtLabels(chart, 'Hanshin', '200%');
 
-  await expect(getHeader(page)).toHaveText('Hanshin200.0%¥2,000 staked · +2,0001 bet');
+  await expect(getChartHeader(page)).toHaveText('Hanshin200.0%¥2,000 staked · +2,0001 bet');
 });
 
 test('a tap on the heatmap shows its cell', async ({ app, page }) => {
@@ -92,5 +69,5 @@ test('a tap on the heatmap shows its cell', async ({ app, page }) => {
 
   await app.tapControl(/^Tokyo · Short/, 'radio');
 
-  await expect(getHeader(page)).toHaveText('Tokyo · Short0.0%Hit rate 0.0% · −5001 bet');
+  await expect(getChartHeader(page)).toHaveText('Tokyo · Short0.0%Hit rate 0.0% · −5001 bet');
 });

@@ -13,5 +13,5 @@ it('draws one dot for points that would look like one', () => {
     { x: 60, y: 30 },
   ];
 
-  expect(createDotsPath(points)).toBe('M30.4,30.0h0.1M60.0,30.0h0.1');
+  expect(createDotsPath(points)).toBe('M30.4,30h0.1M60,30h0.1');
 });

@@ -6,17 +6,16 @@ import type { Point } from './geometry';
 const MARKER_CELL_SIZE = 3;
 const MAX_GRID_COLUMN_COUNT = 10_000;
 
-const lineGenerator = line<Point>(
-  ({ x }) => x,
-  ({ y }) => y,
-);
+// A tenth of a point is finer than any screen, and keeps long paths short.
+const getX = ({ x }: Point) => Math.round(x * 10) / 10;
+const getY = ({ y }: Point) => Math.round(y * 10) / 10;
 
-function formatPoint({ x, y }: Point): string {
-  return `${x.toFixed(1)},${y.toFixed(1)}`;
+function formatPoint(point: Point): string {
+  return `${getX(point)},${getY(point)}`;
 }
 
 export function createLinePath(points: readonly Point[]): string {
-  return lineGenerator(points) ?? '';
+  return line(getX, getY)(points) ?? '';
 }
 
 export function createPolygonPath(points: readonly Point[]): string {
@@ -25,12 +24,7 @@ export function createPolygonPath(points: readonly Point[]): string {
 
 /** Returns the region between the line through points and the horizontal line at baselineY. */
 export function createAreaPath(points: readonly Point[], baselineY: number): string {
-  const areaGenerator = area<Point>(
-    ({ x }) => x,
-    baselineY,
-    ({ y }) => y,
-  );
-  return areaGenerator(points) ?? '';
+  return area(getX, baselineY, getY)(points) ?? '';
 }
 
 /** Keeps both ends of a line, and the highest and lowest point in each column of width 1. */

@@ -13,7 +13,7 @@ interface TickRule {
   style: DateStyle;
 }
 
-const DAY_STEPS = [1, 2, 3, 7, 14, 21];
+const DAY_STEPS = [1, 2, 3, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6];
 const YEAR_STEPS = [1, 2, 5, 10, 20, 50, 100];
 const MAX_TICK_COUNT = 6;

@@ -33,6 +33,68 @@ it('leads from "Not enough data" to the race step', async () => {
   expect(await screen.findByRole('button', { name: /^Race not listed/ })).toBeOnTheScreen();
 });
 
+it('leads from an empty period to all time', async () => {
+  const { user } = await renderAnalysis('Profit', [WINNING_BET]);
+  await selectOption(user, 'This month');
+
+  await pressButton(user, 'Show all time');
+
+  expect(await findChartHeader()).toHaveTextContent(/\+1,500All time/);
+});
+
+it('says how many of its bets are pending', async () => {
+  await renderAnalysis('Profit', [WINNING_BET, { stakeYen: 600, isPending: true }]);
+
+  expect(
+    await screen.findByText('Includes 1 pending bet (¥600), counted as unpaid'),
+  ).toBeOnTheScreen();
+});
+
+it('counts neither a refunded bet nor the refunded part of a stake', async () => {
+  await renderAnalysis('Profit', [
+    { stakeYen: 0, refundYen: 500 },
+    { stakeYen: 700, refundYen: 300 },
+  ]);
+
+  expect(await findChartHeader()).toHaveTextContent(/−700All time.*1 bet$/);
+});
+
+describe('with the shared filter', () => {
+  const bets = [WINNING_BET, { betType: 'trio', stakeYen: 400 }];
+
+  async function setCriterion(user, fieldName, valueName) {
+    await pressButton(user, 'Filter');
+    await pressButton(user, `${fieldName}: Any`);
+    await selectOption(user, valueName);
+    await pressButton(user, 'Done');
+  }
+
+  it('reports only the matching bets', async () => {
+    const { user } = await renderAnalysis('Profit', bets);
+
+    await setCriterion(user, 'Bet type', 'Trio');
+
+    expect(await findChartHeader()).toHaveTextContent(/−400All time.*1 bet$/);
+  });
+
+  it('offers to clear a filter that matches nothing', async () => {
+    const { user } = await renderAnalysis('Profit', bets);
+    await setCriterion(user, 'Bet type', 'Exacta');
+
+    await pressButton(user, 'Clear filters');
+
+    expect(await findChartHeader()).toHaveTextContent(/2 bets$/);
+  });
+
+  it('explains why refunded bets have no chart', async () => {
+    const { user } = await renderAnalysis('Profit', [{ stakeYen: 0, refundYen: 500 }]);
+
+    await setCriterion(user, 'Result', 'Refunded');
+
+    expect(await screen.findByText('Refunded bets count in no figure.')).toBeOnTheScreen();
+  });
+});
+
 it('loads the view again after a failed query', async () => {
   const { user, faultInjector } = await renderAnalysis('Profit', [WINNING_BET]);
   faultInjector.failOnSql(/GROUP BY betType/);
@@ -53,11 +115,11 @@ describe('after every view has been opened', () => {
     return renderResult;
   }
 
-  async function expectRowInEveryView(user, expectedText) {
+  async function expectRowInEveryView(user, expectedFigures) {
     await openTab(user, 'Analysis');
     for (const viewTitle of VIEW_TITLES) {
       await openTab(user, viewTitle);
-      expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+      expect(await screen.findAllByRole('button', { name: expectedFigures })).not.toHaveLength(0);
     }
   }
 
@@ -69,7 +131,8 @@ describe('after every view has been opened', () => {
       await screen.findByText('Not enough data');
     });
 
-    expect(statementCount).toBe(1);
+    // The other statement stores the period.
+    expect(statementCount).toBe(2);
   });
 
   it('updates every view after a bet is added', async () => {
@@ -78,7 +141,7 @@ describe('after every view has been opened', () => {
     await openBetForm(user);
     await saveBet(user, { stake: '400' });
 
-    await expectRowInEveryView(user, '2 bets · 50.0% hit · +1,100');
+    await expectRowInEveryView(user, /profit \+1,100, 2 bets/);
   });
 
   it('updates every view after a bet is edited', async () => {
@@ -88,7 +151,7 @@ describe('after every view has been opened', () => {
     await pressButton(user, /^Arima Kinen/);
     await saveBet(user, { payout: '9000' });
 
-    await expectRowInEveryView(user, '1 bet · 100.0% hit · +8,000');
+    await expectRowInEveryView(user, /profit \+8,000, 1 bet/);
   });
 
   it('updates every view after a bet is deleted', async () => {
@@ -99,7 +162,7 @@ describe('after every view has been opened', () => {
     await pressButton(user, 'Delete');
     await pressButton(user, 'Delete bet');
 
-    await expectRowInEveryView(user, '1 bet · 0.0% hit · −700');
+    await expectRowInEveryView(user, /profit −700, 1 bet/);
   });
 
   it('updates every view after an import', async () => {
@@ -109,6 +172,6 @@ describe('after every view has been opened', () => {
     await pressButton(app.user, 'Import 1 bet');
     await pressButton(app.user, 'Done');
 
-    await expectRowInEveryView(app.user, '2 bets · 50.0% hit · +1,200');
+    await expectRowInEveryView(app.user, /profit \+1,200, 2 bets/);
   });
 });

@@ -59,7 +59,7 @@ it.each(['Profit', 'Efficiency'])('draws 200 days in %s with two paths', async (
 });
 
 it.each([
-  ['Profit', VictoryAxis, 'Dec 26, 2026'],
+  ['Profit', VictoryAxis, 'Dec 27, 2026'],
   ['Bet types', VictoryPolarAxis, 'Win'],
   ['Efficiency', VictoryAxis, 'Kyoto 1R'],
   ['Courses', VictoryAxis, 'Kyoto'],
@@ -80,7 +80,7 @@ it.each([
 it.each([
   ['Profit', ['0', '500', '1k', '1.5k'], '0'],
   ['Efficiency', ['0%', '50%', '100%', '150%', '200%', '250%'], '100%'],
-  ['Courses', ['50%', '100%', '150%', '200%', '250%'], '100%'],
+  ['Courses', ['0%', '50%', '100%', '150%', '200%', '250%'], '100%'],
 ])('dashes only the break-even line in %s', async (viewTitle, lineLabels, expectedLabel) => {
   await renderAnalysis(viewTitle, [{ payoutYen: 2500 }]);
 
@@ -99,7 +99,7 @@ it.each([
   ],
   [
     ['win', 'place', 'trio'],
-    [0, 240, 120],
+    [0, 120, 240],
   ],
 ])('draws the radar spokes of %j at %j degrees from the top', async (betTypes, expectedAngles) => {
   await renderAnalysis(

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 
-import { drawChart, renderAnalysis, repeatBet } from '@test/screens/analysisActions';
+import { RACECOURSES } from '@/domain/masterData';
+import {
+  drawChart,
+  findChartHeader,
+  renderAnalysis,
+  repeatBet,
+} from '@test/screens/analysisActions';
+import { pressButton } from '@test/screens/userActions';
 
 const TOKYO_RACE_ID = '2026-japan-cup';
 
@@ -71,4 +79,36 @@ it('limits its claim when a course with too few bets earned more than the best o
   ]);
 
   expect(await screen.findByText('Among courses with 10+ bets')).toBeOnTheScreen();
+});
+
+it('names the profit that two courses with different return rates share', async () => {
+  await renderAnalysis('Courses', [
+    ...repeatBet(10, { stakeYen: 100 }),
+    ...repeatBet(10, { raceId: TOKYO_RACE_ID, payoutYen: 900 }),
+  ]);
+
+  expect(
+    await screen.findByText('The courses with at least 10 bets each stand at −1,000.'),
+  ).toBeOnTheScreen();
+});
+
+describe('on the second page of eight courses', () => {
+  beforeEach(async () => {
+    const bets = RACECOURSES.slice(0, 8).map(({ id }, index) => ({
+      race: { courseId: id },
+      stakeYen: 100 * (index + 1),
+    }));
+    const { user } = await renderAnalysis('Courses', bets);
+    await pressButton(user, 'Next courses');
+  });
+
+  it('labels a column for each of the four smaller stakes', async () => {
+    const labels = (await drawChart()).findAllByType(SvgText).map((text) => text.props.children);
+
+    expect(labels.slice(-4)).toEqual(['Niigata', 'Fukushima', 'Hakodate', 'Sapporo']);
+  });
+
+  it('selects the first visible course', async () => {
+    expect(await findChartHeader()).toHaveTextContent(/^Niigata/);
+  });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { drawChart, renderAnalysis, repeatBet, stepChart } from '@test/screens/analysisActions';
+import {
+  drawChart,
+  findChartHeader,
+  renderAnalysis,
+  repeatBet,
+  stepChart,
+} from '@test/screens/analysisActions';
 
 const BETS = [
   { raceId: '2026-japan-cup', stakeYen: 500 },
@@ -12,7 +18,7 @@ it('shows the total stake and return rate of the latest race', async () => {
   await renderAnalysis('Efficiency', BETS);
 
   expect(await drawChart()).toHaveAccessibilityValue({
-    text: 'Arima Kinen, 145.3%, Dec 27, 2026 · ¥8,600\u00a0→\u00a0¥12,500',
+    text: 'Nakayama 11R Arima Kinen, 145.3%, Dec 27, 2026 · ¥8,600\u00a0→\u00a0¥12,500',
   });
 });
 
@@ -29,7 +35,29 @@ it('names the race of a newly selected point', async () => {
 
   await stepChart('decrement');
 
-  expect(await screen.findByRole('button', { name: 'Show 1 bet: Japan Cup' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Show 1 bet: Tokyo 12R Japan Cup' }),
+  ).toBeOnTheScreen();
+});
+
+it('says when a dot holds several races', async () => {
+  await renderAnalysis('Efficiency', [{ raceId: '2026-japan-cup' }, {}]);
+
+  expect(await findChartHeader()).toHaveTextContent(/1 of 2 races here/);
+});
+
+it('truncates a long race name, and never shrinks it', async () => {
+  await renderAnalysis('Efficiency', [{ raceId: '2026-keisei-hai-autumn-handicap' }]);
+
+  const { props } = await screen.findByText(/Keisei Hai Autumn Handicap$/);
+
+  expect([props.numberOfLines, props.adjustsFontSizeToFit]).toEqual([1, undefined]);
+});
+
+it('names a whole day with its course', async () => {
+  await renderAnalysis('Efficiency', [{ race: { raceNumber: null } }]);
+
+  expect(await findChartHeader()).toHaveTextContent(/^Nakayama Whole day/);
 });
 
 it.each([

@@ -71,6 +71,45 @@ it('counts the bets on races with no distance in a note', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [1050, 'Tokyo · Short, 105.0%, 1 bet, In profit'],
+  [870, 'Tokyo · Short, 87.0%, 1 bet'],
+])('marks a cell that paid %i on ¥1,000 only when it is in profit', async (payoutYen, name) => {
+  await renderAnalysis('Heatmap', [{ ...SHORT_BET, payoutYen }]);
+
+  expect(await findCell('Tokyo · Short')).toHaveAccessibleName(name);
+});
+
+it.each([
+  [{ surface: 'jump', distanceM: 3000 }, '2 bets on jump races'],
+  [{ raceNumber: null, surface: null, distanceM: null }, '2 bets on no single race'],
+])('states the bets that it leaves out for a race with %j', async (race, expectedText) => {
+  await renderAnalysis('Heatmap', [SHORT_BET, ...repeatBet(2, { race })]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists the bets on races with no surface beside turf and dirt', async () => {
+  await renderAnalysis('Heatmap', [SHORT_BET, ...repeatBet(2, { race: { surface: null } })]);
+
+  expect(
+    await screen.findByRole('button', { name: /^Surface unknown, .*2 bets/ }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the page of the selected cell after the courses change order', async () => {
+  const bets = RACECOURSES.slice(0, 8).flatMap(({ id: courseId }, index) => [
+    { race: { courseId, date: '2026-12-26' }, stakeYen: 1000 * (8 - index) },
+    { race: { courseId, date: '2027-01-05' }, stakeYen: 100 * (index + 1) },
+  ]);
+  const { user } = await renderAnalysis('Heatmap', bets);
+  await user.press(await findCell('Hakodate · Medium'));
+
+  await selectOption(user, 'This year');
+
+  expect(await findCell('Hakodate · Medium')).toHaveAccessibleName(/, 1 bet$/);
+});
+
 describe('on the second page of eight courses', () => {
   beforeEach(async () => {
     const bets = RACECOURSES.slice(0, 8).map(({ id }, index) => ({
@@ -86,6 +125,6 @@ describe('on the second page of eight courses', () => {
   });
 
   it('selects a cell of the first visible course', async () => {
-    expect(await findCell('Nakayama · Medium')).toBeChecked();
+    expect(await findCell('Niigata · Medium')).toBeChecked();
   });
 });
