@@ -22,6 +22,8 @@ export const colors = {
   grade1: '#8FB8FF',
   grade2: '#FF9DB5',
   grade3: '#7FDDB0',
+  /** Shows against a white and a dark cell. */
+  bracketOutline: '#8A8AA8',
   heatmapMin: '#B83E3A',
   heatmapMid: '#4A4284',
   heatmapMax: '#128054',
@@ -43,6 +45,18 @@ export const gradeColors = {
   Jpn2: colors.grade2,
   Jpn3: colors.grade3,
 } as const;
+
+/** The cap colours of brackets 1 to 8: white, black, red, blue, yellow, green, orange and pink. */
+export const bracketColors = [
+  '#FFFFFF',
+  '#111111',
+  '#E5392F',
+  '#2F6FE0',
+  '#F5D327',
+  '#2FA352',
+  '#F28C1D',
+  '#F592B5',
+] as const;
 
 export const gradients = {
   screen: {

@@ -1,4 +1,12 @@
-import { addTestBet, createTestDatabase, getBet, listAllBets } from '@test/database/testDatabase';
+import { createCustomRace } from '@/domain/race';
+import {
+  addTestBet,
+  createTestDatabase,
+  createTestRaceDetails,
+  getBet,
+  getRace,
+  listAllBets,
+} from '@test/database/testDatabase';
 
 import { hasBets } from './betQueries';
 import { addBet, deleteBet, insertBets, restoreBet, updateBet } from './betWrites';
@@ -15,18 +23,22 @@ const details = {
   note: '3-7-12',
 };
 
+const unstoredRace = createCustomRace('unstored', createTestRaceDetails());
+
 let database;
 let timeMs;
+let arimaKinen;
 
 beforeEach(async () => {
   timeMs = 1000;
   database = await createTestDatabase({ getTimeMs: () => timeMs });
+  arimaKinen = await getRace(database, '2026-arima-kinen');
 });
 afterEach(() => database.close());
 
 describe('addBet', () => {
   it('stores the bet on its race', async () => {
-    const betId = await addBet(database, '2026-arima-kinen', details);
+    const betId = await addBet(database, arimaKinen, details);
 
     expect(await getBet(database, betId)).toEqual({
       ...details,
@@ -59,12 +71,34 @@ describe('addBet', () => {
     await expect(addTestBet(database, fields)).rejects.toThrow('CHECK constraint failed');
   });
 
-  it('rejects an unknown raceId', async () => {
-    await expect(addBet(database, 'missing', details)).rejects.toThrow('constraint failed');
+  it('stores a race together with its first bet', async () => {
+    const betId = await addBet(database, unstoredRace, details);
+
+    expect((await getBet(database, betId)).race).toEqual(unstoredRace);
+  });
+
+  it('stores no race when its first bet is rejected', async () => {
+    await expect(addBet(database, unstoredRace, { ...details, stakeYen: 150 })).rejects.toThrow(
+      'CHECK constraint failed',
+    );
+
+    expect(await getRace(database, 'unstored')).toBeNull();
+  });
+
+  it('adds to the stored race that an unstored race describes', async () => {
+    await addBet(database, unstoredRace, details);
+
+    const betId = await addBet(database, { ...unstoredRace, id: 'other-id' }, details);
+
+    expect((await getBet(database, betId)).race.id).toBe('unstored');
   });
 });
 
 describe('insertBets', () => {
+  it('rejects an unknown raceId', async () => {
+    await expect(addTestBet(database, { raceId: 'missing' })).rejects.toThrow('constraint failed');
+  });
+
   it('keeps the order of bets across batches', async () => {
     const betIds = Array.from({ length: 1001 }, (_, index) => `bet-${index}`);
     const bets = betIds.map((id) => ({ ...details, id, raceId: '2026-arima-kinen' }));
@@ -81,7 +115,7 @@ describe('updateBet', () => {
     const betId = await addTestBet(database);
     await addTestBet(database);
 
-    await updateBet(database, betId, '2026-arima-kinen', details);
+    await updateBet(database, { ...details, id: betId, race: arimaKinen });
 
     expect(await listAllBets(database)).toMatchObject([{ betType: 'win' }, details]);
   });
@@ -89,7 +123,11 @@ describe('updateBet', () => {
   it('moves the bet to the date of another race', async () => {
     const betId = await addTestBet(database);
 
-    await updateBet(database, betId, '2026-japan-cup', details);
+    await updateBet(database, {
+      ...details,
+      id: betId,
+      race: await getRace(database, '2026-japan-cup'),
+    });
 
     const dateRange = { startDate: '2026-11-29', endDate: '2026-11-29' };
     expect(await listAllBets(database, { dateRange })).toMatchObject([
@@ -100,7 +138,7 @@ describe('updateBet', () => {
   it('makes the new note searchable', async () => {
     const betId = await addTestBet(database, { note: 'paddock' });
 
-    await updateBet(database, betId, '2026-arima-kinen', details);
+    await updateBet(database, { ...details, id: betId, race: arimaKinen });
 
     expect(await listAllBets(database, { searchText: '7-12' })).toHaveLength(1);
   });
@@ -109,7 +147,7 @@ describe('updateBet', () => {
     const betId = await addTestBet(database);
     timeMs = 2000;
 
-    await updateBet(database, betId, '2026-arima-kinen', details);
+    await updateBet(database, { ...details, id: betId, race: arimaKinen });
 
     expect(await selectRows(database, 'SELECT created_at, updated_at FROM bets', [])).toEqual([
       { created_at: 1000, updated_at: 2000 },
@@ -117,17 +155,17 @@ describe('updateBet', () => {
   });
 
   it('rejects an unknown betId', async () => {
-    await expect(updateBet(database, 'missing', '2026-arima-kinen', details)).rejects.toThrow(
-      'No bet has betId "missing"',
-    );
+    await expect(
+      updateBet(database, { ...details, id: 'missing', race: arimaKinen }),
+    ).rejects.toThrow('No bet has betId "missing"');
   });
 
-  it('rejects an unknown raceId', async () => {
+  it('stores the race that the bet moves to', async () => {
     const betId = await addTestBet(database);
 
-    await expect(updateBet(database, betId, 'missing', details)).rejects.toThrow(
-      'constraint failed',
-    );
+    await updateBet(database, { ...details, id: betId, race: unstoredRace });
+
+    expect((await getBet(database, betId)).race).toEqual(unstoredRace);
   });
 });
 
@@ -135,7 +173,7 @@ describe('a deleted bet', () => {
   let betId;
 
   beforeEach(async () => {
-    betId = await addBet(database, '2026-arima-kinen', details);
+    betId = await addBet(database, arimaKinen, details);
     await deleteBet(database, betId);
   });
 

@@ -1,8 +1,10 @@
-import type { BetDetails } from '@/domain/bet';
+import type { Bet, BetDetails } from '@/domain/bet';
+import type { Race } from '@/domain/race';
 
 import { runInBatches } from './batchInsert';
 import { listBetDetailValues, WRITTEN_DETAIL_COLUMNS_SQL } from './betRows';
 import type { Database, SqlConnection, SqlValue } from './database';
+import { storeRace } from './raceWrites';
 
 export interface NewBet extends BetDetails {
   id: string;
@@ -28,58 +30,64 @@ export function insertBets(
   });
 }
 
-/** Returns the id of the new bet. */
-export async function addBet(
-  database: Database,
-  raceId: string,
-  details: BetDetails,
-): Promise<string> {
-  const bet = { ...details, id: database.createUuid(), raceId };
-  await database.runTransaction((connection) =>
-    insertBets(connection, [bet], database.getTimeMs()),
-  );
-  return bet.id;
+/** Adds a bet, together with race if that is not stored yet. Returns the id of the new bet. */
+export async function addBet(database: Database, race: Race, details: BetDetails): Promise<string> {
+  const id = database.createUuid();
+  await database.runTransaction(async (connection) => {
+    const { id: raceId } = await storeRace(connection, race);
+    await insertBets(connection, [{ ...details, id, raceId }], database.getTimeMs());
+  });
+  return id;
 }
 
 async function updateBetColumns(
-  database: Database,
+  connection: SqlConnection,
   betId: string,
   assignmentsSql: string,
   params: SqlValue[],
 ): Promise<void> {
-  const { changes } = await database.runTransaction((connection) =>
-    connection.runAsync(`UPDATE bets SET ${assignmentsSql}, updated_at = ? WHERE id = ?`, [
-      ...params,
-      database.getTimeMs(),
-      betId,
-    ]),
-  );
+  const { changes } = await connection.runAsync(`UPDATE bets SET ${assignmentsSql} WHERE id = ?`, [
+    ...params,
+    betId,
+  ]);
   if (changes === 0) {
     throw new Error(`No bet has betId "${betId}"`);
   }
 }
 
-export function updateBet(
+/** Replaces the details and race of the bet with bet.id. Stores bet.race if it is not stored yet. */
+export function updateBet(database: Database, bet: Bet): Promise<void> {
+  const values = listBetDetailValues(bet);
+  return database.runTransaction(async (connection) => {
+    const { id: raceId } = await storeRace(connection, bet.race);
+    await updateBetColumns(
+      connection,
+      bet.id,
+      `(race_date, race_key) = (SELECT date, race_key FROM races WHERE id = ?), updated_at = ?,
+       (${WRITTEN_DETAIL_COLUMNS_SQL}) = (${values.map(() => '?').join()})`,
+      [raceId, database.getTimeMs(), ...values],
+    );
+  });
+}
+
+function setDeletedAt(
   database: Database,
   betId: string,
-  raceId: string,
-  details: BetDetails,
+  deletedAtMs: number | null,
 ): Promise<void> {
-  const values = listBetDetailValues(details);
-  return updateBetColumns(
-    database,
-    betId,
-    `(race_date, race_key) = (SELECT date, race_key FROM races WHERE id = ?),
-     (${WRITTEN_DETAIL_COLUMNS_SQL}) = (${values.map(() => '?').join()})`,
-    [raceId, ...values],
+  return database.runTransaction((connection) =>
+    updateBetColumns(connection, betId, 'deleted_at = ?, updated_at = ?', [
+      deletedAtMs,
+      database.getTimeMs(),
+    ]),
   );
 }
 
 /** Hides the bet from every query. restoreBet undoes this until the next launch purges the row. */
 export function deleteBet(database: Database, betId: string): Promise<void> {
-  return updateBetColumns(database, betId, 'deleted_at = ?', [database.getTimeMs()]);
+  return setDeletedAt(database, betId, database.getTimeMs());
 }
 
 export function restoreBet(database: Database, betId: string): Promise<void> {
-  return updateBetColumns(database, betId, 'deleted_at = NULL', []);
+  return setDeletedAt(database, betId, null);
 }

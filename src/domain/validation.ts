@@ -15,6 +15,7 @@ export interface IntegerLimits {
 }
 
 export const STAKE_LIMITS: IntegerLimits = { min: 100, max: 10_000_000, step: 100 };
+export const REFUND_LIMITS: IntegerLimits = { ...STAKE_LIMITS, min: 0 };
 export const PAYOUT_LIMITS: IntegerLimits = { min: 0, max: 1_000_000_000, step: 10 };
 export const DISTANCE_LIMITS: IntegerLimits = { min: 200, max: 5000, step: 1 };
 export const MAX_NOTE_LENGTH = 200;
@@ -67,8 +68,15 @@ function parseInteger(
   return checkLimits(value, limits);
 }
 
+export function parseAmount(
+  text: string,
+  limits: IntegerLimits,
+): ParseResult<number, IntegerErrorReason> {
+  return parseInteger(text, YEN_PATTERN, limits);
+}
+
 export function parseStake(text: string): ParseResult<number, IntegerErrorReason> {
-  return parseInteger(text, YEN_PATTERN, STAKE_LIMITS);
+  return parseAmount(text, STAKE_LIMITS);
 }
 
 /** Returns true for an empty text or a single dash. */
@@ -78,9 +86,12 @@ export function isBlank(text: string): boolean {
 
 /** A blank text is a payout of 0. */
 export function parsePayout(text: string): ParseResult<number, IntegerErrorReason> {
-  return isBlank(text)
-    ? { isValid: true, value: 0 }
-    : parseInteger(text, YEN_PATTERN, PAYOUT_LIMITS);
+  return isBlank(text) ? { isValid: true, value: 0 } : parseAmount(text, PAYOUT_LIMITS);
+}
+
+/** A blank text is a refund of 0. */
+export function parseRefund(text: string): ParseResult<number, IntegerErrorReason> {
+  return isBlank(text) ? { isValid: true, value: 0 } : parseAmount(text, REFUND_LIMITS);
 }
 
 export function parseDistance(text: string): ParseResult<number, IntegerErrorReason> {
@@ -102,8 +113,13 @@ function cleanText(text: string): string {
   return text.replace(CONTROL_CHARACTER_PATTERN, '').trim();
 }
 
+/** Trims text and removes its control characters. */
+export function parseText(text: string, maxLength: number): ParseResult<string, 'tooLong'> {
+  return checkLength(cleanText(text), maxLength);
+}
+
 export function parseNote(text: string): ParseResult<string, 'tooLong'> {
-  return checkLength(cleanText(text), MAX_NOTE_LENGTH);
+  return parseText(text, MAX_NOTE_LENGTH);
 }
 
 export function parseRaceName(text: string): ParseResult<string, 'required' | 'tooLong'> {

@@ -10,6 +10,7 @@ import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
+import { HorsesScreen } from '@/screens/horses/HorsesScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 import { RaceFormScreen } from '@/screens/raceForm/RaceFormScreen';
@@ -43,6 +44,7 @@ export function RootNavigator() {
       <Stack.Screen name="RaceForm" component={RaceFormScreen} />
       <Stack.Screen name="BetForm" component={BetFormScreen} />
       <Stack.Screen name="DrillDown" component={DrillDownScreen} />
+      <Stack.Screen name="Horses" component={HorsesScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="AboutImporting" component={AboutImportingScreen} />
       <Stack.Screen name="CompleteRaces" component={CompleteRacesScreen} />

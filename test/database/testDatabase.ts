@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { listBets } from '@/database/betQueries';
-import { addBet } from '@/database/betWrites';
+import { insertBets } from '@/database/betWrites';
 import type { Database, DatabaseDependencies, SqlConnection } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { selectRaces } from '@/database/raceRows';
@@ -44,11 +44,15 @@ export function createTestBetDetails({
 }
 
 /** Adds a bet with the defaults of createTestBetDetails, and returns its id. */
-export function addTestBet(
+export async function addTestBet(
   database: Database,
   { raceId = DEFAULT_RACE_ID, ...details }: TestBetOptions = {},
 ): Promise<string> {
-  return addBet(database, raceId, createTestBetDetails(details));
+  const bet = { ...createTestBetDetails(details), id: database.createUuid(), raceId };
+  await database.runTransaction((connection) =>
+    insertBets(connection, [bet], database.getTimeMs()),
+  );
+  return bet.id;
 }
 
 /** Returns the details of a custom race: by default Nakayama 9R on 2026-12-27, dirt, 1,800 m. */

@@ -1,28 +1,22 @@
 import { addBet, deleteBet, restoreBet, updateBet } from '@/database/betWrites';
-import type { Bet, BetDetails } from '@/domain/bet';
+import type { BetDetails } from '@/domain/bet';
+import type { Race } from '@/domain/race';
 import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 
 interface BetAddition {
-  raceId: string;
+  race: Race;
   details: BetDetails;
-}
-
-interface BetUpdate {
-  previousBet: Bet;
-  updatedBet: Bet;
 }
 
 /** The mutation's result is the id of the new bet. */
 export function useAddBet() {
-  return useDatabaseMutation((database, { raceId, details }: BetAddition) =>
-    addBet(database, raceId, details),
+  return useDatabaseMutation((database, { race, details }: BetAddition) =>
+    addBet(database, race, details),
   );
 }
 
 export function useUpdateBet() {
-  return useDatabaseMutation((database, { updatedBet }: BetUpdate) =>
-    updateBet(database, updatedBet.id, updatedBet.race.id, updatedBet),
-  );
+  return useDatabaseMutation(updateBet);
 }
 
 export function useDeleteBet() {

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
-import type { Bet } from '@/domain/bet';
 
 import { DeleteBetButton } from './DeleteBetButton';
 import type { BetEditor, SaveAction } from './useBetEditor';
 
-export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | undefined }) {
+export function BetFormActions({ editor }: { editor: BetEditor }) {
   const { t } = useTranslation();
-  const { saveStatus, lastAction, submitForm } = editor;
+  const { saveStatus, lastAction, editedBet, isFinished, submitForm } = editor;
 
   function getButtonProps(action: SaveAction, idleLabel: string): ButtonProps {
     const buttonStatus = action === lastAction ? saveStatus : 'idle';
@@ -30,9 +29,9 @@ export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | 
     <>
       {saveStatus === 'failed' && <Notice tone="error" message={t('entry.errors.saveFailed')} />}
       <View style={styles.row}>
-        {bet ? (
+        {editedBet ? (
           <DeleteBetButton
-            bet={bet}
+            bet={editedBet}
             onDeleted={editor.discardGuard.disableGuard}
             style={styles.button}
           />
@@ -43,7 +42,15 @@ export function BetFormActions({ editor, bet }: { editor: BetEditor; bet: Bet | 
             {...getButtonProps('saveAndAddAnother', t('betForm.saveAndAddAnother'))}
           />
         )}
-        <Button style={styles.button} {...getButtonProps('save', t('common.actions.save'))} />
+        {isFinished ? (
+          <Button
+            style={styles.button}
+            label={t('common.actions.done')}
+            onPress={editor.finishAdding}
+          />
+        ) : (
+          <Button style={styles.button} {...getButtonProps('save', t('common.actions.save'))} />
+        )}
       </View>
     </>
   );

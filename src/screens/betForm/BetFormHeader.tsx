@@ -8,29 +8,28 @@ import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 import type { BetEditor } from './useBetEditor';
 
-export function BetFormHeader({ editor, isEditing }: { editor: BetEditor; isEditing: boolean }) {
+export function BetFormHeader({ editor }: { editor: BetEditor }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { savedBets, showInBetList } = editor;
-  const lastSavedBet = savedBets.at(-1);
+  const { savedBets, isFinished, finishAdding } = editor;
+  const isEditing = editor.editedBet !== undefined;
+  const savedBetCount = savedBets.length;
   const stepLabel = !isEditing && (
     <AppText variant="caption">{t('entry.step', { step: 2 })}</AppText>
   );
-  // After "Save and add another", Save would add one more ticket. Done leaves without adding one.
-  const doneButton = lastSavedBet && (
-    <TextButton
-      label={t('common.actions.done')}
-      color={colors.accent}
-      onPress={() => showInBetList(lastSavedBet)}
-    />
+  // While the form has no changes, its main button is Done.
+  const doneButton = savedBetCount > 0 && !isFinished && (
+    <TextButton label={t('common.actions.done')} color={colors.accent} onPress={finishAdding} />
   );
 
   return (
     <ScreenHeader
       title={t(isEditing ? 'betForm.editTitle' : 'common.actions.addBet')}
-      subtitle={lastSavedBet && t('betForm.savedBetCount', { count: savedBets.length })}
+      subtitle={
+        savedBetCount > 0 ? t('betForm.savedBetCount', { count: savedBetCount }) : undefined
+      }
       onBack={() => navigation.goBack()}
-      trailing={doneButton ?? stepLabel}
+      trailing={doneButton || stepLabel}
     />
   );
 }

@@ -7,26 +7,40 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { BetFormActions } from './BetFormActions';
 import { BetFormHeader } from './BetFormHeader';
 import { BetTypeField } from './BetTypeField';
+import { FormBudgetLine } from './FormBudgetLine';
 import { NoteField } from './NoteField';
 import { PayoutField } from './PayoutField';
+import { RefundField } from './RefundField';
+import { SavedBetNotice } from './SavedBetNotice';
 import { SelectedRaceCard } from './SelectedRaceCard';
+import { SelectionField } from './SelectionField';
 import { StakeField } from './StakeField';
 import { useBetEditor } from './useBetEditor';
+import { Win5Card } from './Win5Card';
 
 export function BetFormScreen({ route }: RootScreenProps<'BetForm'>) {
-  const { race, bet } = route.params;
-  const editor = useBetEditor(race, bet);
+  const { race } = route.params;
+  const editor = useBetEditor(route.params);
+  const lastSavedBet = editor.savedBets.at(-1);
 
   return (
     <FormProvider {...editor.form}>
       <FormScreen
-        header={<BetFormHeader editor={editor} isEditing={bet !== undefined} />}
-        footer={<BetFormActions editor={editor} bet={bet} />}
+        header={<BetFormHeader editor={editor} />}
+        footer={<BetFormActions editor={editor} />}
       >
-        <SelectedRaceCard race={race} />
+        {lastSavedBet && <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} />}
+        {editor.betType === 'win5' ? <Win5Card race={race} /> : <SelectedRaceCard race={race} />}
         <BetTypeField />
+        <SelectionField race={race} />
         <StakeField />
-        <PayoutField />
+        <FormBudgetLine
+          date={race.date}
+          editedBet={editor.editedBet}
+          isFinished={editor.isFinished}
+        />
+        <PayoutField isRaceToday={editor.isRaceToday} />
+        <RefundField />
         <NoteField />
       </FormScreen>
       <DiscardSheet guard={editor.discardGuard} />

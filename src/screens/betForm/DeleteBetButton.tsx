@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { Bet } from '@/domain/bet';
+import { type Bet, getGrossStake } from '@/domain/bet';
+import { formatRaceLabel } from '@/domain/raceLabels';
 import { useDeleteBet, useRestoreBet } from '@/hooks/bets/useBetMutations';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
@@ -44,7 +45,7 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
     deleteBet.mutate(bet.id, {
       onSuccess: () => {
         onDeleted();
-        navigation.popTo('Tabs');
+        navigation.goBack();
         showToast({
           tone: 'success',
           message: t('betForm.delete.deleted'),
@@ -69,9 +70,9 @@ export function DeleteBetButton({ bet, onDeleted, style }: DeleteBetButtonProps)
         isOpen={isConfirming}
         title={t('betForm.delete.title')}
         message={t('betForm.delete.message', {
-          race: bet.race.name[language],
+          race: formatRaceLabel(bet.race, language),
           betType: t(`common.betTypes.${bet.betType}`),
-          stake: formatYen(bet.stakeYen),
+          stake: formatYen(getGrossStake(bet)),
         })}
         confirmButton={{
           variant: 'danger',

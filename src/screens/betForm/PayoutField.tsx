@@ -1,68 +1,65 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { getProfitColor, spacing } from '@/constants/theme';
-import type { BetFormInput } from '@/domain/formSchemas';
-import { formatProfit, formatRate } from '@/domain/numberFormat';
-import { type Amounts, calculateProfit, calculateReturnRate } from '@/domain/totals';
-import { parsePayout, parseStake, PAYOUT_LIMITS } from '@/domain/validation';
+import { AmountField } from '@/components/AmountField';
+import { FieldAction } from '@/components/ui/FieldAction';
+import { LabelledSwitch } from '@/components/ui/LabelledSwitch';
+import { isResultPending } from '@/domain/betForm/betFormInput';
+import { type IntegerErrorReason, parsePayout, PAYOUT_LIMITS } from '@/domain/validation';
+import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 
-import { BetAmountField } from './BetAmountField';
+import { LiveProfit } from './LiveProfit';
+import { useBetField, useUpdateFields } from './useBetFields';
+import { useNetStake } from './useNetStake';
 
 /** A longer payout needs the whole field, so the profit moves below it. */
 const MAX_INLINE_PAYOUT_LENGTH = '999,990'.length;
 
-export function PayoutField() {
+/** The payout, with the pending switch while it is 0 and the profit once it is more. */
+export function PayoutField({ isRaceToday }: { isRaceToday: boolean }) {
   const { t } = useTranslation();
-  const [stakeText, payoutText] = useWatch<BetFormInput, ['stakeYen', 'payoutYen']>({
-    name: ['stakeYen', 'payoutYen'],
-  });
-  const stake = parseStake(stakeText);
+  const getErrorText = useAmountErrorText();
+  const updateFields = useUpdateFields();
+  const { fieldRef, value: payoutText, errorReason } = useBetField('payoutText');
+  const pendingOverride = useBetField('pendingOverride').value;
+  const hasRefundField = useBetField('refundText').value !== null;
+  const stakeYen = useNetStake();
   const payout = parsePayout(payoutText);
+  const payoutYen = payout.isValid ? payout.value : null;
   const isInline = payoutText.length <= MAX_INLINE_PAYOUT_LENGTH;
-  const liveProfit = stake.isValid && payout.isValid && (
-    <LiveProfit amounts={{ stakeYen: stake.value, payoutYen: payout.value }} isInline={isInline} />
+
+  const pendingSwitch = payoutYen === 0 && stakeYen !== 0 && (
+    <LabelledSwitch
+      label={t('betForm.pending')}
+      isOn={isResultPending({ payoutText, pendingOverride }, isRaceToday)}
+      onChange={(isOn) => updateFields({ pendingOverride: isOn, payoutText: '' })}
+    />
   );
+  const liveProfit =
+    payoutYen && stakeYen ? (
+      <LiveProfit amounts={{ stakeYen, payoutYen }} isInline={isInline} />
+    ) : null;
 
   return (
-    <BetAmountField
-      name="payoutYen"
+    <AmountField
+      ref={fieldRef}
       label={t('common.figures.payout')}
-      limits={PAYOUT_LIMITS}
-      trailing={isInline && liveProfit}
+      action={
+        !hasRefundField && (
+          <FieldAction
+            label={t('betForm.refund.add')}
+            onPress={() => updateFields({ refundText: '' })}
+          />
+        )
+      }
+      value={payoutText}
+      onChangeText={(text) => updateFields({ payoutText: text })}
+      errorMessage={
+        errorReason === 'fullyRefunded'
+          ? t('betForm.refund.payoutError')
+          : errorReason && getErrorText(errorReason as IntegerErrorReason, PAYOUT_LIMITS)
+      }
+      trailing={pendingSwitch || (isInline && liveProfit)}
       shortcuts={!isInline && liveProfit}
     />
   );
 }
-
-function LiveProfit({ amounts, isInline }: { amounts: Amounts; isInline: boolean }) {
-  const { t } = useTranslation();
-  const profitYen = calculateProfit(amounts);
-  const text = { profit: formatProfit(profitYen), rate: formatRate(calculateReturnRate(amounts)) };
-
-  return (
-    <View
-      accessible
-      aria-label={t('betForm.liveProfit', text)}
-      style={isInline ? styles.column : styles.row}
-    >
-      <AppText variant="label" color={getProfitColor(profitYen)}>
-        {text.profit}
-      </AppText>
-      <AppText variant="caption">{text.rate}</AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  column: { alignItems: 'flex-end' },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-  },
-});

@@ -1,44 +1,43 @@
-import IconCircleX from '@tabler/icons-react-native/IconCircleX';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountField } from '@/components/AmountField';
 import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
-import type { BetFormInput } from '@/domain/formSchemas';
+import { addToStake, type BetFormInput, enterStake } from '@/domain/betForm/betFormInput';
 import { formatInteger } from '@/domain/numberFormat';
-import { parseYen, STAKE_LIMITS } from '@/domain/validation';
+import { type IntegerErrorReason, STAKE_LIMITS } from '@/domain/validation';
+import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 
-import { BetAmountField } from './BetAmountField';
+import { ClearButton } from './ClearButton';
+import { useBetField, useUpdateFields } from './useBetFields';
 
 const INCREMENTS_YEN = [100, 500, 1000, 10_000];
 
 export function StakeField() {
   const { t } = useTranslation();
-  const { setValue } = useFormContext<BetFormInput>();
-  const { isSubmitted } = useFormState();
-  const stakeText = useWatch<BetFormInput, 'stakeYen'>({ name: 'stakeYen' });
-
-  function setStakeText(text: string) {
-    setValue('stakeYen', text, { shouldDirty: true, shouldValidate: isSubmitted });
-  }
+  const getErrorText = useAmountErrorText();
+  const { getValues } = useFormContext<BetFormInput>();
+  const updateFields = useUpdateFields();
+  const { fieldRef, value, errorReason } = useBetField('stakeText');
+  const isCarriedOver = useBetField('isStakeCarriedOver').value;
 
   return (
-    <BetAmountField
-      name="stakeYen"
+    <AmountField
+      ref={fieldRef}
       label={t('common.figures.stake')}
-      limits={STAKE_LIMITS}
+      hint={isCarriedOver ? t('betForm.carriedOverStake') : undefined}
+      value={value}
+      onChangeText={(text) => updateFields(enterStake(text))}
+      isReplacedByTyping={isCarriedOver}
+      errorMessage={errorReason && getErrorText(errorReason as IntegerErrorReason, STAKE_LIMITS)}
       trailing={
-        stakeText !== '' && (
-          <View style={styles.clearButton}>
-            <IconButton
-              variant="plain"
-              icon={IconCircleX}
-              label={t('betForm.clearStake')}
-              onPress={() => setStakeText('')}
-            />
-          </View>
+        value !== '' && (
+          <ClearButton
+            label={t('betForm.clearStake')}
+            onPress={() => updateFields(enterStake(''))}
+          />
         )
       }
       shortcuts={
@@ -47,7 +46,7 @@ export function StakeField() {
             <Chip
               key={incrementYen}
               label={`+${formatInteger(incrementYen)}`}
-              onPress={() => setStakeText(formatInteger((parseYen(stakeText) ?? 0) + incrementYen))}
+              onPress={() => updateFields(addToStake(getValues(), incrementYen))}
               style={styles.shortcut}
             />
           ))}
@@ -58,7 +57,6 @@ export function StakeField() {
 }
 
 const styles = StyleSheet.create({
-  clearButton: { marginRight: -spacing.gap },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   shortcut: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

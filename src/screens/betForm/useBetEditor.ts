@@ -1,33 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { playSaveHaptic } from '@/components/ui/haptics';
 import type { Bet, BetDetails } from '@/domain/bet';
-import { type BetFormInput, betFormSchema } from '@/domain/formSchemas';
-import { formatInteger } from '@/domain/numberFormat';
-import type { Race } from '@/domain/race';
+import {
+  type BetFormInput,
+  createNextBetInput,
+  isResultPending,
+  NEW_BET_INPUT,
+  toBetFormInput,
+} from '@/domain/betForm/betFormInput';
+import { type BetFormOutput, betFormSchema } from '@/domain/betForm/betFormSchema';
+import { useToday } from '@/hooks/app/useToday';
 import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
 import { useAddBet, useUpdateBet } from '@/hooks/bets/useBetMutations';
 import { useEntryDate } from '@/hooks/bets/useEntryDate';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
 import { useToast } from '@/hooks/ui/useToast';
+import type { RootStackParams } from '@/navigation/routes';
+
+import { useBetRace } from './useBetRace';
+import { useSelectionUpdates } from './useSelectionUpdates';
 
 export type SaveAction = 'save' | 'saveAndAddAnother';
 
-const NEW_BET_INPUT: BetFormInput = { betType: 'win', stakeYen: '', payoutYen: '', note: '' };
-
-function toFormInput({ betType, stakeYen, payoutYen, note }: BetDetails): BetFormInput {
-  // The placeholder shows a payout of 0. As text, that 0 could end up after the typed digits.
-  const payoutText = payoutYen === 0 ? '' : formatInteger(payoutYen);
-  return { betType, stakeYen: formatInteger(stakeYen), payoutYen: payoutText, note };
-}
-
 /** The state and actions of the bet form. It edits bet, or adds bets when bet is undefined. */
-export function useBetEditor(race: Race, bet: Bet | undefined) {
+export function useBetEditor({ race, bet, chosenHorses }: RootStackParams['BetForm']) {
   const { t } = useTranslation();
   const { showNewBet, showEditedBet } = useBetListNavigation();
   const showToast = useToast();
@@ -37,67 +39,91 @@ export function useBetEditor(race: Race, bet: Bet | undefined) {
   const { saveStatus, runSave } = useSaveStatus();
   const [lastAction, setLastAction] = useState<SaveAction>('save');
   const [savedBets, setSavedBets] = useState<Bet[]>([]);
-  const form = useForm({
+  const form = useForm<BetFormInput, unknown, BetFormOutput>({
     resolver: zodResolver(betFormSchema),
-    defaultValues: bet ? toFormInput(bet) : NEW_BET_INPUT,
+    defaultValues: bet ? toBetFormInput(bet) : NEW_BET_INPUT,
   });
-  const isRaceChanged = bet !== undefined && bet.race.id !== race.id;
-  const discardGuard = useDiscardGuard(form.formState.isDirty || isRaceChanged);
+  const betType = useWatch({ control: form.control, name: 'betType' });
+  const lastSavedBet = savedBets.at(-1);
+  const { storedRace, isRaceChanged, getRaceToStore } = useBetRace(
+    race,
+    betType,
+    bet ?? lastSavedBet,
+  );
+  const isRaceToday = race.date === useToday();
+  const isSaveUnfinished = saveStatus === 'saving' || saveStatus === 'failed';
+  const hasChanges = form.formState.isDirty || isRaceChanged || isSaveUnfinished;
+  const discardGuard = useDiscardGuard(hasChanges);
 
-  function showInBetList(savedBet: Bet) {
-    if (bet) {
-      showEditedBet(savedBet.id);
-    } else {
-      void showNewBet(savedBet.id);
-    }
+  useSelectionUpdates(form, chosenHorses, isRaceChanged && lastSavedBet !== undefined);
+
+  async function storeNewBet(details: BetDetails): Promise<Bet> {
+    const betRace = getRaceToStore(details.betType);
+    const id = await addBet.mutateAsync({ race: betRace, details });
+    setEntryDate(race.date);
+    return { ...details, id, race: betRace };
   }
 
-  function closeForm(savedBet: Bet) {
-    discardGuard.disableGuard();
-    showInBetList(savedBet);
+  async function saveAndClose(details: BetDetails) {
+    if (bet) {
+      await updateBet.mutateAsync({ ...bet, ...details, race: getRaceToStore(details.betType) });
+      discardGuard.disableGuard();
+      showEditedBet(bet.id);
+    } else {
+      const savedBet = await storeNewBet(details);
+      discardGuard.disableGuard();
+      await showNewBet(savedBet.id);
+    }
     showToast({ tone: 'success', message: t('betForm.savedToast') });
   }
 
-  function prepareNextBet(savedBet: Bet) {
-    form.reset(toFormInput({ ...savedBet, payoutYen: 0, note: '' }));
-    setSavedBets((previousBets) => [...previousBets, savedBet]);
-    AccessibilityInfo.announceForAccessibility(t('betForm.savedToast'));
-  }
-
-  async function writeBet(details: BetDetails): Promise<Bet> {
-    if (bet) {
-      const updatedBet = { ...bet, ...details, race };
-      await updateBet.mutateAsync({ previousBet: bet, updatedBet });
-      return updatedBet;
-    }
-    const id = await addBet.mutateAsync({ raceId: race.id, details });
-    setEntryDate(race.date);
-    return { ...details, race, id };
-  }
-
-  async function saveDetails(details: BetDetails, action: SaveAction) {
-    setLastAction(action);
-    const savedBet = await writeBet(details);
-    playSaveHaptic();
-    if (action === 'save') {
-      closeForm(savedBet);
-    } else {
-      prepareNextBet(savedBet);
+  /** Resets the form before the write, so that any input during the write goes to the next bet. */
+  async function saveAndContinue(details: BetDetails, input: BetFormInput) {
+    Keyboard.dismiss();
+    form.reset(createNextBetInput(input));
+    try {
+      const savedBet = await storeNewBet(details);
+      setSavedBets((previousBets) => [...previousBets, savedBet]);
+    } catch (error) {
+      form.reset(input, { keepDefaultValues: true });
+      throw error;
     }
   }
 
   function submitForm(action: SaveAction) {
-    void form.handleSubmit((details) =>
-      runSave(() =>
-        saveDetails(
-          { refundYen: 0, isPending: false, selection: null, ...bet, ...details },
-          action,
-        ),
-      ),
+    const input = form.getValues();
+    void form.handleSubmit((output) =>
+      runSave(async () => {
+        const isPending = output.stakeYen > 0 && isResultPending(input, isRaceToday);
+        const details = { ...output, isPending };
+        setLastAction(action);
+        await (action === 'save' ? saveAndClose(details) : saveAndContinue(details, input));
+        playSaveHaptic();
+      }),
     )();
   }
 
-  return { form, discardGuard, saveStatus, lastAction, savedBets, submitForm, showInBetList };
+  /** Leaves for Bets after "Save and add another", adding nothing. */
+  function finishAdding() {
+    if (lastSavedBet) {
+      void showNewBet(lastSavedBet.id);
+    }
+  }
+
+  return {
+    form,
+    betType,
+    isRaceToday,
+    editedBet: bet && { ...bet, race: storedRace ?? bet.race },
+    /** True while the form is untouched after "Save and add another". */
+    isFinished: lastSavedBet !== undefined && !hasChanges,
+    discardGuard,
+    saveStatus,
+    lastAction,
+    savedBets,
+    submitForm,
+    finishAdding,
+  };
 }
 
 export type BetEditor = ReturnType<typeof useBetEditor>;
