@@ -1,15 +1,11 @@
 import type { BetFilter, BetResult } from '@/domain/bet';
 import { RACECOURSES } from '@/domain/masterData';
 import type { Organiser } from '@/domain/race';
-import { foldText } from '@/domain/textFolding';
+import { parseSearchText } from '@/domain/search';
 
-import type { SqlValue } from './database';
 import { DISTANCE_CATEGORY_SQL } from './raceRows';
-
-export interface SqlFragment {
-  sql: string;
-  params: SqlValue[];
-}
+import { buildSearchCondition } from './searchSql';
+import { buildRaceCondition, createCondition, joinConditions, type SqlFragment } from './sqlConditions';
 
 function listCourseIdsSql(organiser: Organiser): string {
   return RACECOURSES.filter((course) => course.organiser === organiser)
@@ -47,75 +43,48 @@ const RESULT_CONDITION_SQL: Record<BetResult, string> = {
 
 type ComparedField = keyof typeof BET_FIELD_SQL | keyof typeof RACE_FIELD_SQL;
 
-function joinConditions(conditions: SqlFragment[]): SqlFragment {
-  return {
-    sql: conditions.map(({ sql }) => sql).join(' AND '),
-    params: conditions.flatMap(({ params }) => params),
-  };
-}
-
 function buildComparisons(fieldSql: Record<string, string>, filter: BetFilter): SqlFragment[] {
   return Object.entries(fieldSql).flatMap(([field, sql]) => {
     const value = filter[field as ComparedField];
-    return value === undefined ? [] : { sql: `${sql} IS ?`, params: [value] };
+    return value === undefined ? [] : createCondition(`${sql} IS ?`, value);
   });
-}
-
-function buildRaceCondition({ sql, params }: SqlFragment): SqlFragment {
-  return { sql: `bets.race_key IN (SELECT race_key FROM races WHERE ${sql})`, params };
 }
 
 /**
  * Returns the WHERE condition for the bets that match filter and are not deleted.
  * The statement needs `bets` in its FROM clause, and need not join `races`.
  */
-export function buildFilterSql({ raceStakeRange, ...filter }: BetFilter): SqlFragment {
-  const { dateRange, result, raceId } = filter;
-  const searchText = foldText(filter.searchText ?? '').trim();
+export function buildFilterSql(filter: BetFilter): SqlFragment {
+  const { dateRange, result, raceId, searchText = '', raceStakeRange } = filter;
   const raceComparisons = buildComparisons(RACE_FIELD_SQL, filter);
-  const conditions: SqlFragment[] = [
-    { sql: 'bets.deleted_at IS NULL', params: [] },
+  const conditions = [
+    createCondition('bets.deleted_at IS NULL'),
     ...buildComparisons(BET_FIELD_SQL, filter),
   ];
 
   if (dateRange) {
-    conditions.push({
-      sql: 'bets.race_date BETWEEN ? AND ?',
-      params: [dateRange.startDate, dateRange.endDate],
-    });
+    const { startDate, endDate } = dateRange;
+    conditions.push(createCondition('bets.race_date BETWEEN ? AND ?', startDate, endDate));
   }
   if (result) {
-    conditions.push({ sql: RESULT_CONDITION_SQL[result], params: [] });
+    conditions.push(createCondition(RESULT_CONDITION_SQL[result]));
   }
   if (raceId) {
-    conditions.push({
-      sql: '(bets.race_date, bets.race_key) = (SELECT date, race_key FROM races WHERE id = ?)',
-      params: [raceId],
-    });
+    const raceKeySql = 'SELECT date, race_key FROM races WHERE id = ?';
+    conditions.push(createCondition(`(bets.race_date, bets.race_key) = (${raceKeySql})`, raceId));
   }
   if (raceComparisons.length > 0) {
-    conditions.push(buildRaceCondition(joinConditions(raceComparisons)));
+    conditions.push(buildRaceCondition(joinConditions('AND', raceComparisons)));
   }
-  if (searchText) {
-    // Unlike LIKE, instr gives `%` and `_` no special meaning.
-    const name = buildRaceCondition({ sql: 'instr(folded_names, ?)', params: [] });
-    conditions.push({
-      sql: `(instr(bets.folded_note, ?) OR ${name.sql})`,
-      params: [searchText, searchText],
-    });
-  }
+  conditions.push(...parseSearchText(searchText).map(buildSearchCondition));
   if (raceStakeRange) {
     const { minYen, maxYen = Number.MAX_SAFE_INTEGER } = raceStakeRange;
-    const { sql, params } = joinConditions(conditions);
-    conditions.push({
-      sql: `bets.race_key IN (
-        SELECT race_key FROM bets WHERE ${sql}
-        GROUP BY race_date, race_key HAVING sum(stake_yen) BETWEEN ? AND ?
-      )`,
-      params: [...params, minYen, maxYen],
-    });
+    const { sql, params } = joinConditions('AND', conditions);
+    const raceKeysSql = `SELECT race_key FROM bets WHERE ${sql}
+      GROUP BY race_date, race_key HAVING sum(stake_yen) BETWEEN ? AND ?`;
+    conditions.push(createCondition(`bets.race_key IN (${raceKeysSql})`, ...params, minYen, maxYen));
   }
-  return joinConditions(conditions);
+  return joinConditions('AND', conditions);
 }
 
 /** Like buildFilterSql, without the fully refunded bets, which count in no figure. */

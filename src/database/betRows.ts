@@ -1,6 +1,6 @@
-import type { BetDetails } from '@/domain/bet';
+import type { BetDetails, BetType } from '@/domain/bet';
 import { formatSelection } from '@/domain/selection/formatSelection';
-import type { Selection } from '@/domain/selection/selection';
+import { type Selection, TICKET_RULES } from '@/domain/selection/selection';
 import { foldText } from '@/domain/textFolding';
 
 import type { SqlValue } from './database';
@@ -32,6 +32,17 @@ export const WRITTEN_DETAIL_COLUMNS_SQL = `
   bet_type, stake_yen, refund_yen, payout_yen, is_pending,
   selection_method, selection, folded_selection, note, folded_note`;
 
+/** Returns the text that search reads. It has an unordered combination in ascending order. */
+function foldSelection(selection: Selection, betType: BetType): string {
+  if (selection.method !== 'single' || TICKET_RULES[betType]?.isOrdered) {
+    return foldText(formatSelection(selection, betType));
+  }
+  const combinations = selection.combinations.map((numbers) =>
+    [...numbers].sort((first, second) => first - second),
+  );
+  return foldText(formatSelection({ method: 'single', combinations }, betType));
+}
+
 export function listBetDetailValues(details: BetDetails): SqlValue[] {
   const { betType, selection, note } = details;
   return [
@@ -42,7 +53,7 @@ export function listBetDetailValues(details: BetDetails): SqlValue[] {
     Number(details.isPending),
     selection === null || selection.method === 'text' ? null : selection.method,
     selection && JSON.stringify(selection),
-    selection === null ? '' : foldText(formatSelection(selection, betType)),
+    selection === null ? '' : foldSelection(selection, betType),
     note,
     foldText(note),
   ];

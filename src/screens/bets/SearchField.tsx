@@ -11,6 +11,8 @@ import { useBackButton } from '@/hooks/ui/useBackButton';
 
 /** Keeps fast typing from queueing one scan of the history for each key. */
 const DEBOUNCE_MS = 120;
+/** Each word adds a condition, and SQLite limits the depth of an expression. */
+const MAX_TEXT_LENGTH = 100;
 
 interface SearchFieldProps {
   onSearch: (searchText: string) => void;
@@ -39,6 +41,7 @@ export function SearchField({ onSearch, onClose }: SearchFieldProps) {
           variant="largeBody"
           value={text}
           onChangeText={setText}
+          maxLength={MAX_TEXT_LENGTH}
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}

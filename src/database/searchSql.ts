@@ -1,0 +1,77 @@
+import type { SearchTerm } from '@/domain/search';
+
+import {
+  buildRaceCondition,
+  createCondition,
+  joinConditions,
+  type SqlFragment,
+} from './sqlConditions';
+
+type Term<Kind> = Extract<SearchTerm, { kind: Kind }>;
+
+/** Returns no condition for empty values, so that a scan evaluates only those that can match. */
+function buildMembership(columnSql: string, values: readonly string[]): SqlFragment[] {
+  return values.length === 0
+    ? []
+    : [createCondition(`${columnSql} IN (SELECT value FROM json_each(?))`, JSON.stringify(values))];
+}
+
+/** Finds text in the note, and in a selection that is only text. */
+function buildTextConditions(text: string): SqlFragment[] {
+  // Unlike LIKE, instr gives `%` and `_` no special meaning.
+  return [
+    createCondition('instr(bets.folded_note, ?)', text),
+    createCondition('bets.selection_method IS NULL AND instr(bets.folded_selection, ?)', text),
+  ];
+}
+
+/**
+ * Matches a selection that has all the numbers. When they name a combination, a ticket of single
+ * combinations must have that one. folded_selection has two digits a number, as in `03―07`.
+ */
+function buildSelectionCondition({ numbers, isCombination }: Term<'numbers'>): SqlFragment {
+  const paddedNumbers = numbers.map((number) => String(number).padStart(2, '0'));
+  const conditions = [
+    createCondition('bets.selection_method IS NOT NULL'),
+    ...paddedNumbers.map((digits) => createCondition('instr(bets.folded_selection, ?)', digits)),
+  ];
+  if (isCombination) {
+    conditions.push(
+      createCondition(
+        `(bets.selection_method <> 'single'
+          OR instr(bets.folded_selection, ?) OR instr(bets.folded_selection, ?))`,
+        paddedNumbers.join('→'),
+        [...paddedNumbers].sort().join('―'),
+      ),
+    );
+  }
+  return joinConditions('AND', conditions);
+}
+
+function buildWordConditions(term: Term<'word'>): SqlFragment[] {
+  const raceConditions = [
+    ...buildMembership('races.course_id', term.courseIds),
+    ...buildMembership('races.grade', term.grades),
+    createCondition('instr(races.folded_names, ?)', term.text),
+    // The id of a master race is `<year>-<nameId>`.
+    ...buildMembership(`races.source = 'master' AND substr(races.id, 6)`, term.raceNameIds),
+  ];
+  return [
+    buildRaceCondition(joinConditions('OR', raceConditions)),
+    ...buildMembership('bets.bet_type', term.betTypes),
+    ...buildMembership('bets.selection_method', term.methods),
+    ...buildTextConditions(term.text),
+  ];
+}
+
+/** Returns the condition on `bets` for one term of a search. */
+export function buildSearchCondition(term: SearchTerm): SqlFragment {
+  switch (term.kind) {
+    case 'raceNumber':
+      return buildRaceCondition(createCondition('races.race_number = ?', term.raceNumber));
+    case 'numbers':
+      return joinConditions('OR', [buildSelectionCondition(term), ...buildTextConditions(term.text)]);
+    case 'word':
+      return joinConditions('OR', buildWordConditions(term));
+  }
+}
