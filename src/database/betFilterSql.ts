@@ -5,7 +5,13 @@ import { parseSearchText } from '@/domain/search';
 
 import { DISTANCE_CATEGORY_SQL } from './raceRows';
 import { buildSearchCondition } from './searchSql';
-import { buildRaceCondition, createCondition, joinConditions, type SqlFragment } from './sqlConditions';
+import {
+  buildDateCondition,
+  buildRaceCondition,
+  createCondition,
+  joinConditions,
+  type SqlFragment,
+} from './sqlConditions';
 
 function listCourseIdsSql(organiser: Organiser): string {
   return RACECOURSES.filter((course) => course.organiser === organiser)
@@ -37,7 +43,7 @@ export const RACE_FIELD_SQL = {
 const RESULT_CONDITION_SQL: Record<BetResult, string> = {
   hit: 'bets.payout_yen > 0',
   lost: 'bets.stake_yen > 0 AND bets.payout_yen = 0 AND NOT bets.is_pending',
-  pending: 'bets.is_pending',
+  pending: 'bets.is_pending = 1',
   refunded: 'bets.stake_yen = 0',
 };
 
@@ -63,8 +69,7 @@ export function buildFilterSql(filter: BetFilter): SqlFragment {
   ];
 
   if (dateRange) {
-    const { startDate, endDate } = dateRange;
-    conditions.push(createCondition('bets.race_date BETWEEN ? AND ?', startDate, endDate));
+    conditions.push(buildDateCondition('bets.race_date', dateRange));
   }
   if (result) {
     conditions.push(createCondition(RESULT_CONDITION_SQL[result]));
@@ -74,15 +79,19 @@ export function buildFilterSql(filter: BetFilter): SqlFragment {
     conditions.push(createCondition(`(bets.race_date, bets.race_key) = (${raceKeySql})`, raceId));
   }
   if (raceComparisons.length > 0) {
-    conditions.push(buildRaceCondition(joinConditions('AND', raceComparisons)));
+    conditions.push(buildRaceCondition(joinConditions('AND', raceComparisons), dateRange));
   }
-  conditions.push(...parseSearchText(searchText).map(buildSearchCondition));
+  conditions.push(
+    ...parseSearchText(searchText).map((term) => buildSearchCondition(term, dateRange)),
+  );
   if (raceStakeRange) {
     const { minYen, maxYen = Number.MAX_SAFE_INTEGER } = raceStakeRange;
     const { sql, params } = joinConditions('AND', conditions);
     const raceKeysSql = `SELECT race_key FROM bets WHERE ${sql}
       GROUP BY race_date, race_key HAVING sum(stake_yen) BETWEEN ? AND ?`;
-    conditions.push(createCondition(`bets.race_key IN (${raceKeysSql})`, ...params, minYen, maxYen));
+    conditions.push(
+      createCondition(`bets.race_key IN (${raceKeysSql})`, ...params, minYen, maxYen),
+    );
   }
   return joinConditions('AND', conditions);
 }

@@ -38,6 +38,14 @@ function toCursor({ date, createdAtMs, betKey }: BetRow): BetCursor {
   return { date, createdAtMs, betKey };
 }
 
+function toPage(rows: BetRow[], pageSize: number): BetPage {
+  const lastRow = rows[pageSize - 1];
+  return {
+    bets: rows.slice(0, pageSize).map(toBet),
+    nextCursor: lastRow && rows.length > pageSize ? toCursor(lastRow) : null,
+  };
+}
+
 export async function hasBets(database: Database): Promise<boolean> {
   const rows = await selectRows(
     database,
@@ -75,26 +83,41 @@ function narrowDateRange(filter: BetFilter, cursor: BetCursor): BetFilter {
   };
 }
 
-/** Returns the page after cursor: by race date, createdAt and insertion order, newest first. */
-export async function listBets(
-  database: Database,
-  filter: BetFilter,
-  { cursor, limit }: { cursor?: BetCursor | null; limit: number },
-): Promise<BetPage> {
+interface PageOptions {
+  cursor?: BetCursor | null;
+  /** The number of bets in a page. */
+  limit: number;
+}
+
+/** Reads one row beyond limit, which tells whether another page follows. */
+function selectBetRows(database: Database, filter: BetFilter, { cursor, limit }: PageOptions) {
   const condition = buildFilterSql(cursor ? narrowDateRange(filter, cursor) : filter);
   const cursorSql = cursor ? 'AND (bets.race_date, bets.created_at, bets.bet_key) < (?, ?, ?)' : '';
   const cursorParams = cursor ? [cursor.date, cursor.createdAtMs, cursor.betKey] : [];
-  // One row beyond limit tells whether another page follows.
-  const rows = await selectRows<BetRow>(
+  return selectRows<BetRow>(
     database,
     `${SELECT_BETS_SQL} WHERE ${condition.sql} ${cursorSql}
      ORDER BY bets.race_date DESC, bets.created_at DESC, bets.bet_key DESC LIMIT ?`,
     [...condition.params, ...cursorParams, limit + 1],
   );
-  const pageRows = rows.slice(0, limit);
-  const lastRow = pageRows.at(-1);
-  return {
-    bets: pageRows.map(toBet),
-    nextCursor: lastRow && rows.length > limit ? toCursor(lastRow) : null,
-  };
+}
+
+/** Returns the page after cursor: by race date, createdAt and insertion order, newest first. */
+export async function listBets(
+  database: Database,
+  filter: BetFilter,
+  options: PageOptions,
+): Promise<BetPage> {
+  return toPage(await selectBetRows(database, filter, options), options.limit);
+}
+
+/** Like listBets, for up to pageCount pages. One statement reads them, so filter is evaluated once. */
+export async function listBetPages(
+  database: Database,
+  filter: BetFilter,
+  { cursor, limit, pageCount }: PageOptions & { pageCount: number },
+): Promise<BetPage[]> {
+  const rows = await selectBetRows(database, filter, { cursor, limit: limit * pageCount });
+  const length = Math.min(pageCount, Math.ceil(rows.length / limit));
+  return Array.from({ length }, (_, index) => toPage(rows.slice(index * limit), limit));
 }

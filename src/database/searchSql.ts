@@ -1,3 +1,4 @@
+import type { DateRange } from '@/domain/dates';
 import type { SearchTerm } from '@/domain/search';
 
 import {
@@ -17,12 +18,18 @@ function buildMembership(columnSql: string, values: readonly string[]): SqlFragm
 }
 
 /** Finds text in the note, and in a selection that is only text. */
-function buildTextConditions(text: string): SqlFragment[] {
+function buildTextCondition(text: string): SqlFragment {
+  // The first line of the condition repeats that of the partial index bets_with_text.
   // Unlike LIKE, instr gives `%` and `_` no special meaning.
-  return [
-    createCondition('instr(bets.folded_note, ?)', text),
-    createCondition('bets.selection_method IS NULL AND instr(bets.folded_selection, ?)', text),
-  ];
+  return createCondition(
+    `bets.bet_key IN (
+      SELECT bet_key FROM bets
+      WHERE (folded_note <> '' OR (selection_method IS NULL AND folded_selection <> ''))
+        AND (instr(folded_note, ?) OR (selection_method IS NULL AND instr(folded_selection, ?)))
+    )`,
+    text,
+    text,
+  );
 }
 
 /**
@@ -48,7 +55,7 @@ function buildSelectionCondition({ numbers, isCombination }: Term<'numbers'>): S
   return joinConditions('AND', conditions);
 }
 
-function buildWordConditions(term: Term<'word'>): SqlFragment[] {
+function buildWordConditions(term: Term<'word'>, dateRange?: DateRange): SqlFragment[] {
   const raceConditions = [
     ...buildMembership('races.course_id', term.courseIds),
     ...buildMembership('races.grade', term.grades),
@@ -57,21 +64,24 @@ function buildWordConditions(term: Term<'word'>): SqlFragment[] {
     ...buildMembership(`races.source = 'master' AND substr(races.id, 6)`, term.raceNameIds),
   ];
   return [
-    buildRaceCondition(joinConditions('OR', raceConditions)),
+    buildRaceCondition(joinConditions('OR', raceConditions), dateRange),
     ...buildMembership('bets.bet_type', term.betTypes),
     ...buildMembership('bets.selection_method', term.methods),
-    ...buildTextConditions(term.text),
+    buildTextCondition(term.text),
   ];
 }
 
-/** Returns the condition on `bets` for one term of a search. */
-export function buildSearchCondition(term: SearchTerm): SqlFragment {
+/** Returns the condition on `bets` for one term of a search among the bets of dateRange. */
+export function buildSearchCondition(term: SearchTerm, dateRange?: DateRange): SqlFragment {
   switch (term.kind) {
     case 'raceNumber':
-      return buildRaceCondition(createCondition('races.race_number = ?', term.raceNumber));
+      return buildRaceCondition(
+        createCondition('races.race_number = ?', term.raceNumber),
+        dateRange,
+      );
     case 'numbers':
-      return joinConditions('OR', [buildSelectionCondition(term), ...buildTextConditions(term.text)]);
+      return joinConditions('OR', [buildSelectionCondition(term), buildTextCondition(term.text)]);
     case 'word':
-      return joinConditions('OR', buildWordConditions(term));
+      return joinConditions('OR', buildWordConditions(term, dateRange));
   }
 }

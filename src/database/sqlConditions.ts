@@ -1,3 +1,5 @@
+import type { DateRange } from '@/domain/dates';
+
 import type { SqlValue } from './database';
 
 export interface SqlFragment {
@@ -17,7 +19,20 @@ export function joinConditions(operator: 'AND' | 'OR', conditions: SqlFragment[]
   };
 }
 
-/** Turns a condition on `races` into one on `bets`, which needs no join. */
-export function buildRaceCondition({ sql, params }: SqlFragment): SqlFragment {
+export function buildDateCondition(columnSql: string, dateRange: DateRange): SqlFragment {
+  return createCondition(`${columnSql} BETWEEN ? AND ?`, dateRange.startDate, dateRange.endDate);
+}
+
+/**
+ * Turns a condition on `races` into one on `bets`, which needs no join. dateRange is that of the
+ * bets, and saves reading the other races.
+ */
+export function buildRaceCondition(
+  condition: SqlFragment,
+  dateRange: DateRange | undefined,
+): SqlFragment {
+  const { sql, params } = dateRange
+    ? joinConditions('AND', [buildDateCondition('races.date', dateRange), condition])
+    : condition;
   return { sql: `bets.race_key IN (SELECT race_key FROM races WHERE ${sql})`, params };
 }

@@ -7,9 +7,8 @@ import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 import {
   BET_FIELD_SQL,
   buildCountedBetsSql,
-  RACE_FIELD_SQL,
-  type SqlFragment,
-} from './betFilterSql';
+  RACE_FIELD_SQL } from './betFilterSql';
+import type { SqlFragment } from './sqlConditions';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
 import { selectRows } from './selectRows';

@@ -96,7 +96,9 @@ function findCodes<Code extends string>(
   codes: readonly Code[],
   wordsByCode: Record<Code, string[]>,
 ): Code[] {
-  return codes.filter((code) => [...foldText(code).split('_'), ...wordsByCode[code]].includes(word));
+  return codes.filter((code) =>
+    [...foldText(code).split('_'), ...wordsByCode[code]].includes(word),
+  );
 }
 
 function parseTerm(word: string): SearchTerm {

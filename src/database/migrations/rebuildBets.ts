@@ -49,13 +49,22 @@ ALTER TABLE new_bets RENAME TO bets;
 `;
 
 const CREATE_INDEXES_SQL = `
--- Serves the foreign key, and covers the totals by date and by race.
-CREATE INDEX bets_by_race ON bets (race_date, race_key, deleted_at, stake_yen, payout_yen);
-CREATE INDEX bets_by_type ON bets (bet_type, race_date, stake_yen, payout_yen)
+-- Serves the foreign key, and covers the totals by date, race and method.
+CREATE INDEX bets_by_race ON bets (
+  race_date, race_key, deleted_at, selection_method, stake_yen, payout_yen, is_pending
+);
+-- Covers the totals by bet type, and all totals within one bet type.
+CREATE INDEX bets_by_type ON bets (bet_type, race_date, race_key, stake_yen, payout_yen, is_pending)
   WHERE deleted_at IS NULL;
--- SQLite appends bet_key, the last sort key of the list, to every index.
-CREATE INDEX bets_by_list_order ON bets (race_date, created_at) WHERE deleted_at IS NULL;
-CREATE INDEX bets_pending ON bets (race_date, created_at) WHERE deleted_at IS NULL AND is_pending;
+-- With race_key, a filter on races skips a bet without reading its row.
+CREATE INDEX bets_by_list_order ON bets (race_date, created_at, bet_key, race_key)
+  WHERE deleted_at IS NULL;
+-- With no statistics, the planner prefers this index only for an equality on its first column.
+CREATE INDEX bets_pending ON bets (is_pending, race_date, created_at)
+  WHERE deleted_at IS NULL AND is_pending = 1;
+-- Search reads only the bets that have text of their own.
+CREATE INDEX bets_with_text ON bets (folded_note, selection_method, folded_selection)
+  WHERE folded_note <> '' OR (selection_method IS NULL AND folded_selection <> '');
 CREATE INDEX bets_by_update ON bets (updated_at);
 CREATE INDEX bets_to_purge ON bets (deleted_at) WHERE deleted_at IS NOT NULL;
 `;

@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
-import { type BetPage, listBets } from '@/database/betQueries';
-import type { Database } from '@/database/database';
+import { type BetPage, listBetPages } from '@/database/betQueries';
 import type { BetFilter } from '@/domain/bet';
 import { useDatabase } from '@/hooks/database/useDatabase';
 import { usePlaceholderTimeout } from '@/hooks/database/usePlaceholderTimeout';
@@ -11,20 +10,6 @@ import { usePlaceholderTimeout } from '@/hooks/database/usePlaceholderTimeout';
 export const PAGE_SIZE = 40;
 /** The visible page, and one on each side of it. */
 const WINDOW_PAGE_COUNT = 3;
-
-/** Returns precedingPages and up to WINDOW_PAGE_COUNT pages that follow them. */
-async function appendWindow(
-  database: Database,
-  filter: BetFilter,
-  precedingPages: BetPage[],
-): Promise<BetPage[]> {
-  const pages = [...precedingPages];
-  do {
-    const cursor = pages.at(-1)?.nextCursor;
-    pages.push(await listBets(database, filter, { cursor, limit: PAGE_SIZE }));
-  } while (pages.at(-1)?.nextCursor && pages.length < precedingPages.length + WINDOW_PAGE_COUNT);
-  return pages;
-}
 
 /**
  * Returns the bets that match filter, from the newest to one page beyond the visible row. Scrolling
@@ -44,7 +29,12 @@ export function usePagedBets(filter: BetFilter) {
   const query = useQuery({
     queryKey: ['betPages', listId, filterKey, preceding.pages.length],
     queryFn: async () => {
-      const pages = await appendWindow(database, filter, preceding.pages);
+      const windowPages = await listBetPages(database, filter, {
+        cursor: preceding.pages.at(-1)?.nextCursor,
+        limit: PAGE_SIZE,
+        pageCount: WINDOW_PAGE_COUNT,
+      });
+      const pages = [...preceding.pages, ...windowPages];
       return { filterKey, pages, bets: pages.flatMap((page) => page.bets) };
     },
     // Unlike `subscribed`, `enabled` keeps the pages while another screen is open.

@@ -55,7 +55,7 @@ export function BetCalendar({ position }: { position: CalendarPosition }) {
           variant="secondary"
           icon={IconPlus}
           label={t('bets.calendar.addBet')}
-          onPress={() => navigation.navigate('ChooseRace')}
+          onPress={() => navigation.navigate('ChooseRace', { date })}
           style={styles.addButton}
         />
       }
