@@ -4,14 +4,11 @@ import type { DistanceCategory, Grade, Organiser, RaceClass, Surface } from '@/d
 import type { SelectionMethod } from '@/domain/selection/selection';
 import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
-import {
-  BET_FIELD_SQL,
-  buildCountedBetsSql,
-  RACE_FIELD_SQL } from './betFilterSql';
-import type { SqlFragment } from './sqlConditions';
+import { BET_FIELD_SQL, buildCountedBetsSql, RACE_FIELD_SQL } from './betFilterSql';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
 import { selectRows } from './selectRows';
+import type { SqlFragment } from './sqlConditions';
 
 interface RaceCount {
   raceCount: number;
