@@ -47,8 +47,7 @@ export type RootStackParams = {
   AboutImporting: undefined;
   CompleteRaces: undefined;
   Results: undefined;
-  /** limitYen is the stored budget, or null when there is none. */
-  Budget: { limitYen: number | null };
+  Budget: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
 };

@@ -9,7 +9,7 @@ export const home: Translation<typeof english> = {
   today: '今日',
   pending: {
     title_other: '結果待ちが{{count, number}}件',
-    message: '{{stake}}分を払戻なしで集計中',
+    message: '{{stake}}・払戻0円で集計',
   },
   backup: {
     title: '記録をバックアップ',

@@ -12,7 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
 import { formatInteger } from '@/domain/numberFormat';
 import { type IntegerErrorReason, parseStake, STAKE_LIMITS } from '@/domain/validation';
-import { useSetBudgetLimit } from '@/hooks/budget/useBudget';
+import { useBudget, useSetBudgetLimit } from '@/hooks/budget/useBudget';
 import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
@@ -28,14 +28,15 @@ function validateLimit(text: string): IntegerErrorReason | true {
   return limit.isValid || limit.reason;
 }
 
-export function BudgetScreen({ navigation, route }: RootScreenProps<'Budget'>) {
+export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const { t } = useTranslation();
   const getErrorText = useAmountErrorText();
   const setBudgetLimit = useSetBudgetLimit();
   const { saveStatus, runSave } = useSaveStatus();
-  const storedLimitYen = route.params.limitYen;
+  const storedLimitYen = useBudget().data?.limitYen ?? null;
   const form = useForm({
-    defaultValues: { limitText: storedLimitYen === null ? '' : formatInteger(storedLimitYen) },
+    resetOptions: { keepDirtyValues: true },
+    values: { limitText: storedLimitYen === null ? '' : formatInteger(storedLimitYen) },
   });
   const { field, fieldState } = useController({
     control: form.control,

@@ -52,7 +52,7 @@ it('shows a bet in Japanese on a Japanese phone', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: '有馬記念、12月27日、単勝、購入金額1,000円、払戻金2,500円、収支+1,500',
+      name: '有馬記念、12月27日、単勝、購入金額1,000円、払戻金2,500円、収支+1,500、中山11R',
     }),
   ).toBeOnTheScreen();
 });

@@ -36,7 +36,10 @@ export function ResultsScreen({ navigation }: RootScreenProps<'Results'>) {
     totals && hasBets
       ? t('results.summary', { count: totals.betCount, stake: formatYen(totals.stakeYen) })
       : undefined;
-  const closeScreen = () => navigation.goBack();
+
+  function closeScreen() {
+    navigation.goBack();
+  }
 
   return (
     <FormProvider {...editor.form}>
@@ -52,9 +55,8 @@ export function ResultsScreen({ navigation }: RootScreenProps<'Results'>) {
         footer={
           <>
             <SettlementStatus editor={editor} />
-            {hasBets ? (
-              <SettleButton scope="all" bets={bets} onSettle={editor.submitBets} />
-            ) : (
+            {hasBets && <SettleButton scope="all" bets={bets} onSettle={editor.submitBets} />}
+            {!hasBets && pendingQuery.isSuccess && (
               <Button label={t('common.actions.done')} onPress={closeScreen} />
             )}
           </>

@@ -18,7 +18,8 @@ export function SettleButton({ scope, bets, onSettle }: SettleButtonProps) {
   const { t } = useTranslation();
   const draft = draftSettlements(bets, useWatch<PayoutTexts>());
   const isAllLost = draft?.payoutYen === 0;
-  const isHighlighted = scope === 'race' && !isAllLost;
+  const isOneRace = new Set(bets.map((bet) => bet.race.id)).size === 1;
+  const isHighlighted = isOneRace && !isAllLost;
 
   function getLabel(): string {
     if (!draft) {

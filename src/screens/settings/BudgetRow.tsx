@@ -12,18 +12,17 @@ export function BudgetRow() {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
   const navigation = useRootNavigation();
-  const limitYen = useBudget().data?.limitYen ?? null;
+  const { data: budget, isPending } = useBudget();
+  const subtitle = budget
+    ? t('budget.perMonth', { limit: formatYen(budget.limitYen) })
+    : t('budget.notSet');
 
   return (
     <ListRow
       title={t('budget.title')}
-      subtitle={
-        limitYen === null
-          ? t('budget.notSet')
-          : t('budget.perMonth', { limit: formatYen(limitYen) })
-      }
+      subtitle={isPending ? t('common.loading') : subtitle}
       leading={<IconBadge icon={IconGauge} color={colors.warning} />}
-      onPress={() => navigation.navigate('Budget', { limitYen })}
+      onPress={() => navigation.navigate('Budget')}
     />
   );
 }
