@@ -10,6 +10,7 @@ import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
 import type { Race, RaceDetails } from '@/domain/race';
 import { createRaceReference } from '@/domain/raceIdentity';
 
+import { restoreSeededSnapshot } from './seededSnapshot';
 import { openSqliteConnection } from './sqliteConnection';
 
 type TestDatabaseOptions = Partial<DatabaseDependencies> & { connection?: SqlConnection };
@@ -21,13 +22,23 @@ export const DEFAULT_RACE_ID = '2026-arima-kinen';
 /** The initial time of every injected clock. */
 export const TEST_TIME_MS = Date.parse('2027-01-09T12:00:00+09:00');
 
+const DEFAULT_DEPENDENCIES = { createUuid: randomUUID, getTimeMs: () => TEST_TIME_MS };
+
+/** Gives the empty database of connection its schema and master data, faster than a launch. */
+export async function seedConnection(connection: SqlConnection): Promise<SqlConnection> {
+  await restoreSeededSnapshot(connection, DEFAULT_DEPENDENCIES);
+  return connection;
+}
+
 /** Opens a migrated and seeded database: by default in memory, at TEST_TIME_MS. */
-export function createTestDatabase({
-  connection = openSqliteConnection(),
-  createUuid = randomUUID,
-  getTimeMs = () => TEST_TIME_MS,
+export async function createTestDatabase({
+  connection,
+  ...dependencies
 }: TestDatabaseOptions = {}): Promise<Database> {
-  return openDatabase(connection, { createUuid, getTimeMs });
+  return openDatabase(connection ?? (await seedConnection(openSqliteConnection())), {
+    ...DEFAULT_DEPENDENCIES,
+    ...dependencies,
+  });
 }
 
 /** Returns the details of a bet: by default a lost ¥1,000 win bet. */
