@@ -28,7 +28,7 @@ test.describe('after a deletion whose 204 was lost', () => {
     await signOut(app);
     await signIn(app, /^Demo account/);
 
-    await page.getByLabel('Type DELETE to confirm').pressSequentially('DELETE');
+    await page.getByLabel('To erase them, type DELETE').pressSequentially('DELETE');
     await app.tapControl('Erase these records');
 
     await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();

@@ -3,16 +3,16 @@ import type { Switches } from '@dev/authServer/switches';
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 import { openSetting } from '../settingsSteps';
 
-const ORPHANED_RECORDS = { bets: [{ stakeYen: 500 }], expectedConsoleError: /net::ERR_|404/ };
+const ONE_BET = { bets: [{}] };
+const ORPHANED_RECORDS = { ...ONE_BET, expectedConsoleError: /net::ERR_|404/ };
 
 async function openDeletion(context: ScenarioContext): Promise<void> {
   await openSetting(context, context.t('account.deletion.title'));
   await context.app.waitForText(context.t('account.deletion.warningTitle'));
 }
 
-async function typeConfirmation({ page, t }: ScenarioContext, text = 'DELETE'): Promise<void> {
-  const label = t('account.deletion.confirmationLabel', { word: 'DELETE' });
-  await page.getByRole('textbox', { name: label }).pressSequentially(text);
+async function typeConfirmation({ page }: ScenarioContext, text = 'DELETE'): Promise<void> {
+  await page.getByRole('textbox', { name: 'DELETE' }).pressSequentially(text);
 }
 
 async function submitDeletion(context: ScenarioContext, switches: Switches = {}): Promise<void> {
@@ -37,43 +37,43 @@ async function unlockOrphanedRecords(context: ScenarioContext): Promise<void> {
 
 defineScenario('deletion-idle', {}, openDeletion);
 
-defineScenario('deletion-count-unreadable', { faults: { betsRead: 'fail' } }, async (context) => {
+defineScenario('deletion-count-unreadable', { ...ONE_BET, faults: { betsRead: 'fail' } }, async (context) => {
   await openDeletion(context);
   await context.app.waitForText(context.t('account.deletion.exportFirstWithoutCount'));
 });
 
-defineScenario('deletion-lower-case', {}, async (context) => {
+defineScenario('deletion-lower-case', ONE_BET, async (context) => {
   await openDeletion(context);
   await typeConfirmation(context, 'delete');
   await context.page.getByText(context.t('account.deletion.wrongCase')).scrollIntoViewIfNeeded();
 });
 
-defineScenario('deletion-typed', {}, async (context) => {
+defineScenario('deletion-typed', ONE_BET, async (context) => {
   await openDeletion(context);
   await typeConfirmation(context);
 });
 
-defineScenario('deletion-in-progress', {}, async (context) => {
+defineScenario('deletion-in-progress', ONE_BET, async (context) => {
   await submitDeletion(context, { delayMs: 10_000 });
   await context.app.waitForText(context.t('account.deletion.deleting'));
 });
 
-defineScenario('deletion-failed', { expectedConsoleError: /503/ }, async (context) => {
+defineScenario('deletion-failed', { ...ONE_BET, expectedConsoleError: /503/ }, async (context) => {
   await submitDeletion(context, { failureStatus: 503 });
   await context.app.waitForText(context.t('account.deletion.failures.unavailable'));
 });
 
-defineScenario('deletion-unauthorized', { expectedConsoleError: /401/ }, async (context) => {
+defineScenario('deletion-unauthorized', { ...ONE_BET, expectedConsoleError: /401/ }, async (context) => {
   await submitDeletion(context, { failureStatus: 401 });
   await context.app.waitForText(context.t('account.signIn.notices.deletionUnauthorized'));
 });
 
-defineScenario('deletion-wipe-failed', { faults: { databaseDelete: 'fail' } }, async (context) => {
+defineScenario('deletion-wipe-failed', { ...ONE_BET, faults: { databaseDelete: 'fail' } }, async (context) => {
   await submitDeletion(context);
   await context.app.waitForText(context.t('account.signIn.notices.wipeFailed'));
 });
 
-defineScenario('deletion-done', {}, async (context) => {
+defineScenario('deletion-done', ONE_BET, async (context) => {
   await submitDeletion(context);
   await context.app.waitForText(context.t('account.signIn.notices.accountDeleted'));
 });

@@ -113,6 +113,7 @@ export const account = {
     message:
       'Its bets are still on this phone. Export them for a new account, or erase them for good.',
     empty: 'This account had no bets.',
+    confirmationLabel: 'To erase them, type {{word}}',
     submit: 'Erase these records',
   },
   databaseFailures: {

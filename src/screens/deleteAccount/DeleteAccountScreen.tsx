@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       header={
         <ScreenHeader title={t('account.deletion.title')} onBack={() => navigation.goBack()} />
       }
-      submitLabel={t('account.deletion.submit')}
+      textKey="deletion"
       state={state}
       isExporting={csvExport.isExporting}
       onSubmit={startDeletion}

@@ -14,7 +14,8 @@ const CONFIRMATION_WORD = 'DELETE';
 
 interface DeletionFormProps extends PropsWithChildren {
   header: ReactNode;
-  submitLabel: string;
+  /** The locale section that holds the labels of the field and the button. */
+  textKey: 'deletion' | 'orphanedRecords';
   state: DeletionState;
   isExporting: boolean;
   onSubmit: () => void;
@@ -23,7 +24,7 @@ interface DeletionFormProps extends PropsWithChildren {
 /** Shows children above the confirmation field. onSubmit is reachable only while it holds DELETE. */
 export function DeletionForm({
   header,
-  submitLabel,
+  textKey,
   state,
   isExporting,
   onSubmit,
@@ -37,7 +38,7 @@ export function DeletionForm({
   const isConfirmed = typedWord === CONFIRMATION_WORD;
   const hasWrongCase = !isConfirmed && typedWord.toUpperCase() === CONFIRMATION_WORD;
   const buttonLabels = {
-    idle: submitLabel,
+    idle: t(`account.${textKey}.submit`),
     deleting: t('account.deletion.deleting'),
     failed: t('common.actions.retry'),
   };
@@ -68,7 +69,7 @@ export function DeletionForm({
     >
       {children}
       <TextField
-        label={t('account.deletion.confirmationLabel', { word: CONFIRMATION_WORD })}
+        label={t(`account.${textKey}.confirmationLabel`, { word: CONFIRMATION_WORD })}
         errorMessage={hasWrongCase ? t('account.deletion.wrongCase') : undefined}
         value={typedText}
         onChangeText={setTypedText}

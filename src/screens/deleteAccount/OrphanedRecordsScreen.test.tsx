@@ -27,7 +27,7 @@ async function unlockAfterLostResponse() {
 }
 
 async function submitErasure(user) {
-  await fillField(user, 'Type DELETE to confirm', 'DELETE');
+  await fillField(user, 'To erase them, type DELETE', 'DELETE');
   await pressButton(user, 'Erase these records');
 }
 
@@ -70,7 +70,7 @@ it('disables the erasure until DELETE is typed', async () => {
 
 it('keeps the records when it is closed', async () => {
   const { user, services } = await unlockAfterLostResponse();
-  await fillField(user, 'Type DELETE to confirm', 'DELETE');
+  await fillField(user, 'To erase them, type DELETE', 'DELETE');
 
   await pressButton(user, 'Close');
 

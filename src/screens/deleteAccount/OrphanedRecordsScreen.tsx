@@ -29,7 +29,7 @@ export function OrphanedRecordsScreen({ userId }: { userId: string }) {
           onBack={lockRecords}
         />
       }
-      submitLabel={t('account.orphanedRecords.submit')}
+      textKey="orphanedRecords"
       state={deletionState}
       isExporting={isExporting}
       onSubmit={eraseRecords}
