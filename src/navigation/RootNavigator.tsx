@@ -6,6 +6,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
 import { DrillDownScreen } from '@/screens/bets/DrillDownScreen';
+import { BreakdownScreen } from '@/screens/breakdown/BreakdownScreen';
 import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { ChooseRaceScreen } from '@/screens/chooseRace/ChooseRaceScreen';
 import { CompleteRacesScreen } from '@/screens/completeRaces/CompleteRacesScreen';
@@ -47,6 +48,7 @@ export function RootNavigator() {
       <Stack.Screen name="Horses" component={HorsesScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="AboutImporting" component={AboutImportingScreen} />
+      <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="CompleteRaces" component={CompleteRacesScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="Budget" component={BudgetScreen} />

@@ -45,6 +45,7 @@ export type RootStackParams = {
   DrillDown: BetScope;
   Import: { files: PickedFile[] };
   AboutImporting: undefined;
+  Breakdown: undefined;
   CompleteRaces: undefined;
   Results: undefined;
   Budget: undefined;

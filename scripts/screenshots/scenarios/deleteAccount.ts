@@ -37,10 +37,14 @@ async function unlockOrphanedRecords(context: ScenarioContext): Promise<void> {
 
 defineScenario('deletion-idle', {}, openDeletion);
 
-defineScenario('deletion-count-unreadable', { ...ONE_BET, faults: { betsRead: 'fail' } }, async (context) => {
-  await openDeletion(context);
-  await context.app.waitForText(context.t('account.deletion.exportFirstWithoutCount'));
-});
+defineScenario(
+  'deletion-count-unreadable',
+  { ...ONE_BET, faults: { betsRead: 'fail' } },
+  async (context) => {
+    await openDeletion(context);
+    await context.app.waitForText(context.t('account.deletion.exportFirstWithoutCount'));
+  },
+);
 
 defineScenario('deletion-lower-case', ONE_BET, async (context) => {
   await openDeletion(context);
@@ -63,15 +67,23 @@ defineScenario('deletion-failed', { ...ONE_BET, expectedConsoleError: /503/ }, a
   await context.app.waitForText(context.t('account.deletion.failures.unavailable'));
 });
 
-defineScenario('deletion-unauthorized', { ...ONE_BET, expectedConsoleError: /401/ }, async (context) => {
-  await submitDeletion(context, { failureStatus: 401 });
-  await context.app.waitForText(context.t('account.signIn.notices.deletionUnauthorized'));
-});
+defineScenario(
+  'deletion-unauthorized',
+  { ...ONE_BET, expectedConsoleError: /401/ },
+  async (context) => {
+    await submitDeletion(context, { failureStatus: 401 });
+    await context.app.waitForText(context.t('account.signIn.notices.deletionUnauthorized'));
+  },
+);
 
-defineScenario('deletion-wipe-failed', { ...ONE_BET, faults: { databaseDelete: 'fail' } }, async (context) => {
-  await submitDeletion(context);
-  await context.app.waitForText(context.t('account.signIn.notices.wipeFailed'));
-});
+defineScenario(
+  'deletion-wipe-failed',
+  { ...ONE_BET, faults: { databaseDelete: 'fail' } },
+  async (context) => {
+    await submitDeletion(context);
+    await context.app.waitForText(context.t('account.signIn.notices.wipeFailed'));
+  },
+);
 
 defineScenario('deletion-done', ONE_BET, async (context) => {
   await submitDeletion(context);

@@ -3,6 +3,7 @@ import { account } from './account';
 import { analysis } from './analysis';
 import { betForm } from './betForm';
 import { bets } from './bets';
+import { breakdown } from './breakdown';
 import { budget } from './budget';
 import { common } from './common';
 import { csv } from './csv';
@@ -19,6 +20,7 @@ export const en = {
   analysis,
   betForm,
   bets,
+  breakdown,
   budget,
   common,
   csv,

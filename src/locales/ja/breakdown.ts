@@ -1,0 +1,93 @@
+import type { breakdown as english } from '@/locales/en/breakdown';
+import type { Translation } from '@/locales/translation';
+
+export const breakdown: Translation<typeof english> = {
+  title: '条件別',
+  details: '{{races}} · 平均購入{{stakePerRace}}',
+  summary_other: '{{title}}ごとの収支を示す棒グラフ。棒は{{count}}本です。',
+  cappedBar: '▲ 目盛りの上限超え',
+  excludedTitle: '{{missingValue}}不明',
+  exclusion: '{{missingValue}}不明の{{bets}}を除く',
+  dimensions: {
+    raceNumber: {
+      title: 'レース番号',
+      subject: 'レース番号',
+      phrase: '{{title}}',
+      others: '他のレース',
+      missingValue: 'レース番号',
+      source: 'レース番号のある馬券がありません。',
+    },
+    raceClass: {
+      title: 'クラス',
+      subject: 'クラス',
+      phrase: '{{title}}',
+      others: '他のクラス',
+      missingValue: 'クラス',
+      source: 'クラスがわかるのは、重賞とJRAの番組表にあるレースです。',
+    },
+    surface: {
+      title: '芝・ダート',
+      subject: 'コース種別',
+      phrase: '{{title}}',
+      others: 'それ以外',
+      missingValue: '芝・ダート',
+      source: '芝・ダートのわかる馬券がありません。',
+    },
+    method: {
+      title: '買い方',
+      subject: '買い方',
+      phrase: '{{title}}',
+      others: '他の買い方',
+      missingValue: '買い方',
+      source: '買い目を入力した馬券や、買い目付きで取り込んだ馬券が対象です。',
+    },
+    organiser: {
+      title: '中央・地方',
+      subject: '開催区分',
+      phrase: '{{title}}競馬',
+      others: 'もう一方',
+      missingValue: '競馬場',
+      source: '競馬場のある馬券がありません。',
+    },
+    weekday: {
+      title: '曜日',
+      subject: '曜日',
+      phrase: '{{title}}',
+      others: '他の曜日',
+      missingValue: '日付',
+      source: 'レースの開催日で集計します。',
+    },
+  },
+  weekdays: { 0: '日曜', 1: '月曜', 2: '火曜', 3: '水曜', 4: '木曜', 5: '金曜', 6: '土曜' },
+  abbreviations: {
+    newcomer: '新馬',
+    maiden: '未勝利',
+    class_1: '1勝',
+    class_2: '2勝',
+    class_3: '3勝',
+    open: 'OP',
+    0: '日',
+    1: '月',
+    2: '火',
+    3: '水',
+    4: '木',
+    5: '金',
+    6: '土',
+  },
+  insight: {
+    noGroups: '集計できる馬券がありません',
+    oneGroup: {
+      title: '対象は「{{title}}」のみ',
+      message: '{{bets}}で回収率{{returnRate}}。比較する相手がありません。',
+    },
+    titles: { loss: '一番負けているのは{{phrase}}', gain: '一番勝っているのは{{phrase}}' },
+    tiedTitles: {
+      loss: '一番負けているのは{{phrase}}（同額あり）',
+      gain: '一番勝っているのは{{phrase}}（同額あり）',
+    },
+    stakes: '1レースの平均購入は{{stakePerRace}}、{{others}}は{{otherStakePerRace}}です。',
+    stakeRatio:
+      '1レースの平均購入は{{stakePerRace}}で、{{others}}（{{otherStakePerRace}}）の{{ratio}}倍です。',
+    withoutGroup: 'この{{bets}}を除くと、回収率は{{overallRate}}から{{remainingRate}}になります。',
+  },
+};

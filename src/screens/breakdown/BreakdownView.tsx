@@ -1,0 +1,71 @@
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ReportView } from '@/components/analysis/ReportView';
+import { TotalsTable } from '@/components/analysis/TotalsTable';
+import { spacing } from '@/constants/theme';
+import { compareGroups, sortByProfit } from '@/domain/analysis/ranking';
+import type { Breakdown, Dimension } from '@/domain/breakdown/breakdown';
+import { selectInsightGroup } from '@/domain/breakdown/groupImpact';
+import { calculateProfit } from '@/domain/totals';
+import { useBreakdown } from '@/hooks/breakdown/useBreakdown';
+
+import { BarCard } from './BarCard';
+import { BreakdownInsight } from './BreakdownInsight';
+import { useGroupLabels } from './useGroupLabels';
+
+const BreakdownContent = memo(function BreakdownContent({ report }: { report: Breakdown }) {
+  const { dimension, groups, excludedGroup } = report;
+  const { t } = useTranslation();
+  const { missingValue, getTitle } = useGroupLabels(dimension);
+  const comparison = compareGroups(groups, calculateProfit);
+  const groupsByLoss = sortByProfit(groups).reverse();
+  const defaultGroup =
+    comparison.kind === 'different'
+      ? selectInsightGroup(comparison.best, comparison.worst)
+      : groupsByLoss[0];
+
+  return (
+    <>
+      {defaultGroup && <BarCard breakdown={report} defaultGroup={defaultGroup} />}
+      <BreakdownInsight breakdown={report} comparison={comparison} />
+      <TotalsTable
+        groups={groupsByLoss}
+        describeGroup={({ value }) => ({ title: getTitle(value), filter: { [dimension]: value } })}
+      />
+      {excludedGroup && (
+        <TotalsTable
+          groups={[excludedGroup]}
+          describeGroup={() => ({
+            title: t('breakdown.excludedTitle', { missingValue }),
+            filter: { [dimension]: null },
+          })}
+        />
+      )}
+    </>
+  );
+});
+
+interface BreakdownViewProps {
+  dimension: Dimension;
+  isVisible: boolean;
+}
+
+/** The chart, the insight and the table of one dimension. */
+export function BreakdownView({ dimension, isVisible }: BreakdownViewProps) {
+  const query = useBreakdown(dimension, isVisible);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.screen;
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ReportView query={query} emptyIcon={IconChartBar} content={BreakdownContent} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+});
