@@ -35,7 +35,7 @@ export async function getPendingTotals(database: Database, filter: BetFilter): P
   const condition = buildCountedBetsSql(filter);
   const [totals] = await selectRows<BetTotals>(
     database,
-    `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE is_pending AND ${condition.sql} HAVING betCount > 0`,
+    `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE is_pending = 1 AND ${condition.sql} HAVING betCount > 0`,
     condition.params,
   );
   return totals ?? EMPTY_TOTALS;

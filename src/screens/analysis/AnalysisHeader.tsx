@@ -1,3 +1,4 @@
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,10 +7,12 @@ import { FilterButton } from '@/components/filter/FilterButton';
 import { PeriodChips } from '@/components/period/PeriodChips';
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
 import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 /** The window width at which the period chips fit in one row, at the default text size. */
 const MIN_CHIP_WINDOW_WIDTH = 375;
@@ -18,6 +21,7 @@ const MIN_CHIP_WINDOW_WIDTH = 375;
 export function AnalysisHeader() {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
+  const navigation = useRootNavigation();
   const { period } = usePeriod();
   const { width, fontScale } = useWindowDimensions();
   const hasPeriodChips = width >= MIN_CHIP_WINDOW_WIDTH * fontScale;
@@ -28,6 +32,12 @@ export function AnalysisHeader() {
         title={t('common.tabs.Analysis')}
         trailing={
           <View style={styles.actions}>
+            <Chip
+              label={t('breakdown.title')}
+              leadingIcon={hasPeriodChips ? IconChartBar : undefined}
+              onPress={() => navigation.navigate('Breakdown')}
+              style={styles.breakdown}
+            />
             <FilterButton />
           </View>
         }
@@ -49,5 +59,6 @@ export function AnalysisHeader() {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  breakdown: { flexShrink: 1 },
   chips: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingBottom: 6 },
 });
