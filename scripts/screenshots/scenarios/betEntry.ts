@@ -1,6 +1,6 @@
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
-const HOPEFUL_STAKES_DAY = { now: '2026-12-26T18:00:00+09:00' };
+const HOPEFUL_STAKES_DAY = { now: '2026-12-26T18:00:00+09:00', bets: [] };
 const HOPEFUL_STAKES = /^(Hopeful Stakes|ホープフルステークス), G1/;
 const ONE_BET = { bets: [{ race: '2026-keisei-hai-autumn-handicap', note: '4-8-10' }] };
 
@@ -16,7 +16,7 @@ async function fillBetForm(
   const { app, page, t } = context;
   await openRaceStep(context);
   await app.tapControl(HOPEFUL_STAKES);
-  await page.getByRole('textbox', { name: t('common.figures.payout') }).fill(payout);
+  await page.getByRole('textbox', { name: t('common.figures.payout'), exact: true }).fill(payout);
   await page.getByRole('textbox', { name: t('common.figures.stake') }).fill(stake);
   await page.getByRole('textbox', { name: t('common.figures.stake') }).blur();
 }
@@ -102,8 +102,46 @@ defineEditForm('bet-form-delete', ONE_BET, async ({ app, t }) => {
   await app.waitForText(t('betForm.delete.title'));
 });
 
-defineEditForm('home-undo-toast', {}, async ({ app, t }) => {
+defineEditForm('home-undo-toast', { bets: [{}, { payoutYen: 2500 }] }, async ({ app, t }) => {
   await app.tapControl(t('common.actions.delete'));
   await app.tapControl(t('betForm.delete.confirm'));
   await app.waitForText(t('common.actions.undo'));
 });
+
+defineScenario('bet-form-pending', HOPEFUL_STAKES_DAY, (context) =>
+  fillBetForm(context, '1000', ''),
+);
+
+defineBetForm('bet-form-win5', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(t('betForm.extraBetTypes'));
+  await app.tapControl('WIN5', 'radio');
+  await app.waitForText(t('betForm.win5.message'));
+});
+
+defineBetForm('bet-form-partial-refund', HOPEFUL_STAKES_DAY, async ({ app, page, t }) => {
+  await app.tapControl(t('betForm.refund.add'));
+  await page.getByRole('textbox', { name: t('betForm.refund.label') }).fill('400');
+  await page.getByRole('textbox', { name: t('betForm.note') }).scrollIntoViewIfNeeded();
+});
+
+defineEditForm('bet-form-whole-refund', ONE_BET, async ({ app, page, t }) => {
+  await app.tapControl(t('betForm.refund.add'));
+  await app.tapControl(t('betForm.refund.wholeStake'));
+  await page.getByText(t('betForm.refund.wholeEffect')).scrollIntoViewIfNeeded();
+});
+
+defineEditForm(
+  'bet-form-text-selection',
+  { bets: [{ betType: 'trio', selection: { method: 'text', text: '4から人気薄へ総流し' } }] },
+  ({ app, t }) => app.waitForText(t('betForm.horses.useGrid')),
+);
+
+defineEditForm(
+  'bet-form-incomplete-horses',
+  { bets: [{ selection: { method: 'single', combinations: [[4]] } }] },
+  async ({ app, t }) => {
+    await app.tapControl(t('common.betTypes.trio'), 'radio');
+    await app.tapControl(t('common.actions.save'));
+    await app.waitForText(t('betForm.horses.incompleteError'));
+  },
+);

@@ -29,7 +29,9 @@ export function BetFormScreen({ route }: RootScreenProps<'BetForm'>) {
         header={<BetFormHeader editor={editor} />}
         footer={<BetFormActions editor={editor} />}
       >
-        {lastSavedBet && <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} />}
+        {lastSavedBet && (
+          <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} race={race} />
+        )}
         {editor.betType === 'win5' ? <Win5Card race={race} /> : <SelectedRaceCard race={race} />}
         <BetTypeField />
         <SelectionField race={race} />

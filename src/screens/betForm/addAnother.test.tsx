@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTotals } from '@/database/totalsQueries';
-import { renderBetForm } from '@test/screens/betFormActions';
+import { renderBetForm, saveAndReadBet } from '@test/screens/betFormActions';
 import { advanceTime } from '@test/screens/renderApp';
 import { fillField, pressButton, selectOption } from '@test/screens/userActions';
 
@@ -108,4 +108,13 @@ it('asks before leaving after a change of race', async () => {
   await pressButton(user, 'Done');
 
   expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+});
+
+it('moves on to the next race of the meeting with one tap', async () => {
+  const app = await saveFirstTicket();
+  await advanceTime(1000);
+
+  await pressButton(app.user, 'Next: 12R');
+
+  expect((await saveAndReadBet(app)).race).toMatchObject({ courseId: 'nakayama', raceNumber: 12 });
 });
