@@ -1,4 +1,4 @@
-/** The length of the real server's UUIDs, so that database file names are no longer than there. */
+/** The length of the real server's UUIDs, which bounds the length of a database file name. */
 const MAX_USER_ID_LENGTH = 36;
 
 /**

@@ -35,7 +35,7 @@ describe('a running server', () => {
 
   afterEach(() => server?.stop());
 
-  /** Returns the log of one account's requests, some of which put its token in the wrong place. */
+  /** Returns the log of one account's requests, some of which send its token in the URL or the body. */
   async function recordAccountLog() {
     const lines = [];
     server.logReader.on('line', (line) => lines.push(line));

@@ -31,7 +31,7 @@ export type AuthApiErrorReason =
   /** The server has no account for the passkey. */
   | 'unknownCredential'
   | 'timeout'
-  /** Any other failure: no connection, a refusal, a 5xx, or a response that is not the server's. */
+  /** Any other failure: no connection, another 4xx, a 5xx, or a response that is not the server's. */
   | 'unavailable';
 
 export class AuthApiError extends Error {
