@@ -15,17 +15,18 @@ const FILE_SIGNATURES = [
   { pattern: /^%PDF-/, reason: 'pdf' },
 ] as const;
 
-const SEPARATOR_PATTERN = /[,;\t\r\n]/;
-const UTF8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
+const TWO_DELIMITERS_PATTERN = /[,;\t][^]*?[,;\t]/;
+const UTF8_MARK_PATTERN = /^\xef\xbb\xbf/;
+const UTF16_MARK_PATTERN = /^(?:\xff\xfe|\xfe\xff)/;
 
 /**
  * The library takes any bytes with a zero among them for UTF-16, and damaged UTF-8 can be valid
  * Shift_JIS.
  */
 function isMisdetected(encoding: Encoding.Encoding, signature: string, text: string): boolean {
-  return signature.startsWith(UTF8_BYTE_ORDER_MARK)
+  return UTF8_MARK_PATTERN.test(signature)
     ? encoding !== 'UTF8'
-    : encoding === 'UTF16' && text.length > 1 && !SEPARATOR_PATTERN.test(text);
+    : encoding === 'UTF16' && !UTF16_MARK_PATTERN.test(signature) && !TWO_DELIMITERS_PATTERN.test(text);
 }
 
 export function decodeText(bytes: Uint8Array): FileResult<string> {
