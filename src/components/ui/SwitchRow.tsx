@@ -1,6 +1,6 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { playSelectionHaptic } from './haptics';
@@ -33,18 +33,15 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption">{subtitle}</AppText>
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isOn}
-          thumbColor={colors.selected}
-          trackColor={{ false: colors.strongBorder, true: colors.accent }}
-          ios_backgroundColor={colors.strongBorder}
-        />
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <View style={styles.thumb} />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.strongBorder },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 26, height: 26, borderRadius: radii.pill, backgroundColor: colors.selected },
 });

@@ -26,7 +26,9 @@ const UTF16_MARK_PATTERN = /^(?:\xff\xfe|\xfe\xff)/;
 function isMisdetected(encoding: Encoding.Encoding, signature: string, text: string): boolean {
   return UTF8_MARK_PATTERN.test(signature)
     ? encoding !== 'UTF8'
-    : encoding === 'UTF16' && !UTF16_MARK_PATTERN.test(signature) && !TWO_DELIMITERS_PATTERN.test(text);
+    : encoding === 'UTF16' &&
+        !UTF16_MARK_PATTERN.test(signature) &&
+        !TWO_DELIMITERS_PATTERN.test(text);
 }
 
 export function decodeText(bytes: Uint8Array): FileResult<string> {

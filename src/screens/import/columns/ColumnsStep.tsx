@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListCard } from '@/components/ui/ListCard';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -54,7 +55,7 @@ export function ColumnsStep({
     <>
       <ScreenHeader
         title={t('csvFile.columns.title')}
-        subtitle={`${getExcerpt(fileName)} · ${headerText}`}
+        subtitle={joinDetails([getExcerpt(fileName), headerText])}
         onBack={onBack}
       />
       <ScrollView contentContainerStyle={styles.content}>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Field as FormField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import type { Column } from '@/csv/columns/listColumns';
 import type { Field } from '@/domain/fileRows';
 
@@ -47,7 +47,6 @@ const FIELD_GROUPS = [
       'dividend',
     ],
   },
-  { name: 'other', fields: ['note', null] },
 ] as const;
 
 /** These are offered only for a file whose headers name them, such as JRA's or an export. */
@@ -77,27 +76,35 @@ export function FieldChooser({
     onClose();
   }
 
+  function renderChips(fields: readonly (Field | null)[]) {
+    return (
+      <View role="radiogroup" style={styles.chips}>
+        {fields.filter(isOffered).map((field) => (
+          <Chip
+            key={field}
+            label={getChoiceLabel(field, t)}
+            isSelected={field === column.field}
+            onPress={() => selectField(field)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+    );
+  }
+
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <AppText color={colors.secondaryText} numberOfLines={2}>
         {getSamplesText(column, t)}
       </AppText>
+      {renderChips([null, 'note'])}
       {FIELD_GROUPS.map(({ name, fields }) => (
         <FormField
           key={name}
           label={t(`csvFile.columns.groups.${name}`)}
           hint={name === 'required' ? t('csvFile.columns.requiredHint') : undefined}
         >
-          <View role="radiogroup" style={styles.chips}>
-            {fields.filter(isOffered).map((field) => (
-              <Chip
-                key={field}
-                label={getChoiceLabel(field, t)}
-                isSelected={field === column.field}
-                onPress={() => selectField(field)}
-              />
-            ))}
-          </View>
+          {renderChips(fields)}
         </FormField>
       ))}
     </Sheet>
@@ -106,4 +113,5 @@ export function FieldChooser({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
