@@ -26,11 +26,20 @@ it("prints the preview of a file in the caller's directory as JSON", () => {
   });
 });
 
-it('exits with 1 and the reason for a refused file', () => {
+it('prints the change to an account that --account fills', () => {
+  const { stdout } = runPreview(
+    ...['--account', 'jra-overseas.csv', '--account', 'matching/partial-refund.account.csv'],
+    'matching/partial-refund.csv',
+  );
+
+  expect(JSON.parse(stdout)).toMatchObject({ validRowCount: 0, stakeYen: -400, payoutYen: 0 });
+});
+
+it('exits with 1 and the reason for a file that it cannot read', () => {
   expect(runPreview('expected.json')).toMatchObject({
     status: 1,
     stdout: '',
-    stderr: expect.stringContaining('It has no header row'),
+    stderr: expect.stringContaining('Cannot import expected.json: '),
   });
 });
 

@@ -42,7 +42,7 @@ export function readSample(fileName: string): Buffer {
   return readFileSync(path.join(__dirname, '../fixtures/csv', fileName));
 }
 
-async function readContents(contents: FileContent[], today: string) {
+export async function readContents(contents: FileContent[], today = TODAY) {
   const sourceFiles = contents.map((content, index) => {
     const bytes = Buffer.from(content);
     return {
@@ -59,7 +59,7 @@ async function readContents(contents: FileContent[], today: string) {
 }
 
 /** Answers the matches of draft, and then those that the answers give rise to. */
-async function answerMatches(
+export async function answerMatches(
   draft: ImportDraft,
   answerMatch: NonNullable<PreviewOptions['answerMatch']>,
 ): Promise<ImportDraft> {
@@ -81,7 +81,7 @@ async function answerMatches(
 export async function previewCsv(
   database: Database,
   contents: FileContent | FileContent[],
-  { today = TODAY, raceNumbers = {}, answerMatch }: PreviewOptions = {},
+  { today, raceNumbers = {}, answerMatch }: PreviewOptions = {},
 ) {
   const files = await readContents([contents].flat(), today);
   const answers = { ...NO_ANSWERS, races: raceNumbers };

@@ -1,10 +1,15 @@
-import { getGrossStake } from '@/domain/bet';
 import { groupBy } from '@/domain/groupBy';
-import { OTHER_COURSE_ID } from '@/domain/race';
-import { isWholeDay } from '@/domain/raceIdentity';
 
 import { createQuestion, isOneTicket, type Match, type MatchAnswers } from './match';
-import { hasRefundConflict, type Ticket } from './ticket';
+import type { Ticket } from './ticket';
+import {
+  countOpenFields,
+  coversOneRace,
+  coversTicket,
+  findConsecutiveParts,
+  findWholeParts,
+  isLikelyTotal,
+} from './totalParts';
 
 /** A ticket with no selection, which may stand for several tickets of the other side. */
 interface Total {
@@ -12,72 +17,19 @@ interface Total {
   isStored: boolean;
 }
 
-type StakeGetter = (ticket: Ticket) => number;
-
-const STAKE_GETTERS: readonly StakeGetter[] = [getGrossStake, (ticket) => ticket.stakeYen];
-
-function coversOneRace({ race }: Ticket): boolean {
-  return race.courseId !== OTHER_COURSE_ID && !isWholeDay(race);
-}
-
-/** The type `other`, a whole day and the course `other` cover every type, race and course. */
-function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean {
-  const coversRace =
-    race.courseId === OTHER_COURSE_ID
-      ? race.raceNumber === null || race.raceNumber === ticket.race.raceNumber
-      : race === ticket.race || (isWholeDay(race) && race.courseId === ticket.race.courseId);
-  return coversRace && (betType === 'other' || betType === ticket.betType);
-}
-
-/** Returns a number that is higher for a total that covers more tickets. */
-function getBreadth({ ticket }: Total): number {
-  const isAnyCourse = ticket.race.courseId === OTHER_COURSE_ID;
-  return (
-    Number(ticket.betType === 'other') +
-    Number(!coversOneRace(ticket)) * 2 +
-    Number(isAnyCourse) * 2
-  );
-}
-
-function sumAmounts(tickets: readonly Ticket[], getAmount: StakeGetter): number {
-  return tickets.reduce((sum, ticket) => sum + getAmount(ticket), 0);
-}
-
-/** Returns the first consecutive tickets whose stakes add up to stakeYen, or none. */
-function findRun(tickets: Ticket[], stakeYen: number, getStake: StakeGetter): Ticket[] {
-  const startIndexesBySum = new Map([[0, 0]]);
-  let sumYen = 0;
-  for (const [index, ticket] of tickets.entries()) {
-    sumYen += getStake(ticket);
-    const startIndex = startIndexesBySum.get(sumYen - stakeYen);
-    if (startIndex !== undefined) {
-      return tickets.slice(startIndex, index + 1);
-    }
-    startIndexesBySum.set(sumYen, index + 1);
-  }
-  return [];
-}
-
-type PartsFinder = typeof findRun;
-
-/** Every total first tries all the tickets that it covers. Tickets bought together are adjacent. */
-const PARTS_FINDERS: readonly PartsFinder[] = [
-  (tickets, stakeYen, getStake) => (sumAmounts(tickets, getStake) === stakeYen ? tickets : []),
-  findRun,
-];
-
-function areValidParts(total: Ticket, parts: Ticket[]): boolean {
-  const isAlike = (part: Ticket) => part.race === total.race && part.betType === total.betType;
-  // A single alike ticket makes a pair, which an earlier question has covered.
-  return (parts.length > 1 || !parts.every(isAlike)) && !hasRefundConflict([total], parts);
-}
-
-/** Some tickets of a day nearly always add up to a total, so such a run needs more evidence. */
-function isLikelyTotal(total: Ticket, parts: Ticket[], coveredTickets: Ticket[]): boolean {
-  const payoutYen = sumAmounts(parts, (part) => part.payoutYen);
-  return (
-    parts.length === coveredTickets.length ||
-    (total.payoutYen === 0 ? coversOneRace(total) : total.payoutYen === payoutYen)
+function createTotalQuestion(
+  { ticket, isStored }: Total,
+  parts: Ticket[],
+  isLikely: boolean,
+  answers: MatchAnswers,
+): Match {
+  const records = parts.map((part) => part.record);
+  const answer = isLikely ? 'same' : 'separate';
+  return createQuestion(
+    isStored
+      ? { kind: 'storedTotal', rows: records, bets: [ticket.record], answer }
+      : { kind: 'fileTotal', rows: [ticket.record], bets: records, answer },
+    answers,
   );
 }
 
@@ -91,7 +43,7 @@ export function matchTotals(
   canBeTotal: (ticket: Ticket) => boolean,
   answers: MatchAnswers,
 ): Match[] {
-  const matches: Match[] = [];
+  const matchesById = new Map<string, Match>();
   const mergedTickets = new Set<Ticket>();
   const rowsByRace = groupBy(rows, (row) => row.race);
   const betsByRace = groupBy(bets, (bet) => bet.race);
@@ -103,29 +55,23 @@ export function matchTotals(
     );
   }
 
-  /** Returns true when total now has a match. */
-  function matchTotal(total: Total, findParts: PartsFinder): boolean {
-    const { ticket, isStored } = total;
+  /** Proposes further parts only while the user rejects likely ones. Returns true on a proposal. */
+  function matchTotal(total: Total, findParts: typeof findWholeParts): boolean {
     const coveredTickets = listCoveredTickets(total);
-    const parts = STAKE_GETTERS.filter((getStake) => getStake(ticket) > 0)
-      .map((getStake) => findParts(coveredTickets, getStake(ticket), getStake))
-      .find((candidates) => areValidParts(ticket, candidates));
-    if (!parts) {
-      return false;
+    let hasQuestion = false;
+    for (const parts of findParts(total.ticket, coveredTickets)) {
+      const isLikely = isLikelyTotal(total.ticket, parts, coveredTickets);
+      const match = createTotalQuestion(total, parts, isLikely, answers);
+      matchesById.set(match.id, match);
+      hasQuestion = true;
+      if (isOneTicket(match)) {
+        [total.ticket, ...parts].forEach((ticket) => mergedTickets.add(ticket));
+      }
+      if (isOneTicket(match) || !isLikely || !answers.byMatchId.has(match.id)) {
+        break;
+      }
     }
-    const records = parts.map((part) => part.record);
-    const answer = isLikelyTotal(ticket, parts, coveredTickets) ? 'same' : 'separate';
-    const match = createQuestion(
-      isStored
-        ? { kind: 'storedTotal', rows: records, bets: [ticket.record], answer }
-        : { kind: 'fileTotal', rows: [ticket.record], bets: records, answer },
-      answers,
-    );
-    matches.push(match);
-    if (isOneTicket(match)) {
-      [ticket, ...parts].forEach((merged) => mergedTickets.add(merged));
-    }
-    return true;
+    return hasQuestion;
   }
 
   const totals = new Set(
@@ -134,15 +80,15 @@ export function matchTotals(
       ...rows.map((ticket) => ({ ticket, isStored: false })),
     ]
       .filter(({ ticket }) => ticket.selectionKey === null && canBeTotal(ticket))
-      .sort((first, second) => getBreadth(first) - getBreadth(second)),
+      .sort((first, second) => countOpenFields(first.ticket) - countOpenFields(second.ticket)),
   );
-  for (const findParts of PARTS_FINDERS) {
+  for (const findParts of [findWholeParts, findConsecutiveParts]) {
     // Equal totals fail alike, so thousands of them cost one search.
     const failedKeys = new Set<string>();
     for (const total of totals) {
-      const { ticket, isStored } = total;
-      const key = `${isStored} ${ticket.raceId} ${ticket.betType} ${ticket.stakeYen} ${ticket.refundYen}`;
-      if (mergedTickets.has(ticket) || failedKeys.has(key)) {
+      const { raceId, betType, stakeYen, refundYen, payoutYen } = total.ticket;
+      const key = [total.isStored, raceId, betType, stakeYen, refundYen, payoutYen > 0].join();
+      if (mergedTickets.has(total.ticket) || failedKeys.has(key)) {
         continue;
       }
       if (matchTotal(total, findParts)) {
@@ -152,5 +98,5 @@ export function matchTotals(
       }
     }
   }
-  return matches;
+  return [...matchesById.values()];
 }

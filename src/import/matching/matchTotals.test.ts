@@ -1,0 +1,131 @@
+import { createTestDatabase } from '@test/database/testDatabase';
+import { matchTickets, PENDING } from '@test/import/matchFiles';
+
+const TICKETS = [
+  { stake: 500, selection: '1' },
+  { stake: 300, selection: '2' },
+  { stake: 200, selection: '3' },
+];
+const DAY_TICKETS = [
+  { stake: 500, selection: '1' },
+  { stake: 300, selection: '2', race_name: '2R', bet_type: 'place' },
+  { stake: 200, selection: '3', course: '阪神' },
+];
+const DAY_TOTAL = { course: 'その他', race_name: '', bet_type: 'other' };
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+describe.each([
+  ['stored', (total, tickets, answer) => matchTickets(database, [total], tickets, answer)],
+  ['in the file', (total, tickets, answer) => matchTickets(database, tickets, [total], answer)],
+])('a total that is %s', (_side, matchTotal) => {
+  it('gives way to its tickets', async () => {
+    const { bets } = await matchTotal({}, TICKETS);
+
+    expect(bets.map((bet) => bet.stakeYen)).toEqual([500, 300, 200]);
+  });
+
+  it('stays beside them when the user keeps both', async () => {
+    const { bets } = await matchTotal({}, TICKETS, () => 'separate');
+
+    expect(bets).toHaveLength(4);
+  });
+
+  it('adds its note to theirs', async () => {
+    const { bets } = await matchTotal({ note: 'wet track' }, [{ stake: 600, note: 'mine' }, { stake: 400 }]);
+
+    expect(bets.map((bet) => bet.note)).toEqual(['mine wet track', 'wet track']);
+  });
+
+  it('does not hide a selection that was the whole note', async () => {
+    const { bets } = await matchTotal({ note: 'wet track' }, [{ stake: 600, note: '5' }, { stake: 400 }]);
+
+    expect(bets[0].selection).toBe('05');
+  });
+
+  it('gives its payout to the first when none has one', async () => {
+    const { bets } = await matchTotal({ payout: 2500 }, TICKETS);
+
+    expect(bets.map((bet) => bet.payoutYen)).toEqual([2500, 0, 0]);
+  });
+
+  it('does not give its payout to a fully refunded ticket', async () => {
+    const { bets } = await matchTotal({ payout: 2500 }, [{ stake: 600, refund: 600 }, { stake: 400 }]);
+
+    expect(bets.map((bet) => bet.payoutYen)).toEqual([0, 2500]);
+  });
+
+  it('leaves the payouts of tickets that have one', async () => {
+    const { bets } = await matchTotal({ payout: 2500 }, [{ stake: 600 }, { stake: 400, payout: 2400 }]);
+
+    expect(bets.map((bet) => bet.payoutYen)).toEqual([0, 2400]);
+  });
+
+  it('settles pending tickets', async () => {
+    const { bets } = await matchTotal({}, [{ stake: 600, ...PENDING }, { stake: 400, ...PENDING }]);
+
+    expect(bets.map((bet) => bet.isPending)).toEqual([false, false]);
+  });
+
+  it('may be net of a refund', async () => {
+    const { bets } = await matchTotal({}, [{ stake: 900, refund: 300 }, { stake: 400 }]);
+
+    expect(bets).toHaveLength(2);
+  });
+
+  it.each([
+    ['every type', { bet_type: 'other' }, [{ stake: 600 }, { stake: 400, bet_type: 'trio' }]],
+    ['every race', { race_name: '' }, [{ stake: 600 }, { stake: 400, race_name: '2R' }]],
+    ['every course', DAY_TOTAL, DAY_TICKETS],
+    ['one ticket', DAY_TOTAL, [{ selection: '5' }]],
+  ])('can cover %s', async (_description, total, tickets) => {
+    const { bets } = await matchTotal(total, tickets);
+
+    expect(bets).toHaveLength(tickets.length);
+  });
+
+  it.each([
+    ['has a selection', { selection: '9' }, TICKETS],
+    ['has another stake', { stake: 900 }, TICKETS],
+    ['is on one race of several', {}, DAY_TICKETS],
+    ['is at one course of several', { race_name: '', bet_type: 'other' }, DAY_TICKETS],
+    ['is fully refunded beside a payout', { refund: 1000 }, [{ stake: 600, payout: 900 }, { stake: 400 }]],
+  ])('raises no question when it %s', async (_description, total, tickets) => {
+    const { matchQuestions } = await matchTotal(total, tickets);
+
+    expect(matchQuestions).toEqual([]);
+  });
+
+  it('is found among further tickets of its race', async () => {
+    const { bets } = await matchTotal({}, [{ stake: 700, selection: '9' }, ...TICKETS]);
+
+    expect(bets).toHaveLength(4);
+  });
+
+  it('is preselected as separate when only some tickets of its day add up', async () => {
+    const { matchQuestions } = await matchTotal(DAY_TOTAL, [...DAY_TICKETS, { stake: 700 }]);
+
+    expect(matchQuestions).toMatchObject([{ answer: 'separate' }]);
+  });
+
+  it('is proposed with other tickets when the user rejects the first', async () => {
+    const rejectHorse9 = ({ rows, bets }) =>
+      [...rows, ...bets].some((bet) => bet.note === '9') ? 'separate' : 'same';
+
+    const { bets } = await matchTotal({}, [{ stake: 200, note: '9' }, ...TICKETS], rejectHorse9);
+
+    expect(bets).toHaveLength(4);
+  });
+});
+
+it('matches two totals of one race', async () => {
+  const rows = [300, 300, 200, 200].map((stake, index) => ({ stake, selection: `${index + 1}` }));
+
+  const { bets } = await matchTickets(database, [{ stake: 600 }, { stake: 400 }], rows);
+
+  expect(bets).toHaveLength(4);
+});

@@ -1,0 +1,76 @@
+import { getGrossStake } from '@/domain/bet';
+import { OTHER_COURSE_ID } from '@/domain/race';
+import { isWholeDay } from '@/domain/raceIdentity';
+
+import { hasRefundConflict, type Ticket } from './ticket';
+
+type AmountGetter = (ticket: Ticket) => number;
+
+/** A total may have been written before or after a refund. */
+const STAKE_GETTERS: readonly AmountGetter[] = [getGrossStake, (ticket) => ticket.stakeYen];
+
+export function coversOneRace({ race }: Ticket): boolean {
+  return race.courseId !== OTHER_COURSE_ID && !isWholeDay(race);
+}
+
+/** The type `other`, a whole day and the course `other` cover every type, race and course. */
+export function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean {
+  const coversRace =
+    race.courseId === OTHER_COURSE_ID
+      ? race.raceNumber === null || race.raceNumber === ticket.race.raceNumber
+      : race === ticket.race || (isWholeDay(race) && race.courseId === ticket.race.courseId);
+  return coversRace && (betType === 'other' || betType === ticket.betType);
+}
+
+/** Returns the number of type, race and course that total leaves open. */
+export function countOpenFields(total: Ticket): number {
+  const isAnyCourse = total.race.courseId === OTHER_COURSE_ID;
+  return [total.betType === 'other', !coversOneRace(total), isAnyCourse].filter(Boolean).length;
+}
+
+function sumAmounts(tickets: readonly Ticket[], getAmount: AmountGetter): number {
+  return tickets.reduce((sum, ticket) => sum + getAmount(ticket), 0);
+}
+
+function areValidParts(total: Ticket, parts: Ticket[]): boolean {
+  const isAlike = (part: Ticket) => part.race === total.race && part.betType === total.betType;
+  // A single alike ticket makes a pair, which an earlier question has covered.
+  return (parts.length > 1 || !parts.every(isAlike)) && !hasRefundConflict([total], parts);
+}
+
+/** Yields tickets when all of them add up to total. */
+export function* findWholeParts(total: Ticket, tickets: Ticket[]): Generator<Ticket[]> {
+  const addsUp = STAKE_GETTERS.some(
+    (getStake) => getStake(total) > 0 && sumAmounts(tickets, getStake) === getStake(total),
+  );
+  if (addsUp && areValidParts(total, tickets)) {
+    yield tickets;
+  }
+}
+
+/** Yields each run of tickets that adds up to total: tickets that are bought together are adjacent. */
+export function* findConsecutiveParts(total: Ticket, tickets: Ticket[]): Generator<Ticket[]> {
+  const hasRefund = [total, ...tickets].some((ticket) => ticket.refundYen > 0);
+  for (const getStake of hasRefund ? STAKE_GETTERS : [getGrossStake]) {
+    const startIndexesBySum = new Map([[0, 0]]);
+    let sumYen = 0;
+    for (const [index, ticket] of tickets.entries()) {
+      sumYen += getStake(ticket);
+      const startIndex = startIndexesBySum.get(sumYen - getStake(total));
+      const parts = startIndex === undefined ? [] : tickets.slice(startIndex, index + 1);
+      if (getStake(total) > 0 && areValidParts(total, parts)) {
+        yield parts;
+      }
+      startIndexesBySum.set(sumYen, index + 1);
+    }
+  }
+}
+
+/** Some tickets of a day nearly always add up to a total, so such a run needs more evidence. */
+export function isLikelyTotal(total: Ticket, parts: Ticket[], coveredTickets: Ticket[]): boolean {
+  const payoutYen = sumAmounts(parts, (part) => part.payoutYen);
+  return (
+    parts.length === coveredTickets.length ||
+    (total.payoutYen === 0 ? coversOneRace(total) : total.payoutYen === payoutYen)
+  );
+}
