@@ -1,8 +1,14 @@
 import type { FileContent } from '@test/csv/csvPipeline';
-import type { TestServices } from '@test/services/testServices';
+import { createTestServices, type TestServices } from '@test/services/testServices';
 
 import { openSetting } from './accountActions';
-import type { User } from './renderApp';
+import { renderApp, type User } from './renderApp';
+
+export function renderAppAt(isoTime: string) {
+  const services = createTestServices();
+  services.clock.getTimeMs.mockReturnValue(Date.parse(isoTime));
+  return renderApp({ services });
+}
 
 /** Makes the file picker return contentsByName. */
 export function setPickedFiles(

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCsv } from '@test/csv/csvPipeline';
-import { listAllBets } from '@test/database/testDatabase';
+import { addTestBet, listAllBets } from '@test/database/testDatabase';
 import { openImport, setPickedFiles } from '@test/screens/importActions';
 import { advanceTime, renderApp } from '@test/screens/renderApp';
 import { pressButton } from '@test/screens/userActions';
@@ -28,15 +28,11 @@ describe('the file picker', () => {
   });
 });
 
-describe('a refused file', () => {
+describe('a file that cannot be read', () => {
   it('is shown with the cause and what to do', async () => {
-    await openImport(await renderApp(), 'date,course,race,stake');
+    await openImport(await renderApp(), Buffer.from('504b03041400', 'hex'));
 
-    expect(
-      await screen.findByText(
-        'Its header row lacks: Bet type, Payout. Add or rename columns and try again.',
-      ),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/^It is an Excel workbook/)).toBeOnTheScreen();
   });
 
   it('can be replaced by another file', async () => {
@@ -84,28 +80,55 @@ describe('a database error', () => {
   });
 });
 
-describe('an import in progress', () => {
-  /** Returns services whose inserts of bets run, but do not resolve before finishInsert. */
-  function createSlowServices() {
-    const services = createTestServices();
-    const { connection } = services.databaseFiles.getFaultInjector(TEST_USER_ID);
-    const { runAsync } = connection;
-    let finishInsert;
-    const insertPromise = new Promise((resolve) => (finishInsert = resolve));
-    connection.runAsync = (sql, params) =>
-      runAsync(sql, params).finally(() => sql.includes('INTO bets') && insertPromise);
-    return { services, finishInsert };
+describe('a preview that went stale', () => {
+  async function importAfterChange() {
+    const app = await renderApp();
+    await openImport(app, createCsv('2026-12-27,中山,11R,win,1000,0,'));
+    await screen.findByRole('button', { name: 'Import 1 bet' });
+    await addTestBet(app.database);
+    await pressButton(app.user, 'Import 1 bet');
   }
 
-  async function interruptImport(buttonName) {
-    const { services, finishInsert } = createSlowServices();
+  it('says that the records changed', async () => {
+    await importAfterChange();
+
+    expect(await screen.findByText(/^Your records changed/)).toBeOnTheScreen();
+  });
+
+  it('is computed again', async () => {
+    await importAfterChange();
+
+    expect(await screen.findByText('1 duplicate skipped.')).toBeOnTheScreen();
+  });
+});
+
+describe('an import in progress', () => {
+  /** Returns services whose statements with sqlText run, but do not resolve before finishStatement. */
+  function createSlowServices(sqlText) {
+    const services = createTestServices();
+    const { connection } = services.databaseFiles.getFaultInjector(TEST_USER_ID);
+    let finishStatement;
+    const statementPromise = new Promise((resolve) => (finishStatement = resolve));
+    function delayStatements() {
+      for (const methodName of ['runAsync', 'execAsync']) {
+        const runStatement = connection[methodName];
+        connection[methodName] = (sql, params) =>
+          runStatement(sql, params).finally(() => sql.includes(sqlText) && statementPromise);
+      }
+    }
+    return { services, delayStatements, finishStatement };
+  }
+
+  async function interruptImport(buttonName, sqlText = 'INTO bets') {
+    const { services, delayStatements, finishStatement } = createSlowServices(sqlText);
     const app = await renderApp({ services });
     await openImport(app, VALID_TEXT);
+    delayStatements();
     await pressButton(app.user, 'Import 1 bet');
     await screen.findByRole('progressbar', { name: 'Importing' });
 
     await pressButton(app.user, buttonName);
-    finishInsert();
+    finishStatement();
     await advanceTime(0);
     return app;
   }
@@ -114,6 +137,12 @@ describe('an import in progress', () => {
     const { database } = await interruptImport(buttonName);
 
     expect(await listAllBets(database)).toEqual([]);
+  });
+
+  it.each(['Cancel', 'Close'])('reports the import when %s comes during the commit', async (buttonName) => {
+    await interruptImport(buttonName, 'COMMIT');
+
+    expect(await screen.findByText('1 bet imported')).toBeOnTheScreen();
   });
 
   it('returns to the preview after Cancel', async () => {

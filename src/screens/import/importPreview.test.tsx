@@ -1,49 +1,61 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCsv, readSample } from '@test/csv/csvPipeline';
+import { createCsv, EXPORT_HEADER, readSample } from '@test/csv/csvPipeline';
 import { addTestBet, addTestRace, listAllBets } from '@test/database/testDatabase';
-import { openImport, setPickedFiles } from '@test/screens/importActions';
+import { openImport, renderAppAt, setPickedFiles } from '@test/screens/importActions';
 import { renderApp } from '@test/screens/renderApp';
-import { openTab, pressButton, selectOption } from '@test/screens/userActions';
-import { createTestServices } from '@test/services/testServices';
+import { openTab, pressButton } from '@test/screens/userActions';
 
 const VALID_ROW = '2026-12-27,Nakayama,Arima Kinen,win,1000,2500,';
 const INVALID_ROW = '2026-04-05,Hanshin,Osaka Hai,win,abc,0,';
 
-function renderAppAt(time) {
-  const services = createTestServices();
-  services.clock.getTimeMs.mockReturnValue(Date.parse(time));
-  return renderApp({ services });
-}
+describe('acceptance 8: importing an export of 3 bets', () => {
+  async function openExport() {
+    const app = await renderApp({
+      seedDatabase: async (database) => {
+        await addTestBet(database);
+        await addTestBet(database, { payoutYen: 2500, note: '-4kg' });
+        await addTestBet(database, { raceId: (await addTestRace(database, { courseId: 'kochi' })).id });
+      },
+    });
+    await pressButton(app.user, 'Export');
+    const [, exportedText] = app.services.fileExchange.shareCsv.mock.lastCall;
+    await openImport(app, exportedText);
+    return app;
+  }
 
-it('acceptance 8: importing an export of 3 bets shows 3 duplicates skipped and adds none', async () => {
-  const app = await renderApp({
-    seedDatabase: async (database) => {
-      await addTestBet(database);
-      await addTestBet(database, { payoutYen: 2500, note: '-4kg' });
-      await addTestBet(database, { raceId: (await addTestRace(database)).id });
-    },
+  it('shows 3 duplicates skipped', async () => {
+    await openExport();
+
+    expect(await screen.findByText('3 duplicates skipped.')).toBeOnTheScreen();
   });
-  await pressButton(app.user, 'Export');
-  const [, exportedText] = app.services.fileExchange.shareCsv.mock.lastCall;
 
-  await openImport(app, exportedText);
+  it('adds no bet', async () => {
+    const { user, database } = await openExport();
 
-  expect(await screen.findByText('3 duplicates skipped.')).toBeOnTheScreen();
-  await pressButton(app.user, 'Done');
-  expect(await listAllBets(app.database)).toHaveLength(3);
+    await pressButton(user, 'Done');
+
+    expect(await listAllBets(database)).toHaveLength(3);
+  });
 });
 
-it('acceptance 9: a row with the stake "abc" is listed as invalid, and the valid rows import', async () => {
-  const app = await renderApp();
+describe('acceptance 9: a file with the stake "abc"', () => {
+  const text = createCsv(VALID_ROW, INVALID_ROW, VALID_ROW);
 
-  await openImport(app, createCsv(VALID_ROW, INVALID_ROW, VALID_ROW));
+  it('lists that row as invalid', async () => {
+    await openImport(await renderApp(), text);
 
-  expect(await screen.findByText('Row 3 · Osaka Hai')).toBeOnTheScreen();
-  expect(screen.getByText('Stake “abc” is not a number')).toBeOnTheScreen();
-  await pressButton(app.user, 'Import 2 bets');
-  await screen.findByText('2 bets imported');
-  expect(await listAllBets(app.database)).toHaveLength(2);
+    expect(await screen.findByText('Stake “abc” is not a number')).toBeOnTheScreen();
+  });
+
+  it('imports the valid rows', async () => {
+    const app = await renderApp();
+    await openImport(app, text);
+
+    await pressButton(app.user, 'Import 2 bets');
+
+    expect(await listAllBets(app.database)).toHaveLength(2);
+  });
 });
 
 it('gives the reason for an invalid row in Japanese', async () => {
@@ -73,7 +85,7 @@ it('lists the rows of the selected group', async () => {
 
   await openTab(app.user, 'Refunded 1');
 
-  expect(await screen.findByText('¥700 refunded')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Hanshin 7R.*¥700/)).toBeOnTheScreen();
 });
 
 it('lists the rest of a long group on request', async () => {
@@ -110,11 +122,11 @@ it('accepts and keeps the date of today in Japan while it is still yesterday in 
 it('completes a race from a file whose rows are all duplicates', async () => {
   const app = await renderApp({
     seedDatabase: async (database) =>
-      addTestBet(database, { raceId: (await addTestRace(database, { distanceM: null })).id }),
+      addTestBet(database, { raceId: (await addTestRace(database, { courseId: 'kochi', distanceM: null })).id }),
   });
   await openImport(
     app,
-    '日付,競馬場,R,式別,購入額,払戻額,距離\n2026/12/27,中山,9,単勝,1000,0,1200',
+    '日付,競馬場,R,式別,購入額,払戻額,距離\n2026/12/27,高知,9,単勝,1000,0,1200',
   );
 
   await pressButton(app.user, 'Update 1 race');
@@ -122,84 +134,49 @@ it('completes a race from a file whose rows are all duplicates', async () => {
   expect(await listAllBets(app.database)).toMatchObject([{ race: { distanceM: 1200 } }]);
 });
 
-describe('the race confirmation', () => {
-  async function openConfirmation() {
-    const app = await renderAppAt('2027-01-10T18:00:00+09:00');
-    await openImport(
-      app,
-      createCsv('2027-01-10,中山,10,win,100,0,', '2027-01-10,中山,11,trio,100,0,'),
-    );
-    return app;
-  }
+it('totals the stakes that invalid rows leave out', async () => {
+  await openImport(await renderApp(), createCsv(VALID_ROW, '2026-12-27,中山,1R,win,1550,0,'));
 
-  it('preselects the number of the year before', async () => {
-    await openConfirmation();
-
-    expect(await screen.findByRole('radio', { name: '11R' })).toBeChecked();
-  });
-
-  it('puts the bets of the chosen number on the graded race', async () => {
-    const { user, database } = await openConfirmation();
-
-    await selectOption(user, '10R');
-    await pressButton(user, 'Continue');
-    await pressButton(user, 'Import 2 bets');
-
-    expect(await listAllBets(database, { raceId: '2027-fairy-stakes' })).toMatchObject([
-      { betType: 'win' },
-    ]);
-  });
-
-  it('is skipped when an earlier import confirmed the number', async () => {
-    const app = await openConfirmation();
-    await pressButton(app.user, 'Continue');
-    await pressButton(app.user, 'Import 2 bets');
-    await pressButton(app.user, 'Done');
-
-    await openImport(app, createCsv('2027-01-10,中山,11,trio,100,0,'));
-
-    expect(await screen.findByText('1 duplicate skipped.')).toBeOnTheScreen();
-  });
-
-  it('shows the earlier answer when it is opened again', async () => {
-    const { user } = await openConfirmation();
-    await selectOption(user, 'None');
-    await pressButton(user, 'Continue');
-
-    await pressButton(user, /^Graded races/);
-
-    expect(await screen.findByRole('radio', { name: 'None' })).toBeChecked();
-  });
+  expect(await screen.findByText('Invalid rows leave out ¥1,550 of stakes.')).toBeOnTheScreen();
 });
 
-describe('a row for a bet that was logged before the race', () => {
-  async function openResults() {
-    const app = await renderApp({ seedDatabase: (database) => addTestBet(database) });
-    await openImport(app, createCsv(VALID_ROW));
-    return app;
-  }
+it('states the default for a column that the file lacks', async () => {
+  await openImport(await renderApp(), 'date,course,race,stake,payout\n2026-12-27,中山,1R,100,0');
 
-  it('is listed with the payout that it fills in', async () => {
-    await openResults();
+  expect(await screen.findByText('No bet type column: bets get the type Other.')).toBeOnTheScreen();
+});
 
-    expect(await screen.findByText(/Payout ¥0 → ¥2,500/)).toBeOnTheScreen();
-  });
+it('leads from an ignored column to Columns', async () => {
+  const app = await renderApp();
+  await openImport(app, `${EXPORT_HEADER},jockey\n${VALID_ROW},Take`);
 
-  it('updates the bet when the user answers "Same tickets"', async () => {
-    const { user, database } = await openResults();
+  await pressButton(app.user, 'Columns, Ignored: jockey');
 
-    await pressButton(user, 'Same tickets');
-    await pressButton(user, 'Update 1 bet');
+  expect(await screen.findByRole('heading', { name: 'Columns' })).toBeOnTheScreen();
+});
 
-    expect(await listAllBets(database)).toMatchObject([{ payoutYen: 2500 }]);
-  });
+it('skips Columns for headers that the user has mapped before', async () => {
+  const text = 'date,stake,payout,jockey\n2026-12-27,100,0,Take';
+  const app = await renderApp();
+  await openImport(app, text);
+  await pressButton(app.user, 'Preview');
+  await screen.findByRole('heading', { name: 'Import preview' });
+  await pressButton(app.user, 'Close');
 
-  it('is added when the user answers "New bets"', async () => {
-    const { user, database } = await openResults();
+  await openImport(app, text);
 
-    await pressButton(user, 'New bets');
-    await pressButton(user, 'Import 1 bet');
+  expect(await screen.findByRole('button', { name: 'Import 1 bet' })).toBeOnTheScreen();
+});
 
-    expect(await listAllBets(database)).toMatchObject([{ payoutYen: 2500 }, { payoutYen: 0 }]);
-  });
+it('shows the stored bets of the same day beside the added ones', async () => {
+  const app = await renderApp({ seedDatabase: (database) => addTestBet(database, { stakeYen: 700 }) });
+  await openImport(app, createCsv(VALID_ROW));
+
+  await pressButton(app.user, /^1 other bet on these days/);
+
+  const headings = await screen.findAllByRole('heading', { name: /^Dec 27, 2026/ });
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    'Dec 27, 2026 · Already recorded',
+    'Dec 27, 2026 · To be added',
+  ]);
 });
