@@ -24,7 +24,9 @@ test('an export restores the totals in a new account', async ({ app, page }) => 
 
 test('Undo restores a bet that an import settled', async ({ app, page }) => {
   await app.launchApp({ bets: [{ isPending: true }] });
-  const buffer = Buffer.from('date,course,race,type,stake,payout\n2026-12-27,中山,11R,win,1000,2500');
+  const buffer = Buffer.from(
+    'date,course,race,type,stake,payout\n2026-12-27,中山,11R,win,1000,2500',
+  );
   await app.pickFiles(/^Import/, { name: 'bets.csv', mimeType: 'text/csv', buffer });
   await app.tapControl('Continue');
   await app.tapControl('Update 1 bet');

@@ -23,7 +23,9 @@ const importsArbitrary = fc
   )
   .map(([bettor, fileKeys, chooseAnswer, raceNumbers]) =>
     [fileKeys.slice(0, 1), fileKeys.slice(1)].map((keys, index) => ({
-      contents: keys.filter((key) => bettor[key].lines.length > 0).map((key) => formatFile(bettor[key])),
+      contents: keys
+        .filter((key) => bettor[key].lines.length > 0)
+        .map((key) => formatFile(bettor[key])),
       options: {
         raceNumbers: { '2027-fairy-stakes': raceNumbers[index] },
         answerMatch: ({ kind, rows }) => chooseAnswer(kind, rows[0].id),

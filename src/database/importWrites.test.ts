@@ -111,9 +111,7 @@ it('rejects a preview that was made before a change to a bet', async () => {
 
   await addTestBet(database);
 
-  await expect(applyImport(database, request, ignoreProgress)).rejects.toThrow(
-    StaleRevisionError,
-  );
+  await expect(applyImport(database, request, ignoreProgress)).rejects.toThrow(StaleRevisionError);
 });
 
 it('accepts a preview that was made before a change to a preference', async () => {

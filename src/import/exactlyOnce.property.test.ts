@@ -20,7 +20,11 @@ function createPhone() {
 
   function answerTruthfully({ rows, bets }) {
     const [rowTickets, betTickets] = [listTickets(rows), listTickets(bets)];
-    const format = (tickets) => tickets.map((ticket) => JSON.stringify(ticket)).sort().join();
+    const format = (tickets) =>
+      tickets
+        .map((ticket) => JSON.stringify(ticket))
+        .sort()
+        .join();
     const haveSameSource = rowTickets.every((ticket) => betTickets.includes(ticket));
     return haveSameSource && format(rowTickets) === format(betTickets) ? 'same' : 'separate';
   }
@@ -89,7 +93,15 @@ it('stores each ticket exactly once, in any order of sources, with truthful answ
 
       const storedTickets = phone
         .getBets()
-        .map((bet) => [bet.betType, bet.stakeYen + bet.refundYen, bet.refundYen, bet.payoutYen, bet.isPending].join());
+        .map((bet) =>
+          [
+            bet.betType,
+            bet.stakeYen + bet.refundYen,
+            bet.refundYen,
+            bet.payoutYen,
+            bet.isPending,
+          ].join(),
+        );
       const expectedTickets = bettor.tickets.map((ticket) =>
         [ticket.betType, ticket.grossStakeYen, ticket.refundYen, ticket.payoutYen, false].join(),
       );

@@ -10,22 +10,27 @@ async function importAccount(fileName) {
   return database;
 }
 
-it.each(Object.entries(EXPECTED_CHANGES))('%s changes the totals by %j', async (fileName, change) => {
-  const database = await importAccount(fileName);
-  const { stakeYen, payoutYen } = await getTotals(database, {});
+it.each(Object.entries(EXPECTED_CHANGES))(
+  '%s changes the totals by %j',
+  async (fileName, change) => {
+    const database = await importAccount(fileName);
+    const { stakeYen, payoutYen } = await getTotals(database, {});
 
-  await importCsv(database, readSample(`matching/${fileName}`));
+    await importCsv(database, readSample(`matching/${fileName}`));
 
-  expect(await getTotals(database, {})).toMatchObject({
-    stakeYen: stakeYen + change.stakeYen,
-    payoutYen: payoutYen + change.payoutYen,
-  });
-});
+    expect(await getTotals(database, {})).toMatchObject({
+      stakeYen: stakeYen + change.stakeYen,
+      payoutYen: payoutYen + change.payoutYen,
+    });
+  },
+);
 
 it('gives the payout of horses-in-note.csv to the bet with the note 3-7', async () => {
   const database = await importAccount('horses-in-note.csv');
 
   await importCsv(database, readSample('matching/horses-in-note.csv'));
 
-  expect(await listAllBets(database, { result: 'hit' })).toMatchObject([{ note: '3-7', payoutYen: 6200 }]);
+  expect(await listAllBets(database, { result: 'hit' })).toMatchObject([
+    { note: '3-7', payoutYen: 6200 },
+  ]);
 });

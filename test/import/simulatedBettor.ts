@@ -87,9 +87,20 @@ function buyTicket(
   { purchaseIndex, grossStakeYen }: ValueOf<typeof purchaseArbitrary>,
 ): Ticket {
   const purchases = PURCHASES[betType];
-  const { horses = [], odds = 0, refundShare = 0 } = purchases[purchaseIndex % purchases.length] ?? {};
+  const {
+    horses = [],
+    odds = 0,
+    refundShare = 0,
+  } = purchases[purchaseIndex % purchases.length] ?? {};
   const refundYen = Math.round(grossStakeYen * refundShare);
-  return { race, betType, horses, grossStakeYen, refundYen, payoutYen: Math.round(grossStakeYen * odds) };
+  return {
+    race,
+    betType,
+    horses,
+    grossStakeYen,
+    refundYen,
+    payoutYen: Math.round(grossStakeYen * odds),
+  };
 }
 
 function formatHorses({ horses }: Ticket): string {
@@ -146,7 +157,8 @@ function simulateSitting(sitting: Sitting) {
 
   const hasOnlineSelections = style.startsWith('selection') && raceStyle === 'number';
   const canAddPaper = hasOnlineSelections || loggedOn.length === 0;
-  const paperTickets = sitting.paperPurchase && canAddPaper ? [buyTicket(sitting, sitting.paperPurchase)] : [];
+  const paperTickets =
+    sitting.paperPurchase && canAddPaper ? [buyTicket(sitting, sitting.paperPurchase)] : [];
   const paperLines = paperTickets.map((ticket) =>
     createLogLine({ ...sitting, style: 'noSelection', isPending: false }, [ticket]),
   );

@@ -67,10 +67,11 @@ it('ends with the settled tickets after any sequence of downloads that includes 
     fc.array(ticketArbitrary, { minLength: 1, maxLength: 6 }),
     importsArbitrary,
     async (tickets, imports) => {
-      await database.runTransaction((connection) =>
-        connection.execAsync('DELETE FROM bets'),
-      );
-      const expectedBets = tickets.map((ticket) => ({ ...ticket, stakeYen: ticket.stakeYen - ticket.refundYen }));
+      await database.runTransaction((connection) => connection.execAsync('DELETE FROM bets'));
+      const expectedBets = tickets.map((ticket) => ({
+        ...ticket,
+        stakeYen: ticket.stakeYen - ticket.refundYen,
+      }));
 
       for (const stages of imports) {
         await importCsv(

@@ -34,21 +34,22 @@ it('matches a stored bet with one row, whatever its note', async () => {
 it('matches a stored bet with the row that has its note first', async () => {
   await addTestBet(database, { stakeYen: 500, note: 'second' });
 
-  const { plan } = await previewCsv(database, createCsv(`${LOSING_ROW}first`, `${LOSING_ROW}second`));
+  const { plan } = await previewCsv(
+    database,
+    createCsv(`${LOSING_ROW}first`, `${LOSING_ROW}second`),
+  );
 
   expect(plan.betOperations).toMatchObject([{ after: { note: 'first' } }]);
 });
 
-it.each([
-  { raceId: '2025-arima-kinen' },
-  { betType: 'place' },
-  { stakeYen: 600 },
-  { note: '7' },
-])('finds no duplicate of a stored bet with %j', async (difference) => {
-  await addTestBet(database, { stakeYen: 500, ...difference });
+it.each([{ raceId: '2025-arima-kinen' }, { betType: 'place' }, { stakeYen: 600 }, { note: '7' }])(
+  'finds no duplicate of a stored bet with %j',
+  async (difference) => {
+    await addTestBet(database, { stakeYen: 500, ...difference });
 
-  expect((await previewCsv(database, createCsv(`${LOSING_ROW}5`))).duplicates).toEqual([]);
-});
+    expect((await previewCsv(database, createCsv(`${LOSING_ROW}5`))).duplicates).toEqual([]);
+  },
+);
 
 it('finds no duplicate of a deleted bet', async () => {
   await deleteBet(database, await addTestBet(database, { stakeYen: 500 }));
@@ -92,9 +93,15 @@ it('reports the stored bets that stay unpaired on a day to which the file adds b
 
 it('asks 5,000 questions about one race', async () => {
   const createRows = (payoutYen) =>
-    Array.from({ length: 5000 }, (_, index) => `2026-12-27,中山,11R,win,100,${payoutYen},ticket ${index}`);
+    Array.from(
+      { length: 5000 },
+      (_, index) => `2026-12-27,中山,11R,win,100,${payoutYen},ticket ${index}`,
+    );
 
-  const { matchQuestions } = await previewCsv(database, [createCsv(...createRows(0)), createCsv(...createRows(380))]);
+  const { matchQuestions } = await previewCsv(database, [
+    createCsv(...createRows(0)),
+    createCsv(...createRows(380)),
+  ]);
 
   expect(matchQuestions).toHaveLength(5000);
 });

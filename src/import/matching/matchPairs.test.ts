@@ -25,7 +25,11 @@ describe('a row and a bet', () => {
   });
 
   it.each([
-    ['equal selections in two notations', { bet_type: 'quinella', selection: 'BOX 1 2 3' }, { bet_type: 'quinella', selection: '1-2 1-3 2-3' }],
+    [
+      'equal selections in two notations',
+      { bet_type: 'quinella', selection: 'BOX 1 2 3' },
+      { bet_type: 'quinella', selection: '1-2 1-3 2-3' },
+    ],
     ['equal selections and a payout only on the bet', { ...HORSE_5, payout: 2500 }, HORSE_5],
     ['a selection on one side and equal payouts', { payout: 2500 }, { ...HORSE_5, payout: 2500 }],
     ['unreadable text against a selection', { selection: '本命' }, HORSE_5],
@@ -72,7 +76,12 @@ describe('as one ticket, the bet', () => {
   it("takes the file's payout on request", async () => {
     const takePayout = () => 'sameWithFilePayout';
 
-    const { bets } = await matchTickets(database, [{ payout: 2500 }], [{ payout: 25000 }], takePayout);
+    const { bets } = await matchTickets(
+      database,
+      [{ payout: 2500 }],
+      [{ payout: 25000 }],
+      takePayout,
+    );
 
     expect(bets).toMatchObject([{ payoutYen: 25000 }]);
   });
@@ -115,7 +124,10 @@ describe('among several partners', () => {
 
     const { bets } = await matchTickets(database, [{ stake: 600 }, {}], rows);
 
-    expect(bets).toMatchObject([{ refundYen: 0, payoutYen: 900 }, { refundYen: 400, payoutYen: 0 }]);
+    expect(bets).toMatchObject([
+      { refundYen: 0, payoutYen: 900 },
+      { refundYen: 400, payoutYen: 0 },
+    ]);
   });
 
   it('a row with no selection leaves the bet with none to a row that has one', async () => {
@@ -150,7 +162,12 @@ describe('questions', () => {
   it('do not propose a bet that equals the one that the user kept', async () => {
     const stored = [{ note: 'paper' }, { note: 'paper' }];
 
-    const { matchQuestions } = await matchTickets(database, stored, [{ payout: 2500 }], keepPaperTicket);
+    const { matchQuestions } = await matchTickets(
+      database,
+      stored,
+      [{ payout: 2500 }],
+      keepPaperTicket,
+    );
 
     expect(matchQuestions).toHaveLength(1);
   });

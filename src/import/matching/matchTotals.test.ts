@@ -36,13 +36,19 @@ describe.each([
   });
 
   it('adds its note to theirs', async () => {
-    const { bets } = await matchTotal({ note: 'wet track' }, [{ stake: 600, note: 'mine' }, { stake: 400 }]);
+    const { bets } = await matchTotal({ note: 'wet track' }, [
+      { stake: 600, note: 'mine' },
+      { stake: 400 },
+    ]);
 
     expect(bets.map((bet) => bet.note)).toEqual(['mine wet track', 'wet track']);
   });
 
   it('does not hide a selection that was the whole note', async () => {
-    const { bets } = await matchTotal({ note: 'wet track' }, [{ stake: 600, note: '5' }, { stake: 400 }]);
+    const { bets } = await matchTotal({ note: 'wet track' }, [
+      { stake: 600, note: '5' },
+      { stake: 400 },
+    ]);
 
     expect(bets[0].selection).toBe('05');
   });
@@ -54,19 +60,28 @@ describe.each([
   });
 
   it('does not give its payout to a fully refunded ticket', async () => {
-    const { bets } = await matchTotal({ payout: 2500 }, [{ stake: 600, refund: 600 }, { stake: 400 }]);
+    const { bets } = await matchTotal({ payout: 2500 }, [
+      { stake: 600, refund: 600 },
+      { stake: 400 },
+    ]);
 
     expect(bets.map((bet) => bet.payoutYen)).toEqual([0, 2500]);
   });
 
   it('leaves the payouts of tickets that have one', async () => {
-    const { bets } = await matchTotal({ payout: 2500 }, [{ stake: 600 }, { stake: 400, payout: 2400 }]);
+    const { bets } = await matchTotal({ payout: 2500 }, [
+      { stake: 600 },
+      { stake: 400, payout: 2400 },
+    ]);
 
     expect(bets.map((bet) => bet.payoutYen)).toEqual([0, 2400]);
   });
 
   it('settles pending tickets', async () => {
-    const { bets } = await matchTotal({}, [{ stake: 600, ...PENDING }, { stake: 400, ...PENDING }]);
+    const { bets } = await matchTotal({}, [
+      { stake: 600, ...PENDING },
+      { stake: 400, ...PENDING },
+    ]);
 
     expect(bets.map((bet) => bet.isPending)).toEqual([false, false]);
   });
@@ -93,7 +108,11 @@ describe.each([
     ['has another stake', { stake: 900 }, TICKETS],
     ['is on one race of several', {}, DAY_TICKETS],
     ['is at one course of several', { race_name: '', bet_type: 'other' }, DAY_TICKETS],
-    ['is fully refunded beside a payout', { refund: 1000 }, [{ stake: 600, payout: 900 }, { stake: 400 }]],
+    [
+      'is fully refunded beside a payout',
+      { refund: 1000 },
+      [{ stake: 600, payout: 900 }, { stake: 400 }],
+    ],
   ])('raises no question when it %s', async (_description, total, tickets) => {
     const { matchQuestions } = await matchTotal(total, tickets);
 

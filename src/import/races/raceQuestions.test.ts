@@ -83,7 +83,7 @@ describe('the question', () => {
     expect(raceQuestions).toMatchObject([{ raceNumber: 10 }]);
   });
 
-  it('is asked when the usual number has a name that is not the master race\'s', async () => {
+  it("is asked when the usual number has a name that is not the master race's", async () => {
     const { raceQuestions } = await previewCsv(database, createMeetingCsv('11R メイン'));
 
     expect(raceQuestions).toMatchObject([{ raceNumber: 11 }]);

@@ -139,11 +139,14 @@ describe('an import in progress', () => {
     expect(await listAllBets(database)).toEqual([]);
   });
 
-  it.each(['Cancel', 'Close'])('reports the import when %s comes during the commit', async (buttonName) => {
-    await interruptImport(buttonName, 'COMMIT');
+  it.each(['Cancel', 'Close'])(
+    'reports the import when %s comes during the commit',
+    async (buttonName) => {
+      await interruptImport(buttonName, 'COMMIT');
 
-    expect(await screen.findByText('1 bet imported')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('1 bet imported')).toBeOnTheScreen();
+    },
+  );
 
   it('returns to the preview after Cancel', async () => {
     await interruptImport('Cancel');

@@ -15,7 +15,9 @@ describe('acceptance 8: importing an export of 3 bets', () => {
       seedDatabase: async (database) => {
         await addTestBet(database);
         await addTestBet(database, { payoutYen: 2500, note: '-4kg' });
-        await addTestBet(database, { raceId: (await addTestRace(database, { courseId: 'kochi' })).id });
+        await addTestBet(database, {
+          raceId: (await addTestRace(database, { courseId: 'kochi' })).id,
+        });
       },
     });
     await pressButton(app.user, 'Export');
@@ -122,7 +124,9 @@ it('accepts and keeps the date of today in Japan while it is still yesterday in 
 it('completes a race from a file whose rows are all duplicates', async () => {
   const app = await renderApp({
     seedDatabase: async (database) =>
-      addTestBet(database, { raceId: (await addTestRace(database, { courseId: 'kochi', distanceM: null })).id }),
+      addTestBet(database, {
+        raceId: (await addTestRace(database, { courseId: 'kochi', distanceM: null })).id,
+      }),
   });
   await openImport(
     app,
@@ -169,7 +173,9 @@ it('skips Columns for headers that the user has mapped before', async () => {
 });
 
 it('shows the stored bets of the same day beside the added ones', async () => {
-  const app = await renderApp({ seedDatabase: (database) => addTestBet(database, { stakeYen: 700 }) });
+  const app = await renderApp({
+    seedDatabase: (database) => addTestBet(database, { stakeYen: 700 }),
+  });
   await openImport(app, createCsv(VALID_ROW));
 
   await pressButton(app.user, /^1 other bet on these days/);

@@ -73,12 +73,18 @@ describe('the race confirmation', () => {
 
 describe('two match questions', () => {
   const openQuestions = () =>
-    openTickets([{ isPending: true }, { betType: 'place' }], 'win,1000,2500,5', 'place,1000,1300,7');
+    openTickets(
+      [{ isPending: true }, { betType: 'place' }],
+      'win,1000,2500,5',
+      'place,1000,1300,7',
+    );
 
   it('say what the preselected answer does', async () => {
     await openQuestions();
 
-    expect(await screen.findByText('Your bet gets horse 5 and the ¥2,500 payout.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Your bet gets horse 5 and the ¥2,500 payout.'),
+    ).toBeOnTheScreen();
   });
 
   it('each have their own answer', async () => {
@@ -128,7 +134,9 @@ it('asks about the next bet when the first is another ticket', async () => {
 it('says that separate tickets replace a logged total', async () => {
   await openTickets([{ note: 'wet track' }], 'win,600,0,5', 'win,400,0,7');
 
-  expect(await screen.findByText('The 2 tickets replace your bet, and keep its note.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The 2 tickets replace your bet, and keep its note.'),
+  ).toBeOnTheScreen();
 });
 
 describe('a duplicate', () => {
