@@ -41,7 +41,6 @@ export const BetRow = memo(function BetRow({
   const getSelectionText = useSelectionText();
   const { race, selection } = bet;
   const result = getBetResult(bet);
-  const hasTag = result === 'pending' || result === 'refunded';
   const profitYen = calculateProfit(bet);
   const location = getRaceLocation(race, language);
   const refundText =
@@ -54,6 +53,7 @@ export const BetRow = memo(function BetRow({
     payout: formatYen(bet.payoutYen),
     profit: formatProfit(profitYen),
   };
+  const amountsText = result === 'pending' ? `${text.stake} →` : `${text.stake} → ${text.payout}`;
   const labelParts = [
     t('home.betRow.label', text),
     result === 'pending' && t('common.results.pending'),
@@ -78,8 +78,9 @@ export const BetRow = memo(function BetRow({
           <AppText variant="label" numberOfLines={1} style={styles.name}>
             {text.race}
           </AppText>
-          {hasTag && <ResultTag result={result} />}
-          {result !== 'refunded' && (
+          {result === 'refunded' ? (
+            <ResultTag result={result} />
+          ) : (
             <AppText
               variant="heading"
               color={result === 'pending' ? colors.secondaryText : getProfitColor(profitYen)}
@@ -92,9 +93,12 @@ export const BetRow = memo(function BetRow({
         {/* The amounts share the last line of the details, and wrap when it is full. */}
         <View style={styles.details}>
           {selection ? <SelectionLine selection={selection} betType={bet.betType} /> : detailsLine}
-          <AppText variant="caption" style={styles.amounts}>
-            {joinDetails([refundText, result !== 'refunded' && `${text.stake} → ${text.payout}`])}
-          </AppText>
+          <View style={styles.amounts}>
+            <AppText variant="caption" align="right" style={styles.amountsText}>
+              {joinDetails([refundText, result !== 'refunded' && amountsText])}
+            </AppText>
+            {result === 'pending' && <ResultTag result={result} />}
+          </View>
         </View>
         {bet.note !== '' && (
           <AppText variant="caption" color={colors.info} numberOfLines={1}>
@@ -127,5 +131,12 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  amounts: { marginLeft: 'auto' },
+  amounts: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: 'auto',
+  },
+  amountsText: { flexShrink: 1 },
 });
