@@ -8,21 +8,32 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DatePickerContainer } from '@/components/datePicker/DatePickerContainer';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
-import { toIsoDate, toLocalDate } from '@/domain/dates';
+import { type IsoDate, toIsoDate, toLocalDate } from '@/domain/dates';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { DatePickerProps } from '@/services/appServices';
 
 import { MonthGrid } from './MonthGrid';
 
 /** Stands in for the system date picker, which has no web build. */
-export function BrowserDatePicker({ title, onCancel, ...gridProps }: DatePickerProps) {
+export function BrowserDatePicker({
+  title,
+  isInline,
+  onSelect,
+  onClose,
+  ...gridProps
+}: DatePickerProps) {
   const { formatDate } = useFormatters();
   const [month, setMonth] = useState(() => startOfMonth(toLocalDate(gridProps.date)));
   const lastMonth = startOfMonth(toLocalDate(gridProps.maximumDate));
+
+  function selectDate(date: IsoDate) {
+    onSelect(date);
+    onClose();
+  }
 
   function getStepProps(monthCount: number) {
     return {
@@ -33,7 +44,7 @@ export function BrowserDatePicker({ title, onCancel, ...gridProps }: DatePickerP
   }
 
   return (
-    <Sheet isOpen title={title} onClose={onCancel}>
+    <DatePickerContainer title={title} isInline={isInline} onClose={onClose}>
       <View style={styles.header}>
         <IconButton label="Previous year" icon={IconChevronsLeft} {...getStepProps(-12)} />
         <IconButton label="Previous month" icon={IconChevronLeft} {...getStepProps(-1)} />
@@ -43,8 +54,8 @@ export function BrowserDatePicker({ title, onCancel, ...gridProps }: DatePickerP
         <IconButton label="Next month" icon={IconChevronRight} {...getStepProps(1)} />
         <IconButton label="Next year" icon={IconChevronsRight} {...getStepProps(12)} />
       </View>
-      <MonthGrid month={month} {...gridProps} />
-    </Sheet>
+      <MonthGrid month={month} onSelect={selectDate} {...gridProps} />
+    </DatePickerContainer>
   );
 }
 

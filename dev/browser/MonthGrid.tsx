@@ -13,7 +13,7 @@ const COLUMN_COUNT = 7;
 /** Every month gets the rows of the longest one, so that the buttons above do not move. */
 const ROW_COUNT = 6;
 
-interface MonthGridProps extends Omit<DatePickerProps, 'title' | 'onCancel'> {
+interface MonthGridProps extends Pick<DatePickerProps, 'date' | 'maximumDate' | 'onSelect'> {
   /** Local midnight on the first day of the month. */
   month: Date;
 }

@@ -16,43 +16,44 @@ interface DateFieldProps {
   date: IsoDate;
   onChange: (date: IsoDate) => void;
   trailing?: ReactNode;
+  /** Required inside a Sheet. See DatePickerProps. */
+  isInline?: boolean;
 }
 
 /** Shows date, and opens the platform's date picker, which offers no future date. */
-export function DateField({ label, date, onChange, trailing }: DateFieldProps) {
+export function DateField({ label, date, onChange, trailing, isInline = false }: DateFieldProps) {
   const { DatePicker } = useServices();
   const today = useToday();
   const dateText = useFormatters().formatDate(date, 'full');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectDate(selectedDate: IsoDate) {
-    setIsPickerOpen(false);
-    onChange(selectedDate);
-  }
-
   return (
-    <FieldFrame style={styles.frame}>
-      <Touchable
-        label={`${label}: ${dateText}`}
-        onPress={() => setIsPickerOpen(true)}
-        style={styles.button}
-      >
-        <IconCalendar size={20} color={colors.text} />
-        <AppText variant="heading" style={styles.date}>
-          {dateText}
-        </AppText>
-      </Touchable>
-      {trailing}
+    <>
+      <FieldFrame style={styles.frame}>
+        <Touchable
+          label={`${label}: ${dateText}`}
+          aria-expanded={isPickerOpen}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          style={styles.button}
+        >
+          <IconCalendar size={20} color={colors.text} />
+          <AppText variant="heading" style={styles.date}>
+            {dateText}
+          </AppText>
+        </Touchable>
+        {trailing}
+      </FieldFrame>
       {isPickerOpen && (
         <DatePicker
           title={label}
           date={date}
           maximumDate={today}
-          onSelect={selectDate}
-          onCancel={() => setIsPickerOpen(false)}
+          isInline={isInline}
+          onSelect={onChange}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </FieldFrame>
+    </>
   );
 }
 

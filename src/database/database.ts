@@ -1,12 +1,6 @@
-export type SqlValue = string | number | null;
+import type { SqlConnection, SqlValue } from '@/domain/sqlConnection';
 
-/** The part of expo-sqlite's SQLiteDatabase that the app uses. */
-export interface SqlConnection {
-  execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number }>;
-  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
-  closeAsync(): Promise<void>;
-}
+export type { SqlConnection, SqlValue };
 
 export interface DatabaseDependencies {
   createUuid: () => string;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { SqlConnection } from '@/database/database';
+import type { SqlConnection } from '@/domain/sqlConnection';
 import type { IsoDate } from '@/domain/dates';
 
 import type { AuthApi } from './authApi';
@@ -53,13 +53,16 @@ export interface FileExchange {
   clearCachedFiles: () => Promise<void>;
 }
 
-/** A modal date picker. It is open for as long as it is mounted. */
+/** A date picker. It is open for as long as it is mounted. */
 export interface DatePickerProps {
   title: string;
   date: IsoDate;
   maximumDate: IsoDate;
+  /** Presents no sheet. On iOS, a Modal inside another can outlive it and block touches. */
+  isInline?: boolean;
   onSelect: (date: IsoDate) => void;
-  onCancel: () => void;
+  /** The picker asks to be unmounted, with or without a selection. */
+  onClose: () => void;
 }
 
 export interface NetworkStatus {

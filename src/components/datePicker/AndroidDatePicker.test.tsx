@@ -13,7 +13,7 @@ function renderPicker() {
     date: '2026-12-27',
     maximumDate: '2027-01-09',
     onSelect: jest.fn(),
-    onCancel: jest.fn(),
+    onClose: jest.fn(),
   };
   render(<AndroidDatePicker {...props} />);
   return { props, dialogOptions: DateTimePickerAndroid.open.mock.lastCall[0] };
@@ -38,12 +38,20 @@ it.each([0, 23])('selects the local date of a result at hour %d', (hour) => {
   expect(props.onSelect).toHaveBeenCalledWith('2026-12-20');
 });
 
-it.each(['onDismiss', 'onError'])('cancels when the dialog calls %s', (callbackName) => {
+it('closes after a selection', () => {
+  const { props, dialogOptions } = renderPicker();
+
+  dialogOptions.onValueChange({}, new Date(2026, 11, 20));
+
+  expect(props.onClose).toHaveBeenCalledTimes(1);
+});
+
+it.each(['onDismiss', 'onError'])('closes when the dialog calls %s', (callbackName) => {
   const { props, dialogOptions } = renderPicker();
 
   dialogOptions[callbackName]();
 
-  expect(props.onCancel).toHaveBeenCalledTimes(1);
+  expect(props.onClose).toHaveBeenCalledTimes(1);
 });
 
 it('does not reopen the dialog when the parent renders again', () => {

@@ -8,15 +8,18 @@ import type { DatePickerProps } from '@/services/appServices';
  * Opens the system dialog once. The library's component would reopen it on every render of the
  * parent, which resets the user's selection.
  */
-export function AndroidDatePicker({ date, maximumDate, onSelect, onCancel }: DatePickerProps) {
+export function AndroidDatePicker({ date, maximumDate, onSelect, onClose }: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toLocalDate(date),
       maximumDate: toLocalDate(maximumDate),
-      onValueChange: (_event, localDate) => onSelect(toIsoDate(localDate)),
-      onDismiss: onCancel,
-      onError: onCancel,
+      onValueChange: (_event, localDate) => {
+        onSelect(toIsoDate(localDate));
+        onClose();
+      },
+      onDismiss: onClose,
+      onError: onClose,
     }),
   );
 

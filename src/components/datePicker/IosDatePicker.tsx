@@ -4,20 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/theme';
 import { toIsoDate, toLocalDate } from '@/domain/dates';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import type { DatePickerProps } from '@/services/appServices';
 
-/** The system calendar in a sheet. Changing the month also changes its value, so Done confirms. */
-export function IosDatePicker({ title, date, maximumDate, onSelect, onCancel }: DatePickerProps) {
+import { DatePickerContainer } from './DatePickerContainer';
+
+/**
+ * The system calendar. Changing the month also changes its value, so no change closes it: in a
+ * sheet Done confirms, and inline each change is selected at once.
+ */
+export function IosDatePicker({
+  title,
+  date,
+  maximumDate,
+  isInline,
+  onSelect,
+  onClose,
+}: DatePickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [selectedDate, setSelectedDate] = useState(date);
+  const [draftDate, setDraftDate] = useState(date);
+  const changeDate = isInline ? onSelect : setDraftDate;
+
+  function confirmDraftDate() {
+    onSelect(draftDate);
+    onClose();
+  }
 
   return (
-    <Sheet isOpen title={title} onClose={onCancel}>
+    <DatePickerContainer title={title} isInline={isInline} onClose={onClose}>
       <DateTimePicker
         accessibilityLabel={title}
         mode="date"
@@ -25,13 +42,13 @@ export function IosDatePicker({ title, date, maximumDate, onSelect, onCancel }: 
         locale={language}
         themeVariant="dark"
         accentColor={colors.accent}
-        value={toLocalDate(selectedDate)}
+        value={toLocalDate(isInline ? date : draftDate)}
         maximumDate={toLocalDate(maximumDate)}
-        onValueChange={(_event, localDate) => setSelectedDate(toIsoDate(localDate))}
+        onValueChange={(_event, localDate) => changeDate(toIsoDate(localDate))}
         style={styles.calendar}
       />
-      <Button label={t('common.actions.done')} onPress={() => onSelect(selectedDate)} />
-    </Sheet>
+      {!isInline && <Button label={t('common.actions.done')} onPress={confirmDraftDate} />}
+    </DatePickerContainer>
   );
 }
 

@@ -45,6 +45,7 @@ export function CustomRangeForm({ onApplied }: { onApplied: () => void }) {
       {RANGE_BOUNDS.map((bound) => (
         <Field key={bound} label={t(`common.period.${bound}`)}>
           <DateField
+            isInline
             label={t(`common.period.${bound}`)}
             date={dateRange[bound]}
             onChange={(date) => setDateRange(setRangeBound(dateRange, bound, date))}
