@@ -18,6 +18,8 @@ const ALLOWED_IMPORTS = {
   constants: [],
   locales: [],
 };
+/** These share even types only through domain. */
+const ISOLATED_DIRECTORIES = ['services', 'database', 'csv', 'import'];
 const PURE_DIRECTORIES = ['domain', 'csv', 'import', 'database'];
 
 const PRODUCTION_PATTERNS = [
@@ -44,6 +46,8 @@ function restrictImports(files, patterns) {
 
 function restrictDirectoryImports([directory, allowedDirectories]) {
   const importableDirectories = [directory, ...allowedDirectories];
+  const allowTypeImports = !ISOLATED_DIRECTORIES.includes(directory);
+  const importKinds = allowTypeImports ? 'values' : 'values and types';
   return restrictImports(
     [`src/${directory}/**/*.{ts,tsx}`],
     [
@@ -51,8 +55,8 @@ function restrictDirectoryImports([directory, allowedDirectories]) {
       ...(PURE_DIRECTORIES.includes(directory) ? [FRAMEWORK_PATTERN] : []),
       {
         regex: `^@/(?!(${importableDirectories.join('|')})/)`,
-        allowTypeImports: true,
-        message: `src/${directory} may import values only from: ${importableDirectories.join(', ')}.`,
+        allowTypeImports,
+        message: `src/${directory} may import ${importKinds} only from: ${importableDirectories.join(', ')}.`,
       },
     ],
   );
@@ -89,6 +93,10 @@ const phoneRuntimeRules = {
     {
       selector: 'Property[key.name=/^(signDisplay|notation)$/]',
       message: 'Intl.NumberFormat ignores signDisplay and notation on iOS.',
+    },
+    {
+      selector: 'JSXAttribute[name.name=/^(adjustsFontSizeToFit|minimumFontScale)$/]',
+      message: 'Phones ignore minimumFontScale, so text can shrink to 4 pt. Truncate or wrap it.',
     },
     {
       selector: "BinaryExpression[left.property.name='OS'][right.value='web']",

@@ -30,6 +30,17 @@ describe('import directions', () => {
     ]);
   });
 
+  it.each([
+    ['src/database/example.ts', '@/csv/exportFile'],
+    ['src/csv/example.ts', '@/database/database'],
+    ['src/import/example.ts', '@/csv/exportFile'],
+    ['src/services/example.ts', '@/database/database'],
+  ])('rejects %s importing a type from %s', (filePath, specifier) => {
+    expect(listRestrictions(filePath, `import type { Value } from '${specifier}';`)).toEqual([
+      expect.stringContaining('may import values and types only from'),
+    ]);
+  });
+
   it('allows a screen to import a hook', () => {
     const code = "import { useToday } from '@/hooks/app/useToday';";
 
@@ -50,9 +61,10 @@ describe('phone runtime gaps', () => {
     ['betsById.values().map(getDate)', 'Hermes does not implement this'],
     ["new Intl.RelativeTimeFormat('ja')", 'Hermes does not implement this'],
     ["new Intl.NumberFormat('ja', { signDisplay: 'always' })", 'ignores signDisplay'],
+    ['<Text adjustsFontSizeToFit />', 'text can shrink to 4 pt'],
     ["Platform.OS === 'web'", 'Production code has no browser branch'],
   ])('rejects %s', (code, expectedMessage) => {
-    expect(listRestrictions('src/domain/example.ts', code)).toEqual([
+    expect(listRestrictions('src/components/Example.tsx', code)).toEqual([
       expect.stringContaining(expectedMessage),
     ]);
   });
