@@ -50,7 +50,8 @@ export function FormScreen({ header, footer, children }: FormScreenProps) {
         ref={scrollViewRef}
         bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // keyboardDismissMode can also react to a scroll caused by layout, as when an error clears.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
       >
         <View ref={fieldsRef} style={styles.fields}>
           <FormScrollContext value={scrollToField}>{children}</FormScrollContext>
