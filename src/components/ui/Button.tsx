@@ -1,13 +1,5 @@
 import type { Icon } from '@tabler/icons-react-native';
-import { useState } from 'react';
-import {
-  ActivityIndicator,
-  type LayoutChangeEvent,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -29,7 +21,6 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'compact';
-  /** Omitted when label does not fit beside it on one line. */
   icon?: Icon;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and ignores presses. */
@@ -48,14 +39,6 @@ export function Button({
   style,
 }: ButtonProps) {
   const { backgroundColor, textColor } = VARIANT_COLORS[variant];
-  const [hasRoomForIcon, setHasRoomForIcon] = useState(true);
-
-  function handleLabelLayout(event: LayoutChangeEvent) {
-    const hasWrappedBelowIcon = event.nativeEvent.layout.y > ICON_SIZE;
-    if (hasWrappedBelowIcon) {
-      setHasRoomForIcon(false);
-    }
-  }
 
   return (
     <Touchable
@@ -66,7 +49,7 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor }, isBusy && styles.busy, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={textColor} />}
-      {!isBusy && hasRoomForIcon && ButtonIcon && (
+      {!isBusy && ButtonIcon && (
         <View>
           <ButtonIcon size={ICON_SIZE} color={textColor} />
         </View>
@@ -75,7 +58,6 @@ export function Button({
         variant={size === 'regular' ? 'heading' : 'label'}
         color={textColor}
         align="center"
-        onLayout={handleLabelLayout}
         style={styles.label}
       >
         {label}
@@ -87,8 +69,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xs,
