@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/doubleTap';
 import { SCOPE_HEADER, type Switches } from '@dev/authServer/switches';
 import type { DevControls } from '@dev/controls';
 
@@ -26,6 +28,7 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 export function createAppDriver(page: Page) {
   // A scope of its own keeps this page's switches from affecting tests that run in parallel.
   const scopeHeaders = { [SCOPE_HEADER]: randomUUID() };
+  let previousTapTimeMs = 0;
 
   /** Replaces the given controls in the running app, and after every later reload. */
   async function setControls(controls: DevControls): Promise<void> {
@@ -56,12 +59,17 @@ export function createAppDriver(page: Page) {
     });
   }
 
-  /** Taps the control with this exact name. Of several, it taps the last, as a sheet's comes last. */
+  /**
+   * Taps the control with this exact name, too late to form a double tap with the previous call.
+   * Of several controls, it taps the last, as a sheet's comes last.
+   */
   async function tapControl(
     name: string | RegExp,
     role: Parameters<Page['getByRole']>[0] = 'button',
   ): Promise<void> {
+    await sleep(Math.max(0, previousTapTimeMs + DOUBLE_TAP_TIMEOUT_MS - Date.now()));
     await page.getByRole(role, { name, exact: true }).last().tap();
+    previousTapTimeMs = Date.now();
   }
 
   async function waitForText(text: string | RegExp): Promise<void> {

@@ -2,7 +2,6 @@ import { createStackNavigator, type StackCardInterpolationProps } from '@react-n
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
 import { DrillDownScreen } from '@/screens/bets/DrillDownScreen';
@@ -33,12 +32,6 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle: styles.card, cardStyleInterpolator }}
-      layout={({ state, children }) => (
-        <>
-          {children}
-          <DoubleTapGuard key={state.routes[state.index]?.key} />
-        </>
-      )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ChooseRace" component={ChooseRaceScreen} />

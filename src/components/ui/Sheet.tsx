@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes } from '@/constants/theme';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetPanel } from './SheetPanel';
+import { Touchable } from './Touchable';
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -33,17 +33,15 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
       onRequestClose={onClose}
     >
       {/* A Modal is a separate native root on Android, so its gestures need their own root view. */}
-      <GestureHandlerRootView style={styles.overlay}>
-        <Pressable
-          role="button"
-          aria-label={t('common.actions.close')}
+      <GestureHandlerRootView style={[styles.overlay, !isOpen && styles.closing]}>
+        <Touchable
+          label={t('common.actions.close')}
           onPress={onClose}
           style={[styles.backdrop, { minHeight: minBackdropHeight }]}
         />
         <SheetPanel title={title} onClose={onClose}>
           {children}
         </SheetPanel>
-        <DoubleTapGuard key={title} />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -51,5 +49,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
+  // The content stays mounted while the Modal fades out.
+  closing: { pointerEvents: 'none' },
   backdrop: { flexGrow: 1 },
 });

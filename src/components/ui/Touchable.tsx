@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +9,8 @@ import {
 
 import { opacities } from '@/constants/theme';
 
+import { acceptPress, recordTouchStart } from './doubleTap';
+
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
   /** The name that a screen reader speaks. */
   label: string;
@@ -16,7 +19,10 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'on
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a labelled Pressable with pressed and disabled states. */
+/**
+ * The base of every control: a labelled Pressable with pressed and disabled states. It ignores the
+ * second tap of a double tap that began on another control.
+ */
 export function Touchable({
   label,
   onPress,
@@ -24,12 +30,22 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
+  const instanceId = useId();
+
+  function handlePress() {
+    // React can reuse this instance for the next step's button, which then has another label.
+    if (acceptPress(`${instanceId} ${label}`)) {
+      onPress();
+    }
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onStartShouldSetResponderCapture={recordTouchStart}
+      onPress={handlePress}
       style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryContent } from '@/components/QueryContent';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -43,36 +42,31 @@ export function CompleteRacesScreen({ navigation }: RootScreenProps<'CompleteRac
     setSkippedCount(count);
   }
 
-  return (
-    <>
-      {race ? (
-        <CompleteRaceForm
-          key={race.id}
-          race={race}
-          header={header}
-          notice={notice}
-          onComplete={(conditions) => completeRace(race, conditions)}
-          onSkip={() => changeSkippedCount(skippedCount + 1)}
-        />
-      ) : (
-        <Screen>
-          {header}
-          <ScrollView contentContainerStyle={styles.content}>
-            <QueryContent query={query} skeletonCards={SKELETON_CARDS}>
-              {({ raceCount }) => (
-                <CompletionSummary
-                  skippedCount={raceCount}
-                  onDone={() => navigation.goBack()}
-                  onReviewSkipped={() => changeSkippedCount(0)}
-                />
-              )}
-            </QueryContent>
-            {notice}
-          </ScrollView>
-        </Screen>
-      )}
-      <DoubleTapGuard key={`guard-${race?.id}`} />
-    </>
+  return race ? (
+    <CompleteRaceForm
+      key={race.id}
+      race={race}
+      header={header}
+      notice={notice}
+      onComplete={(conditions) => completeRace(race, conditions)}
+      onSkip={() => changeSkippedCount(skippedCount + 1)}
+    />
+  ) : (
+    <Screen>
+      {header}
+      <ScrollView contentContainerStyle={styles.content}>
+        <QueryContent query={query} skeletonCards={SKELETON_CARDS}>
+          {({ raceCount }) => (
+            <CompletionSummary
+              skippedCount={raceCount}
+              onDone={() => navigation.goBack()}
+              onReviewSkipped={() => changeSkippedCount(0)}
+            />
+          )}
+        </QueryContent>
+        {notice}
+      </ScrollView>
+    </Screen>
   );
 }
 
