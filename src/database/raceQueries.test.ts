@@ -54,6 +54,7 @@ describe('getRaceDay', () => {
 
   it.each([
     ['JRA meetings', '2027-01-09', ['nakayama', 'kyoto']],
+    ['course of the highest grade first', '2026-05-03', ['kyoto', 'niigata', 'tokyo']],
     ['course of a NAR graded race', '2026-12-29', ['oi']],
   ])('lists the %s', async (_description, date, expected) => {
     expect(await listCourseIds(date)).toEqual(expected);

@@ -1,6 +1,6 @@
 import { type IsoDate, shiftDate } from './dates';
 import { getRacecourse, RACECOURSES } from './masterData';
-import { OTHER_COURSE_ID, OVERSEAS_COURSE_ID, type Race } from './race';
+import { GRADES, OTHER_COURSE_ID, OVERSEAS_COURSE_ID, type Race } from './race';
 import { listMeetingCourseIds } from './raceCards';
 
 export interface RaceWithBetCount extends Race {
@@ -43,14 +43,25 @@ export function listActiveCourseIds(
   return RACECOURSES.map(({ id }) => id).filter((id) => courseIds.has(id));
 }
 
-/** NAR's fixtures are not bundled, so a NAR course is listed when it is among weekdayCourseIds. */
+/** Returns the index in GRADES of the highest master race at a course, or GRADES.length. */
+function getGradeRank(courseId: string, races: readonly Race[]): number {
+  const masterRaces = races.filter((race) => race.source === 'master' && race.courseId === courseId);
+  const rank = GRADES.findIndex((grade) => masterRaces.some((race) => race.grade === grade));
+  return rank === -1 ? GRADES.length : rank;
+}
+
+/**
+ * Lists the course of the day's highest grade first. NAR's fixtures are not bundled, so a NAR course
+ * is also listed when it is among weekdayCourseIds.
+ */
 export function createRaceDay(
   date: IsoDate,
   races: RaceWithBetCount[],
   weekdayCourseIds: readonly string[],
 ): RaceDay {
   const localCourseIds = weekdayCourseIds.filter((id) => getRacecourse(id).organiser === 'local');
-  const courseIds = [...new Set([...listActiveCourseIds(date, races), ...localCourseIds])];
+  const courseIds = [...new Set([...listActiveCourseIds(date, races), ...localCourseIds])].sort(
+(first, second) => getGradeRank(first, races) - getGradeRank(second, races));
   return { date, races, courseIds };
 }
 

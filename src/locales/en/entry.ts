@@ -93,6 +93,7 @@ export const entry = {
     title: 'Add distances',
     remaining: '{{races}} left',
     hint: 'A tap saves',
+    otherDistance: 'Or enter another distance',
     skip: 'Skip',
     saved: 'Saved: {{surface}} {{distance}}',
     finished: {

@@ -84,6 +84,7 @@ export const entry: Translation<typeof english> = {
     title: '距離を入力',
     remaining: '残り{{races}}',
     hint: 'タップで保存',
+    otherDistance: 'ほかの距離は下に入力',
     skip: 'スキップ',
     saved: '{{surface}}{{distance}}で保存',
     finished: {

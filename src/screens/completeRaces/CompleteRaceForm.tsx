@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RaceConditionFields } from '@/components/RaceConditionFields';
 import { RaceSummary } from '@/components/RaceSummary';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { spacing } from '@/constants/theme';
@@ -66,6 +67,9 @@ export function CompleteRaceForm({
       >
         <RaceSummary race={race} betCount={race.betCount} />
         <CommonConditionsField race={race} onSelect={onComplete} />
+        <AppText variant="caption" align="center">
+          {t('entry.completeRaces.otherDistance')}
+        </AppText>
         <RaceConditionFields details={race} hasShortcuts={false} />
       </FormScreen>
     </FormProvider>
