@@ -2,6 +2,7 @@ import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getLastExportTimeMs } from '@/database/lastExport';
+import { readPreference } from '@/database/preferences';
 import { getTotals } from '@/database/totalsQueries';
 import { createDatabaseFile } from '@test/database/databaseFile';
 import { dumpDatabase } from '@test/database/faultInjection';
@@ -39,15 +40,19 @@ describe('migrateSchema', () => {
   });
 });
 
-// Users have files like this one. Every later migration must pass with the fixture unchanged.
-describe('a file of the first released schema', () => {
-  let file;
+// Users have files like these fixtures. Every later migration must pass with them unchanged.
+let file;
 
+function copyFixtureBeforeEach(fileName) {
   beforeEach(() => {
     file = createDatabaseFile();
-    copyFileSync(path.join(__dirname, '../../../test/fixtures/schema-v1.db'), file.filePath);
+    copyFileSync(path.join(__dirname, '../../../test/fixtures', fileName), file.filePath);
   });
   afterEach(() => file.remove());
+}
+
+describe('a file of schema version 1', () => {
+  copyFixtureBeforeEach('schema-v1.db');
 
   it('opens with the same totals', async () => {
     expect(await file.runSession((database) => getTotals(database, {}))).toEqual({
@@ -107,6 +112,51 @@ describe('a file of the first released schema', () => {
   it('keeps the time of the last export', async () => {
     expect(await file.runSession(getLastExportTimeMs)).toBe(Date.parse('2027-01-09T03:00:00Z'));
   });
+});
+
+describe('a file of schema version 5', () => {
+  copyFixtureBeforeEach('schema-v5.db');
+
+  it('opens with the same totals', async () => {
+    expect(await file.runSession((database) => getTotals(database, {}))).toEqual({
+      betCount: 5,
+      hitCount: 2,
+      stakeYen: 4100,
+      payoutYen: 11_120,
+    });
+  });
+
+  it('opens with the same bets in the same order', async () => {
+    expect(await file.runSession(listAllBets)).toMatchObject([
+      { betType: 'win', stakeYen: 1000, payoutYen: 2500, note: 'ﾄﾞｳﾃﾞｭｰｽ🐎' },
+      { betType: 'quinella', isPending: true, selection: { method: 'box', numbers: [3, 7, 12] } },
+      { betType: 'win5', stakeYen: 1600, selection: { method: 'text', text: '1,2-3-4-5-6' } },
+      { betType: 'place', stakeYen: 0, refundYen: 500 },
+      { betType: 'trio', stakeYen: 400, refundYen: 200, payoutYen: 8620 },
+      { betType: 'bracket_exacta', stakeYen: 200, payoutYen: 0 },
+    ]);
+  });
+
+  it('opens with each bet on the same race', async () => {
+    const bets = await file.runSession(listAllBets);
+
+    expect(bets.map((bet) => bet.race)).toMatchObject([
+      { id: '2027-fairy-stakes', raceNumber: 11, isNumberConfirmed: true },
+      { date: '2027-01-09', courseId: 'kyoto', raceNumber: 4, nameSource: 'generated' },
+      { date: '2026-12-27', courseId: 'other', name: { en: 'Whole day' } },
+      { courseId: 'hanshin', raceNumber: 5, surface: 'jump', raceClass: 'maiden' },
+      { courseId: 'nakayama', name: { ja: 'フェアウェルステークス' }, nameSource: 'card' },
+      { courseId: 'oi', name: { ja: 'C2三組' }, nameSource: 'user', distanceM: 1200 },
+    ]);
+  });
+
+  it('keeps the budget', async () => {
+    expect(await file.runSession((database) => readPreference(database, 'monthlyBudgetYen'))).toBe(30_000);
+  });
+});
+
+describe.each(['schema-v1.db', 'schema-v5.db'])('%s', (fileName) => {
+  copyFixtureBeforeEach(fileName);
 
   it('ends with the schema of a new database', async () => {
     const newDatabase = await createTestDatabase();

@@ -76,7 +76,7 @@ export const entry = {
     name: 'Race name',
     namePlaceholder: 'Type a name or tap a number',
     nameHint: 'Optional',
-    wholeDayHint: 'With no name or number, the bet is for the whole day.',
+    wholeDayHint: 'No name or number means the whole day.',
     overseasHint: 'Include the foreign course',
     number: 'Race number',
     surface: 'Surface',

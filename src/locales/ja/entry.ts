@@ -22,7 +22,7 @@ export const entry: Translation<typeof english> = {
     otherCourse: '他の競馬場',
     latestRaceDay: '直近の開催日 {{date}}へ',
     noRaces: {
-      title: 'この日の収録レースはありません',
+      title: '収録レースのない日です',
       message: '下のボタンから競馬場やレースを追加できます。',
     },
     outOfRange: {
@@ -67,7 +67,7 @@ export const entry: Translation<typeof english> = {
     name: 'レース名',
     namePlaceholder: '名前を入力、または番号を選択',
     nameHint: '任意',
-    wholeDayHint: '名前も番号もない場合は「レース指定なし」になります',
+    wholeDayHint: '名前と番号が空欄なら「レース指定なし」です',
     overseasHint: '現地の競馬場名を含めて入力',
     number: 'レース番号',
     surface: 'コース',

@@ -1,4 +1,5 @@
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -51,6 +52,7 @@ export function CourseSection({
               onPress={() => onSelectNumber(null)}
               style={styles.wholeDayButton}
             >
+              <IconPlus size={14} color={colors.secondaryText} />
               <AppText variant="control" color={colors.secondaryText}>
                 {t('entry.chooseRace.wholeDay')}
               </AppText>
@@ -92,7 +94,9 @@ const styles = StyleSheet.create({
   belowTiles: { paddingBottom: 10 },
   // The touch target overlaps the gaps around the header, which keeps the height of its title.
   wholeDayButton: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.card,
     marginBottom: -spacing.sm,

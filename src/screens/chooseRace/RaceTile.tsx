@@ -47,7 +47,7 @@ export function RaceTile({ race, betCount, possibleGrade, isSelected, onPress }:
           {`${race.raceNumber}R`}
         </AppText>
         {caption !== '' && (
-          <AppText variant="tabLabel" color={isSelected ? colors.inverseText : captionColor}>
+          <AppText variant="tabLabel" color={isSelected ? colors.inverseText : captionColor} style={styles.caption}>
             {caption}
           </AppText>
         )}
@@ -69,10 +69,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   selected: { backgroundColor: colors.selected },
+  caption: { letterSpacing: -0.5 },
   mark: {
     position: 'absolute',
-    top: 4,
-    right: 4,
+    top: 3,
+    right: 3,
     width: MARK_SIZE,
     height: MARK_SIZE,
     borderRadius: radii.pill,

@@ -15,6 +15,7 @@ import { getRaceLocation } from '@/domain/raceLabels';
 import { useToday } from '@/hooks/app/useToday';
 import { useRaceConditions } from '@/hooks/races/useRaceConditions';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 interface RaceHeadingProps {
   race: Race;
@@ -25,6 +26,7 @@ interface RaceHeadingProps {
 export function RaceHeading({ race, editAction }: RaceHeadingProps) {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const title = race.name[language];
   const subtitle = joinDetails([
     formatDate(race.date, getShortDateStyle(race.date, useToday())),
@@ -37,7 +39,7 @@ export function RaceHeading({ race, editAction }: RaceHeadingProps) {
       <RaceBadge race={race} />
       <View style={rowStyles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="heading" numberOfLines={2} style={styles.title}>
+          <AppText variant={isNarrow ? 'label' : 'heading'} numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {editAction && (
