@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 
-test("opens the bet form of an ordinary race with two taps from Home", async ({ app, page }) => {
+test('opens the bet form of an ordinary race with two taps from Home', async ({ app, page }) => {
   await app.launchApp({ bets: [], now: '2026-12-27T12:00:00+09:00' });
 
   await app.tapControl('New bet');

@@ -45,7 +45,9 @@ export function listActiveCourseIds(
 
 /** Returns the index in GRADES of the highest master race at a course, or GRADES.length. */
 function getGradeRank(courseId: string, races: readonly Race[]): number {
-  const masterRaces = races.filter((race) => race.source === 'master' && race.courseId === courseId);
+  const masterRaces = races.filter(
+    (race) => race.source === 'master' && race.courseId === courseId,
+  );
   const rank = GRADES.findIndex((grade) => masterRaces.some((race) => race.grade === grade));
   return rank === -1 ? GRADES.length : rank;
 }
@@ -61,7 +63,8 @@ export function createRaceDay(
 ): RaceDay {
   const localCourseIds = weekdayCourseIds.filter((id) => getRacecourse(id).organiser === 'local');
   const courseIds = [...new Set([...listActiveCourseIds(date, races), ...localCourseIds])].sort(
-(first, second) => getGradeRank(first, races) - getGradeRank(second, races));
+    (first, second) => getGradeRank(first, races) - getGradeRank(second, races),
+  );
   return { date, races, courseIds };
 }
 

@@ -151,7 +151,9 @@ describe('a file of schema version 5', () => {
   });
 
   it('keeps the budget', async () => {
-    expect(await file.runSession((database) => readPreference(database, 'monthlyBudgetYen'))).toBe(30_000);
+    expect(await file.runSession((database) => readPreference(database, 'monthlyBudgetYen'))).toBe(
+      30_000,
+    );
   });
 });
 

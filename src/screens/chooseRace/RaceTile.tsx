@@ -47,7 +47,11 @@ export function RaceTile({ race, betCount, possibleGrade, isSelected, onPress }:
           {`${race.raceNumber}R`}
         </AppText>
         {caption !== '' && (
-          <AppText variant="tabLabel" color={isSelected ? colors.inverseText : captionColor} style={styles.caption}>
+          <AppText
+            variant="tabLabel"
+            color={isSelected ? colors.inverseText : captionColor}
+            style={styles.caption}
+          >
             {caption}
           </AppText>
         )}
