@@ -10,7 +10,7 @@ import {
 
 type AmountResult<Value = number> = ParseResult<Value, IntegerErrorReason>;
 
-type TicketStatus = 'pending' | 'refunded' | 'lost';
+export type TicketStatus = 'pending' | 'refunded' | 'lost';
 
 const VALUE_SEPARATOR_PATTERN = /[/／]/;
 /** Excel's accounting format writes 0 as `¥ -`. */

@@ -55,6 +55,11 @@ it.each([
     { 状態: '的中', payout: '2500', 収支: '99' },
     { isPending: false, payoutYen: 2500 },
   ],
+  [{ 状態: 'ハズレ', payout: null, 収支: '-400' }, { payoutYen: 600 }],
+  [
+    { 状態: '返還', payout: null, 収支: '0' },
+    { stakeYen: 0, refundYen: 1000, payoutYen: 0 },
+  ],
   [{ refund: '400' }, { stakeYen: 600, refundYen: 400 }],
   [
     { refund: '400', payout: null, profit: '-600' },

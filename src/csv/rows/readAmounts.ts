@@ -5,6 +5,7 @@ import {
   parsePayoutCell,
   parseProfit,
   parseTotalStake,
+  type TicketStatus,
 } from '@/csv/cells/amountCells';
 import {
   type CellResult,
@@ -16,7 +17,7 @@ import type { FieldIndexes } from '@/csv/columns/mapping';
 import { getShortCell, type Row } from '@/csv/table/table';
 import type { BetDetails } from '@/domain/bet';
 import type { Field } from '@/domain/fileRows';
-import { parsePayout, parseStake, STAKE_LIMITS } from '@/domain/validation';
+import { parsePayout, STAKE_LIMITS } from '@/domain/validation';
 
 type Amounts = Pick<BetDetails, 'stakeYen' | 'refundYen' | 'payoutYen' | 'isPending'>;
 
@@ -41,51 +42,65 @@ function findRefundPart(amountYen: number, row: Row, indexes: FieldIndexes): num
   return payoutYen > 0 && payoutYen < amountYen ? amountYen - payoutYen : null;
 }
 
-function addProfit(stakeYen: number, profitYen: number): CellResult<number> {
-  const payoutYen = stakeYen + profitYen;
+function convertProfit(
+  profit: CellResult<number>,
+  netStakeYen: number,
+  status: TicketStatus | null,
+): CellResult<number> {
+  // Sheets show a pending ticket with a profit of 0, or of minus its stake.
+  if (profit.isValid ? status === 'pending' && profit.value <= 0 : status !== null) {
+    return { isValid: true, value: 0 };
+  }
+  if (!profit.isValid) {
+    return profit;
+  }
+  const payoutYen = Math.max(netStakeYen, 0) + profit.value;
   const payout = parsePayout(String(payoutYen));
   return payout.isValid
     ? payout
     : createCellError('profit', payoutYen < 0 ? 'lossAboveStake' : payout.reason);
 }
 
-function isConsistentRefund({ stakeYen, refundYen, payoutYen }: Amounts): boolean {
-  return (
-    (stakeYen === 0 ? payoutYen === 0 : stakeYen > 0 && stakeYen % STAKE_LIMITS.step === 0) &&
-    parseStake(String(stakeYen + refundYen)).isValid
-  );
+function createAmounts(
+  grossStakeYen: number,
+  refundYen: number,
+  payoutYen: number,
+  status: TicketStatus | null,
+): Amounts {
+  // A sheet with no refund column shows a returned stake as its payout, or not at all.
+  if (status === 'refunded' && refundYen === 0 && [0, grossStakeYen].includes(payoutYen)) {
+    return { stakeYen: 0, refundYen: grossStakeYen, payoutYen: 0, isPending: false };
+  }
+  const stakeYen = grossStakeYen - refundYen;
+  const isPending = status === 'pending' && payoutYen === 0 && stakeYen > 0;
+  return { stakeYen, refundYen, payoutYen, isPending };
+}
+
+function checkRefund(amounts: Amounts, refundField: Field): CellResult<Amounts> {
+  const { stakeYen, refundYen, payoutYen } = amounts;
+  const hasValidRemainder =
+    stakeYen === 0 ? payoutYen === 0 : stakeYen > 0 && stakeYen % STAKE_LIMITS.step === 0;
+  return hasValidRemainder &&
+    stakeYen + refundYen <= STAKE_LIMITS.max &&
+    refundYen % STAKE_LIMITS.step === 0
+    ? { isValid: true, value: amounts }
+    : createCellError(refundField, 'unclearRefund');
 }
 
 export function createAmountsReader(indexes: FieldIndexes): (row: Row) => CellResult<Amounts> {
   // Beside an export's `refunded_stake`, the stake is already net.
   const isStakeNet = 'refundedStake' in indexes;
-  const refundField: Field = isStakeNet ? 'refundedStake' : 'refund';
-  const payoutFields = ['payout', 'payoutOrRefund'] as const;
-  const payoutField = payoutFields.find((field) => field in indexes) ?? 'profit';
+  const refundField = isStakeNet ? 'refundedStake' : 'refund';
+  const amountFields = ['payout', 'payoutOrRefund'] as const;
+  const amountField = amountFields.find((field) => field in indexes) ?? 'profit';
+  const parseStakeCell = isStakeNet ? parseNetStake : parseTotalStake;
+  const parseAmountCell = amountField === 'profit' ? parseProfit : parsePayoutCell;
 
-  const readStake = createCellReader(
-    indexes,
-    'stake',
-    isStakeNet ? parseNetStake : parseTotalStake,
-  );
+  const readStake = createCellReader(indexes, 'stake', parseStakeCell);
   const readRefund = createCellReader(indexes, refundField, parsePayoutCell);
-  const parseAmount = payoutField === 'profit' ? parseProfit : parsePayoutCell;
-  const readAmount = createCellReader(indexes, payoutField, parseAmount);
+  const readAmount = createCellReader(indexes, amountField, parseAmountCell);
   const readStatus = createLenientReader(indexes, 'status', findStatus);
-  const readPayoutStatus = createLenientReader(indexes, payoutField, findStatus);
-
-  /** Returns the payout, together with the refund in JRA's layout of 12 columns. */
-  function readPayout(row: Row, netStakeYen: number, hasStatus: boolean): CellResult<number> {
-    const amount = readAmount(row);
-    if (payoutField !== 'profit') {
-      return amount;
-    }
-    // A ticket that is pending, lost or refunded has no payout, whatever profit is shown for it.
-    if (hasStatus && !(amount.isValid && amount.value > 0)) {
-      return { isValid: true, value: 0 };
-    }
-    return amount.isValid ? addProfit(Math.max(netStakeYen, 0), amount.value) : amount;
-  }
+  const readAmountStatus = createLenientReader(indexes, amountField, findStatus);
 
   return (row) => {
     const stake = readStake(row);
@@ -96,39 +111,30 @@ export function createAmountsReader(indexes: FieldIndexes): (row: Row) => CellRe
     if (!refund.isValid) {
       return refund;
     }
-    const status = readStatus(row) ?? readPayoutStatus(row);
     const grossStakeYen = isStakeNet ? stake.value + refund.value : stake.value;
-    const payout = readPayout(row, grossStakeYen - refund.value, status !== null);
-    if (!payout.isValid) {
-      return payout;
-    }
-
-    let refundYen = refund.value;
-    let payoutYen = payout.value;
-    if (payoutField === 'payoutOrRefund') {
-      const refundPartYen = findRefundPart(payoutYen, row, indexes);
-      if (refundPartYen === null) {
-        return createCellError(payoutField, 'unclearRefund');
-      }
-      refundYen = refundPartYen;
-      payoutYen -= refundPartYen;
-    } else if (status === 'refunded' && refundYen === 0 && [0, grossStakeYen].includes(payoutYen)) {
-      // A sheet with no refund column shows a returned stake as its payout, or not at all.
-      refundYen = grossStakeYen;
-      payoutYen = 0;
-    }
-
-    const stakeYen = grossStakeYen - refundYen;
-    const isPending = status === 'pending' && payoutYen === 0 && stakeYen > 0;
-    const amounts = { stakeYen, refundYen, payoutYen, isPending };
     if (grossStakeYen === 0) {
       return createCellError('stake', 'tooSmall');
     }
-    return refundYen === 0 || isConsistentRefund(amounts)
-      ? { isValid: true, value: amounts }
-      : createCellError(
-          payoutField === 'payoutOrRefund' ? payoutField : refundField,
-          'unclearRefund',
+    const status = readStatus(row) ?? readAmountStatus(row);
+    const amount =
+      amountField === 'profit'
+        ? convertProfit(readAmount(row), grossStakeYen - refund.value, status)
+        : readAmount(row);
+    if (!amount.isValid) {
+      return amount;
+    }
+    if (amountField !== 'payoutOrRefund') {
+      return checkRefund(
+        createAmounts(grossStakeYen, refund.value, amount.value, status),
+        refundField,
+      );
+    }
+    const refundYen = findRefundPart(amount.value, row, indexes);
+    return refundYen === null
+      ? createCellError(amountField, 'unclearRefund')
+      : checkRefund(
+          createAmounts(grossStakeYen, refundYen, amount.value - refundYen, status),
+          amountField,
         );
   };
 }

@@ -114,6 +114,21 @@ it.each([
   });
 });
 
+it.each(['平均ペース', '合計3点だけ', 'Total disaster'])(
+  'keeps a daily total with the note %s',
+  async (note) => {
+    const { validRows } = await readCsv(`日付,購入額,払戻,メモ\n2026/12/27,500,0,${note}`);
+
+    expect(validRows).toMatchObject([{ note }]);
+  },
+);
+
+it('finds a profit of 10 before the note 500 ambiguous', async () => {
+  const { invalidRows } = await readCsv('日付,購入額,収支,メモ\n2026/12/27,500,+10,500');
+
+  expect(invalidRows).toMatchObject([{ value: '+10,500', reason: 'ambiguousPayout' }]);
+});
+
 it('reads a file with no header from its first row', async () => {
   const { validRows } = await readCsv('2026/12/27,500,0\n2026/12/28,300,900', {
     fields: ['date', 'stake', 'payout'],

@@ -85,7 +85,9 @@ export async function readRows(
 
   table.rows.slice(0, table.firstRowIndex).forEach((row, index) => {
     const invalidRow = describeRow(row, index + 1, createCellError('date', 'aboveHeader'));
-    if (invalidRow.date && invalidRow.stakeYen && !isTotalRow(row, indexes)) {
+    const date = readDate(row);
+    const hasDate = date.isValid || date.reason === 'ambiguousDate';
+    if (hasDate && invalidRow.stakeYen !== null && !isTotalRow(row, indexes)) {
       invalidRows.push(invalidRow);
     }
   });

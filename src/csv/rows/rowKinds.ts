@@ -8,6 +8,10 @@ import { isBlank, parseYen } from '@/domain/validation';
 const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub-?)?totals?|sum|average)\b|^計:?$|[合小総累月年集]\s*計|平均|回収率|的中率/;
 
+/** Free text, such as the note `平均ペース`, is a label only when that is all that it says. */
+const WHOLE_LABEL_PATTERN =
+  /^(?:(?:grand |sub-?)?totals?|sum|average|計|平均|回収率|的中率|.{0,8}[合小総累月年集]\s*計):?$/;
+
 function isTotalLabel(text: string): boolean {
   return text !== '' && TOTAL_LABEL_PATTERN.test(foldText(text));
 }
@@ -37,5 +41,8 @@ export function isTotalRow(row: Row, indexes: FieldIndexes): boolean {
   const otherTexts = namesRace
     ? []
     : [...listShortCells(row.slice(0, stake)), getShortCell(row, note)];
-  return [getShortCell(row, date), ...raceTexts, ...otherTexts].some(isTotalLabel);
+  return (
+    [getShortCell(row, date), ...raceTexts].some(isTotalLabel) ||
+    otherTexts.some((text) => WHOLE_LABEL_PATTERN.test(foldText(text)))
+  );
 }

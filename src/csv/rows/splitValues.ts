@@ -31,7 +31,8 @@ function checkExtraCells(row: Row, table: Table, indexes: FieldIndexes): CellErr
 /** Returns a check for a value that an unquoted comma split: `10,500` would be read as 10. */
 export function createSplitValueCheck(table: Table, indexes: FieldIndexes) {
   const columnCount = getFirstRow(table).length;
-  const { payout, note } = indexes;
+  const field = 'payout' in indexes ? 'payout' : 'profit';
+  const { [field]: payout, note } = indexes;
   // A split payout leaves such a row with no extra cell when the comma of its empty note is missing.
   const hasNoteAfterPayout = !table.isExport && payout !== undefined && note === payout + 1;
 
@@ -43,6 +44,6 @@ export function createSplitValueCheck(table: Table, indexes: FieldIndexes) {
       return null;
     }
     const text = findSplitAmount(row, payout, table);
-    return text === null ? null : createCellError('payout', 'ambiguousPayout', text);
+    return text === null ? null : createCellError(field, 'ambiguousPayout', text);
   };
 }

@@ -68,7 +68,7 @@ export const csvFile = {
     unclearRefund: '{{field}} “{{value}}” does not add up with the stake and result',
     lossAboveStake: 'The loss “{{value}}” is more than the stake',
     ambiguousPayout:
-      '“{{value}}” could be one payout, or a payout and a note. Write the payout without a comma',
+      '“{{value}}” could be one amount, or an amount and a note. Write it without a comma',
     extraCells: '“{{value}}” spills into another column. Put it in quotes',
     cutShort: 'The file is cut short in this row. Export or copy it again',
     aboveHeader: 'This row is above the header. Move it below',

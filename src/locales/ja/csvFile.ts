@@ -69,7 +69,7 @@ export const csvFile: Translation<typeof english> = {
     unclearRefund: '{{field}}「{{value}}」が購入金額や結果と合いません',
     lossAboveStake: '収支「{{value}}」のマイナスが購入金額を超えています',
     ambiguousPayout:
-      '「{{value}}」は払戻金だけか、払戻金とメモか判別できません。払戻金はカンマなしで書いてください',
+      '「{{value}}」は金額だけか、金額とメモか判別できません。金額はカンマなしで書いてください',
     extraCells: '「{{value}}」が隣の列にはみ出しています。引用符（"）で囲んでください',
     cutShort: 'ファイルがこの行の途中で切れています。エクスポートかコピーをやり直してください',
     aboveHeader: '見出しより上の行です。見出しの下に移してください',
