@@ -1,14 +1,13 @@
 import { findBet } from '@/database/betQueries';
-import type { Bet } from '@/domain/bet';
 import type { Race } from '@/domain/race';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
-/** Returns the race that holds bet in the database, and bet.race until that has been read. */
-export function useRaceOfBet(bet: Bet | undefined): Race | undefined {
-  const { data, isPlaceholderData } = useDatabaseQuery(
-    ['raceOfBet', bet],
-    async (database) => (bet ? findBet(database, bet.id) : null),
-    bet !== undefined,
+/** Returns the race that holds the bet with betId, or undefined until it is read after a write. */
+export function useRaceOfBet(betId: string | undefined): Race | undefined {
+  const { data, isStale } = useDatabaseQuery(
+    ['raceOfBet', betId],
+    async (database) => (betId === undefined ? null : findBet(database, betId)),
+    betId !== undefined,
   );
-  return (isPlaceholderData ? null : data?.race) ?? bet?.race;
+  return isStale ? undefined : data?.race;
 }

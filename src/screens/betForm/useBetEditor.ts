@@ -48,7 +48,7 @@ export function useBetEditor({ race, bet, chosenHorses }: RootStackParams['BetFo
   const { storedRace, isRaceChanged, getRaceToStore } = useBetRace(
     race,
     betType,
-    bet ?? lastSavedBet,
+    (bet ?? lastSavedBet)?.id,
   );
   const isRaceToday = race.date === useToday();
   const isSaveUnfinished = saveStatus === 'saving' || saveStatus === 'failed';

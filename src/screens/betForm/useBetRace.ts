@@ -1,16 +1,16 @@
-import type { Bet, BetType } from '@/domain/bet';
+import type { BetType } from '@/domain/bet';
 import { OTHER_COURSE_ID, type Race } from '@/domain/race';
 import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
 import { useRaceOfBet } from '@/hooks/bets/useRaceOfBet';
 import { useCreateRace } from '@/hooks/races/useCreateRace';
 
 /**
- * Compares formRace with the race of storedBet, which is the edited or the last added bet. That race
- * is read from the database, because "Edit race" can rename, move or merge it under the open form.
+ * Compares formRace with the race of storedBetId: the edited or the last added bet. That race is
+ * read from the database, because "Edit race" can rename, move or merge it under the open form.
  */
-export function useBetRace(formRace: Race, betType: BetType, storedBet: Bet | undefined) {
+export function useBetRace(formRace: Race, betType: BetType, storedBetId: string | undefined) {
   const createRace = useCreateRace();
-  const storedRace = useRaceOfBet(storedBet);
+  const storedRace = useRaceOfBet(storedBetId);
 
   function isSameRace(race: Race): boolean {
     return betType === 'win5'
