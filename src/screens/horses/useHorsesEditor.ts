@@ -64,7 +64,7 @@ export function useHorsesEditor(params: HorsesParams, rules: TicketRules) {
     count,
     isEmpty: listNumbers(selection).length === 0,
     isComplete: isSelectionComplete(selection, rules),
-    hasChanges: editedDraft !== initialDraft || editedUnitStakeText !== null,
+    hasChanges: JSON.stringify(editedDraft) !== JSON.stringify(initialDraft) || editedUnitStakeText !== null,
     unitStakeText,
     isUnitStakeDefault: editedUnitStakeText === null,
     setUnitStakeText,
