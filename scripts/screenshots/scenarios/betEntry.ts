@@ -89,7 +89,7 @@ defineEditForm('bet-form-edit', ONE_BET, ({ app }) => app.waitForText('6 / 200')
 defineEditForm(
   'bet-form-edit-custom-race',
   { bets: [{ race: {}, payoutYen: 1600 }] },
-  ({ app, t }) => app.waitForText(t('entry.raceForm.editTitle')),
+  ({ page, t }) => page.getByRole('button', { name: t('entry.raceForm.editTitle') }).waitFor(),
 );
 
 defineEditForm('race-form-edit', { bets: [{ race: {} }] }, async ({ app, t }) => {

@@ -58,6 +58,6 @@ export function BetFormActions({ editor }: { editor: BetEditor }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
-  wideButton: { flex: 2.2 },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
+  wideButton: { flex: 2.3 },
 });

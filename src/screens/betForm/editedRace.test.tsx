@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace } from '@test/database/testDatabase';
 import { renderApp } from '@test/screens/renderApp';
-import { fillField, openRaceDay, pickDate, pressButton, selectOption } from '@test/screens/userActions';
+import {
+  fillField,
+  openRaceDay,
+  pickDate,
+  pressButton,
+  selectOption,
+} from '@test/screens/userActions';
 
 async function renderRaceFormOfBet() {
   const app = await renderApp({

@@ -5,7 +5,9 @@ import { renderApp } from '@test/screens/renderApp';
 import { pressButton } from '@test/screens/userActions';
 
 async function renderFormFromResults() {
-  const app = await renderApp({ seedDatabase: (database) => addTestBet(database, { isPending: true }) });
+  const app = await renderApp({
+    seedDatabase: (database) => addTestBet(database, { isPending: true }),
+  });
   await pressButton(app.user, /^1 bet awaits its result/);
   await pressButton(app.user, /^Win/);
   return app;

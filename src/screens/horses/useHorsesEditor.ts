@@ -64,7 +64,8 @@ export function useHorsesEditor(params: HorsesParams, rules: TicketRules) {
     count,
     isEmpty: listNumbers(selection).length === 0,
     isComplete: isSelectionComplete(selection, rules),
-    hasChanges: JSON.stringify(editedDraft) !== JSON.stringify(initialDraft) || editedUnitStakeText !== null,
+    hasChanges:
+      JSON.stringify(editedDraft) !== JSON.stringify(initialDraft) || editedUnitStakeText !== null,
     unitStakeText,
     isUnitStakeDefault: editedUnitStakeText === null,
     setUnitStakeText,
