@@ -25,9 +25,18 @@ function normalizeRaceName(name: string): string {
 // Built on first use, to keep the normalization of about 700 spellings out of the launch.
 let nameIdsBySpelling: Map<string, string> | undefined;
 
-/** Returns a key that is equal for all spellings of name, in either language. */
-export function getRaceNameKey(name: string): string {
+// An import compares every typed name with each name on the card of its meeting.
+const keysByName = new Map<string, string>();
+
+function createRaceNameKey(name: string): string {
   nameIdsBySpelling ??= indexRaceNameIds(normalizeRaceName);
   const spelling = normalizeRaceName(name);
   return nameIdsBySpelling.get(spelling) ?? spelling;
+}
+
+/** Returns a key that is equal for all spellings of name, in either language. */
+export function getRaceNameKey(name: string): string {
+  const key = keysByName.get(name) ?? createRaceNameKey(name);
+  keysByName.set(name, key);
+  return key;
 }

@@ -1,6 +1,5 @@
 import { createCustomRace } from '@/domain/race';
-import { completeFromRaceCard } from '@/domain/raceCompletion';
-import { createRaceReference } from '@/domain/raceIdentity';
+import { createNumberedRace } from '@/domain/raceCompletion';
 import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
 import { isOneTicket, NO_MATCH_ANSWERS } from '@/import/matching/match';
 import { matchDay } from '@/import/matching/matchBets';
@@ -37,7 +36,7 @@ function renumberMasterRace(records: StoredRecords, question: RaceQuestion): Sto
     return { races, bets: records.bets };
   }
 
-  const details = completeFromRaceCard(createRaceReference({ ...race, typedName: '' }));
+  const details = createNumberedRace(race);
   const customRace = createCustomRace(`race-former-${race.id}`, details);
   const movedBets = findBetsOfFormerNumber(records.bets, question);
   return {

@@ -1,51 +1,44 @@
 import { OVERSEAS_COURSE_ID, type Race, type RaceDetails } from '@/domain/race';
 import { getRaceNameKey } from '@/domain/raceNameKey';
 
-interface Meeting {
-  /** Master races and numbered races, of which a meeting has about twelve. */
-  numberedRaces: Race[];
-  /** The races that only a name identifies, of which a file can hold any number. */
-  racesByNameKey: Map<string, Race[]>;
-}
-
-function isIdentifiedByName({ source, raceNumber, courseId }: Race): boolean {
-  return source === 'custom' && (raceNumber === null || courseId === OVERSEAS_COURSE_ID);
+/**
+ * Returns the keys under which findSameRace can find a race. A generated or a card's name adds
+ * nothing to a number, except overseas, where any number of races can share a number.
+ */
+function listKeys({ courseId, raceNumber, name, nameSource }: RaceDetails): string[] {
+  const getNameKey = () => `${courseId} name ${getRaceNameKey(name.ja)}`;
+  if (raceNumber === null || courseId === OVERSEAS_COURSE_ID) {
+    return [getNameKey()];
+  }
+  const numberKey = `${courseId} ${raceNumber}`;
+  return nameSource === 'user' || nameSource === 'master' ? [numberKey, getNameKey()] : [numberKey];
 }
 
 /** Indexes the races of one date, so that findSameRace compares a few races however many exist. */
 export function createRaceIndex(races: readonly Race[]) {
-  const meetingsByCourseId = new Map<string, Meeting>();
-
-  function getBucket(race: Race): Race[] {
-    const meeting: Meeting = meetingsByCourseId.get(race.courseId) ?? {
-      numberedRaces: [],
-      racesByNameKey: new Map(),
-    };
-    meetingsByCourseId.set(race.courseId, meeting);
-    if (!isIdentifiedByName(race)) {
-      return meeting.numberedRaces;
-    }
-    const nameKey = getRaceNameKey(race.name.ja);
-    const bucket = meeting.racesByNameKey.get(nameKey) ?? [];
-    meeting.racesByNameKey.set(nameKey, bucket);
-    return bucket;
-  }
+  const racesByKey = new Map<string, Race[]>();
+  const getBucket = (key: string) => racesByKey.get(key) ?? [];
 
   function addRace(race: Race): void {
-    getBucket(race).push(race);
+    for (const key of listKeys(race)) {
+      racesByKey.set(key, [...getBucket(key), race]);
+    }
   }
 
   function removeRace(race: Race): void {
-    const bucket = getBucket(race);
-    bucket.splice(bucket.indexOf(race), 1);
+    for (const key of listKeys(race)) {
+      racesByKey.set(
+        key,
+        getBucket(key).filter((other) => other !== race),
+      );
+    }
   }
 
-  function listCandidates({ courseId, name }: RaceDetails): readonly Race[] {
-    const meeting = meetingsByCourseId.get(courseId);
-    if (!meeting || meeting.racesByNameKey.size === 0) {
-      return meeting?.numberedRaces ?? [];
-    }
-    return meeting.numberedRaces.concat(meeting.racesByNameKey.get(getRaceNameKey(name.ja)) ?? []);
+  /** Returns the races at the course of details that have its number or its name. */
+  function listCandidates(details: RaceDetails): Race[] {
+    const [firstKey = '', secondKey] = listKeys(details);
+    const candidates = getBucket(firstKey);
+    return secondKey ? [...new Set([...candidates, ...getBucket(secondKey)])] : candidates;
   }
 
   races.forEach(addRace);

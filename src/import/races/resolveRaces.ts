@@ -33,7 +33,8 @@ function completeRace(race: Race, fileRace: RaceDetails, candidates: readonly Ra
       : completedRace;
   }
   const { raceNumber } = fileRace;
-  return race.raceNumber === null && candidates.every((other) => other.raceNumber !== raceNumber)
+  const isUnused = candidates.every((other) => other.raceNumber !== raceNumber);
+  return race.raceNumber === null && raceNumber !== null && isUnused
     ? { ...race, raceNumber, isNumberConfirmed: true }
     : race;
 }
@@ -85,7 +86,7 @@ export async function resolveRaces(
     for (const statedRace of numberedRaces.concat(unnumberedRaces)) {
       const fileRace = completeFromRaceCard(statedRace);
       const candidates = index.listCandidates(fileRace);
-      const sameRace = findSameRace(fileRace, candidates);
+      const sameRace = candidates.length > 0 ? findSameRace(fileRace, candidates) : null;
       const isKnown =
         sameRace && !areDistinctRaces(fileRace, sameRace, numberedRaces, file.hasExactRaces);
       const race = isKnown
