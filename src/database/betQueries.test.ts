@@ -1,6 +1,6 @@
 import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
-import { hasBets, listBets } from './betQueries';
+import { hasBets, listBetPages, listBets } from './betQueries';
 import { deleteBet } from './betWrites';
 
 let database;
@@ -114,5 +114,26 @@ describe('hasBets', () => {
     await addTestBet(database);
 
     expect(await hasBets(database)).toBe(true);
+  });
+});
+
+describe('listBetPages', () => {
+  beforeEach(() => addBetsWithNotes(['1', '2', '3', '4', '5']));
+
+  it('stops at pageCount pages', async () => {
+    const pages = await listBetPages(database, {}, { limit: 2, pageCount: 2 });
+
+    expect(pages.map((page) => getNotes(page.bets))).toEqual([
+      ['5', '4'],
+      ['3', '2'],
+    ]);
+  });
+
+  it('continues from the cursor of any page to the last bet', async () => {
+    const [{ nextCursor }] = await listBetPages(database, {}, { limit: 2, pageCount: 2 });
+
+    const pages = await listBetPages(database, {}, { cursor: nextCursor, limit: 2, pageCount: 3 });
+
+    expect(pages.map((page) => getNotes(page.bets))).toEqual([['3', '2'], ['1']]);
   });
 });

@@ -1,4 +1,5 @@
 import type { ExplicitBet } from '../../../e2e/support/explicitHistory';
+import { defineBetsScenario } from '../defineBetsScenario';
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
 const EXTREME_BETS: ExplicitBet[] = [
@@ -21,15 +22,6 @@ async function openPeriodSheet({ app, t }: ScenarioContext): Promise<void> {
   await app.tapControl(new RegExp(`^${t('common.period.title')}:`));
 }
 
-function defineBetsScenario(
-  ...[name, options, reachState]: Parameters<typeof defineScenario>
-): void {
-  defineScenario(name, options, async (context) => {
-    await context.app.tapControl(context.t('common.tabs.Bets'), 'tab');
-    await reachState(context);
-  });
-}
-
 function waitForSkeleton({ page }: ScenarioContext): Promise<void> {
   return page.getByRole('progressbar').first().waitFor();
 }
@@ -43,11 +35,6 @@ async function selectEmptyPeriod(context: ScenarioContext): Promise<void> {
   await openPeriodSheet(context);
   await app.tapControl(t('common.period.thisMonth'), 'radio');
   await app.waitForText(t('bets.emptyPeriod.title'));
-}
-
-async function searchBets({ app, page, t }: ScenarioContext, searchText: string): Promise<void> {
-  await app.tapControl(t('bets.search.open'));
-  await page.getByRole('searchbox').fill(searchText);
 }
 
 for (const [screenName, defineState] of [
@@ -91,17 +78,8 @@ defineScenario('home-custom-range', { now: '2027-01-04T18:00:00+09:00' }, async 
   await app.waitForText(/2026.*2027/);
 });
 
-defineBetsScenario('bets-bet-type-sheet', {}, async ({ app, t }) => {
-  await app.tapControl(new RegExp(`^${t('common.figures.betType')}:`));
-  await app.waitForText(t('common.betTypes.bracket_quinella'));
-});
-
-defineBetsScenario('bets-search', {}, async (context) => {
-  await searchBets(context, context.language === 'ja' ? '記念' : 'Kinen');
-  await context.page.getByText('300', { exact: true }).waitFor({ state: 'hidden' });
-});
-
-defineBetsScenario('bets-no-match', {}, async (context) => {
-  await searchBets(context, context.language === 'ja' ? '凱旋門賞' : 'Melbourne Cup');
-  await context.app.waitForText(context.t('bets.noMatch.title'));
+defineScenario('home-previous-month', { bets: [{ race: '2026-japan-cup' }] }, async (context) => {
+  await selectEmptyPeriod(context);
+  await context.app.tapControl(context.t('filter.previous.month'));
+  await waitForBetRows(context);
 });

@@ -7,7 +7,6 @@ export const bets = {
     noBets: 'No bets on this day',
     noMatch: 'No matching bets on this day',
     addBet: 'Add a bet on this day',
-    futureDay: 'Log an advance ticket on race day.',
   },
   search: { open: 'Search', close: 'Close search', placeholder: 'Race, horses or note' },
   noBets: {

@@ -10,7 +10,6 @@ export const bets: Translation<typeof english> = {
     noBets: 'この日の記録はありません',
     noMatch: 'この日に該当する馬券はありません',
     addBet: 'この日の馬券を記録',
-    futureDay: '前売りの馬券は、レース当日に記録してください。',
   },
   search: { open: '検索', close: '検索を閉じる', placeholder: 'レース・買い目・メモ' },
   noBets: {

@@ -40,7 +40,7 @@ export function DayCell({ date, totals, isSelected, onSelect }: DayCellProps) {
 
   function selectDate() {
     if (isFuture) {
-      showToast({ tone: 'info', message: t('bets.calendar.futureDay') });
+      showToast({ tone: 'info', message: t('entry.chooseRace.futureDay', { date: dateLabel }) });
       return;
     }
     playSelectionHaptic();
