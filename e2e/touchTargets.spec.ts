@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { PHONES } from './support/phones';
 
-const CONTROL_SELECTOR = '[role=button], [role=radio], [role=tab], [role=link], input, textarea';
+const CONTROL_SELECTOR = '[role=button], [role=radio], [role=switch], [role=tab], [role=link], input, textarea';
 
 /** Each step is the name and role of a control that leads to another screen, view or sheet. */
 const ROUTES = {
@@ -14,6 +14,16 @@ const ROUTES = {
     ['Bets', 'tab'],
     ['Search'],
     [/^Bet type:/],
+  ],
+  'the calendar, the filter and a stepping period': [
+    [/^Period:/],
+    ['This month', 'radio'],
+    ['Bets', 'tab'],
+    ['Calendar', 'switch'],
+    ['Filter'],
+    ['Class: Any'],
+    ['G1', 'radio'],
+    ['Done'],
   ],
   'adding a bet': [
     ['New bet'],

@@ -4,11 +4,11 @@ import { GRADES, RACE_CLASSES, SURFACES } from './race';
 
 export const CRITERION_FIELDS = [
   'betType',
-  'result',
+  'courseId',
   'organiser',
   'surface',
   'raceClass',
-  'courseId',
+  'result',
 ] as const;
 export type CriterionField = (typeof CRITERION_FIELDS)[number];
 export type CriterionValue = NonNullable<BetFilter[CriterionField]>;

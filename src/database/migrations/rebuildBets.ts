@@ -51,7 +51,7 @@ ALTER TABLE new_bets RENAME TO bets;
 const CREATE_INDEXES_SQL = `
 -- Serves the foreign key, and covers the totals by date, race and method.
 CREATE INDEX bets_by_race ON bets (
-  race_date, race_key, deleted_at, selection_method, stake_yen, payout_yen, is_pending
+  race_date, race_key, selection_method, deleted_at, stake_yen, payout_yen, is_pending
 );
 -- Covers the totals by bet type, and all totals within one bet type.
 CREATE INDEX bets_by_type ON bets (bet_type, race_date, race_key, stake_yen, payout_yen, is_pending)

@@ -22,8 +22,8 @@ export const bets = {
   noMatch: {
     title: 'No matching bets',
     filterMessage: 'Remove a filter, or choose a longer period.',
-    searchMessage: 'Try a race, a course, a grade or horses: Arima Kinen, Oi 12R, G1, 3-7.',
+    searchMessage: 'Try a race, a course or horses:\nArima Kinen, Oi 12R, G1, 3-7',
     drillDownMessage: 'These bets were changed or deleted.',
-    goBack: 'Back to the chart',
+    goBack: 'Back to the analysis',
   },
 } as const;

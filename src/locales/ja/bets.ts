@@ -25,8 +25,8 @@ export const bets: Translation<typeof english> = {
   noMatch: {
     title: '該当する馬券なし',
     filterMessage: '条件を減らすか、\n期間を広げてみてください。',
-    searchMessage: 'レース名や競馬場、買い目で探せます。\n例：有馬記念、大井 12R、G1、3-7',
+    searchMessage: 'レース名や競馬場、買い目でも\n探せます（例：大井 12R、3-7）',
     drillDownMessage: '馬券が変更または削除されました。',
-    goBack: 'グラフに戻る',
+    goBack: '分析に戻る',
   },
 };

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/app/useToday';
 import { useBetListState } from '@/hooks/bets/useBetListState';
 import { usePeriod } from '@/hooks/bets/usePeriod';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { SearchField } from './SearchField';
 
@@ -18,6 +19,7 @@ import { SearchField } from './SearchField';
 export function BetsHeader() {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const { dateRange } = usePeriod();
   const { searchText, calendar, updateState } = useBetListState();
 
@@ -35,7 +37,7 @@ export function BetsHeader() {
             onClose={() => updateState({ searchText: undefined })}
           />
         }
-        trailing={<FilterButton />}
+        trailing={!isNarrow && <FilterButton />}
       />
     );
   }
