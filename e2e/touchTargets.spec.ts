@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { PHONES } from './support/phones';
 
-const CONTROL_SELECTOR = '[role=button], [role=radio], [role=switch], [role=tab], [role=link], input, textarea';
+const CONTROL_SELECTOR =
+  '[role=button], [role=radio], [role=switch], [role=tab], [role=link], input, textarea';
 
 /** Each step is the name and role of a control that leads to another screen, view or sheet. */
 const ROUTES = {

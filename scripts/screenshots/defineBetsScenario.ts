@@ -9,4 +9,3 @@ export function defineBetsScenario(
     await reachState(context);
   });
 }
-

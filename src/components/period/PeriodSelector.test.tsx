@@ -18,66 +18,64 @@ async function seedDatabase(database) {
   await addTestBet(database, { raceId: '2027-kyoto-kimpai', stakeYen: 100, payoutYen: 900 });
 }
 
-  it('limits the totals to this year', async () => {
-    const { user } = await renderApp({ seedDatabase });
+it('limits the totals to this year', async () => {
+  const { user } = await renderApp({ seedDatabase });
 
-    await selectPeriod(user, 'This year');
+  await selectPeriod(user, 'This year');
 
-    expect(await screen.findByLabelText('Profit +800, 1 bet')).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Profit +800, 1 bet')).toBeOnTheScreen();
+});
 
-  it('includes the first and last day of a custom range', async () => {
-    const { user } = await renderApp({ seedDatabase });
+it('includes the first and last day of a custom range', async () => {
+  const { user } = await renderApp({ seedDatabase });
 
-    await selectPeriod(user, 'Custom range');
-    await pickDate(user, 'From', '2026-12-26');
-    await pickDate(user, 'To', '2026-12-27');
-    await pressButton(user, 'Apply');
+  await selectPeriod(user, 'Custom range');
+  await pickDate(user, 'From', '2026-12-26');
+  await pickDate(user, 'To', '2026-12-27');
+  await pressButton(user, 'Apply');
 
-    expect(await screen.findByLabelText('Profit −500, 2 bets')).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Profit −500, 2 bets')).toBeOnTheScreen();
+});
 
-  it('offers last year as a quick range', async () => {
-    const { user } = await renderApp({ seedDatabase });
+it('offers last year as a quick range', async () => {
+  const { user } = await renderApp({ seedDatabase });
 
-    await selectPeriod(user, 'Custom range');
-    await selectOption(user, 'Last year');
-    await pressButton(user, 'Apply');
+  await selectPeriod(user, 'Custom range');
+  await selectOption(user, 'Last year');
+  await pressButton(user, 'Apply');
 
-    expect(await screen.findByRole('button', { name: 'Period: 2026' })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('button', { name: 'Period: 2026' })).toBeOnTheScreen();
+});
 
-  it('is shared with Bets', async () => {
-    const { user } = await renderApp({ seedDatabase });
+it('is shared with Bets', async () => {
+  const { user } = await renderApp({ seedDatabase });
 
-    await selectPeriod(user, 'This month');
-    await openTab(user, 'Bets');
+  await selectPeriod(user, 'This month');
+  await openTab(user, 'Bets');
 
-    expect(await screen.findByLabelText('Bets 1')).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Bets 1')).toBeOnTheScreen();
+});
 
-  it('has its own message when it contains no bet', async () => {
-    const { user } = await renderApp({ seedDatabase: addTestBet });
+it('has its own message when it contains no bet', async () => {
+  const { user } = await renderApp({ seedDatabase: addTestBet });
 
-    await selectPeriod(user, 'This month');
+  await selectPeriod(user, 'This month');
 
-    expect(
-      await screen.findByRole('heading', { name: 'No bets in this period' }),
-    ).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: 'No bets in this period' })).toBeOnTheScreen();
+});
 
-  it('advances at midnight in Japan while the app stays open', async () => {
-    const services = createTestServices();
-    services.clock.getTimeMs.mockReturnValue(Date.parse('2026-12-31T23:59:00+09:00'));
-    const { user } = await renderApp({ services, seedDatabase: addTestBet });
-    await selectPeriod(user, 'This year');
-    await screen.findByLabelText('Profit −1,000, 1 bet');
+it('advances at midnight in Japan while the app stays open', async () => {
+  const services = createTestServices();
+  services.clock.getTimeMs.mockReturnValue(Date.parse('2026-12-31T23:59:00+09:00'));
+  const { user } = await renderApp({ services, seedDatabase: addTestBet });
+  await selectPeriod(user, 'This year');
+  await screen.findByLabelText('Profit −1,000, 1 bet');
 
-    services.clock.getTimeMs.mockReturnValue(Date.parse('2027-01-01T00:00:00+09:00'));
-    await advanceTime(60_000);
+  services.clock.getTimeMs.mockReturnValue(Date.parse('2027-01-01T00:00:00+09:00'));
+  await advanceTime(60_000);
 
-    expect(await screen.findByLabelText('Profit 0, 0 bets')).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Profit 0, 0 bets')).toBeOnTheScreen();
+});
 
 it('steps back a month with one tap', async () => {
   const { user } = await renderApp({ seedDatabase });

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { BetRow } from '@/components/BetRow';
 import { QueryContent } from '@/components/QueryContent';
@@ -89,7 +90,7 @@ export function BetList({
       onScroll={() => setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)}
       // Otherwise a bet that is added at the top would stay above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: coveredHeight }}
     />

@@ -89,7 +89,9 @@ describe('a new bet', () => {
     await pressButton(user, 'Save race');
     await pressButton(user, 'Done');
 
-    expect(await screen.findByRole('button', { name: /Dec 26, Win, stake ¥700/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Dec 26, Win, stake ¥700/ }),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Remove filter/ })).not.toBeOnTheScreen();
   });
 });
