@@ -76,7 +76,7 @@ export async function mergeCustomRace(
  * Stores details under raceId, unless another race is the same. That race then receives the bets
  * of raceId and, if it is a custom race, the fields that it lacks.
  */
-export async function saveCustomRace(
+async function saveCustomRace(
   connection: SqlConnection,
   raceId: string,
   details: RaceDetails,

@@ -56,6 +56,7 @@ export function DistanceChips({ race }: { race: Race }) {
             label={formatConditions(conditions)}
             isSelected={isSelected(conditions)}
             onPress={() => toggleConditions(conditions)}
+            style={styles.chip}
           />
         ))}
       </ScrollView>
@@ -68,5 +69,6 @@ export function DistanceChips({ race }: { race: Race }) {
 
 const styles = StyleSheet.create({
   chips: { gap: 6, paddingHorizontal: spacing.card, paddingBottom: spacing.gap },
+  chip: { paddingHorizontal: 10 },
   notice: { marginHorizontal: spacing.card, marginBottom: spacing.gap },
 });
