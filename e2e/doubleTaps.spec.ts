@@ -87,7 +87,7 @@ test('a double tap on Save does not press the tab that appears below it', async 
 
   await tapTwice(getButton(page, 'Save'), page.getByRole('tab', { name: 'Settings' }), 200);
 
-  await expect(page.getByRole('tab', { name: 'Bets', selected: true })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
 test('both taps of a double tap on +100 count', async ({ app, page }) => {
