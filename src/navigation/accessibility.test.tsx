@@ -30,8 +30,11 @@ describe('every control has a role and a label', () => {
   it.each([
     { name: 'Home and the period sheet', tab: 'Home', buttonNames: [/^Period:/] },
     { name: 'Bets, its search and its sheet', tab: 'Bets', buttonNames: ['Search', /^Bet type:/] },
+    { name: 'the filter sheet', tab: 'Bets', buttonNames: [/^Filter/] },
     { name: 'Analysis', tab: 'Analysis', buttonNames: [] },
     { name: 'Settings and Privacy', tab: 'Settings', buttonNames: [/^Privacy/] },
+    { name: 'Monthly budget', tab: 'Settings', buttonNames: [/^Monthly budget/] },
+    { name: 'About importing', tab: 'Settings', buttonNames: [/^About importing/, /^From JRA/] },
     { name: 'Delete account', tab: 'Settings', buttonNames: [/^Delete account/] },
     {
       name: 'the race step, the race form and the course sheet',
@@ -39,6 +42,7 @@ describe('every control has a role and a label', () => {
       buttonNames: ['New bet', /^Race not listed/, 'All racecourses'],
     },
     { name: 'the bet form and its sheet', tab: 'Home', buttonNames: [/^Arima Kinen/, 'Delete'] },
+    { name: 'Horses', tab: 'Home', buttonNames: [/^Arima Kinen/, /^Horses:/] },
     { name: 'the Undo toast', tab: 'Home', buttonNames: [/^Arima Kinen/, 'Delete', 'Delete bet'] },
   ])('on $name', async ({ tab, buttonNames }) => {
     const { user } = await renderAppWithBet();

@@ -25,6 +25,7 @@ describe('on a screen', () => {
       heading: 'Choose a race',
     },
     { step: 'the edit form', buttonNames: [/^Arima Kinen/], heading: 'Latest bets' },
+    { step: 'Horses', buttonNames: [/^Arima Kinen/, /^Horses:/], heading: 'Edit bet' },
     { step: 'a change of race', buttonNames: [/^Arima Kinen/, 'Change'], heading: 'Edit bet' },
   ])('goes from $step to "$heading"', async ({ buttonNames, heading }) => {
     await renderAfterButtons(buttonNames);
@@ -84,6 +85,7 @@ describe('with an open search', () => {
 it.each([
   { title: 'Period', buttonNames: [/^Period:/] },
   { title: 'Bet type', buttonNames: ['See all', /^Bet type:/] },
+  { title: 'Filter', buttonNames: ['See all', /^Filter/] },
   { title: 'All racecourses', buttonNames: ['New bet', /^Race not listed/, 'All racecourses'] },
   { title: 'Grade (optional)', buttonNames: ['New bet', /^Race not listed/, /^Grade/] },
   { title: 'Delete this bet?', buttonNames: [/^Arima Kinen/, 'Delete'] },
