@@ -121,7 +121,6 @@ defineBetForm('bet-form-win5', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
 defineBetForm('bet-form-partial-refund', HOPEFUL_STAKES_DAY, async ({ app, page, t }) => {
   await app.tapControl(t('betForm.refund.add'));
   await page.getByRole('textbox', { name: t('betForm.refund.label') }).fill('400');
-  await page.getByRole('textbox', { name: t('betForm.note') }).scrollIntoViewIfNeeded();
 });
 
 defineEditForm('bet-form-whole-refund', ONE_BET, async ({ app, page, t }) => {

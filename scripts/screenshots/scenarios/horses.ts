@@ -26,7 +26,7 @@ function defineHorses(
     const { app, t } = context;
     await openBet(context);
     await app.tapControl(new RegExp(`^(${t('horses.title')}|${t('horses.bracketsTitle')}):`));
-    await app.waitForText(t('horses.unitStake'));
+    await app.waitForText(t('horses.clear'));
     await reachState?.(context);
   });
 }

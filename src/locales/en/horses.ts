@@ -33,6 +33,7 @@ export const horses = {
   addCombination: 'Add another combination',
   removeCombination: 'Remove {{combination}}',
   unitStake: 'Each combination',
+  shortUnitStake: 'Each',
   unitStakeError: 'Each combination: {{error}}',
   decreaseUnitStake: '¥100 less',
   increaseUnitStake: '¥100 more',

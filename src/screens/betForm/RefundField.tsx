@@ -12,10 +12,11 @@ import { type IntegerErrorReason, REFUND_LIMITS } from '@/domain/validation';
 import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
+import { ScrollTarget } from './ScrollTarget';
 import { useBetField, useUpdateFields } from './useBetFields';
 import { useNetStake } from './useNetStake';
 
-/** Renders nothing until the user adds a refund. */
+/** Renders nothing until the bet has a refund. The form scrolls to a newly added, empty one. */
 export function RefundField() {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
@@ -30,42 +31,44 @@ export function RefundField() {
   }
 
   return (
-    <AmountField
-      ref={fieldRef}
-      label={t('betForm.refund.label')}
-      action={
-        <FieldAction
-          label={t('betForm.refund.remove')}
-          onPress={() => updateFields({ refundText: null })}
-        />
-      }
-      value={value}
-      onChangeText={(refundText) => updateFields({ refundText })}
-      errorMessage={
-        errorReason === 'aboveStake'
-          ? t('betForm.refund.aboveStake')
-          : errorReason && getErrorText(errorReason as IntegerErrorReason, REFUND_LIMITS)
-      }
-      trailing={
-        netStakeYen !== 0 && (
-          <Chip
-            label={t('betForm.refund.wholeStake')}
-            onPress={() => updateFields({ refundText: getValues('stakeText') })}
-            style={styles.wholeStakeChip}
+    <ScrollTarget isEnabled={value === ''}>
+      <AmountField
+        ref={fieldRef}
+        label={t('betForm.refund.label')}
+        action={
+          <FieldAction
+            label={t('betForm.refund.remove')}
+            onPress={() => updateFields({ refundText: null })}
           />
-        )
-      }
-      shortcuts={
-        value !== '' &&
-        netStakeYen !== null && (
-          <AppText>
-            {netStakeYen === 0
-              ? t('betForm.refund.wholeEffect')
-              : t('betForm.refund.partialEffect', { stake: formatYen(netStakeYen) })}
-          </AppText>
-        )
-      }
-    />
+        }
+        value={value}
+        onChangeText={(refundText) => updateFields({ refundText })}
+        errorMessage={
+          errorReason === 'aboveStake'
+            ? t('betForm.refund.aboveStake')
+            : errorReason && getErrorText(errorReason as IntegerErrorReason, REFUND_LIMITS)
+        }
+        trailing={
+          netStakeYen !== 0 && (
+            <Chip
+              label={t('betForm.refund.wholeStake')}
+              onPress={() => updateFields({ refundText: getValues('stakeText') })}
+              style={styles.wholeStakeChip}
+            />
+          )
+        }
+        shortcuts={
+          value !== '' &&
+          netStakeYen !== null && (
+            <AppText>
+              {netStakeYen === 0
+                ? t('betForm.refund.wholeEffect')
+                : t('betForm.refund.partialEffect', { stake: formatYen(netStakeYen) })}
+            </AppText>
+          )
+        }
+      />
+    </ScrollTarget>
   );
 }
 

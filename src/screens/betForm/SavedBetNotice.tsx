@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { GradedRaceQuestion } from '@/components/GradedRaceQuestion';
-import { FormScrollContext } from '@/components/ui/FormScrollContext';
 import { joinDetails } from '@/components/ui/joinDetails';
 import { Notice } from '@/components/ui/Notice';
 import { type Bet, getGrossStake } from '@/domain/bet';
@@ -13,6 +10,8 @@ import { MAX_RACE_NUMBER } from '@/domain/raceIdentity';
 import { useRaceChoice } from '@/hooks/races/useRaceChoice';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { RootScreenProps } from '@/navigation/routes';
+
+import { ScrollTarget } from './ScrollTarget';
 
 /** Overseas, a number alone identifies no race. */
 function getNextRaceNumber({ courseId, raceNumber }: Race): number | null {
@@ -29,8 +28,6 @@ export function SavedBetNotice({ savedBet, race }: { savedBet: Bet; race: Race }
   const { chooseRace, question } = useRaceChoice(race.date, (nextRace) =>
     navigation.setParams({ race: nextRace }),
   );
-  const scrollToField = use(FormScrollContext);
-  const viewRef = useRef<View>(null);
   const betText = joinDetails([
     t(`common.betTypes.${savedBet.betType}`),
     formatYen(getGrossStake(savedBet)),
@@ -45,13 +42,13 @@ export function SavedBetNotice({ savedBet, race }: { savedBet: Bet; race: Race }
         };
 
   return (
-    <View ref={viewRef} onLayout={() => viewRef.current && scrollToField?.(viewRef.current)}>
+    <ScrollTarget>
       <Notice
         tone="success"
         message={t('betForm.savedBet', { bet: betText })}
         action={nextRaceAction}
       />
       <GradedRaceQuestion question={question} />
-    </View>
+    </ScrollTarget>
   );
 }

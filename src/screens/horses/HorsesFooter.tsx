@@ -13,6 +13,7 @@ import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { HorsesParams } from '@/navigation/routes';
 
+import { UnitStakeRow } from './UnitStakeRow';
 import type { HorsesEditor } from './useHorsesEditor';
 
 interface HorsesFooterProps {
@@ -22,7 +23,7 @@ interface HorsesFooterProps {
   onChoose: (chosenHorses: ChosenHorses) => void;
 }
 
-/** The count and total, which stay in view while the grids scroll, and the main button. */
+/** The stakes, the count and the main button, which stay in view while the grids scroll. */
 export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterProps) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
@@ -43,6 +44,8 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
   return (
     <>
       <Card style={styles.card}>
+        <UnitStakeRow editor={editor} />
+        <View style={styles.divider} />
         <View accessible aria-live="polite" style={styles.row}>
           <AppText color={colors.secondaryText}>{getCountText()}</AppText>
           <AppText variant="largeFigure" color={isUsable ? colors.text : colors.placeholderText}>
@@ -82,6 +85,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.sm },
+  divider: { height: 1, marginVertical: 2, backgroundColor: colors.border },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

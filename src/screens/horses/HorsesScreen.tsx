@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { joinDetails } from '@/components/ui/joinDetails';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextButton } from '@/components/ui/TextButton';
@@ -18,7 +19,6 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { CombinationList } from './CombinationList';
 import { HorsesFooter } from './HorsesFooter';
 import { NumberGroups } from './NumberGroups';
-import { UnitStakeCard } from './UnitStakeCard';
 import { useHorsesEditor } from './useHorsesEditor';
 
 export function HorsesScreen({ navigation, route: { params } }: RootScreenProps<'Horses'>) {
@@ -32,6 +32,9 @@ export function HorsesScreen({ navigation, route: { params } }: RootScreenProps<
   const editor = useHorsesEditor(params, rules);
   const discardGuard = useDiscardGuard(editor.hasChanges);
   const methods = rules.methods.filter((method) => method !== 'multi');
+  const [firstGroup = [], secondGroup = []] = editor.draft.groups;
+  const hasSameBracketPair =
+    rules.usesBrackets && firstGroup.some((number) => secondGroup.includes(number));
 
   function returnHorses(chosenHorses: ChosenHorses) {
     discardGuard.disableGuard();
@@ -78,7 +81,7 @@ export function HorsesScreen({ navigation, route: { params } }: RootScreenProps<
         {editor.draft.method === 'single' && rules.positionCount > 1 && (
           <CombinationList editor={editor} betType={betType} rules={rules} />
         )}
-        <UnitStakeCard editor={editor} rules={rules} />
+        {hasSameBracketPair && <Notice tone="info" message={t('horses.sameBracketHint')} />}
       </FormScreen>
       <DiscardSheet guard={discardGuard} />
     </>
