@@ -101,3 +101,16 @@ export function buildCountedBetsSql(filter: BetFilter): SqlFragment {
   const { sql, params } = buildFilterSql(filter);
   return { sql: `${sql} AND bets.stake_yen > 0`, params };
 }
+
+/**
+ * Like buildCountedBetsSql, for a statement that visits each race and then its bets. The race fields
+ * are compared on `races`: as a subquery, SQLite would seek every matching race again for each race.
+ */
+export function buildJoinedBetsSql(filter: BetFilter): SqlFragment {
+  const betFields = Object.entries(filter).filter(([field]) => !(field in RACE_FIELD_SQL));
+  return joinConditions('AND', [
+    ...(filter.dateRange ? [buildDateCondition('races.date', filter.dateRange)] : []),
+    ...buildComparisons(RACE_FIELD_SQL, filter),
+    buildCountedBetsSql(Object.fromEntries(betFields)),
+  ]);
+}

@@ -10,7 +10,7 @@ import {
   type RaceWithBetCount,
 } from '@/domain/raceDay';
 
-import { buildCountedBetsSql } from './betFilterSql';
+import { buildJoinedBetsSql } from './betFilterSql';
 import type { Database } from './database';
 import {
   MISSING_DISTANCE_SQL,
@@ -131,7 +131,7 @@ export async function listRacesWithoutDistance(
   filter: BetFilter,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<RaceWithBetCount[]> {
-  const condition = buildCountedBetsSql(filter);
+  const condition = buildJoinedBetsSql(filter);
   const rows = await selectRows<RaceRowWithBetCount>(
     database,
     `SELECT ${RACE_COLUMNS_SQL}, count(*) AS betCount
@@ -150,7 +150,7 @@ export async function countRacesWithoutDistance(
   database: Database,
   filter: BetFilter,
 ): Promise<number> {
-  const condition = buildCountedBetsSql(filter);
+  const condition = buildJoinedBetsSql(filter);
   const [row] = await selectRows<{ raceCount: number }>(
     database,
     `SELECT count(*) AS raceCount FROM races

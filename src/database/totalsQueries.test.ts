@@ -1,7 +1,8 @@
 import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
 import { getRaceByKey } from './raceQueries';
-import { getTotals, groupTotals, listRaceTotals } from './totalsQueries';
+import { selectRows } from './selectRows';
+import { buildRacesWithBetsSql, getTotals, groupTotals, listRaceTotals } from './totalsQueries';
 
 let database;
 
@@ -129,6 +130,17 @@ describe('groupTotals for a breakdown', () => {
       { betCount: 3, raceCount: 2 },
     ]);
   });
+});
+
+it('seeks the bets of each race once under a filter on races', async () => {
+  const { sql, params } = buildRacesWithBetsSql({ courseId: 'tokyo' });
+
+  const plan = await selectRows(database, `EXPLAIN QUERY PLAN SELECT count(*) ${sql}`, params);
+
+  expect(plan.map((step) => step.detail)).toEqual([
+    expect.stringMatching(/^SEARCH races .*\(course_id=\?\)/),
+    expect.stringMatching(/^SEARCH bets .*\(race_date=\? AND race_key=\?/),
+  ]);
 });
 
 describe('listRaceTotals', () => {

@@ -4,7 +4,7 @@ import type { DistanceCategory, Grade, Organiser, RaceClass, Surface } from '@/d
 import type { SelectionMethod } from '@/domain/selection/selection';
 import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
-import { BET_FIELD_SQL, buildCountedBetsSql, RACE_FIELD_SQL } from './betFilterSql';
+import { BET_FIELD_SQL, buildCountedBetsSql, buildJoinedBetsSql, RACE_FIELD_SQL } from './betFilterSql';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
 import { selectRows } from './selectRows';
@@ -80,17 +80,10 @@ function buildJoinedRaceSubtotals(filter: BetFilter): SqlFragment {
   return { sql: `${sql} CROSS JOIN races USING (race_key)`, params };
 }
 
-/** Returns the FROM and WHERE clauses that visit each race of the period, and then its bets. */
+/** Returns the FROM and WHERE clauses that visit each matching race, and then its bets. */
 export function buildRacesWithBetsSql(filter: BetFilter): SqlFragment {
-  const { sql, params } = buildCountedBetsSql(filter);
-  const joinSql = `FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL} WHERE ${sql}`;
-  // SQLite does not apply the range on bets.race_date to races.date by itself.
-  return filter.dateRange
-    ? {
-        sql: `${joinSql} AND races.date BETWEEN ? AND ?`,
-        params: [...params, filter.dateRange.startDate, filter.dateRange.endDate],
-      }
-    : { sql: joinSql, params };
+  const { sql, params } = buildJoinedBetsSql(filter);
+  return { sql: `FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL} WHERE ${sql}`, params };
 }
 
 /** keySql is a prefix of races_by_conditions, so that neither the races nor the bets need sorting. */

@@ -131,8 +131,8 @@ describe('after every view has been opened', () => {
       await screen.findByText('Not enough data');
     });
 
-    // The other statement stores the period.
-    expect(statementCount).toBe(2);
+    // Three of the statements are the transaction that stores the period.
+    expect(statementCount).toBe(4);
   });
 
   it('updates every view after a bet is added', async () => {

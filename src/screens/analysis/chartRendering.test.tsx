@@ -59,18 +59,18 @@ it.each(['Profit', 'Efficiency'])('draws 200 days in %s with two paths', async (
 });
 
 it.each([
-  ['Profit', VictoryAxis, 'Dec 27, 2026'],
-  ['Bet types', VictoryPolarAxis, 'Win'],
-  ['Efficiency', VictoryAxis, 'Kyoto 1R'],
-  ['Courses', VictoryAxis, 'Kyoto'],
+  ['Profit', VictoryAxis, 'decrement', 'Dec 27, 2026'],
+  ['Bet types', VictoryPolarAxis, 'decrement', 'Win'],
+  ['Efficiency', VictoryAxis, 'decrement', 'Kyoto 1R'],
+  ['Courses', VictoryAxis, 'increment', 'Kyoto'],
 ])(
   'does not render the axes of %s again when the selection changes',
-  async (viewTitle, Axis, expectedSelection) => {
+  async (viewTitle, Axis, actionName, expectedSelection) => {
     await renderAnalysis(viewTitle, createDailyBets(2));
     const chart = await drawChart();
     const initialProps = chart.findAllByType(Axis)[0].props;
 
-    await stepChart('decrement');
+    await stepChart(actionName);
     await screen.findByRole('button', { name: `Show 1 bet: ${expectedSelection}` });
 
     expect(chart.findAllByType(Axis)[0].props).toBe(initialProps);
