@@ -4,7 +4,12 @@ import type { DistanceCategory, Grade, Organiser, RaceClass, Surface } from '@/d
 import type { SelectionMethod } from '@/domain/selection/selection';
 import { type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
-import { BET_FIELD_SQL, buildCountedBetsSql, buildJoinedBetsSql, RACE_FIELD_SQL } from './betFilterSql';
+import {
+  BET_FIELD_SQL,
+  buildCountedBetsSql,
+  buildJoinedBetsSql,
+  RACE_FIELD_SQL,
+} from './betFilterSql';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
 import { selectRows } from './selectRows';
