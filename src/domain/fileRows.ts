@@ -6,30 +6,28 @@ import type { RaceDetails } from './race';
 import type { IntegerErrorReason } from './validation';
 
 /** What a column can be read as. These codes are stored in remembered mappings: never rename one. */
-export const FIELDS = [
-  'date',
-  'course',
-  'raceName',
-  'raceNumber',
-  'betType',
-  'selection',
-  'stake',
-  'payout',
-  'profit',
-  'refund',
-  'status',
-  'note',
-  'surface',
-  'distance',
-  'grade',
-  'raceClass',
-  'weekday',
-  'refundedStake',
-  'payoutOrRefund',
-  'outcome',
-  'dividend',
-] as const;
-export type Field = (typeof FIELDS)[number];
+export type Field =
+  | 'date'
+  | 'course'
+  | 'raceName'
+  | 'raceNumber'
+  | 'betType'
+  | 'selection'
+  | 'stake'
+  | 'payout'
+  | 'profit'
+  | 'refund'
+  | 'status'
+  | 'note'
+  | 'surface'
+  | 'distance'
+  | 'grade'
+  | 'raceClass'
+  | 'weekday'
+  | 'refundedStake'
+  | 'payoutOrRefund'
+  | 'outcome'
+  | 'dividend';
 
 export type RowErrorReason =
   | IntegerErrorReason
