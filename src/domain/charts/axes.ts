@@ -45,7 +45,7 @@ function formatTickAmount(amountYen: number, language: Language): string {
   return amountYen < 0 ? `${MINUS_SIGN}${text}` : text;
 }
 
-export function createScale({ scaleType, domain }: Axis, range: Interval): Scale {
+export function createScale({ scaleType, domain }: Axis, range: Interval) {
   return scaleType === 'log' ? scaleLog(domain, range) : scaleLinear(domain, range);
 }
 

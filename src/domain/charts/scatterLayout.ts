@@ -10,7 +10,7 @@ import {
   createScale,
   fitTicksToWidth,
 } from './axes';
-import { calculateDistance, type Point, type Size } from './geometry';
+import { calculateDistance, type Interval, type Point, type Size } from './geometry';
 import { calculateYAxisWidth, createPlot, type Plot } from './plot';
 import { createRateAxis, getPlottedRate, RATE_CAPS } from './rateAxis';
 
@@ -42,10 +42,7 @@ export function createScatterPlot({ xAxis, yAxis }: ScatterAxes, size: Size): Pl
   return createPlot(size, fitTicksToWidth(xAxis, size.width - calculateYAxisWidth(yAxis)), yAxis);
 }
 
-export function getRacePoint(
-  { scaleX, scaleY, yAxis }: Pick<Plot, 'scaleX' | 'scaleY' | 'yAxis'>,
-  race: Amounts,
-): Point {
+export function getRacePoint({ scaleX, scaleY, yAxis }: Plot, race: Amounts): Point {
   return { x: scaleX(race.stakeYen), y: scaleY(getPlottedRate(race, yAxis)) };
 }
 
@@ -60,20 +57,35 @@ export function findNearestRace<Race extends Amounts>(
   );
 }
 
+/** Returns the values within one dot of value, on an axis that is dotCount dots long. */
+function getOverlapInterval(axis: Axis, dotCount: number, value: number): Interval {
+  const scale = createScale(axis, [0, dotCount]);
+  return [scale.invert(scale(value) - 1), scale.invert(scale(value) + 1)];
+}
+
 /** Returns race, and then from last to first the other races whose dots overlap its dot. */
 export function listRacesAtDot<Race extends Amounts>(
   { xAxis, yAxis }: ScatterAxes,
   races: readonly Race[],
   race: Race,
 ): Race[] {
-  const scales = {
-    scaleX: createScale(xAxis, [0, PLOT_SIZE_IN_DOTS.width]),
-    scaleY: createScale(yAxis, [0, PLOT_SIZE_IN_DOTS.height]),
-    yAxis,
-  };
-  const center = getRacePoint(scales, race);
-  const otherRaces = races.filter(
-    (other) => other !== race && calculateDistance(getRacePoint(scales, other), center) < 1,
+  const [minStakeYen, maxStakeYen] = getOverlapInterval(
+    xAxis,
+    PLOT_SIZE_IN_DOTS.width,
+    race.stakeYen,
   );
+  const [minRate, maxRate] = getOverlapInterval(
+    yAxis,
+    PLOT_SIZE_IN_DOTS.height,
+    getPlottedRate(race, yAxis),
+  );
+  const otherRaces = races
+    .filter(
+      (other) => other !== race && other.stakeYen > minStakeYen && other.stakeYen < maxStakeYen,
+    )
+    .filter((other) => {
+      const rate = getPlottedRate(other, yAxis);
+      return rate > minRate && rate < maxRate;
+    });
   return [race, ...otherRaces.reverse()];
 }
