@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +24,9 @@ interface ChartCardProps {
 
 const DEFAULT_CHART_HEIGHT = 236;
 
+/** Keeps the header and the whole chart above the tab bar on a short screen. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.33;
+
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ChartCard({
@@ -35,11 +38,13 @@ export function ChartCard({
   footer,
   children,
 }: ChartCardProps) {
+  const maxHeight = Math.floor(useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
+
   return (
     <Card style={styles.card}>
       <ChartHeader values={values} />
       <ChartFrame
-        height={chartHeight}
+        height={Math.min(chartHeight, maxHeight)}
         accessible
         // Unlike this role, role="slider" does not make a view adjustable on iOS.
         accessibilityRole="adjustable"

@@ -11,7 +11,7 @@ import { BetCountLink } from './BetCountLink';
 import type { PointValues } from './pointValues';
 
 /** A longer figure is set smaller, so that the title stays readable. */
-const MAX_LARGE_FIGURE_LENGTHS = { narrow: 8, regular: 12 };
+const MAX_LARGE_FIGURE_LENGTHS = { narrow: 7, regular: 12 };
 
 /** Shows the selected point above the chart, where no finger covers it, and opens its bets. */
 export function ChartHeader({ values }: { values: PointValues }) {

@@ -4,7 +4,12 @@ import { VictoryPolarAxis } from 'victory-native';
 
 import { colors } from '@/constants/theme';
 import { estimateLabelWidth } from '@/domain/charts/labelMetrics';
-import { getPolarPoint, type RadarLayout, type Ring } from '@/domain/charts/radarLayout';
+import {
+  getPolarPoint,
+  listLabelledRings,
+  type RadarLayout,
+  type Ring,
+} from '@/domain/charts/radarLayout';
 import { BREAK_EVEN_RATE, formatTickRate } from '@/domain/charts/rateAxis';
 import { createPolygonPath } from '@/domain/charts/svgPaths';
 
@@ -64,7 +69,7 @@ export function RadarGrid({ layout }: RadarProps) {
 
 /** The return rate of each ring, on a plate that the ring runs through. */
 export function RingLabels({ layout, color }: RadarProps & { color: string }) {
-  return layout.rings.map(({ rate, labelPoint: { x, y } }) => {
+  return listLabelledRings(layout).map(({ rate, labelPoint: { x, y } }) => {
     const text = formatTickRate(rate);
     const width = estimateLabelWidth(text);
     const { fontSize, height } = RING_LABEL;

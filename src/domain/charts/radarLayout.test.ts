@@ -1,7 +1,7 @@
 import { createTestTotals } from '@test/domain/testTotals';
 
 import { calculateDistance } from './geometry';
-import { createRadarLayout, findTappedGroup } from './radarLayout';
+import { createRadarLayout, findTappedGroup, listLabelledRings } from './radarLayout';
 
 function layOutRadar(groups) {
   return createRadarLayout(groups, { width: 320, height: 240 }, (group) => group.label ?? 'Win');
@@ -43,6 +43,12 @@ it('puts the label of the 300% ring on the outer edge of eight spokes', () => {
 
   // The middle of an octagon's edge is at 0.924 of its radius.
   expect(calculateDistance(outerRing, rings[2].labelPoint) / outerRing.radius).toBeCloseTo(0.924);
+});
+
+it('omits the label of an inner ring that a dot would cover', () => {
+  const layout = layOutPayouts([...Array(10).fill(1000), 3000]);
+
+  expect(listLabelledRings(layout).map((ring) => ring.rate)).toEqual([200, 300]);
 });
 
 it('selects the spoke in the direction of a tap', () => {

@@ -49,6 +49,8 @@ const SCALES = [
 const LABEL_GAP = 10;
 /** A polygon with fewer corners has no room between its edges for the labels of the rings. */
 const MIN_POLYGON_SPOKE_COUNT = 5;
+/** Half the size of a ring's label, plus the radius of a dot. */
+const RING_LABEL_CLEARANCE = { x: 16, y: 8 };
 const CIRCLE_LABEL_ANGLE = Math.PI / 6;
 
 /** Returns the smallest return-rate scale that holds every group, or else the largest. */
@@ -129,6 +131,20 @@ export function createRadarLayout<Group extends BetTotals>(
     labelPoint: getPolarPoint(outerRing, labelAngle, (labelFactor * rate) / maxRate),
   }));
   return { size, outerRing, spokes, rings, hasPolygonRings };
+}
+
+/** Returns the outer ring, and the inner rings whose label no dot would cover. */
+export function listLabelledRings({ outerRing, spokes, rings }: RadarLayout<unknown>): Ring[] {
+  const dots = spokes.flatMap(({ angle, fractions }) =>
+    Object.values(fractions).map((fraction) => getPolarPoint(outerRing, angle, fraction)),
+  );
+  const isCovered = ({ x, y }: Point) =>
+    dots.some(
+      (dot) =>
+        Math.abs(dot.x - x) < RING_LABEL_CLEARANCE.x &&
+        Math.abs(dot.y - y) < RING_LABEL_CLEARANCE.y,
+    );
+  return rings.filter(({ fraction, labelPoint }) => fraction === 1 || !isCovered(labelPoint));
 }
 
 /** Returns the group whose spoke points most nearly towards target. */

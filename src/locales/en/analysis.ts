@@ -13,8 +13,8 @@ export const analysis = {
     refunded: 'Refunded bets count in no figure.',
     clearFilters: 'Clear filters',
   },
-  pending_one: 'Includes {{count, number}} pending bet ({{stake}}), counted as unpaid',
-  pending_other: 'Includes {{count, number}} pending bets ({{stake}}), counted as unpaid',
+  pending_one: 'Counts {{count, number}} pending bet ({{stake}}) as unpaid',
+  pending_other: 'Counts {{count, number}} pending bets ({{stake}}) as unpaid',
   pager: {
     position: 'Courses {{first}}–{{last}} of {{total}}',
     previous: 'Previous courses',

@@ -45,9 +45,7 @@ it('leads from an empty period to all time', async () => {
 it('says how many of its bets are pending', async () => {
   await renderAnalysis('Profit', [WINNING_BET, { stakeYen: 600, isPending: true }]);
 
-  expect(
-    await screen.findByText('Includes 1 pending bet (¥600), counted as unpaid'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Counts 1 pending bet (¥600) as unpaid')).toBeOnTheScreen();
 });
 
 it('counts neither a refunded bet nor the refunded part of a stake', async () => {

@@ -29,7 +29,8 @@ export function PreviousPeriodInsight({ totals, previous }: PreviousPeriodInsigh
   const placeholders = {
     ...formatTotals(totals),
     amount: formatYen(Math.abs(differenceYen)),
-    previousPeriod: formatDateRange(previous.dateRange),
+    // No-break spaces keep the dates on one line.
+    previousPeriod: formatDateRange(previous.dateRange).replaceAll(' ', '\u00a0'),
     previousBets: previousFigures.bets,
     previousRate: previousFigures.returnRate,
     minBetCount: MIN_COMPARISON_BET_COUNT,
