@@ -44,7 +44,7 @@ export const csvFile: Translation<typeof english> = {
     repeatHint_other: '日付・競馬場・レースが空欄の{{count, number}}行',
     dateOrder: '「{{dateText}}」はどの日付？',
     dateOrderHint: 'すべての日付を同じ順序で読み取ります',
-    missing: '{{fields}}の列を選んでください',
+    missing: '{{fields}}の列が未選択です',
     dateOrderMissing: '日付の読み方を選んでください',
     counting: '行を確認しています',
     readable_other: '{{count, number}}行中{{readableCount, number}}行を読み取れます',
@@ -83,7 +83,7 @@ export const csvFile: Translation<typeof english> = {
     unreadable: 'ファイルを開けませんでした。端末に保存してから選び直してください。',
     workbook: 'Excelブックまたは圧縮ファイルです。開いて「CSV UTF-8」形式で保存し直してください。',
     image: '写真または動画のファイルです。CSVファイルを選ぶか、馬券を直接入力してください。',
-    pdf: 'PDFファイルです。CSV形式でダウンロードまたは保存し直してください。',
+    pdf: 'PDFファイルです。CSV形式で保存し直してください。',
     damagedText:
       'ファイルが壊れているか、文字コードに対応していません。もう一度取得するか、表計算ソフトで「CSV UTF-8」形式で保存し直してください。',
     empty: '馬券のデータがありません。保存したシートを確認してください。',
