@@ -103,27 +103,29 @@ describe('a preview that went stale', () => {
 });
 
 describe('an import in progress', () => {
-  /** Returns services whose statements with sqlText run, but do not resolve before finishStatement. */
-  function createSlowServices(sqlText) {
+  /** After delayStatement, a statement with sqlText runs, but waits for finishStatement to resolve. */
+  function createSlowServices() {
     const services = createTestServices();
     const { connection } = services.databaseFiles.getFaultInjector(TEST_USER_ID);
+    let delayedSqlText = null;
     let finishStatement;
-    const statementPromise = new Promise((resolve) => (finishStatement = resolve));
-    function delayStatements() {
-      for (const methodName of ['runAsync', 'execAsync']) {
-        const runStatement = connection[methodName];
-        connection[methodName] = (sql, params) =>
-          runStatement(sql, params).finally(() => sql.includes(sqlText) && statementPromise);
-      }
+    const delayPromise = new Promise((resolve) => (finishStatement = resolve));
+    for (const methodName of ['runAsync', 'execAsync']) {
+      const runStatement = connection[methodName];
+      connection[methodName] = (sql, params) =>
+        runStatement(sql, params).finally(
+          () => delayedSqlText && sql.includes(delayedSqlText) && delayPromise,
+        );
     }
-    return { services, delayStatements, finishStatement };
+    const delayStatement = (sqlText) => (delayedSqlText = sqlText);
+    return { services, delayStatement, finishStatement };
   }
 
   async function interruptImport(buttonName, sqlText = 'INTO bets') {
-    const { services, delayStatements, finishStatement } = createSlowServices(sqlText);
+    const { services, delayStatement, finishStatement } = createSlowServices();
     const app = await renderApp({ services });
     await openImport(app, VALID_TEXT);
-    delayStatements();
+    delayStatement(sqlText);
     await pressButton(app.user, 'Import 1 bet');
     await screen.findByRole('progressbar', { name: 'Importing' });
 
