@@ -6,7 +6,6 @@ import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 import {
   createCertainMatch,
   isOneTicket,
-  isQuestion,
   type Match,
   type MatchAnswers,
 } from './match';
@@ -54,12 +53,10 @@ export function matchDay(
   const pairMatches = matchPairs(rowTickets, betTickets, answers);
 
   const mergedRecords = collectRecords(pairMatches.filter(isOneTicket));
-  const certainRecords = collectRecords(pairMatches.filter((match) => !isQuestion(match)));
   const isUnmerged = ({ record }: Ticket) => !mergedRecords.has(record);
   const totalMatches = matchTotals(
     rowTickets.filter(isUnmerged),
     betTickets.filter(isUnmerged),
-    ({ record }) => !certainRecords.has(record),
     answers,
   );
   return [...identicalMatches, ...pairMatches, ...totalMatches];

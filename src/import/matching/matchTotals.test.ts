@@ -148,3 +148,15 @@ it('matches two totals of one race', async () => {
 
   expect(bets).toHaveLength(4);
 });
+
+it('proposes a total whose net stake made it a duplicate that the user then overrode', async () => {
+  const rows = [
+    { stake: 300, selection: '1' },
+    { stake: 300, selection: '9', refund: 300 },
+  ];
+  const addAnyway = ({ kind }) => (kind === 'certain' ? 'separate' : 'same');
+
+  const { bets } = await matchTickets(database, [{ stake: 600, refund: 300 }], rows, addAnyway);
+
+  expect(bets.map((bet) => bet.selection)).toEqual(['01', '09']);
+});

@@ -35,12 +35,11 @@ function createTotalQuestion(
 
 /**
  * Matches totals with the tickets that add up to them. rows and bets are the tickets of one date
- * that no pair has merged, and canBeTotal excludes those that the user has already decided on.
+ * that no pair has merged.
  */
 export function matchTotals(
   rows: Ticket[],
   bets: Ticket[],
-  canBeTotal: (ticket: Ticket) => boolean,
   answers: MatchAnswers,
 ): Match[] {
   const matchesById = new Map<string, Match>();
@@ -79,7 +78,7 @@ export function matchTotals(
       ...bets.map((ticket) => ({ ticket, isStored: true })),
       ...rows.map((ticket) => ({ ticket, isStored: false })),
     ]
-      .filter(({ ticket }) => ticket.selectionKey === null && canBeTotal(ticket))
+      .filter(({ ticket }) => ticket.selectionKey === null)
       .sort((first, second) => countOpenFields(first.ticket) - countOpenFields(second.ticket)),
   );
   for (const findParts of [findWholeParts, findConsecutiveParts]) {
