@@ -3,12 +3,7 @@ import { groupBy } from '@/domain/groupBy';
 import type { ProgressReporter } from '@/domain/progress';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 
-import {
-  createCertainMatch,
-  isOneTicket,
-  type Match,
-  type MatchAnswers,
-} from './match';
+import { createCertainMatch, isOneTicket, type Match, type MatchAnswers } from './match';
 import { matchPairs } from './matchPairs';
 import { matchTotals } from './matchTotals';
 import { createTicket, getSignature, type Ticket } from './ticket';

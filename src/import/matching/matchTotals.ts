@@ -37,11 +37,7 @@ function createTotalQuestion(
  * Matches totals with the tickets that add up to them. rows and bets are the tickets of one date
  * that no pair has merged.
  */
-export function matchTotals(
-  rows: Ticket[],
-  bets: Ticket[],
-  answers: MatchAnswers,
-): Match[] {
+export function matchTotals(rows: Ticket[], bets: Ticket[], answers: MatchAnswers): Match[] {
   const matchesById = new Map<string, Match>();
   const mergedTickets = new Set<Ticket>();
   const rowsByRace = groupBy(rows, (row) => row.race);

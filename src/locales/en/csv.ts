@@ -63,7 +63,7 @@ export const csv = {
     gains: 'Your bet gets {{gains}}.',
     and: ' and ',
     horse: 'horse {{selection}}',
-    selection: 'the horses {{selection}}',
+    selection: 'the selection {{selection}}',
     payout: 'the {{amount}} payout',
     refund: 'the {{amount}} refund',
     lost: 'It is settled as lost.',
@@ -86,9 +86,9 @@ export const csv = {
   },
   unpaired: {
     title: 'Bets on the same days',
-    count_one: '{{count, number}} other bet on these days',
-    count_other: '{{count, number}} other bets on these days',
-    hint: 'No row matched. Check that nothing counts twice.',
+    count_one: '{{count, number}} unmatched bet',
+    count_other: '{{count, number}} unmatched bets',
+    hint: 'On the same days. Check that nothing counts twice.',
     message:
       'All of these will count. If a ticket is in both lists, delete one of the two after the import.',
     bets: '{{date}} · Already recorded',
@@ -131,7 +131,7 @@ export const csv = {
   },
   showAll: 'Show all {{rowCount, number}}',
   addAnyway: 'Add anyway',
-  addedAnyway: 'Added beside your bet',
+  addedAnyway: 'Added anyway',
   doNotAdd: 'Don’t add',
   summary: {
     title: 'What will be added',

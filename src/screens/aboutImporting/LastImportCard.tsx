@@ -1,4 +1,3 @@
-import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconFileCheck from '@tabler/icons-react-native/IconFileCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +51,6 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
               label={t('common.actions.undo')}
               variant="secondary"
               size="compact"
-              icon={IconArrowBackUp}
               isBusy={isUndoing}
               onPress={() => setIsConfirming(true)}
             />

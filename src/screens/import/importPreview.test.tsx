@@ -178,7 +178,7 @@ it('shows the stored bets of the same day beside the added ones', async () => {
   });
   await openImport(app, createCsv(VALID_ROW));
 
-  await pressButton(app.user, /^1 other bet on these days/);
+  await pressButton(app.user, /^1 unmatched bet/);
 
   const headings = await screen.findAllByRole('heading', { name: /^Dec 27, 2026/ });
   expect(headings.map((heading) => heading.props.children)).toEqual([

@@ -27,6 +27,8 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
   const resultText = bets.every((bet) => bet.isPending)
     ? t('csv.matches.pending')
     : formatYen(sumAmounts('payoutYen'));
+  // In a list, the race or the type already gives each bet a line.
+  const isNoHorsesShown = bets.length === 1 || !(showsRace || showsBetType);
   const hiddenCount = bets.length - MAX_LISTED_BET_COUNT;
 
   function getContext({ race, betType }: Bet): string {
@@ -48,7 +50,7 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
             </AppText>
           )}
           {bet.selection && <SelectionLine selection={bet.selection} betType={bet.betType} />}
-          {!bet.selection && bet.note === '' && (
+          {!bet.selection && bet.note === '' && isNoHorsesShown && (
             <AppText variant="caption">{t('csv.matches.noHorses')}</AppText>
           )}
           {bet.note !== '' && (
