@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+import './appState';
+
 jest.mock(
   'react-native-safe-area-context',
   () =>
