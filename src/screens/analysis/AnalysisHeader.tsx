@@ -15,7 +15,7 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 /** The window width at which the period chips fit in one row, at the default text size. */
-const MIN_CHIP_WINDOW_WIDTH = 375;
+const MIN_CHIP_WINDOW_WIDTH = 390;
 
 /** The title, the period and the filter. A menu replaces period chips that would wrap. */
 export function AnalysisHeader() {
