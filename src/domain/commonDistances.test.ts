@@ -19,6 +19,7 @@ it('lists the most frequent conditions of a course first', () => {
 
 it.each([
   ['tokyo', 'dirt', [1300, 1400, 1600, 2100]],
+  ['nakayama', null, [1200, 1600, 1800, 2000, 2200, 2400, 2500, 3600]],
   ['obihiro', null, [200]],
   ['overseas', 'turf', [1200, 1400, 1600, 1800, 2000, 2400]],
 ])('gives the distances of %s on %s in ascending order', (courseId, surface, expected) => {

@@ -29,9 +29,15 @@ export function listCommonConditions(courseId: string, surface: Surface | null):
 
 const MAX_DISTANCE_COUNT = 8;
 
-/** Returns the most frequent distances of a course on surface, or on any when null, ascending. */
+/**
+ * Returns the most frequent distances of a course on surface, ascending. A null surface leaves out
+ * the jump distances, because a race with no surface counts as a flat race.
+ */
 export function getCommonDistances(courseId: string, surface: Surface | null): number[] {
-  const distances = new Set(listCommonConditions(courseId, surface).map((row) => row.distanceM));
+  const rows = listCommonConditions(courseId, surface).filter(
+    (row) => surface !== null || row.surface !== 'jump',
+  );
+  const distances = new Set(rows.map((row) => row.distanceM));
   return [...distances].slice(0, MAX_DISTANCE_COUNT).sort((first, second) => first - second);
 }
 
