@@ -40,6 +40,11 @@ async function selectCriteria(context: ScenarioContext): Promise<void> {
   }
 }
 
+async function selectThisMonth({ app, t }: ScenarioContext): Promise<void> {
+  await app.tapControl(new RegExp(`^${t('common.period.title')}:`));
+  await app.tapControl(t('common.period.thisMonth'), 'radio');
+}
+
 async function openCalendar({ app, t }: ScenarioContext): Promise<void> {
   await app.tapControl(t('bets.calendar.title'), 'switch');
   await app.waitForText(t('bets.calendar.addBet'));
@@ -74,8 +79,7 @@ defineBetsScenario('bets-filter-courses', { bets: [{}] }, async (context) => {
 
 defineBetsScenario('bets-filtered', HISTORY, async (context) => {
   const { app, t } = context;
-  await app.tapControl(new RegExp(`^${t('common.period.title')}:`));
-  await app.tapControl(t('common.period.thisMonth'), 'radio');
+  await selectThisMonth(context);
   await app.tapControl(t('filter.previous.month'));
   await selectCriteria(context);
   await app.tapControl(t('common.actions.done'));
@@ -98,4 +102,11 @@ defineScenario('bets-drill-down', HISTORY, async ({ app, page, t }) => {
   await app.tapControl(t('analysis.views.betTypes'), 'tab');
   await app.tapControl(new RegExp(`^${t('common.betTypes.trio')}[,、]`));
   await page.getByRole('button', { name: t('common.actions.back') }).waitFor();
+});
+
+defineScenario('period-month-in-analysis', { bets: [{}] }, async (context) => {
+  const { app, page, t } = context;
+  await selectThisMonth(context);
+  await app.tapControl(t('common.tabs.Analysis'), 'tab');
+  await page.getByRole('tab', { name: t('analysis.views.betTypes') }).waitFor();
 });
