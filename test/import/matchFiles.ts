@@ -21,7 +21,7 @@ type TicketCells = Partial<typeof DEFAULT_CELLS>;
 
 export const PENDING = { status: '未確定' };
 
-export function createTicketCsv(tickets: TicketCells[]): string {
+function createTicketCsv(tickets: TicketCells[]): string {
   const rows = tickets.map((ticket) => Object.values({ ...DEFAULT_CELLS, ...ticket }).join());
   return [Object.keys(DEFAULT_CELLS).join(), ...rows].join('\n');
 }

@@ -10,7 +10,7 @@ interface Race {
   name: string;
 }
 
-export interface Ticket {
+interface Ticket {
   race: Race;
   betType: 'win' | 'quinella';
   horses: number[];
@@ -20,12 +20,12 @@ export interface Ticket {
 }
 
 /** A CSV row, and the real tickets that it stands for. */
-export interface Line {
+interface Line {
   text: string;
   tickets: Ticket[];
 }
 
-export interface SimulatedFile {
+interface SimulatedFile {
   header: string;
   lines: Line[];
 }

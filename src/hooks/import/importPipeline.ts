@@ -32,7 +32,7 @@ export interface OpenedFile extends Pick<ImportFile, 'id' | 'name'> {
   needsColumnsStep: boolean;
 }
 
-export interface OpenedFiles {
+interface OpenedFiles {
   files: OpenedFile[];
   failedFiles: FailedFile[];
 }
