@@ -27,7 +27,7 @@ test('a tap on the profit line shows the nearest day', async ({ app, page }) => 
 test('holding and dragging on the profit line moves the selection', async ({ app, page }) => {
   const chart = await openChart({ app, page }, 'Profit', /^Line chart/);
   const start = await getLabelCenter(chart, 'Jul');
-  const end = await getLabelCenter(chart, 'Apr');
+  const end = await getLabelCenter(chart, 'Mar');
 
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();

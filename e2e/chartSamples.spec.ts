@@ -29,6 +29,8 @@ async function tapVisibleCourses(chart) {
 
 for (const sampleName of ['outlier-20-courses', 'outlier-26-courses', 'losses-26-courses']) {
   test(`a tap reaches every course of ${sampleName}`, async ({ app, page }) => {
+    // It taps up to 26 courses in turn.
+    test.slow();
     const bets = readChartSample(sampleName);
     const chart = await openSample({ app, page }, bets, 'Courses', /^Bubble chart/);
     const nextButton = page.getByRole('button', { name: 'Next courses' });
