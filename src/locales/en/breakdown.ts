@@ -65,7 +65,7 @@ export const breakdown = {
     5: 'Friday',
     6: 'Saturday',
   },
-  /** The labels below the bars, by class or by weekday number. */
+  /** The labels below the bars, by class, method or weekday number. */
   abbreviations: {
     newcomer: 'New',
     maiden: 'Mdn',
@@ -73,6 +73,7 @@ export const breakdown = {
     class_2: '2W',
     class_3: '3W',
     open: 'OP',
+    formation: 'Formation',
     0: 'Sun',
     1: 'Mon',
     2: 'Tue',

@@ -66,6 +66,7 @@ export const breakdown: Translation<typeof english> = {
     class_2: '2勝',
     class_3: '3勝',
     open: 'OP',
+    formation: 'フォメ',
     0: '日',
     1: '月',
     2: '火',

@@ -42,6 +42,16 @@ it('lists the groups from the largest loss, and then the excluded bets', async (
   expect(listRowTitles()).toEqual(['12R', '3R', 'No race number']);
 });
 
+it('lists the groups from the largest profit when none lost', async () => {
+  await renderBreakdown('Race number', [
+    { race: { raceNumber: 3 }, payoutYen: 1500 },
+    { race: { raceNumber: 12 }, payoutYen: 4000 },
+  ]);
+  await drawChart();
+
+  expect(listRowTitles()).toEqual(['12R', '3R']);
+});
+
 it('states how many bets the chart leaves out', async () => {
   await renderBreakdown('Race number', BETS);
 

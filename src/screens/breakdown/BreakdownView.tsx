@@ -22,18 +22,19 @@ const BreakdownContent = memo(function BreakdownContent({ report }: { report: Br
   const { t } = useTranslation();
   const { missingValue, getTitle } = useGroupLabels(dimension);
   const comparison = compareGroups(groups, calculateProfit);
-  const groupsByLoss = sortByProfit(groups).reverse();
+  const hasLoss = groups.some((group) => calculateProfit(group) < 0);
+  const sortedGroups = hasLoss ? sortByProfit(groups).reverse() : sortByProfit(groups);
   const defaultGroup =
     comparison.kind === 'different'
       ? selectInsightGroup(comparison.best, comparison.worst)
-      : groupsByLoss[0];
+      : sortedGroups[0];
 
   return (
     <>
       {defaultGroup && <BarCard breakdown={report} defaultGroup={defaultGroup} />}
       <BreakdownInsight breakdown={report} comparison={comparison} />
       <TotalsTable
-        groups={groupsByLoss}
+        groups={sortedGroups}
         describeGroup={({ value }) => ({ title: getTitle(value), filter: { [dimension]: value } })}
       />
       {excludedGroup && (
