@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { PHONES } from './support/phones';
+import { measureToastGap } from './support/toast';
 
 const OLDEST_ROW = { name: /^Japan Cup/ };
 
@@ -11,13 +12,6 @@ async function scrollToOldestBet(page) {
     await page.mouse.wheel(0, 3000);
     await expect(page.getByRole('button', OLDEST_ROW)).toBeInViewport({ timeout: 300 });
   }).toPass();
-}
-
-/** Returns the distance from the bottom of row to the top of the toast, negative when they overlap. */
-async function measureToastGap(page, row) {
-  const toastBox = await page.getByRole('alert').boundingBox();
-  const rowBox = await row.boundingBox();
-  return toastBox.y - (rowBox.y + rowBox.height);
 }
 
 test.beforeEach(async ({ app }) => {

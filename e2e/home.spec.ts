@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { PHONES } from './support/phones';
+import { measureToastGap } from './support/toast';
 
 for (const language of ['en', 'ja'] as const) {
   test.describe(() => {
@@ -23,3 +24,14 @@ for (const language of ['en', 'ja'] as const) {
     });
   });
 }
+
+test('the toast leaves a bet that was edited from Home uncovered', async ({ app, page }) => {
+  await app.launchApp({ bets: [{ race: '2026-japan-cup' }, ...Array(4).fill({})] });
+
+  await app.tapControl(/^Japan Cup/);
+  await app.tapControl('+100');
+  await app.tapControl('Save');
+
+  const row = page.getByRole('button', { name: /stake ¥1,100/ });
+  await expect.poll(() => measureToastGap(page, row)).toBeGreaterThan(0);
+});

@@ -74,6 +74,9 @@ export const sizes = { touchTarget: 44, button: 52, field: 56, badge: 40, tabBar
 
 export const opacities = { pressed: 0.65, disabled: 0.4, tint: 0.14 } as const;
 
+/** The height above the tab bar that a toast covers, with its margins. */
+export const TOAST_AREA_HEIGHT = 88;
+
 export const ANIMATION_DURATION_MS = 220;
 
 /** The largest factor by which the system text size enlarges text. */

@@ -1,14 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type PropsWithChildren, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type RefObject, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
+interface TabScrollViewProps extends ScrollViewProps {
+  ref?: RefObject<ScrollView | null>;
+}
+
 /** The body of a tab screen. It scrolls under the tab bar and ends clear of it. */
-export function TabScrollView({ children }: PropsWithChildren) {
+export function TabScrollView({ ref, ...scrollViewProps }: TabScrollViewProps) {
   const paddingBottom = useTabBarHeight() + spacing.screen;
-  const scrollViewRef = useRef<ScrollView>(null);
+  const ownRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? ownRef;
   useScrollToTop(scrollViewRef);
 
   return (
@@ -16,9 +21,8 @@ export function TabScrollView({ children }: PropsWithChildren) {
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+      {...scrollViewProps}
+    />
   );
 }
 

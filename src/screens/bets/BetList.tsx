@@ -7,7 +7,7 @@ import { BetRow } from '@/components/BetRow';
 import { QueryContent } from '@/components/QueryContent';
 import { CardSegment } from '@/components/ui/CardSegment';
 import type { SkeletonCardProps } from '@/components/ui/SkeletonCard';
-import { spacing } from '@/constants/theme';
+import { spacing, TOAST_AREA_HEIGHT } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
 import { useBetListState } from '@/hooks/bets/useBetListState';
 import type { DailyTotals } from '@/hooks/bets/useBetQueries';
@@ -16,9 +16,6 @@ import { useTabBarHeight } from '@/hooks/ui/useTabBarHeight';
 
 import { DayHeader } from './DayHeader';
 import { useSavedBetScroll } from './useSavedBetScroll';
-
-/** The height above the tab bar that a toast covers, with its margins. */
-const TOAST_AREA_HEIGHT = 88;
 
 interface BetListProps {
   pagedBets: PagedBets;

@@ -1,17 +1,18 @@
-import { useWindowDimensions } from 'react-native';
+import { type Ref, useRef } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
 
 import { NoBetsState } from '@/components/NoBetsState';
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { TabScrollView } from '@/components/ui/TabScrollView';
 import { Wordmark } from '@/components/Wordmark';
 import type { HomeSummary } from '@/database/homeSummary';
 import { useHomeSummary } from '@/hooks/bets/useHomeSummary';
 
 import { BackupReminder } from './BackupReminder';
 import { HomeActions } from './HomeActions';
+import { HomeScrollView } from './HomeScrollView';
 import { LatestBets } from './LatestBets';
 import { PendingBetsCard } from './PendingBetsCard';
 import { PeriodSummary } from './PeriodSummary';
@@ -27,20 +28,21 @@ const MIN_TALL_SCREEN_HEIGHT = 740;
 
 export function HomeScreen() {
   const summaryQuery = useHomeSummary();
+  const savedRowRef = useRef<View>(null);
 
   return (
     <Screen>
       <TabHeader title={<Wordmark fontSize={15} />} trailing={<PeriodSelector />} />
-      <TabScrollView>
+      <HomeScrollView savedRowRef={savedRowRef}>
         <QueryContent query={summaryQuery} skeletonCards={SKELETON_CARDS}>
-          {(summary) => <HomeContent summary={summary} />}
+          {(summary) => <HomeContent summary={summary} savedRowRef={savedRowRef} />}
         </QueryContent>
-      </TabScrollView>
+      </HomeScrollView>
     </Screen>
   );
 }
 
-function HomeContent({ summary }: { summary: HomeSummary }) {
+function HomeContent({ summary, savedRowRef }: { summary: HomeSummary; savedRowRef: Ref<View> }) {
   const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const { dailyTotals, budget, pendingTotals, todayTotals, latestBets } = summary;
   const periodSummary = <PeriodSummary dailyTotals={dailyTotals} budget={budget} />;
@@ -60,7 +62,7 @@ function HomeContent({ summary }: { summary: HomeSummary }) {
       {pendingTotals.betCount > 0 && <PendingBetsCard totals={pendingTotals} />}
       <HomeActions />
       <BackupReminder />
-      <LatestBets bets={latestBets} todayTotals={todayTotals} />
+      <LatestBets bets={latestBets} todayTotals={todayTotals} savedRowRef={savedRowRef} />
     </>
   );
 }

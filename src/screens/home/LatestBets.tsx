@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,18 +13,21 @@ import { getShortDateStyle } from '@/domain/dateFormat';
 import type { BetTotals } from '@/domain/totals';
 import { useToday } from '@/hooks/app/useToday';
 import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
+import { useBetListState } from '@/hooks/bets/useBetListState';
 
 import { TodayProfit } from './TodayProfit';
 
 interface LatestBetsProps {
   bets: Bet[];
   todayTotals: BetTotals;
+  savedRowRef: Ref<View>;
 }
 
-export function LatestBets({ bets, todayTotals }: LatestBetsProps) {
+export function LatestBets({ bets, todayTotals, savedRowRef }: LatestBetsProps) {
   const { t } = useTranslation();
   const { showAllBets } = useBetListNavigation();
   const today = useToday();
+  const { savedBetId } = useBetListState();
 
   if (bets.length === 0) {
     return <EmptyPeriodState />;
@@ -40,7 +44,13 @@ export function LatestBets({ bets, todayTotals }: LatestBetsProps) {
       </View>
       <ListCard>
         {bets.map((bet) => (
-          <BetRow key={bet.id} bet={bet} dateStyle={getShortDateStyle(bet.race.date, today)} />
+          <View key={bet.id} ref={bet.id === savedBetId ? savedRowRef : null}>
+            <BetRow
+              bet={bet}
+              dateStyle={getShortDateStyle(bet.race.date, today)}
+              isHighlighted={bet.id === savedBetId}
+            />
+          </View>
         ))}
       </ListCard>
     </View>
