@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { SqlConnection } from '@/domain/sqlConnection';
 import type { IsoDate } from '@/domain/dates';
+import type { SqlConnection } from '@/domain/sqlConnection';
 
 import type { AuthApi } from './authApi';
 import type { PasskeyClient } from './passkeyClient';
