@@ -15,7 +15,7 @@ export const betForm: Translation<typeof english> = {
     clear: '買い目をクリア',
     countAndStake: '{{count, number}}点 × {{stake}}',
     incomplete: '続きを選ぶ',
-    incompleteError: '残りの番号を選ぶか、クリアしてください',
+    incompleteError: '番号を追加するか消去してください',
     textLabel: '買い目',
     textPlaceholder: '馬券のとおりに入力（任意）',
     useGrid: '番号から選ぶ',

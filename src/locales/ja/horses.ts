@@ -36,7 +36,7 @@ export const horses: Translation<typeof english> = {
   addCombination: '組み合わせを追加',
   removeCombination: '{{combination}}を削除',
   unitStake: '1点あたり',
-  shortUnitStake: '1点',
+  shortUnitStake: '単価',
   unitStakeError: '1点あたり：{{error}}',
   decreaseUnitStake: '100円減らす',
   increaseUnitStake: '100円増やす',
