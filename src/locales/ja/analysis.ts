@@ -64,7 +64,7 @@ export const analysis: Translation<typeof english> = {
       better: '{{previousPeriod}}より{{amount}}改善',
       same: '{{previousPeriod}}と同じ収支',
       worse: '{{previousPeriod}}より{{amount}}悪化',
-      rates: '回収率は{{previousRate}}（{{previousBets}}）から{{returnRate}}（{{bets}}）に。',
+      rates: '回収率は{{returnRate}}、前回は{{previousRate}}（{{previousBets}}）です。',
       tooFewBets:
         '{{previousPeriod}}（{{previousBets}}）との比較には、どちらも{{minBetCount}}件以上が必要です。',
     },
@@ -165,10 +165,10 @@ export const analysis: Translation<typeof english> = {
       },
       jump: {
         title: '障害レースの馬券：{{bets}}',
-        message: '収支{{profit}}円。ヒートマップの対象は平地競走のみです。',
+        message: '収支{{profit}}円。対象は平地競走のみです。',
       },
       noSingleRace: {
-        title: 'レース指定なしの馬券：{{bets}}',
+        title: 'レース指定なし：{{bets}}',
         message: '収支{{profit}}円。距離がないため対象外です。',
       },
     },
