@@ -1,14 +1,16 @@
 import { useController, useFormContext, type UseFormReturn } from 'react-hook-form';
 
-import type { BetFormInput } from '@/domain/betForm/betFormInput';
+import { type BetFormInput, NEW_BET_INPUT } from '@/domain/betForm/betFormInput';
 import type { BetFormOutput } from '@/domain/betForm/betFormSchema';
 
 export type BetForm = UseFormReturn<BetFormInput, unknown, BetFormOutput>;
 
+const FIELD_NAMES = Object.keys(NEW_BET_INPUT) as (keyof BetFormInput)[];
+
 /** Sets several fields at once. An error can depend on other fields, so all are checked again. */
 export function applyChanges(form: BetForm, changes: Partial<BetFormInput>): void {
   form.setValues(changes, { shouldDirty: true });
-  if (Object.keys(form.formState.errors).length > 0) {
+  if (FIELD_NAMES.some((name) => form.getFieldState(name).invalid)) {
     void form.trigger();
   }
 }
