@@ -37,7 +37,7 @@ function createPlatformProject(platform) {
     ],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
-      '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/',
+      '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$',
       '/node_modules/victory-(?!native)[^/]+/lib',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
