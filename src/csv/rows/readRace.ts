@@ -125,7 +125,7 @@ export function createRaceReader(indexes: FieldIndexes) {
       return stated;
     }
     const { courseId, raceNumber, grade, raceClass, surface, distanceM, nameText } = stated.value;
-    const key = `${date}${courseId}${raceNumber}${grade}${raceClass}${surface}${distanceM} ${nameText}`;
+    const key = [date, courseId, raceNumber, grade, raceClass, surface, distanceM, nameText].join();
     let race = racesByKey.get(key);
     if (!race) {
       race = createRace(stated.value, gradedRacesByDate.get(date) ?? []);

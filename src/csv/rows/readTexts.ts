@@ -26,18 +26,18 @@ function parseSelectionCell(text: string, betType: BetType): CellResult<Selectio
 
 /** JRA writes the method after the bet type, and the horses in another column. */
 export function createSelectionReader(indexes: FieldIndexes) {
-  const selectionsByKey = new Map<string, CellResult<Selection | null>>();
+  const selectionsByType: Partial<Record<BetType, Map<string, CellResult<Selection | null>>>> = {};
 
   return (row: Row, { betType, suffix }: BetTypeCell): CellResult<Selection | null> => {
     const text = joinTexts(suffix, getCell(row, indexes.selection));
     if (text === '') {
       return NO_SELECTION;
     }
-    const key = `${betType} ${text}`;
-    let selection = selectionsByKey.get(key);
+    const selectionsByText = (selectionsByType[betType] ??= new Map());
+    let selection = selectionsByText.get(text);
     if (!selection) {
       selection = parseSelectionCell(text, betType);
-      selectionsByKey.set(key, selection);
+      selectionsByText.set(text, selection);
     }
     return selection;
   };
@@ -50,7 +50,8 @@ export function createNoteReader({ fields }: ColumnMapping) {
   return (row: Row, { otherName }: BetTypeCell): CellResult<string> => {
     let text = otherName;
     for (const index of noteIndexes) {
-      text = joinTexts(text, unescapeFormula(getCell(row, index)));
+      const cell = getCell(row, index);
+      text = cell === '' ? text : joinTexts(text, unescapeFormula(cell));
     }
     if (text === '') {
       return EMPTY_NOTE;

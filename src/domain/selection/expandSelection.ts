@@ -5,14 +5,16 @@ import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } f
 /** One set of numbers for each finishing position. */
 type PositionSets = number[][];
 
+const POSITIONS = [1, 2, 3];
+
 export function createWheelSets(
   keys: readonly number[],
   keyPositions: readonly number[],
   partners: number[],
   positionCount: number,
 ): PositionSets {
-  return Array.from({ length: positionCount }, (_, index) => {
-    const key = keys[keyPositions.indexOf(index + 1)];
+  return POSITIONS.slice(0, positionCount).map((position) => {
+    const key = keys[keyPositions.indexOf(position)];
     return key === undefined ? partners : [key];
   });
 }
@@ -35,7 +37,7 @@ function listProducts(selection: HorseSelection, { positionCount }: TicketRules)
     case 'single':
       return selection.combinations.map((combination) => combination.map((number) => [number]));
     case 'box':
-      return [Array.from({ length: positionCount }, () => selection.numbers)];
+      return [POSITIONS.slice(0, positionCount).map(() => selection.numbers)];
     case 'wheel': {
       const { keys, keyPositions, partners } = selection;
       return keys.length === keyPositions.length
@@ -71,7 +73,7 @@ function hasTuple(sets: PositionSets, allowsRepeats: boolean, prefix: number[] =
     numbers.some(
       (number) =>
         (allowsRepeats || !prefix.includes(number)) &&
-        hasTuple(sets, allowsRepeats, [...prefix, number]),
+        hasTuple(sets, allowsRepeats, prefix.concat(number)),
     )
   );
 }

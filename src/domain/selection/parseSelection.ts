@@ -17,47 +17,75 @@ const MAX_LIST_LENGTH = 4896;
 /** Fits a list of MAX_LIST_LENGTH combinations, as formatSelection writes it. */
 const MAX_NOTATION_LENGTH = 50_000;
 
+/** Its groups are the methods of METHODS in their order. The last group is a wheel's positions. */
 const METHOD_PATTERN = new RegExp(
   [
-    '(?<multi>(?:軸[12]頭)?(?:ながし|流し|wheel)? ?(?:マルチ|multi))',
-    '(?<wheel>(?:軸[12]頭|(?<positions>[123](?:・[123])?)着)?(?:ながし|流し|wheel))',
-    '(?<box>box|ボックス)',
-    '(?<formation>フォーメーション|formation)',
-    '(?<single>通常|single)',
+    '(box|ボックス)',
+    '(フォーメーション|formation)',
+    '(通常|single)',
+    '((?:軸[12]頭)?(?:ながし|流し|wheel)? ?(?:マルチ|multi))',
+    '((?:軸[12]頭|([123](?:・[123])?)着)?(?:ながし|流し|wheel))',
   ].join('|'),
 );
-const METHODS = ['multi', 'wheel', 'box', 'formation', 'single'] as const;
-const GROUP_SEPARATOR_PATTERN = /[-‐–—―−ー=→⇒>/]/;
-const NUMBER_SEPARATOR_PATTERN = /[;,、.・ ]/;
-const PADDED_SEPARATOR_PATTERN = / ?([^\d ]) ?/g;
-const NUMBER_PATTERN = /^\d{1,2}$/;
+const METHODS = ['box', 'formation', 'single', 'multi', 'wheel'] as const;
+const GROUP_SEPARATORS = '-‐–—―−ー=→⇒>/';
+const NUMBER_SEPARATORS = ';,、.・ ';
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
+/** A space beside a separator. */
+const PADDING_PATTERN = / (?=[^\d ])|(?<=[^\d ]) /g;
+const MAX_DIGIT_COUNT = 2;
 /** Odds such as `5.2` look like two numbers. */
 const DECIMAL_PATTERN = /^\d+\.\d+$/;
 
+function removePadding(text: string): string {
+  return text.includes(' ') ? text.replace(PADDING_PATTERN, '') : text;
+}
+
 function splitNotation(text: string): Notation {
-  const foldedText = foldText(text).replace(/\s+/g, ' ');
+  const foldedText = foldText(text).replace(IRREGULAR_SPACE_PATTERN, ' ');
   const match = METHOD_PATTERN.exec(foldedText);
+  if (!match) {
+    return { method: null, keyPositions: null, numbersText: removePadding(foldedText.trim()) };
+  }
   return {
-    method: METHODS.find((method) => match?.groups?.[method]) ?? null,
-    keyPositions: match?.groups?.positions?.split('・').map(Number) ?? null,
-    numbersText: (match ? foldedText.replace(match[0], ' ') : foldedText)
-      .trim()
-      .replace(PADDED_SEPARATOR_PATTERN, '$1'),
+    method: METHODS.find((_, index) => match[index + 1]) ?? null,
+    keyPositions: match.at(-1)?.split('・').map(Number) ?? null,
+    numbersText: removePadding(foldedText.replace(match[0], ' ').trim()),
   };
 }
 
-/** Splits text twice. Returns null when any part is not a number from 1 to maxNumber. */
+/**
+ * Splits text into groups at outerSeparators, and those into numbers at innerSeparators. Returns
+ * null when any part is not a number from 1 to maxNumber.
+ */
 function readNumbers(
   text: string,
-  outerSeparator: RegExp,
-  innerSeparator: RegExp,
+  outerSeparators: string,
+  innerSeparators: string,
   maxNumber: number,
 ): number[][] | null {
-  const groups = text.split(outerSeparator).map((group) => group.split(innerSeparator));
-  const isValid = groups.every((group) =>
-    group.every((part) => NUMBER_PATTERN.test(part) && +part >= 1 && +part <= maxNumber),
-  );
-  return isValid ? groups.map((group) => group.map(Number)) : null;
+  const groups: number[][] = [];
+  let group: number[] = [];
+  let startIndex = 0;
+  for (let index = 0; index <= text.length; index++) {
+    const character = text[index];
+    if (character !== undefined && character >= '0' && character <= '9') {
+      continue;
+    }
+    const number = Number(text.slice(startIndex, index));
+    if (number < 1 || number > maxNumber || index - startIndex > MAX_DIGIT_COUNT) {
+      return null;
+    }
+    group.push(number);
+    startIndex = index + 1;
+    if (character === undefined || outerSeparators.includes(character)) {
+      groups.push(group);
+      group = [];
+    } else if (!innerSeparators.includes(character)) {
+      return null;
+    }
+  }
+  return groups;
 }
 
 /** Reads groups whose text names no method, such as `3,7`, `4-1,8,10` or `1,2-3,4`. */
@@ -80,22 +108,12 @@ function readNotation(notation: Notation, rules: TicketRules): HorseSelection | 
   const { method, numbersText } = notation;
   const maxNumber = rules.usesBrackets ? MAX_BRACKET_NUMBER : MAX_OVERSEAS_HORSE_NUMBER;
   if (method === null || method === 'single') {
-    const list = readNumbers(
-      numbersText,
-      NUMBER_SEPARATOR_PATTERN,
-      GROUP_SEPARATOR_PATTERN,
-      maxNumber,
-    );
+    const list = readNumbers(numbersText, NUMBER_SEPARATORS, GROUP_SEPARATORS, maxNumber);
     if (list?.every((combination) => combination.length === rules.positionCount)) {
       return list.length <= MAX_LIST_LENGTH ? { method: 'single', combinations: list } : null;
     }
   }
-  const groups = readNumbers(
-    numbersText,
-    GROUP_SEPARATOR_PATTERN,
-    NUMBER_SEPARATOR_PATTERN,
-    maxNumber,
-  );
+  const groups = readNumbers(numbersText, GROUP_SEPARATORS, NUMBER_SEPARATORS, maxNumber);
   if (groups === null) {
     return null;
   }
