@@ -65,7 +65,22 @@ export interface Race extends RaceDetails {
 }
 
 export function createCustomRace(id: string, details: RaceDetails): Race {
-  return { ...details, id, source: 'custom', scheduledDate: null, isNumberConfirmed: false };
+  // Adding fields to a spread is several times slower, and an import creates thousands of races.
+  return {
+    id,
+    source: 'custom',
+    date: details.date,
+    scheduledDate: null,
+    courseId: details.courseId,
+    raceNumber: details.raceNumber,
+    isNumberConfirmed: false,
+    name: details.name,
+    nameSource: details.nameSource,
+    grade: details.grade,
+    raceClass: details.raceClass,
+    surface: details.surface,
+    distanceM: details.distanceM,
+  };
 }
 
 export const DISTANCE_CATEGORIES = ['short', 'medium', 'long'] as const;

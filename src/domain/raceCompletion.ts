@@ -34,18 +34,16 @@ export function completeRaceDetails<Details extends RaceDetails>(
  * its card. A class in a typed name, as in `3歳未勝利`, applies with or without a card.
  */
 export function completeFromRaceCard<Details extends RaceDetails>(details: Details): Details {
-  const typedClass = details.nameSource === 'user' ? parseRaceClass(details.name.ja) : null;
-  const race = { ...details, raceClass: details.raceClass ?? typedClass };
-  const raceNumber = resolveRaceNumber(race);
-  const cardRace = raceNumber === null ? null : findCardRace(race.date, race.courseId, raceNumber);
-  if (!cardRace) {
-    return race;
-  }
-  const completedRace = completeRaceDetails(race, cardRace);
+  const { date, courseId, name, nameSource } = details;
+  const raceNumber = resolveRaceNumber(details);
+  const cardRace = raceNumber === null ? null : findCardRace(date, courseId, raceNumber);
   // A Japanese export holds the card's name, and must restore the English name too.
-  return race.name.ja === cardRace.name.ja
-    ? { ...completedRace, name: cardRace.name, nameSource: cardRace.nameSource }
-    : completedRace;
+  if (cardRace?.name.ja === name.ja) {
+    return completeRaceDetails({ ...details, name: cardRace.name, nameSource: 'card' }, cardRace);
+  }
+  const raceClass = details.raceClass ?? (nameSource === 'user' ? parseRaceClass(name.ja) : null);
+  const race = raceClass === details.raceClass ? details : { ...details, raceClass };
+  return cardRace ? completeRaceDetails(race, cardRace) : race;
 }
 
 /** Returns the race of a number with the details of its card. A null raceNumber is the whole day. */

@@ -48,15 +48,16 @@ export function createCustomRaceName({
   const isGenerated =
     typedName === '' ||
     (raceNumber === null
-      ? Object.values(WHOLE_DAY_NAME).includes(typedName)
+      ? typedName === WHOLE_DAY_NAME.en || typedName === WHOLE_DAY_NAME.ja
       : parseRaceNumber(typedName) === raceNumber);
   if (!isGenerated) {
     return { name: { en: typedName, ja: typedName }, nameSource: 'user' };
   }
-  const formatName = (language: keyof LocalizedName) =>
-    formatCourseAndNumber({ courseId, raceNumber }, language);
+  const race = { courseId, raceNumber };
   const name =
-    raceNumber === null ? WHOLE_DAY_NAME : { en: formatName('en'), ja: formatName('ja') };
+    raceNumber === null
+      ? WHOLE_DAY_NAME
+      : { en: formatCourseAndNumber(race, 'en'), ja: formatCourseAndNumber(race, 'ja') };
   return { name, nameSource: 'generated' };
 }
 
@@ -131,11 +132,12 @@ function listCandidates<Candidate extends RaceReference>(
   { date, courseId, nameSource }: RaceReference,
   races: readonly Candidate[],
 ): Candidate[] {
-  const racesAtCourse = races.filter((race) => race.courseId === courseId);
-  return [
-    ...racesAtCourse.filter((race) => race.date === date),
-    ...racesAtCourse.filter((race) => race.scheduledDate === date && nameSource !== 'card'),
-  ];
+  const postponedRaces = races.filter(
+    (race) => race.scheduledDate === date && race.courseId === courseId && nameSource !== 'card',
+  );
+  return races
+    .filter((race) => race.date === date && race.courseId === courseId)
+    .concat(postponedRaces);
 }
 
 function findByMasterName<Candidate extends RaceReference>(

@@ -36,7 +36,10 @@ function createRaceNameKey(name: string): string {
 
 /** Returns a key that is equal for all spellings of name, in either language. */
 export function getRaceNameKey(name: string): string {
-  const key = keysByName.get(name) ?? createRaceNameKey(name);
-  keysByName.set(name, key);
+  let key = keysByName.get(name);
+  if (key === undefined) {
+    key = createRaceNameKey(name);
+    keysByName.set(name, key);
+  }
   return key;
 }

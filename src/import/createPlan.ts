@@ -1,22 +1,28 @@
 import type { ImportPlan, PlanOperation } from '@/domain/importPlan';
 import type { StoredRecords } from '@/domain/storedRecords';
 
-/** No stage mutates a record, so a record is unchanged exactly when it is the same object. */
+/**
+ * No stage mutates or reorders records: recordsAfter holds the remaining ones in their order, then
+ * the added ones. A record is unchanged exactly when it is the same object.
+ */
 function listOperations<Record extends { id: string }>(
   recordsBefore: readonly Record[],
   recordsAfter: readonly Record[],
 ): PlanOperation<Record>[] {
-  const remainingById = new Map<string, Record>();
-  recordsBefore.forEach((record) => remainingById.set(record.id, record));
-  const operations: PlanOperation<Record>[] = [];
-  for (const after of recordsAfter) {
-    const before = remainingById.get(after.id) ?? null;
-    remainingById.delete(after.id);
-    if (before !== after) {
-      operations.push({ before, after });
+  const updates: PlanOperation<Record>[] = [];
+  const removals: PlanOperation<Record>[] = [];
+  recordsBefore.forEach((before, index) => {
+    const after = recordsAfter[index - removals.length];
+    if (after?.id !== before.id) {
+      removals.push({ before, after: null });
+    } else if (after !== before) {
+      updates.push({ before, after });
     }
-  }
-  return operations.concat([...remainingById.values()].map((before) => ({ before, after: null })));
+  });
+  const additions = recordsAfter
+    .slice(recordsBefore.length - removals.length)
+    .map((after) => ({ before: null, after }));
+  return updates.concat(additions, removals);
 }
 
 /** Returns the operations that turn stored into result. A new race with no bet is left out. */

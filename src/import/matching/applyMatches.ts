@@ -4,6 +4,7 @@ import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 import { isOneTicket, type Match } from './match';
 import type { ComparedDay } from './matchBets';
 import { mergeMatch } from './mergeMatch';
+import { hasSameResult } from './ticket';
 
 /** A date on which a file adds bets while stored bets remain unpaired. They may be the same. */
 export interface UnpairedDay {
@@ -25,16 +26,6 @@ interface AppliedMatches extends MatchOutcomes {
   bets: StoredBet[];
 }
 
-function hasSameResult(bet: StoredBet, mergedBet: StoredBet | undefined): boolean {
-  return (
-    mergedBet?.id === bet.id &&
-    mergedBet.raceId === bet.raceId &&
-    mergedBet.refundYen === bet.refundYen &&
-    mergedBet.payoutYen === bet.payoutYen &&
-    mergedBet.isPending === bet.isPending
-  );
-}
-
 /** Merges the matches of days that are one ticket, and adds the other rows. */
 export function applyMatches(
   rows: readonly StoredBet[],
@@ -42,37 +33,39 @@ export function applyMatches(
   days: readonly ComparedDay[],
   getRace: RaceLookup,
 ): AppliedMatches {
-  /** What each merged row and bet becomes. Undefined when the other side continues it. */
-  const successors = new Map<StoredBet, StoredBet | undefined>();
+  /** What each merged row and bet becomes. Null when the other side continues it. */
+  const successors = new Map<StoredBet, StoredBet | null>();
+  const isUnpaired = (record: StoredBet) => !successors.has(record);
   const duplicates: Match[] = [];
   const updates: Match[] = [];
-  for (const match of days.flatMap((day) => day.matches).filter(isOneTicket)) {
+  const unpairedDays: UnpairedDay[] = [];
+
+  function applyMatch(match: Match): void {
     const mergedBets = mergeMatch(match, getRace);
     const isStoredTotal = match.kind === 'storedTotal';
-    match.rows.forEach((row, index) =>
-      successors.set(row, isStoredTotal ? mergedBets[index] : undefined),
-    );
-    match.bets.forEach((bet, index) =>
-      successors.set(bet, isStoredTotal ? undefined : mergedBets[index]),
-    );
+    const continuedRecords = isStoredTotal ? match.rows : match.bets;
+    const removedRecords = isStoredTotal ? match.bets : match.rows;
+    continuedRecords.forEach((record, index) => successors.set(record, mergedBets[index] ?? null));
+    removedRecords.forEach((record) => successors.set(record, null));
     const isDuplicate = match.bets.every((bet, index) => hasSameResult(bet, mergedBets[index]));
     (isDuplicate ? duplicates : updates).push(match);
   }
 
-  const isUnpaired = (record: StoredBet) => !successors.has(record);
-  return {
-    bets: bets
-      .concat(rows)
-      .map((record) => (isUnpaired(record) ? record : successors.get(record)))
-      .filter((record) => record !== undefined),
-    duplicates,
-    updates,
-    unpairedDays: days
-      .map((day) => ({
-        date: day.date,
-        rows: day.rows.filter(isUnpaired),
-        bets: day.bets.filter(isUnpaired),
-      }))
-      .filter((day) => day.rows.length > 0 && day.bets.length > 0),
-  };
+  for (const day of days) {
+    day.matches.filter(isOneTicket).forEach(applyMatch);
+    const unpairedRows = day.rows.filter(isUnpaired);
+    const unpairedBets = unpairedRows.length > 0 ? day.bets.filter(isUnpaired) : [];
+    if (unpairedBets.length > 0) {
+      unpairedDays.push({ date: day.date, rows: unpairedRows, bets: unpairedBets });
+    }
+  }
+
+  const remainingBets: StoredBet[] = [];
+  bets.concat(rows).forEach((record) => {
+    const successor = successors.get(record);
+    if (successor !== null) {
+      remainingBets.push(successor ?? record);
+    }
+  });
+  return { bets: remainingBets, duplicates, updates, unpairedDays };
 }

@@ -2,22 +2,15 @@ import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 import { parseNote } from '@/domain/validation';
 
 import type { Match } from './match';
-import { findHorseSelection, isFullyRefunded } from './ticket';
+import { findHorseSelection, hasSameResult, isFullyRefunded } from './ticket';
 
-const MERGED_FIELDS = [
-  'raceId',
-  'stakeYen',
-  'refundYen',
-  'payoutYen',
-  'isPending',
-  'selection',
-  'note',
-] as const;
-
-/** Returns bet itself when changes change nothing, so that the plan has no operation for it. */
-function updateBet(bet: StoredBet, changes: Partial<StoredBet>): StoredBet {
-  const updatedBet = { ...bet, ...changes };
-  return MERGED_FIELDS.every((field) => updatedBet[field] === bet[field]) ? bet : updatedBet;
+/** Returns bet itself when mergedBet equals it, so that the plan has no operation for it. */
+function updateBet(bet: StoredBet, mergedBet: StoredBet): StoredBet {
+  const isUnchanged =
+    hasSameResult(bet, mergedBet) &&
+    mergedBet.selection === bet.selection &&
+    mergedBet.note === bet.note;
+  return isUnchanged ? bet : mergedBet;
 }
 
 /** Returns true when the user can choose between the payouts of a pair. */
@@ -37,6 +30,7 @@ function mergePair(row: StoredBet, bet: StoredBet, match: Match, getRace: RaceLo
   // A note that both sides share is not a selection that the bet lacks.
   const rowSelection = row.selection ?? (row.note === bet.note ? null : findHorseSelection(row));
   return updateBet(bet, {
+    ...bet,
     raceId: isMoved ? row.raceId : bet.raceId,
     stakeYen,
     refundYen,
@@ -58,6 +52,7 @@ function mergeTotal(total: StoredBet, parts: StoredBet[]): StoredBet[] {
   return parts.map((part) => {
     const note = joinNotes(part.note, total.note);
     return updateBet(part, {
+      ...part,
       payoutYen: part === paidPart ? total.payoutYen : part.payoutYen,
       isPending: part.isPending && total.isPending,
       // A note that was wholly a selection no longer is one after the join.
@@ -73,8 +68,8 @@ function mergeTotal(total: StoredBet, parts: StoredBet[]): StoredBet[] {
  */
 export function mergeMatch(match: Match, getRace: RaceLookup): StoredBet[] {
   const { kind, rows, bets } = match;
-  const [row] = rows;
-  const [bet] = bets;
+  const row = rows[0];
+  const bet = bets[0];
   if (!row || !bet) {
     throw new Error(`Match "${match.id}" has an empty side: expected a row and a bet`);
   }

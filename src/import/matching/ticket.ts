@@ -32,16 +32,8 @@ export function getSelectionKey(bet: BetDetails): string | null {
 /** Returns a key that is equal for two bets exactly when they differ only in id. */
 export function getSignature(bet: StoredBet): string {
   const { raceId, betType, stakeYen, refundYen, payoutYen, isPending, selection, note } = bet;
-  return JSON.stringify([
-    raceId,
-    betType,
-    stakeYen,
-    refundYen,
-    payoutYen,
-    isPending,
-    selection,
-    note,
-  ]);
+  const horses = selection && JSON.stringify(selection);
+  return [raceId, betType, stakeYen, refundYen, payoutYen, isPending, horses, note].join();
 }
 
 export function createTicket(record: StoredBet, getRace: RaceLookup): Ticket {
@@ -52,6 +44,17 @@ export function createTicket(record: StoredBet, getRace: RaceLookup): Ticket {
     selectionKey: getSelectionKey(record),
     signature: getSignature(record),
   };
+}
+
+export function hasSameResult(bet: StoredBet, mergedBet: StoredBet | undefined): boolean {
+  return (
+    mergedBet?.id === bet.id &&
+    mergedBet.raceId === bet.raceId &&
+    mergedBet.stakeYen === bet.stakeYen &&
+    mergedBet.refundYen === bet.refundYen &&
+    mergedBet.payoutYen === bet.payoutYen &&
+    mergedBet.isPending === bet.isPending
+  );
 }
 
 export function isFullyRefunded({ stakeYen }: BetDetails): boolean {

@@ -1,44 +1,53 @@
 import { OVERSEAS_COURSE_ID, type Race, type RaceDetails } from '@/domain/race';
 import { getRaceNameKey } from '@/domain/raceNameKey';
 
+/** A race number, or the key of a name. */
+type RaceKey = number | string;
+
 /**
  * Returns the keys under which findSameRace can find a race. A generated or a card's name adds
  * nothing to a number, except overseas, where any number of races can share a number.
  */
-function listKeys({ courseId, raceNumber, name, nameSource }: RaceDetails): string[] {
-  const getNameKey = () => `${courseId} name ${getRaceNameKey(name.ja)}`;
+function listKeys({ courseId, raceNumber, name, nameSource }: RaceDetails): RaceKey[] {
   if (raceNumber === null || courseId === OVERSEAS_COURSE_ID) {
-    return [getNameKey()];
+    return [getRaceNameKey(name.ja)];
   }
-  const numberKey = `${courseId} ${raceNumber}`;
-  return nameSource === 'user' || nameSource === 'master' ? [numberKey, getNameKey()] : [numberKey];
+  const isNamed = nameSource === 'user' || nameSource === 'master';
+  return isNamed ? [raceNumber, getRaceNameKey(name.ja)] : [raceNumber];
 }
 
 /** Indexes the races of one date, so that findSameRace compares a few races however many exist. */
 export function createRaceIndex(races: readonly Race[]) {
-  const racesByKey = new Map<string, Race[]>();
-  const getBucket = (key: string) => racesByKey.get(key) ?? [];
+  const racesByKey = new Map<RaceKey, Race[]>();
 
   function addRace(race: Race): void {
-    for (const key of listKeys(race)) {
-      racesByKey.set(key, [...getBucket(key), race]);
-    }
+    listKeys(race).forEach((key) => {
+      const bucket = racesByKey.get(key);
+      if (bucket) {
+        bucket.push(race);
+      } else {
+        racesByKey.set(key, [race]);
+      }
+    });
   }
 
   function removeRace(race: Race): void {
-    for (const key of listKeys(race)) {
-      racesByKey.set(
-        key,
-        getBucket(key).filter((other) => other !== race),
-      );
-    }
+    listKeys(race).forEach((key) => {
+      racesByKey.set(key, racesByKey.get(key)?.filter((other) => other !== race) ?? []);
+    });
   }
 
   /** Returns the races at the course of details that have its number or its name. */
   function listCandidates(details: RaceDetails): Race[] {
-    const [firstKey = '', secondKey] = listKeys(details);
-    const candidates = getBucket(firstKey);
-    return secondKey ? [...new Set([...candidates, ...getBucket(secondKey)])] : candidates;
+    const candidates = new Set<Race>();
+    listKeys(details).forEach((key) => {
+      racesByKey.get(key)?.forEach((race) => {
+        if (race.courseId === details.courseId) {
+          candidates.add(race);
+        }
+      });
+    });
+    return [...candidates];
   }
 
   races.forEach(addRace);
