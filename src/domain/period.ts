@@ -38,7 +38,7 @@ export function shiftMonth(date: IsoDate, monthCount: number): IsoDate {
   return toIsoDate(addMonths(toLocalDate(date), monthCount));
 }
 
-export function getCalendarRange({ kind, startDate }: CalendarPeriod, today: IsoDate): DateRange {
+function getCalendarRange({ kind, startDate }: CalendarPeriod, today: IsoDate): DateRange {
   return kind === 'month' ? getMonthRange(startDate ?? today) : getYearRange(startDate ?? today);
 }
 
