@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { Database } from '@/database/database';
 import {
@@ -27,6 +28,8 @@ export function repeatBet(count: number, bet: TestBet): TestBet[] {
 
 /** Launches the app with bets, and opens the analysis view with viewTitle. */
 export async function renderAnalysis(viewTitle: string, bets: readonly TestBet[]) {
+  // At the preset's fontScale of 2, a menu replaces the period chips.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const renderResult = await renderApp({ seedDatabase: (database) => addTestBets(database, bets) });
   await openTab(renderResult.user, 'Analysis');
   // The pager keeps hidden views mounted, as on a phone, only after it has a layout.
