@@ -65,7 +65,14 @@ export function toBetFormInput(details: BetDetails): BetFormInput {
 
 /** Returns the form that follows "Save and add another": the same ticket, with no result or note. */
 export function createNextBetInput(savedInput: BetFormInput): BetFormInput {
-  return { ...savedInput, isStakeCarriedOver: true, payoutText: '', refundText: null, note: '' };
+  return {
+    ...savedInput,
+    isStakeCarriedOver: true,
+    payoutText: '',
+    refundText: null,
+    pendingOverride: null,
+    note: '',
+  };
 }
 
 /** Returns the part of enteredSelection that applies to betType. It can be incomplete. */

@@ -6,6 +6,7 @@ import {
   renderFormOfBet,
   saveAndReadBet,
 } from '@test/screens/betFormActions';
+import { advanceTime } from '@test/screens/renderApp';
 import { fillField, pressButton, selectOption } from '@test/screens/userActions';
 
 function getPendingSwitch() {
@@ -36,6 +37,18 @@ it("turns the switch off when today's bet moves to an earlier race", async () =>
   await pressButton(user, /^Hopeful Stakes/);
 
   expect(getPendingSwitch()).not.toBeChecked();
+});
+
+it('stores the next bet as pending after "Save and add another" of a lost one', async () => {
+  const app = await renderBetFormOnRaceDay();
+  await pressButton(app.user, '+500');
+  await app.user.press(getPendingSwitch());
+  await pressButton(app.user, 'Save and add another');
+  await advanceTime(1000);
+
+  await pressButton(app.user, '+100');
+
+  expect(await saveAndReadBet(app)).toMatchObject({ stakeYen: 100, isPending: true });
 });
 
 it.each(['2500', '0'])('settles a pending bet with a payout of %s', async (payoutText) => {
