@@ -2,6 +2,7 @@ import { createStackNavigator, type StackCardInterpolationProps } from '@react-n
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useHideToast } from '@/hooks/ui/useToast';
 import { AboutImportingScreen } from '@/screens/aboutImporting/AboutImportingScreen';
 import { BetFormScreen } from '@/screens/betForm/BetFormScreen';
 import { DrillDownScreen } from '@/screens/bets/DrillDownScreen';
@@ -28,10 +29,13 @@ function getCrossFadeStyle({ current }: StackCardInterpolationProps) {
 
 export function RootNavigator() {
   const cardStyleInterpolator = useReducedMotion() ? getCrossFadeStyle : undefined;
+  const hideToast = useHideToast();
 
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle: styles.card, cardStyleInterpolator }}
+      // A toast must not cover the screen that opens above its own.
+      screenListeners={{ blur: hideToast }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ChooseRace" component={ChooseRaceScreen} />

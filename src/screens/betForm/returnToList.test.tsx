@@ -30,3 +30,37 @@ it('returns to Results after a deletion', async () => {
 
   expect(await screen.findByText('Nothing pending')).toBeOnTheScreen();
 });
+
+describe("a deletion's Undo over Results", () => {
+  async function deleteOneOfTwoBets() {
+    const app = await renderApp({
+      seedDatabase: async (database) => {
+        await addTestBet(database, { isPending: true });
+        await addTestBet(database, { isPending: true, betType: 'trio' });
+      },
+    });
+    await pressButton(app.user, /^2 bets await/);
+    await pressButton(app.user, /^Win/);
+    await pressButton(app.user, 'Delete');
+    await pressButton(app.user, 'Delete bet');
+    await screen.findByRole('button', { name: 'Undo' });
+    return app;
+  }
+
+  it('closes when another ticket opens', async () => {
+    const { user } = await deleteOneOfTwoBets();
+
+    await pressButton(user, /^Trio/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  it("is replaced by a settlement's Undo", async () => {
+    const { user } = await deleteOneOfTwoBets();
+
+    await pressButton(user, /^Settle/);
+    await screen.findByText('Nothing pending');
+
+    expect(screen.getAllByRole('button', { name: 'Undo' })).toHaveLength(1);
+  });
+});

@@ -6,12 +6,14 @@ import type { Bet } from '@/domain/bet';
 import { draftSettlements, type PayoutTexts, type SettlementDraft } from '@/domain/settlement';
 import { useSettleBets, useUndoSettlements } from '@/hooks/bets/usePendingBets';
 import { useSaveStatus } from '@/hooks/ui/useSaveStatus';
+import { useHideToast } from '@/hooks/ui/useToast';
 
 /** The state and actions of Results. A settled bet keeps its text, so that Undo shows it again. */
 export function useResultsEditor() {
   const form = useForm<PayoutTexts>();
   const settleBets = useSettleBets();
   const undoSettlements = useUndoSettlements();
+  const hideToast = useHideToast();
   const { saveStatus, runSave } = useSaveStatus();
   const [lastSettled, setLastSettled] = useState<SettlementDraft | null>(null);
 
@@ -20,6 +22,8 @@ export function useResultsEditor() {
     await form.trigger(betIds, { shouldFocus: true });
     const draft = draftSettlements(bets, form.getValues());
     if (draft) {
+      // A toast would cover the outcome, and a deletion's Undo would pass for that of the settlement.
+      hideToast();
       await runSave(async () => {
         await settleBets.mutateAsync(draft.settlements);
         playSaveHaptic();
