@@ -6,7 +6,7 @@ import type { Language } from '@/domain/language';
 import { getRacecourse } from '@/domain/masterData';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 import type { Race } from '@/domain/race';
-import { completeFromRaceCard } from '@/domain/raceCompletion';
+import { hasUnderivableClass } from '@/domain/raceCompletion';
 import { formatSelection } from '@/domain/selection/formatSelection';
 import { createRaceLookup, type StoredRecords } from '@/domain/storedRecords';
 
@@ -23,15 +23,6 @@ interface ColumnGroup {
 }
 
 const LINE_ENDING = '\r\n';
-
-/** A race can keep the class of an earlier name, which import could not derive. */
-function hasUnderivableClass(race: Race): boolean {
-  return (
-    race.nameSource === 'user' &&
-    race.raceClass !== null &&
-    race.raceClass !== completeFromRaceCard({ ...race, raceClass: null }).raceClass
-  );
-}
 
 /** The optional columns in their order, which is released: add new ones at the end. */
 const OPTIONAL_GROUPS: ColumnGroup[] = [
@@ -57,7 +48,8 @@ const OPTIONAL_GROUPS: ColumnGroup[] = [
   },
   {
     headers: ['race_class'],
-    isNeeded: (_bet, race) => hasUnderivableClass(race),
+    // Most bets are on races of a card, and reading that card for each would stall a large export.
+    isNeeded: (_bet, race) => race.nameSource !== 'card' && hasUnderivableClass(race),
     getCells: (_bet, race) => [race.raceClass],
   },
 ];

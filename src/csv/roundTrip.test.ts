@@ -43,6 +43,16 @@ it('restores the heatmap of a custom 1,400 m dirt race', async () => {
   ]);
 });
 
+it('restores the class that a file gave to a race with no name', async () => {
+  const database = await createTestDatabase();
+  const race = await addRace(database, { courseId: 'oi', raceClass: 'newcomer' });
+  await addTestBet(database, { raceId: race.id });
+
+  const restoredDatabase = await restoreIntoEmptyAccount(database);
+
+  expect(await listAllBets(restoredDatabase)).toMatchObject([{ race: { raceClass: 'newcomer' } }]);
+});
+
 it.each([
   '=1+1',
   '-4kg',

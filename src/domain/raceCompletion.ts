@@ -46,6 +46,14 @@ export function completeFromRaceCard<Details extends RaceDetails>(details: Detai
   return cardRace ? completeRaceDetails(race, cardRace) : race;
 }
 
+/** Returns true for a class from a file or an earlier name, which completeFromRaceCard would not give. */
+export function hasUnderivableClass(race: RaceDetails): boolean {
+  return (
+    race.raceClass !== null &&
+    race.raceClass !== completeFromRaceCard({ ...race, raceClass: null }).raceClass
+  );
+}
+
 /** Returns the race of a number with the details of its card. A null raceNumber is the whole day. */
 export function createNumberedRace({
   date,

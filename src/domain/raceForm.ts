@@ -4,8 +4,13 @@ import { findOnlySurface } from './commonDistances';
 import type { IsoDate } from './dates';
 import { createTextSchema } from './formSchemas';
 import { formatInteger } from './numberFormat';
-import { GRADES, type Race, type RaceDetails, SURFACES } from './race';
-import { completeFromRaceCard, completeRaceDetails, createNumberedRace } from './raceCompletion';
+import { GRADES, type Race, type RaceClass, type RaceDetails, SURFACES } from './race';
+import {
+  completeFromRaceCard,
+  completeRaceDetails,
+  hasUnderivableClass,
+  createNumberedRace,
+} from './raceCompletion';
 import type { RaceWithBetCount } from './raceDay';
 import {
   createRaceReference,
@@ -94,6 +99,15 @@ function toEnteredDetails(output: RaceFormOutput): RaceDetails {
   };
 }
 
+/**
+ * The form has no field for the class. One that neither the name nor the card of race gives came
+ * from a file, and stays until details rename the race.
+ */
+function getKeptClass(race: Race, details: RaceDetails): RaceClass | null {
+  const isRenamed = getTypedName(race) !== getTypedName(details);
+  return !isRenamed && hasUnderivableClass(race) ? race.raceClass : null;
+}
+
 /** What saving the race form does. */
 export interface RaceEntry {
   details: RaceDetails;
@@ -117,11 +131,14 @@ export function createRaceEntry(
   const match = editedRace ? null : findSameRace(enteredDetails, races);
   // Entering a custom race that exists edits it, and its stored values fill the blank fields.
   const existingRace = match?.source === 'custom' ? match : null;
-  const details = completeFromRaceCard({
-    ...(existingRace ? completeRaceDetails(enteredDetails, existingRace) : enteredDetails),
-    raceClass: null,
-  });
   const race = editedRace ?? existingRace;
+  const mergedDetails = existingRace
+    ? completeRaceDetails(enteredDetails, existingRace)
+    : enteredDetails;
+  const details = completeFromRaceCard({
+    ...mergedDetails,
+    raceClass: race && getKeptClass(race, mergedDetails),
+  });
   const otherRaces = races.filter(({ id }) => id !== race?.id);
   return {
     details,

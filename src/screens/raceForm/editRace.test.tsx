@@ -42,6 +42,22 @@ it('takes the details of the card of another number', async () => {
   );
 });
 
+it('keeps a class from a file when only the date changes', async () => {
+  const { user, database } = await renderApp({
+    seedDatabase: async (database) => {
+      const race = await addTestRace(database, { courseId: 'oi', raceClass: 'newcomer' });
+      await addTestBet(database, { raceId: race.id });
+    },
+  });
+  await pressButton(user, /9R, Dec 27, Win/);
+  await pressButton(user, 'Edit race');
+
+  await pickDate(user, 'Race date', '2026-12-26');
+  await pressButton(user, 'Save race');
+
+  expect(await listRacesOfBets(database)).toMatchObject([{ raceClass: 'newcomer' }]);
+});
+
 describe('changing 9R to 11R, the Arima Kinen', () => {
   async function renderMergeQuestion() {
     const app = await renderEditForm();
