@@ -37,3 +37,19 @@ export function findPossibleMasterRace<Candidate extends Race>(
     null
   );
 }
+
+/** Returns the custom race among races that merges into masterRace when that takes raceNumber. */
+export function findMergedRace(
+  masterRace: Race,
+  raceNumber: number | null,
+  races: readonly Race[],
+): Race | undefined {
+  return races.find(
+    (race) =>
+      raceNumber !== null &&
+      race.source === 'custom' &&
+      race.date === masterRace.date &&
+      race.courseId === masterRace.courseId &&
+      race.raceNumber === raceNumber,
+  );
+}

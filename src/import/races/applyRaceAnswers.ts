@@ -1,3 +1,4 @@
+import { findMergedRace } from '@/domain/gradedNumbers';
 import { createCustomRace } from '@/domain/race';
 import { createNumberedRace } from '@/domain/raceCompletion';
 import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
@@ -47,20 +48,13 @@ function renumberMasterRace(records: StoredRecords, question: RaceQuestion): Sto
 
 /** A custom race with the confirmed number is the master race. */
 function mergeCustomRace(records: StoredRecords, question: RaceQuestion): StoredRecords {
-  const { race, raceNumber } = question;
-  const customRace = records.races.find(
-    (other) =>
-      other.source === 'custom' &&
-      other.date === race.date &&
-      other.courseId === race.courseId &&
-      other.raceNumber === raceNumber,
-  );
-  if (!customRace || raceNumber === null) {
+  const customRace = findMergedRace(question.race, question.raceNumber, records.races);
+  if (!customRace) {
     return records;
   }
   return {
     races: records.races.filter((other) => other !== customRace),
-    bets: moveBets(records.bets, (bet) => bet.raceId === customRace.id, race.id),
+    bets: moveBets(records.bets, (bet) => bet.raceId === customRace.id, question.race.id),
   };
 }
 

@@ -74,6 +74,7 @@ export function DraftSteps({ importDraft, isRefreshed, onImport }: DraftStepsPro
           <StepHeader title={t('csv.races.answer')} onBack={showPreview} />
           <RaceQuestionsStep
             initialQuestions={step.draft.preview.raceQuestions}
+            stored={step.draft.stored}
             onConfirm={(answers) => actions.answerRaces(step.draft, answers)}
           />
         </>

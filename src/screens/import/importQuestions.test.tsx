@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCsv } from '@test/csv/csvPipeline';
-import { addTestBet, listAllBets } from '@test/database/testDatabase';
+import { addTestBet, addTestRace, listAllBets } from '@test/database/testDatabase';
 import { openImport, renderAppAt } from '@test/screens/importActions';
 import { renderApp } from '@test/screens/renderApp';
 import { pressButton, selectOption } from '@test/screens/userActions';
@@ -47,6 +47,18 @@ describe('the race confirmation', () => {
     expect(await listAllBets(database, { raceId: '2027-fairy-stakes' })).toMatchObject([
       { betType: 'win' },
     ]);
+  });
+
+  it('says how many stored bets the chosen number moves to the graded race', async () => {
+    const app = await renderAppAt('2027-01-10T18:00:00+09:00');
+    const race = await addTestRace(app.database, { date: '2027-01-10', raceNumber: 11 });
+    await addTestBet(app.database, { raceId: race.id });
+
+    await openImport(app, createCsv('2027-01-10,中山,11,trio,100,0,'));
+
+    expect(
+      await screen.findByText('Your 1 bet on 11R will move to the Fairy Stakes.'),
+    ).toBeOnTheScreen();
   });
 
   it('is skipped when an earlier import confirmed the number', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RaceBadge } from '@/components/RaceBadge';
+import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
@@ -11,10 +12,12 @@ import type { RaceQuestion } from '@/import/races/raceQuestions';
 
 interface RaceQuestionRowProps {
   question: RaceQuestion;
+  /** The number of stored bets that the selected answer moves to the graded race. */
+  mergedBetCount: number;
   onSelect: (raceNumber: number | null) => void;
 }
 
-export function RaceQuestionRow({ question, onSelect }: RaceQuestionRowProps) {
+export function RaceQuestionRow({ question, mergedBetCount, onSelect }: RaceQuestionRowProps) {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
   const { race } = question;
@@ -36,6 +39,15 @@ export function RaceQuestionRow({ question, onSelect }: RaceQuestionRowProps) {
           />
         ))}
       </View>
+      {mergedBetCount > 0 && (
+        <AppText variant="caption" style={styles.mergeText}>
+          {t('entry.raceNumber.merge', {
+            count: mergedBetCount,
+            number: String(question.raceNumber),
+            race: race.name[language],
+          })}
+        </AppText>
+      )}
     </>
   );
 }
@@ -48,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingBottom: spacing.card,
   },
+  mergeText: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
 });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { findMergedRace } from '@/domain/gradedNumbers';
 import type { Race } from '@/domain/race';
+import type { StoredRecords } from '@/domain/storedRecords';
 import type { RaceAnswers, RaceQuestion } from '@/import/races/raceQuestions';
 import { PagedList } from '@/screens/import/PagedList';
 
@@ -13,6 +15,7 @@ import { RaceQuestionRow } from './RaceQuestionRow';
 
 interface RaceQuestionsStepProps {
   initialQuestions: RaceQuestion[];
+  stored: StoredRecords;
   onConfirm: (answers: RaceAnswers) => void;
 }
 
@@ -30,7 +33,12 @@ function assignRaceNumber(questions: RaceQuestion[], race: Race, raceNumber: num
   });
 }
 
-export function RaceQuestionsStep({ initialQuestions, onConfirm }: RaceQuestionsStepProps) {
+function countMergedBets({ races, bets }: StoredRecords, question: RaceQuestion): number {
+  const mergedRace = findMergedRace(question.race, question.raceNumber, races);
+  return mergedRace ? bets.filter((bet) => bet.raceId === mergedRace.id).length : 0;
+}
+
+export function RaceQuestionsStep({ initialQuestions, stored, onConfirm }: RaceQuestionsStepProps) {
   const { t } = useTranslation();
   const [questions, setQuestions] = useState(initialQuestions);
 
@@ -47,6 +55,7 @@ export function RaceQuestionsStep({ initialQuestions, onConfirm }: RaceQuestions
           <CardSegment {...position}>
             <RaceQuestionRow
               question={question}
+              mergedBetCount={countMergedBets(stored, question)}
               onSelect={(raceNumber) =>
                 setQuestions(assignRaceNumber(questions, question.race, raceNumber))
               }
