@@ -8,7 +8,6 @@ jest.mock('react-native-passkey', () => {
   jest.requireActual('react-native').NativeModules.Passkey = { create: jest.fn(), get: jest.fn() };
   return jest.requireActual('react-native-passkey');
 });
-const NativePasskey = NativeModules.Passkey;
 
 const LOGIN_OPTIONS = { challenge: 'Y2hhbGxlbmdl', rpId: 'hanasa.example' };
 const REGISTRATION_OPTIONS = {
@@ -19,6 +18,8 @@ const REGISTRATION_OPTIONS = {
 };
 
 const isSupported = jest.spyOn(Passkey, 'isSupported');
+// The first use of Passkey, above, has run the mock's factory.
+const NativePasskey = NativeModules.Passkey;
 
 beforeEach(() => {
   jest.clearAllMocks();
