@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RaceConditions } from '@/domain/commonDistances';
-import { formatInteger } from '@/domain/numberFormat';
 import type { RaceDetails } from '@/domain/race';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
@@ -19,6 +18,5 @@ export function useRaceConditions({ surface, distanceM }: RaceDetails): string |
 /** Returns a function that formats the label of a chip, such as `Dirt 1,800`. */
 export function useConditionsLabel(): (conditions: RaceConditions) => string {
   const { t } = useTranslation();
-  return ({ surface, distanceM }) =>
-    t(`entry.race.chipConditions.${surface}`, { distanceM, distance: formatInteger(distanceM) });
+  return ({ surface, distanceM }) => t(`entry.race.chipConditions.${surface}`, { distanceM });
 }

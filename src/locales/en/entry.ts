@@ -3,9 +3,9 @@ export const entry = {
   race: {
     conditions: '{{surface}} {{distance}}',
     chipConditions: {
-      turf: 'Turf {{distance}}',
-      dirt: 'Dirt {{distance}}',
-      jump: 'Jump {{distance}}',
+      turf: 'Turf {{distanceM, number}}',
+      dirt: 'Dirt {{distanceM, number}}',
+      jump: 'Jump {{distanceM, number}}',
     },
     surfaceInitials: { turf: 'T', dirt: 'D', jump: 'J' },
     saveFailed: 'Could not save. Try again.',

@@ -66,7 +66,7 @@ export const analysis: Translation<typeof english> = {
       worse: '{{previousPeriod}}より{{amount}}悪化',
       rates: '回収率は{{returnRate}}、前回は{{previousRate}}（{{previousBets}}）です。',
       tooFewBets:
-        '{{previousPeriod}}（{{previousBets}}）との比較には、どちらも{{minBetCount}}件以上が必要です。',
+        '比較には各{{minBetCount}}件以上が必要です。この期間は{{bets}}、{{previousPeriod}}は{{previousBets}}です。',
     },
     insight: {
       noWin: 'プラスの馬券はありません',
