@@ -37,6 +37,9 @@ const LOADERS_BY_YEAR: Partial<Record<string, () => Meetings>> = {
   2027: () => require('@assets/race-cards/2027.json') as Meetings,
 };
 
+// An import compares each unnumbered race with the whole card of its meeting.
+const racesByMeeting = new Map<string[], RaceDetails[]>();
+
 function findMeeting(date: IsoDate, courseId: string): string[] | undefined {
   return LOADERS_BY_YEAR[date.slice(0, 4)]?.()[`${date} ${courseId}`];
 }
@@ -68,8 +71,17 @@ export function listMeetingCourseIds(date: IsoDate): string[] {
 }
 
 /** Returns the races of a JRA meeting by number, without its master races. Empty with no card. */
-export function listCardRaces(date: IsoDate, courseId: string): RaceDetails[] {
-  return (findMeeting(date, courseId) ?? []).map((text) => parseCardRace(date, courseId, text));
+export function listCardRaces(date: IsoDate, courseId: string): readonly RaceDetails[] {
+  const meeting = findMeeting(date, courseId);
+  if (!meeting) {
+    return [];
+  }
+  let races = racesByMeeting.get(meeting);
+  if (!races) {
+    races = meeting.map((text) => parseCardRace(date, courseId, text));
+    racesByMeeting.set(meeting, races);
+  }
+  return races;
 }
 
 export function findCardRace(

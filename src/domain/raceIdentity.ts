@@ -28,7 +28,11 @@ const RACE_NUMBER_PATTERN = /^(\D*?) ?(?:第|\brace|\br)? ?(\d{1,2}) ?(?:r|レ�
 export function parseCourseAndNumber(
   text: string,
 ): { courseId: string | null; raceNumber: number } | null {
-  const [, courseName, digits] = RACE_NUMBER_PATTERN.exec(foldRaceText(text)) ?? [];
+  const match = RACE_NUMBER_PATTERN.exec(foldRaceText(text));
+  if (!match) {
+    return null;
+  }
+  const [, courseName, digits] = match;
   const courseId = courseName ? findCourseId(courseName) : null;
   const raceNumber = Number(digits);
   const isValid = raceNumber >= 1 && raceNumber <= MAX_RACE_NUMBER && (!courseName || courseId);
@@ -107,7 +111,7 @@ function areKnownValuesEqual<Value>(first: Value | null, second: Value | null): 
 
 function filterByNameAndConditions<Candidate extends RaceReference>(
   reference: RaceReference,
-  races: Candidate[],
+  races: readonly Candidate[],
 ): Candidate[] {
   const compatibleRaces = races.filter(
     (race) =>

@@ -8,6 +8,8 @@ import { readSelection } from '@/domain/selection/parseSelection';
 import { MAX_SELECTION_TEXT_LENGTH, type Selection } from '@/domain/selection/selection';
 import { isBlank, MAX_NOTE_LENGTH, parseNote } from '@/domain/validation';
 
+type SelectionResult = CellResult<Selection | null>;
+
 const NO_SELECTION: CellResult<null> = { isValid: true, value: null };
 const EMPTY_NOTE: CellResult<string> = { isValid: true, value: '' };
 /** A character takes at most two UTF-16 code units. */
@@ -17,7 +19,7 @@ function joinTexts(first: string, second: string): string {
   return first === '' || second === '' ? first + second : `${first} ${second}`;
 }
 
-function parseSelectionCell(text: string, betType: BetType): CellResult<Selection | null> {
+function parseSelectionCell(text: string, betType: BetType): SelectionResult {
   const selection = isBlank(text) ? null : readSelection(unescapeFormula(text), betType);
   return selection?.method === 'text' && selection.text.length > MAX_SELECTION_TEXT_LENGTH
     ? createCellError('selection', 'tooLong')
@@ -26,14 +28,14 @@ function parseSelectionCell(text: string, betType: BetType): CellResult<Selectio
 
 /** JRA writes the method after the bet type, and the horses in another column. */
 export function createSelectionReader(indexes: FieldIndexes) {
-  const selectionsByType: Partial<Record<BetType, Map<string, CellResult<Selection | null>>>> = {};
+  const selectionsByType: Partial<Record<BetType, Map<string, SelectionResult>>> = {};
 
-  return (row: Row, { betType, suffix }: BetTypeCell): CellResult<Selection | null> => {
+  return (row: Row, { betType, suffix }: BetTypeCell): SelectionResult => {
     const text = joinTexts(suffix, getCell(row, indexes.selection));
     if (text === '') {
       return NO_SELECTION;
     }
-    const selectionsByText = (selectionsByType[betType] ??= new Map());
+    const selectionsByText = (selectionsByType[betType] ??= new Map<string, SelectionResult>());
     let selection = selectionsByText.get(text);
     if (!selection) {
       selection = parseSelectionCell(text, betType);
@@ -48,11 +50,10 @@ export function createNoteReader({ fields }: ColumnMapping) {
   const noteIndexes = [...fields.keys()].filter((index) => fields[index] === 'note');
 
   return (row: Row, { otherName }: BetTypeCell): CellResult<string> => {
-    let text = otherName;
-    for (const index of noteIndexes) {
-      const cell = getCell(row, index);
-      text = cell === '' ? text : joinTexts(text, unescapeFormula(cell));
-    }
+    const text = noteIndexes.reduce(
+      (start, index) => joinTexts(start, unescapeFormula(getCell(row, index))),
+      otherName,
+    );
     if (text === '') {
       return EMPTY_NOTE;
     }
