@@ -73,7 +73,7 @@ export function findPairs(
         const stakeKey = getStakeKey(ticket);
         return stakeKey && `${rule.getKey(ticket, isRow)} ${ticket.betType} ${stakeKey}`;
       },
-      (row, bet) => canPair(row, bet) && rule.accepts(row, bet) && !isRejected(row, bet),
+      (row, bet) => rule.accepts(row, bet) && canPair(row, bet) && !isRejected(row, bet),
     );
     pairs.forEach(({ row, bet }) => pairedTickets.add(row).add(bet));
     return pairs;
