@@ -1,6 +1,6 @@
 import type { BetType } from '@/domain/bet';
 
-import { expandSelection } from './expandSelection';
+import { decodeCombination, expandSelection } from './expandSelection';
 import { readSelection } from './parseSelection';
 import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } from './selection';
 import {
@@ -113,8 +113,5 @@ export function convertSelection(
     return convertedSelection;
   }
   const combinations = [...expandSelection(convertedSelection, toType)];
-  return createSingles(
-    combinations.map((combination) => combination.split('-').map(Number)),
-    toRules,
-  );
+  return createSingles(combinations.map(decodeCombination), toRules);
 }

@@ -6,7 +6,12 @@ import Papa from 'papaparse';
 import { BET_TYPES } from '@/domain/bet';
 import { ja } from '@/locales/ja';
 
-import { countCombinations, createSelectionKey, expandSelection } from './expandSelection';
+import {
+  countCombinations,
+  createSelectionKey,
+  decodeCombination,
+  expandSelection,
+} from './expandSelection';
 import { parseSelection } from './parseSelection';
 
 const vectorsPath = path.join(__dirname, '../../../test/fixtures/combination-counts.csv');
@@ -35,13 +40,16 @@ describe('expandSelection', () => {
   it('puts each key of a wheel at its position', () => {
     const wheel = { method: 'wheel', keys: [9, 2], keyPositions: [1, 3], partners: [3, 4] };
 
-    expect([...expandSelection(wheel, 'trifecta')]).toEqual(['9-3-2', '9-4-2']);
+    expect([...expandSelection(wheel, 'trifecta')].map(decodeCombination)).toEqual([
+      [9, 3, 2],
+      [9, 4, 2],
+    ]);
   });
 
   it('sorts the numbers of an unordered combination', () => {
     const single = { method: 'single', combinations: [[12, 3]] };
 
-    expect([...expandSelection(single, 'quinella')]).toEqual(['3-12']);
+    expect([...expandSelection(single, 'quinella')].map(decodeCombination)).toEqual([[3, 12]]);
   });
 });
 

@@ -5,6 +5,9 @@ import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } f
 /** One set of numbers for each finishing position. */
 type PositionSets = number[][];
 
+/** Up to three numbers in one, so that thousands need no arrays or strings: 3-7-12 is 30712. */
+type Combination = number;
+
 const POSITIONS = [1, 2, 3];
 
 export function createWheelSets(
@@ -54,16 +57,45 @@ function listProducts(selection: HorseSelection, { positionCount }: TicketRules)
   }
 }
 
-function listTuples(sets: PositionSets, allowsRepeats: boolean): number[][] {
-  let tuples: number[][] = [[]];
-  for (const numbers of sets) {
-    tuples = tuples.flatMap((tuple) =>
-      numbers
-        .filter((number) => allowsRepeats || !tuple.includes(number))
-        .map((number) => [...tuple, number]),
-    );
+/** One number of a Combination takes two decimal digits. */
+const COMBINATION_BASE = 100;
+/** Fills the positions that a bet type lacks. */
+const NO_NUMBER = [0];
+
+function encodeCombination(first: number, second: number, third: number): Combination {
+  return (first * COMBINATION_BASE + second) * COMBINATION_BASE + third;
+}
+
+function encodeAscending(first: number, second: number, third: number): Combination {
+  const min = Math.min(first, second, third);
+  const max = Math.max(first, second, third);
+  return encodeCombination(min, first + second + third - min - max, max);
+}
+
+export function decodeCombination(combination: Combination): number[] {
+  return [2, 1, 0]
+    .map((exponent) => Math.floor(combination / COMBINATION_BASE ** exponent) % COMBINATION_BASE)
+    .filter((number) => number > 0);
+}
+
+function listCombinations(
+  [firsts = [], seconds = NO_NUMBER, thirds = NO_NUMBER]: PositionSets,
+  isOrdered: boolean,
+  allowsRepeats: boolean,
+): Combination[] {
+  const encodeNumbers = isOrdered ? encodeCombination : encodeAscending;
+  const combinations: Combination[] = [];
+  for (const first of firsts) {
+    for (const second of seconds) {
+      for (const third of thirds) {
+        const hasRepeat = first === second || first === third || (second === third && third > 0);
+        if (allowsRepeats || !hasRepeat) {
+          combinations.push(encodeNumbers(first, second, third));
+        }
+      }
+    }
   }
-  return tuples;
+  return combinations;
 }
 
 function hasTuple(sets: PositionSets, allowsRepeats: boolean, prefix: number[] = []): boolean {
@@ -93,12 +125,12 @@ export function isSelectionComplete(selection: HorseSelection, rules: TicketRule
 }
 
 /**
- * Returns the distinct combinations that selection buys, each written like `3-7-12`: in finishing
- * order for an ordered type, otherwise ascending. Text and an incomplete selection buy none.
+ * Returns the distinct combinations that selection buys: in finishing order for an ordered type,
+ * otherwise ascending. Text and an incomplete selection buy none.
  */
-export function expandSelection(selection: Selection, betType: BetType): Set<string> {
+export function expandSelection(selection: Selection, betType: BetType): Set<Combination> {
   const rules = TICKET_RULES[betType];
-  const combinations = new Set<string>();
+  const combinations = new Set<Combination>();
   if (rules === null || selection.method === 'text') {
     return combinations;
   }
@@ -107,8 +139,8 @@ export function expandSelection(selection: Selection, betType: BetType): Set<str
     if (sets.length !== rules.positionCount) {
       continue;
     }
-    for (const tuple of listTuples(sets, allowsRepeats)) {
-      combinations.add((rules.isOrdered ? tuple : tuple.sort((a, b) => a - b)).join('-'));
+    for (const combination of listCombinations(sets, rules.isOrdered, allowsRepeats)) {
+      combinations.add(combination);
     }
   }
   return combinations;
@@ -124,5 +156,5 @@ export function countCombinations(selection: Selection, betType: BetType): numbe
  */
 export function createSelectionKey(selection: Selection | null, betType: BetType): string | null {
   const combinations = selection ? [...expandSelection(selection, betType)] : [];
-  return combinations.length === 0 ? null : combinations.sort().join(' ');
+  return combinations.length === 0 ? null : combinations.sort((a, b) => a - b).join(' ');
 }
