@@ -27,29 +27,34 @@ function canPair(row: Ticket, bet: Ticket): boolean {
   return !haveDifferentSelections && !hasRefundConflict([row], [bet]);
 }
 
-/** Pairs each row with the oldest unpaired bet that has its key and that accepts allows. */
+/** Pairs each row with the oldest unpaired bet that has its key, is accepted and is not rejected. */
 function pairByKey(
   rows: readonly Ticket[],
   bets: readonly Ticket[],
   getKey: (ticket: Ticket, isRow: boolean) => string | null,
   accepts: (row: Ticket, bet: Ticket) => boolean,
+  isRejected: (row: Ticket, bet: Ticket) => boolean,
 ): Pair[] {
   const betsByKey = groupBy(bets, (bet) => getKey(bet, false));
   betsByKey.delete(null);
-  // Equal rows fail alike, so thousands of them cost one search.
-  const failedSignatures = new Set<string>();
+  // accepts reads no note, so thousands of rows that differ only in their notes cost one search.
+  const failedKeys = new Set<string>();
   const pairs: Pair[] = [];
   for (const row of rows) {
-    const candidates = betsByKey.get(getKey(row, true));
-    if (!candidates || failedSignatures.has(row.signature)) {
+    const key = getKey(row, true);
+    const candidates = betsByKey.get(key);
+    const { raceId, selectionKey, stakeYen, payoutYen, isPending, signature } = row;
+    const searchKey = [key, raceId, selectionKey, stakeYen, payoutYen, isPending].join();
+    if (!candidates || failedKeys.has(searchKey) || failedKeys.has(signature)) {
       continue;
     }
-    const bet = candidates.find((candidate) => accepts(row, candidate));
+    const isAccepted = (candidate: Ticket) => accepts(row, candidate);
+    const bet = candidates.find((other) => isAccepted(other) && !isRejected(row, other));
     if (bet) {
       pairs.push({ row, bet });
       candidates.splice(candidates.indexOf(bet), 1);
     } else {
-      failedSignatures.add(row.signature);
+      failedKeys.add(candidates.some(isAccepted) ? signature : searchKey);
     }
   }
   return pairs;
@@ -73,7 +78,8 @@ export function findPairs(
         const stakeKey = getStakeKey(ticket);
         return stakeKey && `${rule.getKey(ticket, isRow)} ${ticket.betType} ${stakeKey}`;
       },
-      (row, bet) => rule.accepts(row, bet) && canPair(row, bet) && !isRejected(row, bet),
+      (row, bet) => rule.accepts(row, bet) && canPair(row, bet),
+      isRejected,
     );
     pairs.forEach(({ row, bet }) => pairedTickets.add(row).add(bet));
     return pairs;
