@@ -69,6 +69,10 @@ it.each([
     { 状態: '返還', payout: '1000' },
     { stakeYen: 0, refundYen: 1000, payoutYen: 0 },
   ],
+  [
+    { 状態: '返還', payout: '400' },
+    { stakeYen: 600, refundYen: 400, payoutYen: 0 },
+  ],
   [{ payout: '返還' }, { stakeYen: 0, refundYen: 1000, payoutYen: 0 }],
   [{ refunded_stake: '400' }, { stakeYen: 1000, refundYen: 400 }],
   [

@@ -68,8 +68,8 @@ function createAmounts(
   status: TicketStatus | null,
 ): Amounts {
   // A sheet with no refund column shows a returned stake as its payout, or not at all.
-  if (status === 'refunded' && refundYen === 0 && [0, grossStakeYen].includes(payoutYen)) {
-    return { stakeYen: 0, refundYen: grossStakeYen, payoutYen: 0, isPending: false };
+  if (status === 'refunded' && refundYen === 0 && payoutYen <= grossStakeYen) {
+    return createAmounts(grossStakeYen, payoutYen || grossStakeYen, 0, null);
   }
   const stakeYen = grossStakeYen - refundYen;
   const isPending = status === 'pending' && payoutYen === 0 && stakeYen > 0;
