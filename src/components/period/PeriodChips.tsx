@@ -57,6 +57,6 @@ export function PeriodChips() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
-  chip: { flexGrow: 1, paddingHorizontal: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  chip: { flexGrow: 1, paddingHorizontal: 2 },
 });
