@@ -42,7 +42,8 @@ console.log('Starting Hanasa with stand-in passkeys.');
 
 const { result } = concurrently(
   [
-    { command: 'tsx dev/authServer/main.ts', env: { AUTH_SERVER_PORT } },
+    // The tsx command starts a child process, which would outlive a kill during its start.
+    { command: 'node --import tsx dev/authServer/main.ts', env: { AUTH_SERVER_PORT } },
     {
       command: `expo start dev --dev-client --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_AUTH_SERVER_PORT: AUTH_SERVER_PORT },
