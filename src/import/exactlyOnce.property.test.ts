@@ -22,13 +22,15 @@ function createPhone() {
 
   function answerTruthfully({ rows, bets }) {
     const [rowTickets, betTickets] = [listTickets(rows), listTickets(bets)];
-    const format = (tickets) =>
+    const formatTickets = (tickets) =>
       tickets
         .map((ticket) => JSON.stringify(ticket))
         .sort()
         .join();
     const haveSameSource = rowTickets.every((ticket) => betTickets.includes(ticket));
-    return haveSameSource && format(rowTickets) === format(betTickets) ? 'same' : 'separate';
+    return haveSameSource && formatTickets(rowTickets) === formatTickets(betTickets)
+      ? 'same'
+      : 'separate';
   }
 
   async function importText(text, lines, answerMatch = answerTruthfully) {

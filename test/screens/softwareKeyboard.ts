@@ -12,7 +12,7 @@ function setVisibility(newVisibility: boolean): void {
   listeners.forEach((listener) => listener());
 }
 
-function subscribe(listener: () => void): () => void {
+function addKeyboardListener(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -29,7 +29,9 @@ export function showKeyboard(): Promise<void> {
 }
 
 function useStandInState(selectState?: (state: IKeyboardState) => unknown): unknown {
-  const state = { isVisible: useSyncExternalStore(subscribe, isKeyboardVisible) } as IKeyboardState;
+  const state = {
+    isVisible: useSyncExternalStore(addKeyboardListener, isKeyboardVisible),
+  } as IKeyboardState;
   return selectState ? selectState(state) : state;
 }
 

@@ -55,13 +55,13 @@ function listDoubtfulRows(rows: ValidRow[], storedRaces: Race[]): ValidRow[] {
 }
 
 function isStoredTicket(row: ValidRow, storedBets: StoredBet[]): boolean {
-  const identify = (bet: ValidRow | StoredBet) => getSelectionKey(bet) ?? bet.note;
+  const getTicketKey = (bet: ValidRow | StoredBet) => getSelectionKey(bet) ?? bet.note;
   return storedBets.some(
     (bet) =>
       bet.betType === row.betType &&
       bet.stakeYen === row.stakeYen &&
-      identify(bet) !== '' &&
-      identify(bet) === identify(row),
+      getTicketKey(bet) !== '' &&
+      getTicketKey(bet) === getTicketKey(row),
   );
 }
 
