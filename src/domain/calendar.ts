@@ -1,24 +1,12 @@
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 
+import { AMOUNT_UNITS } from './amountUnits';
 import { type IsoDate, shiftDate, toIsoDate, toLocalDate } from './dates';
 import type { Language } from './language';
 import { formatProfit, MINUS_SIGN } from './numberFormat';
 import { getMonthRange } from './period';
 
 const WEEK_DAY_COUNT = 7;
-
-/** In descending order of size. */
-const AMOUNT_UNITS = {
-  en: [
-    { size: 1e9, suffix: 'B' },
-    { size: 1e6, suffix: 'M' },
-    { size: 1e3, suffix: 'k' },
-  ],
-  ja: [
-    { size: 1e8, suffix: '億' },
-    { size: 1e4, suffix: '万' },
-  ],
-};
 
 /**
  * Returns the whole weeks that cover the month of monthDate. They start on Monday, which keeps the

@@ -1,5 +1,6 @@
 import { scaleLinear, scaleLog } from 'victory-vendor/d3-scale';
 
+import { AMOUNT_UNITS } from '@/domain/amountUnits';
 import type { Language } from '@/domain/language';
 import { formatInteger, MINUS_SIGN } from '@/domain/numberFormat';
 
@@ -24,18 +25,6 @@ export type Scale = (value: number) => number;
 const APPROXIMATE_TICK_COUNT = 4;
 const MIN_AMOUNT_SPAN_YEN = 100;
 const MIN_LABEL_GAP = 8;
-
-const AMOUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
-  en: [
-    { size: 1e9, suffix: 'B' },
-    { size: 1e6, suffix: 'M' },
-    { size: 1e3, suffix: 'k' },
-  ],
-  ja: [
-    { size: 1e8, suffix: '億' },
-    { size: 1e4, suffix: '万' },
-  ],
-};
 
 /** Formats a round amount for an axis: `−20k` or `1.5M`; `−2万` or `150万`. */
 function formatTickAmount(amountYen: number, language: Language): string {
