@@ -3,7 +3,7 @@ import { previousSunday } from 'date-fns/previousSunday';
 import type { NewBet } from '@/database/betWrites';
 import { type IsoDate, toIsoDate, toLocalDate } from '@/domain/dates';
 import { createCustomRace, OTHER_COURSE_ID } from '@/domain/race';
-import { createRaceReference } from '@/domain/raceIdentity';
+import { createRaceReference } from '@/domain/raceReference';
 
 import { createRandom } from './random';
 import { generateSampleHistory, type SampleHistory } from './sampleHistory';

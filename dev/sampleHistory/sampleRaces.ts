@@ -2,7 +2,8 @@ import { getCommonDistances } from '@/domain/commonDistances';
 import { getRacecourse } from '@/domain/masterData';
 import { createCustomRace, type Race, type Surface } from '@/domain/race';
 import { findCardRace } from '@/domain/raceCards';
-import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
+import { findSameRace } from '@/domain/raceIdentity';
+import { createRaceReference } from '@/domain/raceReference';
 
 import type { RaceDay } from './raceDays';
 import type { Random } from './random';

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { colors, gradeColors } from '@/constants/theme';
 import type { RaceDetails } from '@/domain/race';
-import { isWholeDay } from '@/domain/raceIdentity';
+import { isWholeDay } from '@/domain/raceReference';
 
 /** A race's grade in its saddlecloth colour, else its number, else an icon. */
 export function RaceBadge({ race }: { race: RaceDetails }) {

@@ -5,7 +5,7 @@ import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import type { RaceWithBetCount } from '@/domain/raceDay';
-import { parseRaceNumber } from '@/domain/raceIdentity';
+import { parseRaceNumber } from '@/domain/raceNumber';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useRaceConditions } from '@/hooks/races/useRaceConditions';
 

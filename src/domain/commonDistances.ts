@@ -1,7 +1,7 @@
 import courseDistances from '@assets/course-distances.json';
 
 import { FLAT_SURFACES, OTHER_COURSE_ID, type RaceDetails, type Surface, SURFACES } from './race';
-import { isWholeDay } from './raceIdentity';
+import { isWholeDay } from './raceReference';
 
 export interface RaceConditions {
   surface: Surface;

@@ -1,6 +1,6 @@
 import { getBundledRaceNumber } from './masterData';
 import type { Race } from './race';
-import type { RaceReference } from './raceIdentity';
+import type { RaceReference } from './raceReference';
 
 /** The number of a meeting's main race, which more than nine in ten graded races are. */
 const MAIN_RACE_NUMBER = 11;

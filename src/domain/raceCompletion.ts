@@ -1,7 +1,8 @@
 import type { NameSource, RaceDetails } from './race';
 import { findCardRace } from './raceCards';
 import { parseRaceClass } from './raceClassNames';
-import { createRaceReference, resolveRaceNumber } from './raceIdentity';
+import { resolveRaceNumber } from './raceIdentity';
+import { createRaceReference } from './raceReference';
 
 const NAME_PRIORITIES: Record<NameSource, number> = { generated: 0, card: 1, user: 2, master: 3 };
 

@@ -12,12 +12,9 @@ import {
   createNumberedRace,
 } from './raceCompletion';
 import type { RaceWithBetCount } from './raceDay';
-import {
-  createRaceReference,
-  findSameRace,
-  getTypedName,
-  parseCourseAndNumber,
-} from './raceIdentity';
+import { findSameRace } from './raceIdentity';
+import { parseCourseAndNumber } from './raceNumber';
+import { createRaceReference, getTypedName } from './raceReference';
 import { parseDistance, parseRaceName, type ParseResult } from './validation';
 
 function createOptionalTextSchema<Value>(parseText: (text: string) => ParseResult<Value, string>) {

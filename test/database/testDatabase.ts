@@ -8,7 +8,7 @@ import { selectRaces } from '@/database/raceRows';
 import { addCustomRace } from '@/database/raceWrites';
 import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
 import type { Race, RaceDetails } from '@/domain/race';
-import { createRaceReference } from '@/domain/raceIdentity';
+import { createRaceReference } from '@/domain/raceReference';
 
 import { restoreSeededSnapshot } from './seededSnapshot';
 import { openSqliteConnection } from './sqliteConnection';

@@ -1,6 +1,6 @@
 import { unescapeFormula } from '@/csv/formulaEscaping';
 import { findCourseId } from '@/domain/masterData';
-import { parseCourseAndNumber } from '@/domain/raceIdentity';
+import { parseCourseAndNumber } from '@/domain/raceNumber';
 import { isBlank, type ParseResult } from '@/domain/validation';
 
 export interface RaceCell {

@@ -19,7 +19,8 @@ import type { IsoDate } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { listMasterRaces } from '@/domain/masterData';
 import { OTHER_COURSE_ID, type Race, type RaceDetails } from '@/domain/race';
-import { createCustomRaceName, findSameRace } from '@/domain/raceIdentity';
+import { findSameRace } from '@/domain/raceIdentity';
+import { createCustomRaceName } from '@/domain/raceReference';
 import { parseRaceName } from '@/domain/validation';
 
 /** A race as the cells of one row state it. courseId is null when no cell gives the course. */

@@ -1,6 +1,6 @@
 import { getGrossStake } from '@/domain/bet';
 import { OTHER_COURSE_ID } from '@/domain/race';
-import { isWholeDay } from '@/domain/raceIdentity';
+import { isWholeDay } from '@/domain/raceReference';
 
 import { hasRefundConflict, type Ticket } from './ticket';
 

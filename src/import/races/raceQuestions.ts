@@ -6,7 +6,8 @@ import {
 } from '@/domain/gradedNumbers';
 import { groupBy } from '@/domain/groupBy';
 import type { Race, RaceDetails } from '@/domain/race';
-import { findSameRace, getTypedName } from '@/domain/raceIdentity';
+import { findSameRace } from '@/domain/raceIdentity';
+import { getTypedName } from '@/domain/raceReference';
 import type { StoredBet, StoredRecords } from '@/domain/storedRecords';
 import type { ImportFile } from '@/import/importFile';
 import { getSelectionKey } from '@/import/matching/ticket';

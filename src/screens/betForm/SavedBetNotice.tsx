@@ -6,7 +6,7 @@ import { joinDetails } from '@/components/ui/joinDetails';
 import { Notice } from '@/components/ui/Notice';
 import { type Bet, getGrossStake } from '@/domain/bet';
 import { OVERSEAS_COURSE_ID, type Race } from '@/domain/race';
-import { MAX_RACE_NUMBER } from '@/domain/raceIdentity';
+import { MAX_RACE_NUMBER } from '@/domain/raceNumber';
 import { useRaceChoice } from '@/hooks/races/useRaceChoice';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { RootScreenProps } from '@/navigation/routes';

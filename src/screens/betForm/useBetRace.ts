@@ -1,6 +1,7 @@
 import type { BetType } from '@/domain/bet';
 import { OTHER_COURSE_ID, type Race } from '@/domain/race';
-import { createRaceReference, findSameRace } from '@/domain/raceIdentity';
+import { findSameRace } from '@/domain/raceIdentity';
+import { createRaceReference } from '@/domain/raceReference';
 import { useRaceOfBet } from '@/hooks/bets/useRaceOfBet';
 import { useCreateRace } from '@/hooks/races/useCreateRace';
 

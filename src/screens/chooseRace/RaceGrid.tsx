@@ -6,7 +6,7 @@ import { groupBy } from '@/domain/groupBy';
 import type { Race } from '@/domain/race';
 import { createNumberedRace } from '@/domain/raceCompletion';
 import type { RaceDay } from '@/domain/raceDay';
-import { RACE_NUMBERS } from '@/domain/raceIdentity';
+import { RACE_NUMBERS } from '@/domain/raceNumber';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { RaceTile } from './RaceTile';

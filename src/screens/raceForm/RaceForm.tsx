@@ -16,7 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { colors } from '@/constants/theme';
 import type { Race } from '@/domain/race';
 import type { RaceFormInput } from '@/domain/raceForm';
-import { isWholeDay } from '@/domain/raceIdentity';
+import { isWholeDay } from '@/domain/raceReference';
 
 import { GradeField } from './GradeField';
 import { MergeQuestion } from './MergeQuestion';

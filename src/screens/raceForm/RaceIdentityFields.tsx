@@ -5,7 +5,8 @@ import { RaceNumberGrid } from '@/components/RaceNumberGrid';
 import { TextField } from '@/components/ui/TextField';
 import { OVERSEAS_COURSE_ID, type RaceDetails } from '@/domain/race';
 import type { RaceFormInput } from '@/domain/raceForm';
-import { isWholeDay, parseCourseAndNumber, RACE_NUMBERS } from '@/domain/raceIdentity';
+import { parseCourseAndNumber, RACE_NUMBERS } from '@/domain/raceNumber';
+import { isWholeDay } from '@/domain/raceReference';
 import { MAX_RACE_NAME_LENGTH } from '@/domain/validation';
 import { useLanguage } from '@/hooks/app/useLanguage';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { suggestRaceNumber } from '@/domain/gradedNumbers';
 import type { Race } from '@/domain/race';
 import { addBetCount } from '@/domain/raceDay';
-import { RACE_NUMBERS } from '@/domain/raceIdentity';
+import { RACE_NUMBERS } from '@/domain/raceNumber';
 import { useConfirmRaceNumber } from '@/hooks/races/useRaceMutations';
 import { useRaceDay } from '@/hooks/races/useRaces';
 import type { RootScreenProps } from '@/navigation/routes';
