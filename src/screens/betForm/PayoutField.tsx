@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/AmountField';
 import { FieldAction } from '@/components/ui/FieldAction';
-import { LabelledSwitch } from '@/components/ui/LabelledSwitch';
 import { isResultPending } from '@/domain/betForm/betFormInput';
 import { type IntegerErrorReason, parsePayout, PAYOUT_LIMITS } from '@/domain/validation';
 import { useAmountErrorText } from '@/hooks/ui/useAmountErrorText';
 
 import { LiveProfit } from './LiveProfit';
+import { PendingSwitch } from './PendingSwitch';
 import { useBetField, useUpdateFields } from './useBetFields';
 import { useNetStake } from './useNetStake';
 
@@ -28,8 +28,7 @@ export function PayoutField({ isRaceToday }: { isRaceToday: boolean }) {
   const isInline = payoutText.length <= MAX_INLINE_PAYOUT_LENGTH;
 
   const pendingSwitch = payoutYen === 0 && stakeYen !== 0 && (
-    <LabelledSwitch
-      label={t('betForm.pending')}
+    <PendingSwitch
       isOn={isResultPending({ payoutText, pendingOverride }, isRaceToday)}
       onChange={(isOn) => updateFields({ pendingOverride: isOn, payoutText: '' })}
     />

@@ -1,19 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-import { AppText } from './AppText';
 import { playSelectionHaptic } from './haptics';
 import { Touchable } from './Touchable';
 
-interface LabelledSwitchProps {
+interface SwitchProps extends PropsWithChildren {
+  /** The name that a screen reader speaks in place of children. */
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** A switch that forms one touch target with its label. */
-export function LabelledSwitch({ label, isOn, onChange }: LabelledSwitchProps) {
+/** A switch that forms one touch target with children, its visible label. */
+export function Switch({ label, isOn, onChange, style, children }: SwitchProps) {
   function handlePress() {
     playSelectionHaptic();
     onChange(!isOn);
@@ -25,11 +27,9 @@ export function LabelledSwitch({ label, isOn, onChange }: LabelledSwitchProps) {
       aria-checked={isOn}
       label={label}
       onPress={handlePress}
-      style={styles.row}
+      style={[styles.row, style]}
     >
-      <AppText color={isOn ? colors.text : colors.secondaryText} align="right" style={styles.label}>
-        {label}
-      </AppText>
+      {children}
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <View style={styles.thumb} />
       </View>
@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  label: { flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: radii.pill, backgroundColor: colors.strongBorder },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.selected },
