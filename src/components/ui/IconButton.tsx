@@ -5,24 +5,38 @@ import { colors, radii, sizes } from '@/constants/theme';
 
 import { Touchable } from './Touchable';
 
+const VARIANT_COLORS = {
+  filled: { backgroundColor: colors.chip, iconColor: colors.text },
+  plain: { backgroundColor: 'transparent', iconColor: colors.secondaryText },
+  selected: { backgroundColor: colors.selected, iconColor: colors.inverseText },
+};
+
 interface IconButtonProps {
   label: string;
   icon: Icon;
   onPress: () => void;
   variant?: 'filled' | 'plain';
+  /** When defined, the button is a switch, which is white while it is on. */
+  isOn?: boolean;
   isDisabled?: boolean;
 }
 
 export function IconButton({
   icon: ButtonIcon,
   variant = 'filled',
+  isOn,
   ...touchableProps
 }: IconButtonProps) {
-  const isFilled = variant === 'filled';
+  const { backgroundColor, iconColor } = VARIANT_COLORS[isOn ? 'selected' : variant];
 
   return (
-    <Touchable style={[styles.button, isFilled && styles.filled]} {...touchableProps}>
-      <ButtonIcon size={22} color={isFilled ? colors.text : colors.secondaryText} />
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      style={[styles.button, { backgroundColor }]}
+      {...touchableProps}
+    >
+      <ButtonIcon size={22} color={iconColor} />
     </Touchable>
   );
 }
@@ -35,5 +49,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  filled: { backgroundColor: colors.chip },
 });

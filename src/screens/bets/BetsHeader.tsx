@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { FilterButton } from '@/components/filter/FilterButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconToggle } from '@/components/ui/IconToggle';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/app/useToday';
@@ -46,7 +45,7 @@ export function BetsHeader() {
       title={t('common.tabs.Bets')}
       trailing={
         <View style={styles.buttons}>
-          <IconToggle
+          <IconButton
             icon={IconCalendarMonth}
             label={t('bets.calendar.title')}
             isOn={calendar !== undefined}
