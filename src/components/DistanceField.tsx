@@ -59,7 +59,7 @@ export function DistanceField({
           </AppText>
         )
       }
-      shortcuts={
+      footer={
         shortcuts.length > 0 && (
           <ChipGrid
             label={t('entry.raceForm.commonDistances')}

@@ -21,8 +21,8 @@ export interface FieldProps {
   /** A text button at the end of the label's row. */
   action?: ReactNode;
   errorMessage?: string;
-  /** Controls that fill in the field. They follow the error. */
-  shortcuts?: ReactNode;
+  /** Rendered below errorMessage: shortcut chips, or the effect of the value. */
+  footer?: ReactNode;
   /** react-hook-form calls focus on the first invalid field, which scrolls its error into view. */
   ref?: Ref<{ focus: () => void }>;
 }
@@ -38,7 +38,7 @@ export function Field({
   hint,
   action,
   errorMessage,
-  shortcuts,
+  footer,
   ref,
   inputRef,
   children,
@@ -64,7 +64,7 @@ export function Field({
       </View>
       {children}
       {errorMessage !== undefined && <FieldError fieldLabel={label} message={errorMessage} />}
-      {shortcuts}
+      {footer}
     </View>
   );
 }

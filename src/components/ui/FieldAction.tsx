@@ -14,7 +14,7 @@ interface FieldActionProps {
   isExpanded?: boolean;
 }
 
-/** A quiet text button for the action prop of Field. */
+/** A text button in the secondary colour, for the action prop of Field. */
 export function FieldAction({ label, onPress, icon: ActionIcon, isExpanded }: FieldActionProps) {
   return (
     <Touchable label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.action}>

@@ -21,7 +21,7 @@ export function TextField({
   hint,
   action,
   errorMessage,
-  shortcuts,
+  footer,
   ref,
   textVariant = 'heading',
   leading,
@@ -41,7 +41,7 @@ export function TextField({
       hint={hint}
       action={action}
       errorMessage={errorMessage}
-      shortcuts={shortcuts}
+      footer={footer}
     >
       <FieldFrame
         style={[isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}

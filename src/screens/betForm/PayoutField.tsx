@@ -58,7 +58,7 @@ export function PayoutField({ isRaceToday }: { isRaceToday: boolean }) {
           : errorReason && getErrorText(errorReason as IntegerErrorReason, PAYOUT_LIMITS)
       }
       trailing={pendingSwitch || (isInline && liveProfit)}
-      shortcuts={!isInline && liveProfit}
+      footer={!isInline && liveProfit}
     />
   );
 }

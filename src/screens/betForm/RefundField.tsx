@@ -57,7 +57,7 @@ export function RefundField() {
             />
           )
         }
-        shortcuts={
+        footer={
           value !== '' &&
           netStakeYen !== null && (
             <AppText>

@@ -40,7 +40,7 @@ export function StakeField() {
           />
         )
       }
-      shortcuts={
+      footer={
         <View style={styles.shortcuts}>
           {INCREMENTS_YEN.map((incrementYen) => (
             <Chip

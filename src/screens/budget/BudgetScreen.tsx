@@ -80,7 +80,7 @@ export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
           value={limitText}
           onChangeText={onChange}
           errorMessage={errorReason && getErrorText(errorReason, STAKE_LIMITS)}
-          shortcuts={
+          footer={
             <ChipGrid
               label={t('budget.presets')}
               values={PRESET_LIMITS_YEN}

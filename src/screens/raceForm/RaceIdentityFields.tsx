@@ -72,7 +72,7 @@ export function RaceIdentityFields({ details, suggestedCourseIds }: RaceIdentity
         errorMessage={nameState.error && t('entry.errors.tooLong', { max: MAX_RACE_NAME_LENGTH })}
         autoCorrect={false}
         enterKeyHint="done"
-        shortcuts={
+        footer={
           <RaceNumberGrid
             raceNumbers={RACE_NUMBERS}
             selectedNumber={numberField.value}
