@@ -28,6 +28,84 @@ interface BetRowProps {
   isReadOnly?: boolean;
 }
 
+/** Returns the texts of a row, and the accessibility label that joins them. */
+function useBetTexts(bet: Bet, dateStyle: DateStyle) {
+  const { t } = useTranslation();
+  const { language, formatDate, formatYen } = useFormatters();
+  const getSelectionText = useSelectionText();
+  const location = getRaceLocation(bet.race, language);
+  const refund = bet.refundYen > 0 && t('home.betRow.refund', { refund: formatYen(bet.refundYen) });
+  const placeholders = {
+    race: bet.race.name[language],
+    date: formatDate(bet.race.date, dateStyle),
+    betType: t(`common.betTypes.${bet.betType}`),
+    stake: formatYen(bet.stakeYen),
+    payout: formatYen(bet.payoutYen),
+    profit: formatProfit(calculateProfit(bet)),
+  };
+  const labelParts = [
+    t('home.betRow.label', placeholders),
+    getBetResult(bet) === 'pending' && t('common.results.pending'),
+    refund,
+    bet.selection && getSelectionText(bet.selection, bet.betType),
+    location,
+  ];
+
+  return {
+    ...placeholders,
+    refund,
+    details: joinDetails([placeholders.date, location ?? false, placeholders.betType]),
+    label: labelParts.filter(Boolean).join(t('home.betRow.separator')),
+  };
+}
+
+function BetRowContent({ bet, texts }: { bet: Bet; texts: ReturnType<typeof useBetTexts> }) {
+  const { race, selection, betType, note } = bet;
+  const result = getBetResult(bet);
+  const isPending = result === 'pending';
+  const amountsText = isPending ? `${texts.stake} →` : `${texts.stake} → ${texts.payout}`;
+  const detailsLine = <AppText variant="caption">{texts.details}</AppText>;
+
+  return (
+    <>
+      <RaceBadge race={race} />
+      <View style={[rowStyles.text, styles.lines]}>
+        <View style={styles.title}>
+          <AppText variant="label" numberOfLines={1} style={styles.name}>
+            {texts.race}
+          </AppText>
+          {result === 'refunded' ? (
+            <ResultTag result={result} />
+          ) : (
+            <AppText
+              variant="heading"
+              color={isPending ? colors.secondaryText : getProfitColor(calculateProfit(bet))}
+            >
+              {texts.profit}
+            </AppText>
+          )}
+        </View>
+        {selection && detailsLine}
+        {/* The amounts share the last line of the details, and wrap when it is full. */}
+        <View style={styles.details}>
+          {selection ? <SelectionLine selection={selection} betType={betType} /> : detailsLine}
+          <View style={styles.amounts}>
+            <AppText variant="caption" align="right" style={styles.amountsText}>
+              {joinDetails([texts.refund, result !== 'refunded' && amountsText])}
+            </AppText>
+            {isPending && <ResultTag result={result} />}
+          </View>
+        </View>
+        {note !== '' && (
+          <AppText variant="caption" color={colors.info} numberOfLines={1}>
+            {note}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
 /** One bet in a list. Pressing it opens the bet for editing. */
 export const BetRow = memo(function BetRow({
   bet,
@@ -35,88 +113,22 @@ export const BetRow = memo(function BetRow({
   isHighlighted = false,
   isReadOnly = false,
 }: BetRowProps) {
-  const { t } = useTranslation();
-  const { language, formatDate, formatYen } = useFormatters();
   const navigation = useRootNavigation();
-  const getSelectionText = useSelectionText();
-  const { race, selection } = bet;
-  const result = getBetResult(bet);
-  const profitYen = calculateProfit(bet);
-  const location = getRaceLocation(race, language);
-  const refundText =
-    bet.refundYen > 0 && t('home.betRow.refund', { refund: formatYen(bet.refundYen) });
-  const text = {
-    race: race.name[language],
-    date: formatDate(race.date, dateStyle),
-    betType: t(`common.betTypes.${bet.betType}`),
-    stake: formatYen(bet.stakeYen),
-    payout: formatYen(bet.payoutYen),
-    profit: formatProfit(profitYen),
-  };
-  const amountsText = result === 'pending' ? `${text.stake} →` : `${text.stake} → ${text.payout}`;
-  const labelParts = [
-    t('home.betRow.label', text),
-    result === 'pending' && t('common.results.pending'),
-    refundText,
-    selection && getSelectionText(selection, bet.betType),
-    location,
-  ];
-  const detailsLine = (
-    <AppText variant="caption">{joinDetails([text.date, location ?? false, text.betType])}</AppText>
-  );
-
-  const label = labelParts.filter(Boolean).join(t('home.betRow.separator'));
+  const texts = useBetTexts(bet, dateStyle);
   const rowProps = {
     accessibilityHint: bet.note,
     style: [rowStyles.row, styles.compact, isHighlighted && styles.highlighted],
   };
-  const content = (
-    <>
-      <RaceBadge race={race} />
-      <View style={[rowStyles.text, styles.lines]}>
-        <View style={styles.title}>
-          <AppText variant="label" numberOfLines={1} style={styles.name}>
-            {text.race}
-          </AppText>
-          {result === 'refunded' ? (
-            <ResultTag result={result} />
-          ) : (
-            <AppText
-              variant="heading"
-              color={result === 'pending' ? colors.secondaryText : getProfitColor(profitYen)}
-            >
-              {text.profit}
-            </AppText>
-          )}
-        </View>
-        {selection && detailsLine}
-        {/* The amounts share the last line of the details, and wrap when it is full. */}
-        <View style={styles.details}>
-          {selection ? <SelectionLine selection={selection} betType={bet.betType} /> : detailsLine}
-          <View style={styles.amounts}>
-            <AppText variant="caption" align="right" style={styles.amountsText}>
-              {joinDetails([refundText, result !== 'refunded' && amountsText])}
-            </AppText>
-            {result === 'pending' && <ResultTag result={result} />}
-          </View>
-        </View>
-        {bet.note !== '' && (
-          <AppText variant="caption" color={colors.info} numberOfLines={1}>
-            {bet.note}
-          </AppText>
-        )}
-      </View>
-    </>
-  );
+  const content = <BetRowContent bet={bet} texts={texts} />;
 
   return isReadOnly ? (
-    <View accessible aria-label={label} {...rowProps}>
+    <View accessible aria-label={texts.label} {...rowProps}>
       {content}
     </View>
   ) : (
     <Touchable
-      label={label}
-      onPress={() => navigation.navigate('BetForm', { race, bet })}
+      label={texts.label}
+      onPress={() => navigation.navigate('BetForm', { race: bet.race, bet })}
       {...rowProps}
     >
       {content}

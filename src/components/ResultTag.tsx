@@ -6,7 +6,7 @@ import { applyOpacity, colors, opacities, spacing } from '@/constants/theme';
 
 const TAG_COLORS = { pending: colors.warning, refunded: colors.info };
 
-/** Marks a bet whose amounts alone would read as a loss. */
+/** Distinguishes a pending or refunded bet from a lost one, which also has a payout of 0. */
 export function ResultTag({ result }: { result: keyof typeof TAG_COLORS }) {
   const { t } = useTranslation();
   const color = TAG_COLORS[result];

@@ -27,7 +27,8 @@ function listTokens(runs: SelectionRun[]): (number | string)[] {
 /** A ticket's method and horses, as number chips. */
 export function SelectionLine({ selection, betType }: SelectionLineProps) {
   const { t } = useTranslation();
-  const text = useSelectionText()(selection, betType);
+  const getSelectionText = useSelectionText();
+  const text = getSelectionText(selection, betType);
   const runs = selection.method === 'text' ? [] : listSelectionRuns(selection, betType);
   const numberCount = runs.flatMap((run) => run.groups.flat()).length;
 

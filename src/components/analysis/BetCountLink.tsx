@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 
-/** The number of bets behind a figure, with a chevron to show that its parent opens them. */
+/** The bet count of a figure, with a chevron. Its parent is the control that opens the bets. */
 export function BetCountLink({ betCount }: { betCount: number }) {
   const { t } = useTranslation();
 

@@ -11,7 +11,7 @@ import type { PointValues } from './pointValues';
 
 interface ChartCardProps {
   values: PointValues;
-  /** What a screen reader says in place of the drawing. */
+  /** The accessibility label of the chart. */
   summary: string;
   /** Called with 1 or -1 when a screen reader steps through the points. */
   onStep: (indexOffset: number) => void;

@@ -2,10 +2,9 @@ import type { Icon } from '@tabler/icons-react-native';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
 
+import { ShowAllTimeButton } from '@/components/period/ShowAllTimeButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ALL_TIME } from '@/domain/period';
-import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
@@ -13,7 +12,6 @@ import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 export function NotEnoughDataState({ icon }: { icon: Icon }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { period, setPeriod } = usePeriod();
   const { criteria, hasCriteria, setCriteria } = useSharedFilter();
 
   function getMessage(): string {
@@ -26,7 +24,7 @@ export function NotEnoughDataState({ icon }: { icon: Icon }) {
   return (
     <EmptyState icon={icon} title={t('analysis.empty.title')} message={getMessage()}>
       {hasCriteria ? (
-        <Button label={t('analysis.empty.clearFilters')} onPress={() => setCriteria({})} />
+        <Button label={t('filter.clear')} onPress={() => setCriteria({})} />
       ) : (
         <Button
           label={t('common.actions.addBet')}
@@ -34,13 +32,7 @@ export function NotEnoughDataState({ icon }: { icon: Icon }) {
           onPress={() => navigation.navigate('ChooseRace')}
         />
       )}
-      {period.kind !== 'allTime' && (
-        <Button
-          variant="secondary"
-          label={t('bets.emptyPeriod.showAllTime')}
-          onPress={() => setPeriod(ALL_TIME)}
-        />
-      )}
+      <ShowAllTimeButton />
     </EmptyState>
   );
 }

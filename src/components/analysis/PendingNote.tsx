@@ -7,7 +7,7 @@ import { colors, spacing } from '@/constants/theme';
 import type { BetTotals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
-/** Says how much of a report's figures may still change. */
+/** States the count and stake of the pending bets in a report. */
 export function PendingNote({ totals }: { totals: BetTotals }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();

@@ -1,5 +1,5 @@
-import { memo, useMemo } from 'react';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { useMemo } from 'react';
+import { Line, Path, Rect } from 'react-native-svg';
 import { VictoryScatter } from 'victory-native';
 
 import { colors, getProfitColor } from '@/constants/theme';
@@ -7,7 +7,7 @@ import type { GroupTotals } from '@/database/totalsQueries';
 import type { Page } from '@/domain/analysis/pages';
 import { type BubbleLayout, createBubbleLayout } from '@/domain/charts/bubbleLayout';
 import type { Size } from '@/domain/charts/geometry';
-import { findTappedColumn } from '@/domain/charts/plot';
+import { findTappedColumn, getColumnWidth } from '@/domain/charts/plot';
 import {
   BREAK_EVEN_RATE,
   getPlottedRate,
@@ -18,10 +18,10 @@ import { createTrianglesPath } from '@/domain/charts/svgPaths';
 import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 
+import { AxesLayer } from './AxesLayer';
 import { ChartTouchArea } from './ChartTouchArea';
 import { ColumnLabels } from './ColumnLabels';
-import { PlotAxes } from './PlotAxes';
-import type { Selection } from './useSelection';
+import type { PointSelection } from './usePointSelection';
 import { getPlotProps } from './victoryParts';
 
 type CourseTotals = GroupTotals<'course'>;
@@ -30,7 +30,7 @@ interface BubbleChartProps {
   size: Size;
   courses: readonly CourseTotals[];
   page: Page<CourseTotals>;
-  selection: Selection<CourseTotals>;
+  selection: PointSelection<CourseTotals>;
 }
 
 interface BubblesProps {
@@ -39,14 +39,8 @@ interface BubblesProps {
 }
 
 const MAX_HIGHLIGHT_WIDTH = 72;
-
-const AxesLayer = memo(function AxesLayer({ plot }: Pick<BubbleLayout, 'plot'>) {
-  return (
-    <Svg {...plot.size}>
-      <PlotAxes plot={plot} breakEvenValue={BREAK_EVEN_RATE} />
-    </Svg>
-  );
-});
+/** The distance from the top of a capped bubble, or of the chart, to the centre of the mark. */
+const CAP_MARK_OFFSET = 8;
 
 /** A stem from the break-even line locates a bubble, however small its stake. */
 function BubbleStems({ layout: { plot, scaleRadius }, courses }: BubblesProps) {
@@ -80,7 +74,10 @@ function Bubbles({ layout: { plot, scaleRadius }, courses }: BubblesProps) {
   }));
   const cappedPoints = bubbles
     .filter((bubble) => isAboveRateCap(bubble, RATE_CAPS.bubble))
-    .map(({ x, size }) => ({ x: plot.scaleX(x), y: Math.max(plot.box.top - size - 8, 7) }));
+    .map(({ x, size }) => ({
+      x: plot.scaleX(x),
+      y: Math.max(plot.box.top - size - CAP_MARK_OFFSET, CAP_MARK_OFFSET),
+    }));
 
   return (
     <>
@@ -104,13 +101,13 @@ export function BubbleChart({ size, courses, page, selection }: BubbleChartProps
     [courses, page.capacity, size],
   );
   const { plot, labelsTop } = layout;
-  const highlightWidth = Math.min(plot.scaleX(1) - plot.scaleX(0), MAX_HIGHLIGHT_WIDTH);
+  const highlightWidth = Math.min(getColumnWidth(plot), MAX_HIGHLIGHT_WIDTH);
   const selectedIndex = page.items.indexOf(selection.item);
 
   return (
     <ChartTouchArea
       size={size}
-      staticLayer={<AxesLayer plot={plot} />}
+      staticLayer={<AxesLayer plot={plot} breakEvenValue={BREAK_EVEN_RATE} />}
       onTouch={(target) => selection.selectItem(findTappedColumn(plot, page.items, target))}
     >
       <Rect

@@ -15,7 +15,7 @@ interface ChartTouchAreaProps extends PropsWithChildren {
   isDraggable?: boolean;
 }
 
-/** A finger that moves earlier than this swipes the pager or scrolls the page instead. */
+/** A touch that moves before this duration swipes the pager or scrolls the page instead. */
 const HOLD_DURATION_MS = 200;
 const MAX_TAP_DISTANCE = 10;
 

@@ -1,5 +1,5 @@
 import { estimateLabelWidth, LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
-import type { Plot } from '@/domain/charts/plot';
+import { getColumnWidth, type Plot } from '@/domain/charts/plot';
 
 import { ChartLabel } from './ChartLabel';
 
@@ -14,7 +14,7 @@ interface ColumnLabelsProps {
 
 /** One label below each column. If two neighbours would touch, they all alternate between two lines. */
 export function ColumnLabels({ plot, labels, selectedIndex, top }: ColumnLabelsProps) {
-  const columnWidth = plot.scaleX(1) - plot.scaleX(0);
+  const columnWidth = getColumnWidth(plot);
   const widths = labels.map(estimateLabelWidth);
   const hasOverlap = widths.some(
     (width, index) => index > 0 && (width + (widths[index - 1] ?? 0)) / 2 > columnWidth,

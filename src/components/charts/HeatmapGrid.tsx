@@ -12,13 +12,13 @@ import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import type { HeatmapMetric } from './heatmapMetrics';
 import { HeatmapTile } from './HeatmapTile';
-import type { Selection } from './useSelection';
+import type { PointSelection } from './usePointSelection';
 
 interface HeatmapGridProps {
   page: Page<HeatmapRow>;
   metric: HeatmapMetric;
   summary: string;
-  selection: Selection<HeatmapCell>;
+  selection: PointSelection<HeatmapCell>;
 }
 
 /** Fits the longest course name of each language. */

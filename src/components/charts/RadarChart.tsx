@@ -20,12 +20,12 @@ import { ChartLabel } from './ChartLabel';
 import { ChartTouchArea } from './ChartTouchArea';
 import { PointMarker } from './PointMarker';
 import { getPolarProps, RadarGrid, RingLabels } from './RadarGrid';
-import type { Selection } from './useSelection';
+import type { PointSelection } from './usePointSelection';
 
 interface RadarChartProps {
   size: Size;
   betTypes: readonly GroupTotals<'betType'>[];
-  selection: Selection<GroupTotals<'betType'>>;
+  selection: PointSelection<GroupTotals<'betType'>>;
 }
 
 interface SeriesProps {

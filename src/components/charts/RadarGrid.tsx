@@ -67,7 +67,7 @@ export function RadarGrid({ layout }: RadarProps) {
   );
 }
 
-/** The return rate of each ring, on a plate that the ring runs through. */
+/** The return rate of each ring, on an opaque background that covers the ring's line. */
 export function RingLabels({ layout, color }: RadarProps & { color: string }) {
   return listLabelledRings(layout).map(({ rate, labelPoint: { x, y } }) => {
     const text = formatTickRate(rate);

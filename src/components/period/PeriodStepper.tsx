@@ -27,7 +27,8 @@ export function PeriodStepper({ period, isSelected, onLabelPress }: PeriodSteppe
   const { t } = useTranslation();
   const today = useToday();
   const { setPeriod } = usePeriod();
-  const label = usePeriodLabel()(period);
+  const getPeriodLabel = usePeriodLabel();
+  const label = getPeriodLabel(period);
   const color = isSelected ? colors.inverseText : colors.text;
 
   function applyStep(step: -1 | 1) {
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   selected: { backgroundColor: colors.selected },
-  // One width for every month keeps the arrows under the finger from step to step.
+  // A minimum width that fits every month keeps the arrows in one position between steps.
   label: { flexShrink: 1, minWidth: 80, justifyContent: 'center' },
   arrow: { zIndex: 1, width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   previous: { marginRight: -ARROW_OVERLAP, paddingRight: ARROW_OVERLAP - 4 },

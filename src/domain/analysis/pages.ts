@@ -8,7 +8,10 @@ export interface Page<Item> {
   capacity: number;
 }
 
-/** Returns the page that holds items[itemIndex], of the fewest equally long pages of maxPageSize. */
+/**
+ * Divides items evenly into the fewest pages of at most maxPageSize, and returns the page that
+ * contains items[itemIndex].
+ */
 export function findPage<Item>(
   items: readonly Item[],
   itemIndex: number,

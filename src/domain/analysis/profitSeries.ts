@@ -94,8 +94,8 @@ export function findMaxDrawdown(days: readonly ProfitDay[]): Drawdown | null {
 }
 
 const CALENDAR_UNITS = {
-  month: { prefixLength: 'YYYY-MM'.length, getRange: getMonthRange },
-  year: { prefixLength: 'YYYY'.length, getRange: getYearRange },
+  month: { getStartDate: (date: IsoDate) => `${date.slice(0, 7)}-01`, getRange: getMonthRange },
+  year: { getStartDate: (date: IsoDate) => `${date.slice(0, 4)}-01-01`, getRange: getYearRange },
 };
 
 /** Sums days, which are in date order, by unit: newest first, each limited to periodRange. */
@@ -104,10 +104,10 @@ export function sumByCalendarUnit(
   unit: keyof typeof CALENDAR_UNITS,
   periodRange: DateRange | undefined,
 ): RangeTotals[] {
-  const { prefixLength, getRange } = CALENDAR_UNITS[unit];
-  const daysByPrefix = groupBy(days, ({ date }) => date.slice(0, prefixLength));
-  return [...daysByPrefix].reverse().map(([prefix, unitDays]) => {
-    const unitRange = getRange(`${prefix}-01-01`.slice(0, 'YYYY-MM-DD'.length));
+  const { getStartDate, getRange } = CALENDAR_UNITS[unit];
+  const daysByStartDate = groupBy(days, ({ date }) => getStartDate(date));
+  return [...daysByStartDate].reverse().map(([startDate, unitDays]) => {
+    const unitRange = getRange(startDate);
     return {
       dateRange: intersectRanges(unitRange, periodRange ?? unitRange),
       ...sumTotals(unitDays),

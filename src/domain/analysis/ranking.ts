@@ -26,8 +26,7 @@ export function getGroupReturnRate(group: Amounts): number {
   return calculateReturnRate(group) ?? 0;
 }
 
-export function getOutcome(group: Amounts): 'gain' | 'even' | 'loss' {
-  const profitYen = calculateProfit(group);
+export function getOutcome(profitYen: number): 'gain' | 'even' | 'loss' {
   if (profitYen === 0) {
     return 'even';
   }

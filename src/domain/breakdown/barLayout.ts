@@ -1,7 +1,7 @@
 import { createAmountAxis, createColumnAxis } from '@/domain/charts/axes';
 import type { Size } from '@/domain/charts/geometry';
 import { LABEL_HEIGHT } from '@/domain/charts/labelMetrics';
-import { createPlot, type Plot } from '@/domain/charts/plot';
+import { createPlot, getColumnWidth, type Plot } from '@/domain/charts/plot';
 import type { Language } from '@/domain/language';
 
 export interface Bar {
@@ -19,7 +19,9 @@ export interface BarLayout {
 
 /** A gain above this multiple of every other bar would flatten them. */
 const OUTLIER_RATIO = 5;
-/** With fewer bars, there are no others to compare with each other. */
+/** The height of a capped bar, as a multiple of the next largest. */
+const CAP_RATIO = 1.5;
+/** A cap keeps the other bars comparable, so it needs at least two of them. */
 const MIN_BAR_COUNT_FOR_CAP = 3;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 48;
@@ -35,7 +37,7 @@ export function findProfitCap(profitsYen: readonly number[]): number | null {
   );
   const secondSizeYen = Math.abs(secondYen);
   const isOutlier = secondSizeYen > 0 && largestYen > OUTLIER_RATIO * secondSizeYen;
-  return isOutlier && profitsYen.length >= MIN_BAR_COUNT_FOR_CAP ? 1.5 * secondSizeYen : null;
+  return isOutlier && profitsYen.length >= MIN_BAR_COUNT_FOR_CAP ? CAP_RATIO * secondSizeYen : null;
 }
 
 /** Lays out one bar for each of profitsYen. */
@@ -56,7 +58,6 @@ export function createBarLayout(
   });
   const [minYen, maxYen] = yAxis.domain;
   const minSizeYen = (MIN_BAR_HEIGHT * (maxYen - minYen)) / (plot.box.bottom - plot.box.top);
-  const columnWidth = plot.scaleX(1) - plot.scaleX(0);
 
   return {
     plot,
@@ -67,7 +68,7 @@ export function createBarLayout(
       ),
       isCapped: profitYen > maxYen,
     })),
-    barWidth: Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_FRACTION),
+    barWidth: Math.min(MAX_BAR_WIDTH, getColumnWidth(plot) * BAR_WIDTH_FRACTION),
     labelsTop,
   };
 }

@@ -61,6 +61,11 @@ export function createPlot(
   };
 }
 
+/** Returns the distance between two columns, on a plot whose xAxis is a column axis. */
+export function getColumnWidth({ scaleX }: Plot): number {
+  return scaleX(1) - scaleX(0);
+}
+
 /** Returns the item in the column nearest to target, on a plot whose xAxis is a column axis. */
 export function findTappedColumn<Item>(
   { scaleX }: Plot,

@@ -47,7 +47,7 @@ const SCALES = [
 ];
 
 const LABEL_GAP = 10;
-/** A polygon with fewer corners has no room between its edges for the labels of the rings. */
+/** A polygon with fewer corners has too little space between its edges for the ring labels. */
 const MIN_POLYGON_SPOKE_COUNT = 5;
 /** Half the size of a ring's label, plus the radius of a dot. */
 const RING_LABEL_CLEARANCE = { x: 16, y: 8 };
@@ -72,7 +72,7 @@ function getLabelAnchor(turnFraction: number): Spoke<unknown>['labelAnchor'] {
   return turnFraction < 0.5 ? 'start' : 'end';
 }
 
-function layOutLabelLines(outerRing: Circle, angle: number, lines: string[]) {
+function createLabelLines(outerRing: Circle, angle: number, lines: string[]) {
   const { x, y } = getPolarPoint(outerRing, angle, 1 + LABEL_GAP / outerRing.radius);
   const centerY = y - (Math.cos(angle) * lines.length * LABEL_HEIGHT) / 2;
   return lines.map((text, index) => ({
@@ -82,7 +82,7 @@ function layOutLabelLines(outerRing: Circle, angle: number, lines: string[]) {
   }));
 }
 
-/** Returns the largest ring that leaves room in size for labels, one on each spoke. */
+/** Returns the largest ring that fits in size together with labels, one on each spoke. */
 function fitOuterRing(labels: readonly string[], size: Size): Circle {
   const center = { x: size.width / 2, y: size.height / 2 };
   const radiusLimits = labels.map((label, index) => {
@@ -118,7 +118,7 @@ export function createRadarLayout<Group extends BetTotals>(
       },
       isCapped: isAboveRateCap(group, RATE_CAPS.radar),
       labelAnchor,
-      labelLines: layOutLabelLines(outerRing, angle, lines),
+      labelLines: createLabelLines(outerRing, angle, lines),
     };
   });
 

@@ -1,4 +1,5 @@
 import {
+  type ComparedRanges,
   loadBetTypeReport,
   loadCourseReport,
   loadEfficiencyReport,
@@ -6,22 +7,29 @@ import {
   loadProfitReport,
 } from '@/database/analysisReports';
 import { getRaceByKey } from '@/database/raceQueries';
-import { getPreviousRange } from '@/domain/period';
+import type { IsoDate } from '@/domain/dates';
+import { getPeriodRange, getPreviousRange, type Period } from '@/domain/period';
 import { useToday } from '@/hooks/app/useToday';
 import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 import { useReport } from './useReport';
 
-export function useProfitReport(isVisible: boolean) {
-  const { period, dateRange } = usePeriod();
-  const today = useToday();
+/** Returns undefined unless period is a month or a year. */
+function getComparedRanges(period: Period, today: IsoDate): ComparedRanges | undefined {
+  const current = getPeriodRange(period, today);
   const previous = getPreviousRange(period, today);
-  const comparedRanges = dateRange &&
-    previous && {
-      current: { ...dateRange, endDate: dateRange.endDate < today ? dateRange.endDate : today },
-      previous,
-    };
+  if (!current || !previous) {
+    return undefined;
+  }
+  const endDate = current.endDate < today ? current.endDate : today;
+  return { current: { ...current, endDate }, previous };
+}
+
+export function useProfitReport(isVisible: boolean) {
+  const { period } = usePeriod();
+  const today = useToday();
+  const comparedRanges = getComparedRanges(period, today);
 
   return useReport(
     ['profit', comparedRanges],

@@ -11,7 +11,6 @@ export const analysis = {
     message: 'There are no bets in this period.',
     noMatch: 'No bets in this period match the filters.',
     refunded: 'Refunded bets count in no figure.',
-    clearFilters: 'Clear filters',
   },
   pending_one: 'Counts {{count, number}} pending bet ({{stake}}) as unpaid',
   pending_other: 'Counts {{count, number}} pending bets ({{stake}}) as unpaid',
@@ -59,9 +58,9 @@ export const analysis = {
     orders: { newest: 'Newest first', best: 'Best first' },
     changeOrder: 'Change order: {{order}}',
     previous: {
-      better: '{{amount}} better than {{previousPeriod}}',
-      same: 'The same profit as {{previousPeriod}}',
-      worse: '{{amount}} worse than {{previousPeriod}}',
+      gain: '{{amount}} better than {{previousPeriod}}',
+      even: 'The same profit as {{previousPeriod}}',
+      loss: '{{amount}} worse than {{previousPeriod}}',
       rates: 'Return rate {{returnRate}}, against {{previousRate}} on {{previousBets}}.',
       tooFewBets:
         'A comparison with {{previousPeriod}} needs {{minBetCount}} bets on each side. You have {{bets}} against {{previousBets}}.',

@@ -14,7 +14,6 @@ export const analysis: Translation<typeof english> = {
     message: 'この期間の馬券はありません。',
     noMatch: 'この期間に条件に合う馬券はありません。',
     refunded: '返還された馬券は集計に含まれません。',
-    clearFilters: '絞り込みを解除',
   },
   pending_other: '結果待ち{{count, number}}件（{{stake}}）を払戻0円で集計',
   pager: {
@@ -61,9 +60,9 @@ export const analysis: Translation<typeof english> = {
     orders: { newest: '新しい順', best: '収支順' },
     changeOrder: '並び順を変更：{{order}}',
     previous: {
-      better: '{{previousPeriod}}より{{amount}}改善',
-      same: '{{previousPeriod}}と同じ収支',
-      worse: '{{previousPeriod}}より{{amount}}悪化',
+      gain: '{{previousPeriod}}より{{amount}}改善',
+      even: '{{previousPeriod}}と同じ収支',
+      loss: '{{previousPeriod}}より{{amount}}悪化',
       rates: '回収率は{{returnRate}}、前回は{{previousRate}}（{{previousBets}}）です。',
       tooFewBets:
         '比較には各{{minBetCount}}件以上が必要です。この期間は{{bets}}、{{previousPeriod}}は{{previousBets}}です。',

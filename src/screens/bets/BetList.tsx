@@ -39,13 +39,14 @@ export function BetList({
   const { savedBetId } = useBetListState();
   const listRef = useRef<FlashListRef<Bet>>(null);
   const coveredHeight = useTabBarHeight() + TOAST_AREA_HEIGHT;
-  const { bets = [], filterKey } = (query.isError ? undefined : query.data) ?? {};
+  const bets = query.isSuccess ? query.data.bets : [];
+  const filterKey = query.data?.filterKey;
   const totalsByDate = useMemo(
     () => new Map(dailyTotals?.map((totals) => [totals.date, totals])),
     [dailyTotals],
   );
 
-  // A header that is still in view stays in place: the calendar is used again from there.
+  // A new filter scrolls to the top, unless the header is visible: the calendar must not move.
   useEffect(() => {
     const list = listRef.current;
     if (list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset()) {

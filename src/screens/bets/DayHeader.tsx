@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface DayHeaderProps {
   date: IsoDate;
-  /** Undefined while the totals load. */
+  /** Undefined while the totals load, and for a day with no bets. */
   totals: BetTotals | undefined;
 }
 

@@ -18,14 +18,15 @@ export function DrillDownScreen({ navigation, route }: RootScreenProps<'DrillDow
   const { t } = useTranslation();
   const scope = route.params;
   const { filter } = useSharedFilter();
-  const periodLabel = usePeriodLabel()(usePeriod().period);
+  const { period } = usePeriod();
+  const getPeriodLabel = usePeriodLabel();
   const goBack = () => navigation.goBack();
 
   return (
     <Screen>
       <ScreenHeader
         title={scope.label}
-        subtitle={scope.filter.dateRange ? undefined : periodLabel}
+        subtitle={scope.filter.dateRange ? undefined : getPeriodLabel(period)}
         onBack={goBack}
       />
       <ActiveFilterChips />

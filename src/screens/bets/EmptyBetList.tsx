@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyPeriodState } from '@/components/EmptyPeriodState';
 import { NoBetsState } from '@/components/NoBetsState';
+import { ShowAllTimeButton } from '@/components/period/ShowAllTimeButton';
 import { QueryContent } from '@/components/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ALL_TIME } from '@/domain/period';
 import { useBetListNavigation } from '@/hooks/bets/useBetListNavigation';
 import { useBetListState } from '@/hooks/bets/useBetListState';
 import { useHasBets } from '@/hooks/bets/useBetQueries';
-import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 
 /** States why the Bets tab is empty: the account, the period or the other filters. */
 export function EmptyBetList() {
   const { t } = useTranslation();
   const hasBetsQuery = useHasBets();
-  const { dateRange, setPeriod } = usePeriod();
   const { hasCriteria } = useSharedFilter();
   const { searchText } = useBetListState();
   const { showAllBets } = useBetListNavigation();
@@ -36,13 +34,7 @@ export function EmptyBetList() {
         message={t(searchText ? 'bets.noMatch.searchMessage' : 'bets.noMatch.filterMessage')}
       >
         <Button variant="secondary" label={t('filter.clear')} onPress={showAllBets} />
-        {dateRange && (
-          <Button
-            variant="secondary"
-            label={t('bets.emptyPeriod.showAllTime')}
-            onPress={() => setPeriod(ALL_TIME)}
-          />
-        )}
+        <ShowAllTimeButton />
       </EmptyState>
     );
   }

@@ -17,7 +17,10 @@ async function scrollRowIntoView(list: FlashListRef<Bet>, index: number, covered
   }
 }
 
-/** Scrolls the row at savedIndex, unless it is -1, clear of the list's last coveredHeight points. */
+/**
+ * Scrolls the row at savedIndex into view, above the bottom coveredHeight points of the viewport.
+ * It does nothing when savedIndex is -1.
+ */
 export function useSavedBetScroll(
   listRef: RefObject<FlashListRef<Bet> | null>,
   savedIndex: number,

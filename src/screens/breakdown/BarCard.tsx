@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/analysis/ChartCard';
-import { useSelection } from '@/components/charts/useSelection';
+import { usePointSelection } from '@/components/charts/usePointSelection';
 import { AppText } from '@/components/ui/AppText';
 import { colors, getProfitColor } from '@/constants/theme';
 import { findProfitCap } from '@/domain/breakdown/barLayout';
@@ -31,7 +31,7 @@ export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
   const { formatYen } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
   const { missingValue, getTitle, getAxisLabel } = useGroupLabels(dimension);
-  const selection = useSelection(groups, ({ value }) => value, defaultGroup);
+  const selection = usePointSelection(groups, ({ value }) => value, defaultGroup);
   const group = selection.item;
   const title = getTitle(group.value);
   const labels = groups.map(({ value }) => getAxisLabel(value));

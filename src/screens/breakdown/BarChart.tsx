@@ -1,17 +1,17 @@
-import { memo, useMemo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { useMemo } from 'react';
+import { Path } from 'react-native-svg';
 import { VictoryBar } from 'victory-native';
 
+import { AxesLayer } from '@/components/charts/AxesLayer';
 import { ChartTouchArea } from '@/components/charts/ChartTouchArea';
 import { ColumnLabels } from '@/components/charts/ColumnLabels';
-import { PlotAxes } from '@/components/charts/PlotAxes';
-import type { Selection } from '@/components/charts/useSelection';
+import type { PointSelection } from '@/components/charts/usePointSelection';
 import { getPlotProps } from '@/components/charts/victoryParts';
 import { colors, getProfitColor } from '@/constants/theme';
 import { type BarLayout, createBarLayout } from '@/domain/breakdown/barLayout';
 import type { BreakdownGroup } from '@/domain/breakdown/breakdown';
 import type { Size } from '@/domain/charts/geometry';
-import { findTappedColumn, type Plot } from '@/domain/charts/plot';
+import { findTappedColumn } from '@/domain/charts/plot';
 import { createTrianglesPath } from '@/domain/charts/svgPaths';
 import { calculateProfit } from '@/domain/totals';
 import { useLanguage } from '@/hooks/app/useLanguage';
@@ -20,7 +20,7 @@ interface BarChartProps {
   size: Size;
   groups: readonly BreakdownGroup[];
   labels: readonly string[];
-  selection: Selection<BreakdownGroup>;
+  selection: PointSelection<BreakdownGroup>;
 }
 
 interface BarDatum {
@@ -32,14 +32,6 @@ const CORNER_RADIUS = 4;
 const UNSELECTED_OPACITY = 0.6;
 /** The distance from the top of a capped bar to the centre of its mark. */
 const CAP_MARK_OFFSET = 7;
-
-const AxesLayer = memo(function AxesLayer({ plot }: { plot: Plot }) {
-  return (
-    <Svg {...plot.size}>
-      <PlotAxes plot={plot} breakEvenValue={0} />
-    </Svg>
-  );
-});
 
 function Bars({ layout, selectedIndex }: { layout: BarLayout; selectedIndex: number }) {
   const { plot, bars, barWidth } = layout;
@@ -86,7 +78,7 @@ export function BarChart({ size, groups, labels, selection }: BarChartProps) {
   return (
     <ChartTouchArea
       size={size}
-      staticLayer={<AxesLayer plot={plot} />}
+      staticLayer={<AxesLayer plot={plot} breakEvenValue={0} />}
       onTouch={(target) => selection.selectItem(findTappedColumn(plot, groups, target))}
     >
       <Bars layout={layout} selectedIndex={selectedIndex} />

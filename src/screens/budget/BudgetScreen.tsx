@@ -1,5 +1,7 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { AmountField } from '@/components/AmountField';
 import { DiscardSheet } from '@/components/DiscardSheet';
@@ -10,6 +12,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
+import { createTextSchema } from '@/domain/formSchemas';
 import { formatInteger } from '@/domain/numberFormat';
 import { type IntegerErrorReason, parseStake, STAKE_LIMITS } from '@/domain/validation';
 import { useBudget, useSetBudgetLimit } from '@/hooks/budget/useBudget';
@@ -23,10 +26,7 @@ import { BudgetPreview } from './BudgetPreview';
 const PRESET_LIMITS_YEN = [10_000, 30_000, 50_000, 100_000];
 
 /** A budget has the limits of a stake. */
-function validateLimit(text: string): IntegerErrorReason | true {
-  const limit = parseStake(text);
-  return limit.isValid || limit.reason;
-}
+const BUDGET_SCHEMA = z.object({ limitText: createTextSchema(parseStake) });
 
 export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const { t } = useTranslation();
@@ -35,14 +35,11 @@ export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const { saveStatus, runSave } = useSaveStatus();
   const storedLimitYen = useBudget().data?.limitYen ?? null;
   const form = useForm({
+    resolver: zodResolver(BUDGET_SCHEMA),
     resetOptions: { keepDirtyValues: true },
     values: { limitText: storedLimitYen === null ? '' : formatInteger(storedLimitYen) },
   });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'limitText',
-    rules: { validate: validateLimit },
-  });
+  const { field, fieldState } = useController({ control: form.control, name: 'limitText' });
   const { ref, value: limitText, onChange } = field;
   const discardGuard = useDiscardGuard(form.formState.isDirty);
   const errorReason = fieldState.error?.message as IntegerErrorReason | undefined;

@@ -8,7 +8,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useBackupReminder } from '@/hooks/export/useBackupReminder';
 import { useCsvExport } from '@/hooks/export/useCsvExport';
 
-/** Offers an export when many or old changes are in none. */
+/** Offers an export when the changes since the last one are many or old. */
 export function BackupReminder() {
   const { t } = useTranslation();
   const { isVisible, dismissReminder } = useBackupReminder();

@@ -14,9 +14,10 @@ export function BetTypeInsight({ group }: { group: GroupTotals<'betType'> }) {
   const { formatYen } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
 
-  const title = t(`analysis.betTypes.insight.${getOutcome(group)}`, {
+  const profitYen = calculateProfit(group);
+  const title = t(`analysis.betTypes.insight.${getOutcome(profitYen)}`, {
     betType: t(`common.betTypes.${group.betType}`),
-    amount: formatYen(Math.abs(calculateProfit(group))),
+    amount: formatYen(Math.abs(profitYen)),
   });
   const jraRate = JRA_PAYOUT_RATES[group.betType];
   const message =

@@ -4,7 +4,7 @@ import { ChartCard } from '@/components/analysis/ChartCard';
 import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { ColorSample, LegendItem } from '@/components/charts/LegendItem';
 import { RADAR_COLORS, RadarChart } from '@/components/charts/RadarChart';
-import { useSelection } from '@/components/charts/useSelection';
+import { usePointSelection } from '@/components/charts/usePointSelection';
 import type { BetTypeReport } from '@/database/analysisReports';
 import { findRadarScale, MAX_HIT_RATE } from '@/domain/charts/radarLayout';
 import { isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
@@ -16,7 +16,7 @@ const CHART_HEIGHT = 256;
 export function RadarCard({ report: { betTypes, largestResultType } }: { report: BetTypeReport }) {
   const { t } = useTranslation();
   const { formatTotals } = useAnalysisLabels();
-  const selection = useSelection(betTypes, ({ betType }) => betType, largestResultType);
+  const selection = usePointSelection(betTypes, ({ betType }) => betType, largestResultType);
   const { betType } = selection.item;
   const title = t(`common.betTypes.${betType}`);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChartCard } from '@/components/analysis/ChartCard';
 import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { BubbleChart } from '@/components/charts/BubbleChart';
-import { useSelection } from '@/components/charts/useSelection';
+import { usePointSelection } from '@/components/charts/usePointSelection';
 import { AppText } from '@/components/ui/AppText';
 import type { CourseReport } from '@/database/analysisReports';
 import { findPage } from '@/domain/analysis/pages';
@@ -19,7 +19,7 @@ const CHART_HEIGHT = 256;
 export function BubbleCard({ report: { courses, mostStakedCourse } }: { report: CourseReport }) {
   const { t } = useTranslation();
   const { getCourseLabel, formatTotals } = useAnalysisLabels();
-  const selection = useSelection(courses, ({ courseId }) => courseId, mostStakedCourse);
+  const selection = usePointSelection(courses, ({ courseId }) => courseId, mostStakedCourse);
   const maxColumnCount = MAX_BUBBLE_COLUMN_COUNTS[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const page = findPage(courses, courses.indexOf(selection.item), maxColumnCount);
   const { courseId } = selection.item;

@@ -5,6 +5,7 @@ import type { Insight } from '@/components/analysis/InsightCard';
 import type { CourseReport } from '@/database/analysisReports';
 import type { GroupTotals } from '@/database/totalsQueries';
 import { getOutcome } from '@/domain/analysis/ranking';
+import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 
 export function CourseInsight({ report: { comparison, bestWinImpact } }: { report: CourseReport }) {
@@ -12,7 +13,7 @@ export function CourseInsight({ report: { comparison, bestWinImpact } }: { repor
   const { getCourseLabel, formatTotals } = useAnalysisLabels();
 
   function getTitle(course: GroupTotals<'course'>, rank: 'best' | 'worst'): string {
-    return t(`analysis.courses.insight.${rank}.${getOutcome(course)}`, {
+    return t(`analysis.courses.insight.${rank}.${getOutcome(calculateProfit(course))}`, {
       course: getCourseLabel(course.courseId),
     });
   }

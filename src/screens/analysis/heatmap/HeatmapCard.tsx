@@ -7,8 +7,9 @@ import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { HeatmapGrid } from '@/components/charts/HeatmapGrid';
 import { HeatmapLegend } from '@/components/charts/HeatmapLegend';
 import type { HeatmapMetric } from '@/components/charts/heatmapMetrics';
-import { useSelection } from '@/components/charts/useSelection';
+import { usePointSelection } from '@/components/charts/usePointSelection';
 import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { colors, spacing } from '@/constants/theme';
 import type { HeatmapReport } from '@/database/analysisReports';
 import { findDefaultCell, getCellKey, type HeatmapCell } from '@/domain/analysis/heatmap';
@@ -16,12 +17,12 @@ import { findPage } from '@/domain/analysis/pages';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { CoursePager } from '@/screens/analysis/CoursePager';
 
-import { MetricToggle } from './MetricToggle';
-
 interface HeatmapCardProps {
   report: HeatmapReport;
   defaultCell: HeatmapCell;
 }
+
+const METRICS: HeatmapMetric[] = ['returnRate', 'hitRate'];
 
 /** With more rows, a tapped cell and the header that shows its values do not fit on one screen. */
 const MAX_PAGE_ROW_COUNT = 6;
@@ -31,7 +32,7 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
   const { t } = useTranslation();
   const { getCellLabel, formatTotals } = useAnalysisLabels();
   const [metric, setMetric] = useState<HeatmapMetric>('returnRate');
-  const selection = useSelection(cells, getCellKey, defaultCell);
+  const selection = usePointSelection(cells, getCellKey, defaultCell);
   const { courseId, distanceCategory } = selection.item;
   const rowIndex = rows.findIndex((row) => row.courseId === courseId);
   const page = findPage(rows, rowIndex, MAX_PAGE_ROW_COUNT);
@@ -49,7 +50,13 @@ export function HeatmapCard({ report: { cells, rows }, defaultCell }: HeatmapCar
           ...(metric === 'hitRate' && { figure: figures.hitRate, figureColor: colors.text }),
         }}
       />
-      <MetricToggle selectedMetric={metric} onSelect={setMetric} />
+      <SegmentedControl
+        label={t('analysis.heatmap.metric')}
+        values={METRICS}
+        selectedValue={metric}
+        getLabel={(value) => t(`common.figures.${value}`)}
+        onSelect={setMetric}
+      />
       <HeatmapGrid
         page={page}
         metric={metric}

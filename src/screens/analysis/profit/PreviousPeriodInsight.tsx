@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Insight, InsightCard } from '@/components/analysis/InsightCard';
 import type { ProfitReport } from '@/database/analysisReports';
-import { MIN_COMPARISON_BET_COUNT } from '@/domain/analysis/ranking';
+import { getOutcome, MIN_COMPARISON_BET_COUNT } from '@/domain/analysis/ranking';
 import { type BetTotals, calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -10,13 +10,6 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 interface PreviousPeriodInsightProps {
   totals: BetTotals;
   previous: NonNullable<ProfitReport['previous']>;
-}
-
-function getChange(differenceYen: number): 'better' | 'same' | 'worse' {
-  if (differenceYen === 0) {
-    return 'same';
-  }
-  return differenceYen > 0 ? 'better' : 'worse';
 }
 
 /** Compares a month or a year with the same dates of the one before. */
@@ -42,7 +35,7 @@ export function PreviousPeriodInsight({ totals, previous }: PreviousPeriodInsigh
           message: t('analysis.profit.previous.tooFewBets', placeholders),
         }
       : {
-          title: t(`analysis.profit.previous.${getChange(differenceYen)}`, placeholders),
+          title: t(`analysis.profit.previous.${getOutcome(differenceYen)}`, placeholders),
           message: t('analysis.profit.previous.rates', placeholders),
         };
 

@@ -48,12 +48,15 @@ function ExtremeRow({ label, value, color, betCount, dateRange }: ExtremeRowProp
   );
 }
 
-function DayRow({ label, day }: { label: string; day: DatedTotals }) {
+function DayRow({ rank, day }: { rank: 'bestDay' | 'worstDay'; day: DatedTotals }) {
+  const { t } = useTranslation();
+  const profitYen = calculateProfit(day);
+
   return (
     <ExtremeRow
-      label={label}
-      value={formatProfit(calculateProfit(day))}
-      color={getProfitColor(calculateProfit(day))}
+      label={t(`analysis.profit.${rank}.${getOutcome(profitYen)}`)}
+      value={formatProfit(profitYen)}
+      color={getProfitColor(profitYen)}
       betCount={day.betCount}
       dateRange={{ startDate: day.date, endDate: day.date }}
     />
@@ -70,10 +73,8 @@ export function ProfitExtremes({
 
   return (
     <ListCard>
-      <DayRow label={t(`analysis.profit.bestDay.${getOutcome(bestDay)}`)} day={bestDay} />
-      {worstDay.date !== bestDay.date && (
-        <DayRow label={t(`analysis.profit.worstDay.${getOutcome(worstDay)}`)} day={worstDay} />
-      )}
+      <DayRow rank="bestDay" day={bestDay} />
+      {worstDay.date !== bestDay.date && <DayRow rank="worstDay" day={worstDay} />}
       {maxDrawdown && (
         <ExtremeRow
           label={t('analysis.profit.maxDrawdown')}

@@ -26,9 +26,12 @@ export function BetCalendar({ position }: { position: CalendarPosition }) {
   const navigation = useRootNavigation();
   const today = useToday();
   const { criteria, hasCriteria } = useSharedFilter();
-  const monthQuery = useCalendarMonth(criteria, getMonthRange(position.monthDate));
-  const { days, dateRange = getMonthRange(position.monthDate) } = monthQuery.data ?? {};
-  const lastPastDate = dateRange.endDate < today ? dateRange.endDate : today;
+  const monthRange = getMonthRange(position.monthDate);
+  const monthQuery = useCalendarMonth(criteria, monthRange);
+  const days = monthQuery.data?.days;
+  // While monthRange loads, the data is still that of the month before the step.
+  const { endDate } = monthQuery.data?.dateRange ?? monthRange;
+  const lastPastDate = endDate < today ? endDate : today;
   const date = position.selectedDate ?? days?.at(-1)?.date ?? lastPastDate;
   const pagedBets = usePagedBets({ ...criteria, dateRange: { startDate: date, endDate: date } });
 

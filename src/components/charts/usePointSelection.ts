@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 
-export interface Selection<Item> {
+export interface PointSelection<Item> {
   item: Item;
   /** Ignores undefined and the item that is already selected. */
   selectItem: (item: Item | undefined) => void;
@@ -10,11 +10,11 @@ export interface Selection<Item> {
 }
 
 /** Selects one of items by key, so that the selection survives a reload that still contains it. */
-export function useSelection<Item>(
+export function usePointSelection<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string | number,
   defaultItem: Item,
-): Selection<Item> {
+): PointSelection<Item> {
   const [selectedKey, setSelectedKey] = useState<string | number>();
   const selectedItem = items.find((item) => getKey(item) === selectedKey) ?? defaultItem;
 
