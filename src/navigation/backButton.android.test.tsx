@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { mockDeletedAccount, signOut } from '@test/screens/accountActions';
 import { advanceTime, renderAppWithBet } from '@test/screens/renderApp';
 import { fillField, openBetForm, openTab, pressButton } from '@test/screens/userActions';
 
@@ -52,6 +53,18 @@ describe('on a screen', () => {
     await pressBackButton();
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('goes from "Remaining records" to Sign-in', async () => {
+    const { user, services } = await renderAppWithBet();
+    await signOut(user);
+    mockDeletedAccount(services);
+    await pressButton(user, 'Continue with passkey');
+    await screen.findByRole('heading', { name: 'Remaining records' });
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Continue with passkey' })).toBeOnTheScreen();
   });
 });
 

@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the calling screen is focused, Android's back button calls onPress and does not navigate. */
-export function useBackButton(onPress: () => void): void {
-  const isEnabled = useIsFocused() && Platform.OS === 'android';
+/** While isEnabled, Android's back button calls onPress in place of its default action. */
+export function useBackHandler(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!isEnabled || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -17,4 +16,9 @@ export function useBackButton(onPress: () => void): void {
     });
     return () => subscription.remove();
   }, [isEnabled]);
+}
+
+/** useBackHandler for a screen of a navigator, enabled while that screen is focused. */
+export function useBackButton(onPress: () => void): void {
+  useBackHandler(onPress, useIsFocused());
 }

@@ -1,17 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/dates';
-import { signOut, submitDeletion } from '@test/screens/accountActions';
+import { mockDeletedAccount, signOut, submitDeletion } from '@test/screens/accountActions';
 import { relaunchApp, renderAppWithBet } from '@test/screens/renderApp';
 import { fillField, pressButton } from '@test/screens/userActions';
 import { createApiError, shiftClock } from '@test/services/testSessions';
-
-function mockDeletedAccount(services, userId = 'user-1') {
-  const userHandle = Buffer.from(userId).toString('base64url');
-  services.passkeyClient.get.mockResolvedValue({ id: 'credential-1', response: { userHandle } });
-  services.authApi.refreshSession.mockRejectedValue(createApiError('invalidSession'));
-  services.authApi.verifyLogin.mockRejectedValue(createApiError('unknownCredential'));
-}
 
 async function unlockAfterLostResponse() {
   const { user, services } = await renderAppWithBet();

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
 import { useOrphanedRecords } from '@/hooks/session/useOrphanedRecords';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useBackHandler } from '@/hooks/ui/useBackButton';
 
 import { DeletionForm } from './DeletionForm';
 
@@ -19,6 +20,7 @@ export function OrphanedRecordsScreen({ userId }: { userId: string }) {
     useOrphanedRecords(userId);
   const isExporting = exportStatus === 'exporting';
   useAnnouncement(t('account.orphanedRecords.heading'));
+  useBackHandler(lockRecords);
 
   return (
     <DeletionForm
