@@ -1,7 +1,7 @@
-import { useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { AppText } from './AppText';
 
@@ -11,37 +11,16 @@ interface Figure {
   color?: string;
 }
 
-type FigureLayout = 'regular' | 'small' | 'stacked';
-
-/** Labelled figures side by side. When too wide they shrink, then stack, but never truncate. */
+/** Labelled figures side by side. One that does not fit moves to the next row, and never truncates. */
 export function FigureRow({ figures }: { figures: Figure[] }) {
-  // New values start again from the regular layout.
-  return <FittedFigures key={figures.map(({ value }) => value).join()} figures={figures} />;
-}
-
-function FittedFigures({ figures }: { figures: Figure[] }) {
-  const [layout, setLayout] = useState<FigureLayout>('regular');
-  const isStacked = layout === 'stacked';
-
-  function handleFigureLayout(event: LayoutChangeEvent) {
-    const hasWrapped = event.nativeEvent.layout.y > 0;
-    if (hasWrapped) {
-      setLayout(layout === 'regular' ? 'small' : 'stacked');
-    }
-  }
+  const variant = useIsNarrowWindow() ? 'smallFigure' : 'figure';
 
   return (
-    <View style={isStacked ? styles.stack : styles.row}>
+    <View style={styles.row}>
       {figures.map(({ label, value, color }) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label} ${value}`}
-          onLayout={handleFigureLayout}
-          style={isStacked ? styles.stackedFigure : styles.figure}
-        >
+        <View key={label} accessible aria-label={`${label} ${value}`} style={styles.figure}>
           <AppText variant="caption">{label}</AppText>
-          <AppText variant={layout === 'regular' ? 'figure' : 'smallFigure'} color={color}>
+          <AppText variant={variant} color={color}>
             {value}
           </AppText>
         </View>
@@ -53,11 +32,4 @@ function FittedFigures({ figures }: { figures: Figure[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   figure: { gap: 2 },
-  stack: { gap: 6 },
-  stackedFigure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });
