@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { RaceBadge } from '@/components/RaceBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DetailList } from '@/components/ui/DetailList';
 import { Divider } from '@/components/ui/Divider';
-import { joinDetails } from '@/components/ui/joinDetails';
 import { spacing } from '@/constants/theme';
 import { getShortDateStyle } from '@/domain/dateFormat';
 import { formatRaceLabel, getRaceLocation } from '@/domain/raceLabels';
@@ -23,13 +23,13 @@ export function PendingRaceCard({ race, bets, children }: PropsWithChildren<Race
   const { language, formatDate } = useFormatters();
   const today = useToday();
   const conditions = useRaceConditions(race);
-  const details = joinDetails([
+  const details: (string | false)[] = [
     race.date === today
       ? t('results.today')
       : formatDate(race.date, getShortDateStyle(race.date, today)),
     getRaceLocation(race, language) ?? false,
     race.distanceM !== null && conditions,
-  ]);
+  ];
 
   return (
     <Card style={styles.card}>
@@ -39,7 +39,7 @@ export function PendingRaceCard({ race, bets, children }: PropsWithChildren<Race
           <AppText role="heading" variant="heading" numberOfLines={1}>
             {race.name[language]}
           </AppText>
-          <AppText variant="caption">{details}</AppText>
+          <DetailList details={details} />
         </View>
       </View>
       {bets.map((bet) => (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RaceBadge } from '@/components/RaceBadge';
 import { AppText } from '@/components/ui/AppText';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { DetailList } from '@/components/ui/DetailList';
 import { rowStyles } from '@/components/ui/rowStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -28,12 +28,12 @@ export function RaceHeading({ race, editAction }: RaceHeadingProps) {
   const { language, formatDate } = useFormatters();
   const isNarrow = useIsNarrowWindow();
   const title = race.name[language];
-  const subtitle = joinDetails([
+  const details: (string | false)[] = [
     formatDate(race.date, getShortDateStyle(race.date, useToday())),
     getRaceLocation(race, language) ?? false,
     useRaceConditions(race),
     isDistanceMissing(race) && t('entry.betForm.optionalDistance'),
-  ]);
+  ];
   const content = (
     <>
       <RaceBadge race={race} />
@@ -48,7 +48,7 @@ export function RaceHeading({ race, editAction }: RaceHeadingProps) {
             </View>
           )}
         </View>
-        <AppText variant="caption">{subtitle}</AppText>
+        <DetailList details={details} />
       </View>
     </>
   );
@@ -56,7 +56,7 @@ export function RaceHeading({ race, editAction }: RaceHeadingProps) {
   return editAction ? (
     <Touchable
       {...editAction}
-      accessibilityValue={{ text: `${title}, ${subtitle}` }}
+      accessibilityValue={{ text: [title, ...details].filter(Boolean).join(', ') }}
       style={[rowStyles.row, styles.heading]}
     >
       {content}
