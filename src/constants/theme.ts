@@ -70,7 +70,14 @@ export const spacing = { xs: 4, sm: 8, gap: 12, card: 16, screen: 20, lg: 24, xl
 
 export const radii = { tile: 14, field: 16, card: 20, sheet: 28, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, field: 56, badge: 40, tabBar: 60 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  field: 56,
+  compactField: 48,
+  badge: 40,
+  tabBar: 60,
+} as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.4, tint: 0.14 } as const;
 

@@ -39,5 +39,5 @@ export function AppTextInput({
 
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch', minWidth: 0, padding: 0 },
-  multiline: { paddingVertical: spacing.card, textAlignVertical: 'top' },
+  multiline: { alignSelf: 'center', paddingVertical: spacing.gap, textAlignVertical: 'top' },
 });

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
   chip: { flexGrow: 1, minWidth: 0, paddingHorizontal: CHIP_PADDING },
-  tile: { minHeight: 48, borderRadius: radii.tile },
+  tile: { borderRadius: radii.tile },
 });

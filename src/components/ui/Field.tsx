@@ -17,6 +17,8 @@ import { FormScrollContext } from './FormScrollContext';
 
 export interface FieldProps {
   label: string;
+  /** Omits the row of label, hint and action. The control then shows label inside its frame. */
+  isCompact?: boolean;
   hint?: string;
   /** A text button at the end of the label's row. */
   action?: ReactNode;
@@ -35,6 +37,7 @@ interface FieldWithControlProps extends PropsWithChildren<FieldProps> {
 /** A form control with its label and hint above it, and its error below. */
 export function Field({
   label,
+  isCompact = false,
   hint,
   action,
   errorMessage,
@@ -57,11 +60,13 @@ export function Field({
 
   return (
     <View ref={viewRef} style={styles.field}>
-      <View style={styles.labels}>
-        <AppText variant="label">{label}</AppText>
-        {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
-        {action && <View style={styles.action}>{action}</View>}
-      </View>
+      {!isCompact && (
+        <View style={styles.labels}>
+          <AppText variant="label">{label}</AppText>
+          {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
+          {action && <View style={styles.action}>{action}</View>}
+        </View>
+      )}
       {children}
       {errorMessage !== undefined && <FieldError fieldLabel={label} message={errorMessage} />}
       {footer}

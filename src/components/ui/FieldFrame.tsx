@@ -4,9 +4,13 @@ import { colors, radii, sizes } from '@/constants/theme';
 
 import { Card } from './Card';
 
+interface FieldFrameProps extends ViewProps {
+  isCompact?: boolean;
+}
+
 /** The bordered row around a form control. */
-export function FieldFrame({ style, ...viewProps }: ViewProps) {
-  return <Card style={[styles.frame, style]} {...viewProps} />;
+export function FieldFrame({ isCompact = false, style, ...viewProps }: FieldFrameProps) {
+  return <Card style={[styles.frame, isCompact && styles.compact, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -20,4 +24,5 @@ const styles = StyleSheet.create({
     borderColor: colors.strongBorder,
     borderRadius: radii.field,
   },
+  compact: { minHeight: sizes.compactField },
 });

@@ -6,6 +6,7 @@ import { colors, type TextVariant } from '@/constants/theme';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
 import { FieldFrame } from './FieldFrame';
+import { InlineLabel } from './InlineLabel';
 
 export interface TextFieldProps
   extends FieldProps, Omit<AppTextInputProps, 'ref' | 'variant' | 'onFocus' | 'onBlur'> {
@@ -18,6 +19,7 @@ export interface TextFieldProps
 
 export function TextField({
   label,
+  isCompact = false,
   hint,
   action,
   errorMessage,
@@ -38,14 +40,17 @@ export function TextField({
       ref={ref}
       inputRef={inputRef}
       label={label}
+      isCompact={isCompact}
       hint={hint}
       action={action}
       errorMessage={errorMessage}
       footer={footer}
     >
       <FieldFrame
+        isCompact={isCompact}
         style={[isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}
       >
+        {isCompact && <InlineLabel label={label} />}
         {leading}
         <AppTextInput
           ref={inputRef}

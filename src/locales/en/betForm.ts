@@ -7,8 +7,7 @@ export const betForm = {
     changeDate: 'Change',
   },
   horses: {
-    optional: 'Optional',
-    placeholder: 'Choose on the number grid',
+    placeholder: 'Numbers (optional)',
     clear: 'Clear horses',
     countAndStake: '{{count, number}} × {{stake}}',
     incomplete: 'Add more',
@@ -32,7 +31,7 @@ export const betForm = {
     payoutError: 'A fully refunded bet has no payout',
   },
   note: 'Note',
-  notePlaceholder: 'Your reasoning (optional)',
+  notePlaceholder: 'Reasoning (optional)',
   saveAndAddAnother: 'Save and add another',
   saved: 'Saved',
   savedToast: 'Bet saved',

@@ -10,8 +10,7 @@ export const betForm: Translation<typeof english> = {
     changeDate: '変更',
   },
   horses: {
-    optional: '任意',
-    placeholder: '番号を選ぶ',
+    placeholder: '番号を選ぶ（任意）',
     clear: '買い目をクリア',
     countAndStake: '{{count, number}}点 × {{stake}}',
     incomplete: '続きを選ぶ',

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SelectionLine } from '@/components/SelectionLine';
 import { AppText } from '@/components/ui/AppText';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { InlineLabel } from '@/components/ui/InlineLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { BetType } from '@/domain/bet';
@@ -29,7 +30,7 @@ interface HorsesRowProps {
   onClear: () => void;
 }
 
-/** Returns `6 × ¥200`, or `6 combinations` when the form's stake has no equal shares. */
+/** Returns `6 × ¥200`, or `6 combinations` when count does not divide the stake into multiples of ¥100. */
 function useCountText(count: number): string {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
@@ -63,7 +64,8 @@ export function HorsesRow({
     const placeholder = t('betForm.horses.placeholder');
     return (
       <Touchable label={`${label}: ${placeholder}`} onPress={onPress}>
-        <FieldFrame>
+        <FieldFrame isCompact>
+          <InlineLabel label={label} />
           <AppText color={colors.placeholderText} style={styles.placeholder}>
             {placeholder}
           </AppText>
@@ -74,7 +76,7 @@ export function HorsesRow({
   }
 
   return (
-    <FieldFrame style={isInvalid && styles.invalid}>
+    <FieldFrame isCompact style={isInvalid && styles.invalid}>
       <Touchable
         label={`${label}: ${getSelectionText(selection, betType)}, ${countText}`}
         onPress={onPress}
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
-    minHeight: sizes.field - 2,
+    minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
   selection: { maxWidth: '100%' },

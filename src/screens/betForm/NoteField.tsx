@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
+import { colors } from '@/constants/theme';
 import { countCharacters, MAX_NOTE_LENGTH } from '@/domain/validation';
 
 import { useBetField, useUpdateFields } from './useBetFields';
@@ -15,13 +17,20 @@ export function NoteField() {
     <TextField
       ref={fieldRef}
       label={t('betForm.note')}
-      hint={`${countCharacters(value)} / ${MAX_NOTE_LENGTH}`}
+      isCompact
       placeholder={t('betForm.notePlaceholder')}
       value={value}
       onChangeText={(note) => updateFields({ note })}
       errorMessage={errorReason && t('entry.errors.tooLong', { max: MAX_NOTE_LENGTH })}
       textVariant="body"
       multiline
+      footer={
+        value !== '' && (
+          <AppText variant="caption" color={colors.text} align="right">
+            {`${countCharacters(value)} / ${MAX_NOTE_LENGTH}`}
+          </AppText>
+        )
+      }
     />
   );
 }

@@ -64,7 +64,7 @@ export function SelectionField({ race }: { race: Race }) {
     <Field
       ref={fieldRef}
       label={label}
-      hint={t('betForm.horses.optional')}
+      isCompact
       errorMessage={errorReason && t('betForm.horses.incompleteError')}
     >
       <HorsesRow

@@ -57,6 +57,7 @@ export function StakeField() {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // The margin keeps the chips clear of the touch target of "Add a refund".
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: spacing.xs },
   shortcut: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

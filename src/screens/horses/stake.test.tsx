@@ -83,7 +83,7 @@ it('removes the horses of the bet after Clear', async () => {
   await pressButton(user, 'Clear');
   await pressButton(user, 'Continue with no selection');
 
-  expect(await screen.findByText('Choose on the number grid')).toBeOnTheScreen();
+  expect(await screen.findByText('Numbers (optional)')).toBeOnTheScreen();
 });
 
 it('asks before discarding chosen horses', async () => {

@@ -48,6 +48,7 @@ export function DistanceChips({ race }: { race: Race }) {
         aria-label={t('entry.raceForm.commonDistances')}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
         {listCommonConditions(race.courseId, initialRace.surface).map((conditions) => (
@@ -68,7 +69,8 @@ export function DistanceChips({ race }: { race: Race }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6, paddingHorizontal: spacing.card, paddingBottom: spacing.gap },
+  scrollView: { marginTop: -spacing.xs },
+  chips: { gap: 6, paddingHorizontal: spacing.card, paddingBottom: 10 },
   chip: { paddingHorizontal: 10 },
   notice: { marginHorizontal: spacing.card, marginBottom: spacing.gap },
 });
