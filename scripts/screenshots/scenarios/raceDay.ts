@@ -135,3 +135,12 @@ defineScenario('results-nothing-pending', RACE_DAY, async (context) => {
   await settleAll(context);
   await context.app.waitForText(context.t('results.nothingPending.title'));
 });
+
+defineScenario(
+  'results-latest-only',
+  { now: NOW, bets: Array<ExplicitBet>(101).fill({ race: GRADED_RACE, isPending: true }) },
+  async ({ app, t }) => {
+    await app.tapControl(new RegExp(`^${t('home.pending.title', { count: 101 })}`));
+    await app.waitForText(t('results.latestOnly', { count: 100 }));
+  },
+);

@@ -2,7 +2,7 @@ export const results = {
   title: 'Results',
   summary_one: '{{count, number}} bet pending · {{stake}}',
   summary_other: '{{count, number}} bets pending · {{stake}}',
-  latestOnly: 'These are the latest {{count, number}}. The rest follow once they are settled.',
+  latestOnly: 'Showing the latest {{count, number}} bets. Settle them to see the earlier ones.',
   today: 'Today',
   payoutLabel: 'Payout: {{race}}, {{betType}}',
   payoutPlaceholder: 'Payout',

@@ -4,7 +4,8 @@ import type { Translation } from '@/locales/translation';
 export const results: Translation<typeof english> = {
   title: '結果を入力',
   summary_other: '結果待ち{{count, number}}件 · {{stake}}',
-  latestOnly: '新しい{{count, number}}件を表示しています。確定すると続きが表示されます。',
+  latestOnly:
+    '直近の{{count, number}}件を表示しています。確定すると、それより前の馬券が表示されます。',
   today: '今日',
   payoutLabel: '払戻金：{{race}}、{{betType}}',
   payoutPlaceholder: '払戻金',

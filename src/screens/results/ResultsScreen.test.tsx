@@ -127,3 +127,22 @@ it('opens the form of a ticket', async () => {
 
   expect(await screen.findByLabelText('Stake')).toHaveDisplayValue('1,200');
 });
+
+it('lists an earlier bet once the latest 100 are settled', async () => {
+  const { user } = await renderApp({
+    seedDatabase: async (database) => {
+      await addTestBet(database, { raceId: '2026-hopeful-stakes', isPending: true });
+      for (let index = 0; index < 100; index++) {
+        await addTestBet(database, { isPending: true });
+      }
+    },
+  });
+  await pressButton(user, /^101 bets await results/);
+  await screen.findByText('Showing the latest 100 bets. Settle them to see the earlier ones.');
+
+  await user.press(screen.getByText('Settle all 100 at −100,000'));
+
+  expect(
+    await screen.findByLabelText('Payout: Nakayama 11R Hopeful Stakes, Win'),
+  ).toBeOnTheScreen();
+});

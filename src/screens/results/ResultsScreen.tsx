@@ -1,27 +1,22 @@
-import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { QueryContent } from '@/components/QueryContent';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { colors } from '@/constants/theme';
 import type { Bet } from '@/domain/bet';
-import { groupBetsByRace, type PayoutTexts } from '@/domain/settlement';
+import type { PayoutTexts } from '@/domain/settlement';
 import { usePendingBets } from '@/hooks/bets/usePendingBets';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { PendingRaceCard } from './PendingRaceCard';
+import { PendingRaces } from './PendingRaces';
 import { SettleButton } from './SettleButton';
 import { SettlementStatus } from './SettlementStatus';
-import { type ResultsEditor, useResultsEditor } from './useResultsEditor';
+import { useResultsEditor } from './useResultsEditor';
 
 const SKELETON_CARDS = [{ shape: 'rows', height: 260 }] as const;
 
@@ -64,53 +59,16 @@ export function ResultsScreen({ navigation }: RootScreenProps<'Results'>) {
       >
         <QueryContent query={pendingQuery} skeletonCards={SKELETON_CARDS}>
           {(data) => (
-            <PendingRaces bets={data.bets} pendingCount={data.totals.betCount} editor={editor} />
+            <PendingRaces
+              bets={data.bets}
+              pendingCount={data.totals.betCount}
+              onSettle={editor.submitBets}
+            />
           )}
         </QueryContent>
       </FormScreen>
       <UnsettledPayoutGuard bets={bets} />
     </FormProvider>
-  );
-}
-
-interface PendingRacesProps {
-  bets: Bet[];
-  pendingCount: number;
-  editor: ResultsEditor;
-}
-
-function PendingRaces({ bets, pendingCount, editor }: PendingRacesProps) {
-  const { t } = useTranslation();
-  const races = groupBetsByRace(bets);
-
-  if (races.length === 0) {
-    return (
-      <EmptyState
-        icon={IconCircleCheck}
-        color={colors.profit}
-        title={t('results.nothingPending.title')}
-        message={t('results.nothingPending.message')}
-      />
-    );
-  }
-
-  return (
-    <>
-      {pendingCount > bets.length && (
-        <Notice tone="info" message={t('results.latestOnly', { count: bets.length })} />
-      )}
-      {races.map(({ race, bets: raceBets }) => (
-        <PendingRaceCard key={race.id} race={race} bets={raceBets}>
-          {/* With one race, the footer's button does the same. */}
-          {races.length > 1 && (
-            <SettleButton scope="race" bets={raceBets} onSettle={editor.submitBets} />
-          )}
-        </PendingRaceCard>
-      ))}
-      <AppText variant="caption" color={colors.text} align="center">
-        {t('results.hint')}
-      </AppText>
-    </>
   );
 }
 
