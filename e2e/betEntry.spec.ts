@@ -74,6 +74,27 @@ test.describe('on a small phone', () => {
     await expect(page.getByText('Saved: Win · ¥1,000')).toBeInViewport({ ratio: 1 });
   });
 
+  test('Continue scrolls to the error of the first invalid field', async ({ app, page }) => {
+    await app.launchApp({ bets: [] });
+    await app.tapControl('New bet');
+    await app.tapControl('Race not listed');
+    await page.getByRole('textbox', { name: 'Distance' }).fill('50');
+    await page.getByText('Racecourse', { exact: true }).scrollIntoViewIfNeeded();
+
+    await app.tapControl('Continue');
+
+    await expect(page.getByText('Enter 200 m to 5,000 m')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('"Race not listed" stays on screen on a day with three meetings', async ({ app, page }) => {
+    await app.launchApp({ bets: [], now: '2026-05-03T12:00:00+09:00' });
+
+    await app.tapControl('New bet');
+    await app.waitForText('12R');
+
+    await expect(page.getByText('Race not listed')).toBeInViewport({ ratio: 1 });
+  });
+
   test('the count stays on screen beside the last grid of a formation', async ({ app, page }) => {
     await app.launchApp({ bets: [{ betType: 'trifecta' }] });
     await app.tapControl(/^Arima Kinen/);

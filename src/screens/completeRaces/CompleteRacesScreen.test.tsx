@@ -76,6 +76,17 @@ describe('with a typed distance', () => {
     expect(await screen.findByRole('alert', { name: 'Choose a surface' })).toBeOnTheScreen();
   });
 
+  it('keeps the distance when saving fails', async () => {
+    const { user, faultInjector } = await renderCompleteRaces([1], 'kochi');
+    await fillField(user, 'Distance', '1150');
+    faultInjector.failOnSql(/INSERT INTO races/);
+
+    await pressButton(user, 'Save');
+    await screen.findByText('Could not save. Try again.');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('1,150');
+  });
+
   it('states the limits for 50 m', async () => {
     await saveDirtDistance('50');
 

@@ -1,22 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace, listAllBets } from '@test/database/testDatabase';
-import { advanceTime, renderApp } from '@test/screens/renderApp';
-import {
-  fillField,
-  openRaceDay,
-  pressButton,
-  saveBet,
-  selectOption,
-} from '@test/screens/userActions';
+import { renderRaceDay } from '@test/screens/betFormActions';
+import { advanceTime } from '@test/screens/renderApp';
+import { fillField, pressButton, saveBet, selectOption } from '@test/screens/userActions';
 
 /** Opens the form for 2026-12-27, which preselects Nakayama. */
 async function renderRaceForm(options = {}) {
-  const app = await renderApp(options);
-  await openRaceDay(app.user, '2026-12-27');
+  const app = await renderRaceDay('2026-12-27', options);
   await pressButton(app.user, 'Race not listed');
   await screen.findByLabelText('Race name');
   return app;
+}
+
+/** Adds a bet on Nakayama 9R, dirt, 1,800 m. */
+async function addBetOnCustomRace(database) {
+  const race = await addTestRace(database);
+  await addTestBet(database, { raceId: race.id });
 }
 
 /** Continues to the bet form, saves a bet, and returns the races of all bets. */
@@ -62,11 +62,16 @@ it('reads the course from the typed name 京都10R', async () => {
   expect(await saveBetAndListRaces(app)).toMatchObject([{ name: { en: 'Kyoto 10R' } }]);
 });
 
+it("shows the distance of the user's own race for its number", async () => {
+  const { user } = await renderRaceForm({ seedDatabase: addBetOnCustomRace });
+
+  await selectOption(user, '9R');
+
+  expect(screen.getByRole('radio', { name: '1,800' })).toBeChecked();
+});
+
 it('gives a typed name to the existing race of the chosen number', async () => {
-  const app = await renderRaceForm({
-    seedDatabase: async (database) =>
-      addTestBet(database, { raceId: (await addTestRace(database)).id }),
-  });
+  const app = await renderRaceForm({ seedDatabase: addBetOnCustomRace });
 
   await selectOption(app.user, '9R');
   await fillField(app.user, 'Race name', 'Good Luck');
