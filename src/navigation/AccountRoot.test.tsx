@@ -10,14 +10,23 @@ jest.mock('expo-splash-screen');
 describe('the splash screen', () => {
   beforeEach(() => jest.mocked(SplashScreen.hide).mockClear());
 
-  it('stays until the database is open', async () => {
+  async function launchWithSlowDatabase() {
     const services = await createSignedInServices();
     const connection = await services.databaseFiles.openConnection('user-1');
     services.databaseFiles.openConnection = () =>
       new Promise((resolve) => setTimeout(() => resolve(connection), 500));
 
     await launchApp({ services });
+  }
+
+  it('stays while the database opens', async () => {
+    await launchWithSlowDatabase();
+
     expect(SplashScreen.hide).not.toHaveBeenCalled();
+  });
+
+  it('is hidden once the database is open', async () => {
+    await launchWithSlowDatabase();
 
     await advanceTime(500);
     expect(SplashScreen.hide).toHaveBeenCalled();

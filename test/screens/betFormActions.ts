@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import type { IsoDate } from '@/domain/dates';
 import { addTestBet, listAllBets, type TestBetOptions } from '@test/database/testDatabase';
 import { createTestServices } from '@test/services/testServices';
 
 import { renderApp, type User } from './renderApp';
-import { openBetForm, openTab, pressButton } from './userActions';
+import { openBetForm, openRaceDay, openTab, pressButton } from './userActions';
+
+/** Opens the race step for date. */
+export async function renderRaceDay(date: IsoDate, options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await openRaceDay(app.user, date);
+  return app;
+}
 
 /** Opens the empty form of the Arima Kinen, 13 days after the race. */
 export async function renderBetForm() {

@@ -1,21 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderRaceDay } from '@test/screens/betFormActions';
 import { renderApp } from '@test/screens/renderApp';
-import {
-  openBetForm,
-  openRaceDay,
-  pressButton,
-  saveBet,
-  selectOption,
-} from '@test/screens/userActions';
+import { openBetForm, pressButton, saveBet, selectOption } from '@test/screens/userActions';
 import { createTestServices } from '@test/services/testServices';
 import { shiftClock } from '@test/services/testSessions';
-
-async function renderRaceDay(date, options) {
-  const app = await renderApp(options);
-  await openRaceDay(app.user, date);
-  return app;
-}
 
 it('lists each race of the date with its grade, surface and distance', async () => {
   await renderRaceDay('2026-12-26');

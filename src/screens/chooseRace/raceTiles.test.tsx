@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace, listAllBets } from '@test/database/testDatabase';
+import { renderRaceDay } from '@test/screens/betFormActions';
 import { renderApp } from '@test/screens/renderApp';
-import { openRaceDay, pressButton, saveBet, selectOption } from '@test/screens/userActions';
-
-async function renderRaceDay(date, options = {}) {
-  const app = await renderApp(options);
-  await openRaceDay(app.user, date);
-  return app;
-}
+import { pressButton, saveBet, selectOption } from '@test/screens/userActions';
 
 it("opens the bet form of a race at today's meetings with two taps from Home", async () => {
   const { user } = await renderApp();

@@ -93,14 +93,25 @@ it('stays on the screen while the request is in flight', async () => {
   expect(screen.getByRole('button', { name: 'Deleting…' })).toBeBusy();
 });
 
-it('shows the failure and keeps the bets when the server is unavailable', async () => {
-  const { user, services, database } = await renderAppWithBet();
-  services.authApi.deleteAccount.mockRejectedValue(createApiError('unavailable'));
+describe('when the server is unavailable', () => {
+  async function failDeletion() {
+    const { user, services, database } = await renderAppWithBet();
+    services.authApi.deleteAccount.mockRejectedValue(createApiError('unavailable'));
+    await submitDeletion(user);
+    return { database, alert: await screen.findByRole('alert') };
+  }
 
-  await submitDeletion(user);
+  it('shows the failure', async () => {
+    const { alert } = await failDeletion();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^Deletion was not confirmed/);
-  expect(await listAllBets(database)).toHaveLength(1);
+    expect(alert).toHaveTextContent(/^Deletion was not confirmed/);
+  });
+
+  it('keeps the bets', async () => {
+    const { database } = await failDeletion();
+
+    expect(await listAllBets(database)).toHaveLength(1);
+  });
 });
 
 it('deletes the account on "Try again"', async () => {

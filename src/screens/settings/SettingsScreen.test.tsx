@@ -7,14 +7,21 @@ import { relaunchApp, renderApp, renderAppWithBet } from '@test/screens/renderAp
 import { openTab, pressButton } from '@test/screens/userActions';
 import { shiftClock } from '@test/services/testSessions';
 
-it('shows the master data version and its coverage', async () => {
+it('shows the master data version', async () => {
   const { user } = await renderApp();
 
   await openTab(user, 'Settings');
 
   expect(await screen.findByText(MASTER_DATA_VERSION)).toBeOnTheScreen();
+});
+
+it('shows the years that the master data covers', async () => {
+  const { user } = await renderApp();
+
+  await openTab(user, 'Settings');
+
   expect(
-    screen.getByText(/^JRA graded races 2006–\d{4} NAR .* JRA race cards 2016–/),
+    await screen.findByText(/^JRA graded races 2006–\d{4} NAR .* JRA race cards 2016–/),
   ).toBeOnTheScreen();
 });
 

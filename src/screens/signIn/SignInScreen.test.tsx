@@ -116,14 +116,20 @@ it('repeats the ceremony that failed on "Try again"', async () => {
   expect(services.passkeyClient.create).toHaveBeenCalledTimes(2);
 });
 
-it('says so and stops on a device without passkeys', async () => {
-  const services = createTestServices();
-  services.passkeyClient.isSupported.mockReturnValue(false);
+describe('on a device without passkeys', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    services.passkeyClient.isSupported.mockReturnValue(false);
+    await launchApp({ services });
+  });
 
-  await launchApp({ services });
+  it('says that it cannot use them', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This phone cannot use passkeys/);
+  });
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^This phone cannot use passkeys/);
-  expect(screen.queryByRole('button', { disabled: false })).toBeNull();
+  it('disables every button', () => {
+    expect(screen.queryByRole('button', { disabled: false })).toBeNull();
+  });
 });
 
 it('offers no retry when the ceremony finds the device unsupported', async () => {
