@@ -22,7 +22,7 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.background },
 };
 
-/** Everything that can hold one account's data, toasts included, so that locking unmounts it all. */
+/** The providers and screens that hold one account's data. Ending the session unmounts them. */
 export function SignedInApp({ database }: { database: Database }) {
   const { crashReporter } = useServices();
   const navigationRef = useNavigationContainerRef<RootStackParams>();

@@ -23,8 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   function openRoute(routeName: string) {
     playSelectionHaptic();
-    // Merging keeps the params in which the Bets tab holds its filters.
-    navigation.navigate(routeName, undefined, { merge: true });
+    navigation.navigate(routeName);
   }
 
   function openTab(name: keyof TabParams) {

@@ -18,7 +18,7 @@ export function TabNavigator() {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      // An Undo must not outlive its screen: after an import it could restore a duplicate.
+      // A deletion's Undo closes with its tab: after an import it could restore a duplicate.
       screenListeners={{ blur: hideToast }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -8,9 +8,9 @@ import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Card } from './Card';
 
-const EMBLEM_SIZE = 132;
+const BADGE_SIZE = 132;
 /** Keeps the first action above the tab bar on a short screen. */
-const SHORT_SCREEN_EMBLEM_SIZE = 64;
+const SHORT_SCREEN_BADGE_SIZE = 64;
 const MAX_SHORT_SCREEN_HEIGHT = 640;
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -29,14 +29,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const { height } = useWindowDimensions();
-  const emblemSize = height > MAX_SHORT_SCREEN_HEIGHT ? EMBLEM_SIZE : SHORT_SCREEN_EMBLEM_SIZE;
+  const badgeSize = height > MAX_SHORT_SCREEN_HEIGHT ? BADGE_SIZE : SHORT_SCREEN_BADGE_SIZE;
 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Badge color={color} size={emblemSize} tintOpacity={0.06}>
-          <Badge color={color} size={emblemSize * 0.79} tintOpacity={0.1}>
-            <StateIcon size={emblemSize * 0.38} color={color} />
+        <Badge color={color} size={badgeSize} tintOpacity={0.06}>
+          <Badge color={color} size={badgeSize * 0.79} tintOpacity={0.1}>
+            <StateIcon size={badgeSize * 0.38} color={color} />
           </Badge>
         </Badge>
         <AppText role="heading" variant="subtitle" align="center">

@@ -49,7 +49,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
-  // The content stays mounted while the Modal fades out.
+  // The content stays mounted while the Modal fades out, and must not receive touches then.
   closing: { pointerEvents: 'none' },
   backdrop: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import type { IntegerErrorReason, IntegerLimits } from '@/domain/validation';
 
 import { useFormatters } from './useFormatters';
 
-/** Returns a function that words why an amount of yen is invalid, such as "Multiples of 100". */
+/** Returns a function that formats the error of an invalid amount, such as "Multiples of 100". */
 export function useAmountErrorText() {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak message on mount and whenever it changes. */
+/** Announces message to the screen reader on mount and whenever it changes. */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -4,7 +4,7 @@ import type { BetType } from '@/domain/bet';
 import type { Selection } from '@/domain/selection/selection';
 import { listSelectionRuns } from '@/domain/selection/selectionLayout';
 
-/** Returns a function that writes a selection for a label or a sentence: `Wheel 4–1,8,10`. */
+/** Returns a function that formats a selection for a label or a sentence: `Wheel 4–1,8,10`. */
 export function useSelectionText(): (selection: Selection, betType: BetType) => string {
   const { t } = useTranslation();
 

@@ -92,7 +92,7 @@ export const entry = {
   completeRaces: {
     title: 'Add distances',
     remaining: '{{races}} left',
-    hint: 'A tap saves',
+    hint: 'Tap to save',
     otherDistance: 'Or enter another distance',
     skip: 'Skip',
     saved: 'Saved: {{surface}} {{distance}}',

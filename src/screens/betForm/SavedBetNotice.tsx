@@ -20,7 +20,7 @@ function getNextRaceNumber({ courseId, raceNumber }: Race): number | null {
     : null;
 }
 
-/** Confirms "Save and add another", scrolls the form to itself, and offers the race after race. */
+/** Confirms "Save and add another", scrolls the form to itself, and offers the next race number. */
 export function SavedBetNotice({ savedBet, race }: { savedBet: Bet; race: Race }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();

@@ -103,7 +103,7 @@ export function useBetEditor({ race, bet, chosenHorses }: RootStackParams['BetFo
     )();
   }
 
-  /** Leaves for Bets after "Save and add another", adding nothing. */
+  /** Navigates to Bets after "Save and add another", without saving the form. */
   function finishAdding() {
     if (lastSavedBet) {
       void showNewBet(lastSavedBet.id);

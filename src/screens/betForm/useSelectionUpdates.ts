@@ -4,11 +4,11 @@ import { type ChosenHorses, enterHorses, NO_SELECTION } from '@/domain/betForm/b
 
 import { applyChanges, type BetForm } from './useBetFields';
 
-/** Updates the selection of form after the Horses screen returns, or the next bet changes race. */
+/** Applies chosenHorses to form, and clears a carried-over selection when the race changes. */
 export function useSelectionUpdates(
   form: BetForm,
   chosenHorses: ChosenHorses | undefined,
-  hasLeftSavedRace: boolean,
+  isRaceChangedAfterSave: boolean,
 ): void {
   useEffect(() => {
     if (chosenHorses) {
@@ -18,8 +18,8 @@ export function useSelectionUpdates(
 
   useEffect(() => {
     const isCarriedOver = !form.getFieldState('enteredSelection').isDirty;
-    if (hasLeftSavedRace && isCarriedOver) {
+    if (isRaceChangedAfterSave && isCarriedOver) {
       applyChanges(form, NO_SELECTION);
     }
-  }, [form, hasLeftSavedRace]);
+  }, [form, isRaceChangedAfterSave]);
 }

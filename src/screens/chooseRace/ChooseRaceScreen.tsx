@@ -60,7 +60,7 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
   }
 
   function renderRaceDay(raceDay: RaceDay) {
-    // currentRace may not be stored yet, and its course must be listed all the same.
+    // raceDay.courseIds lacks the course of a currentRace that is not stored yet.
     const currentCourseIds = currentRace?.date === raceDay.date ? [currentRace.courseId] : [];
     const courseIds = new Set([
       ...addedCourseIds,

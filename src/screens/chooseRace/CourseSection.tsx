@@ -63,8 +63,8 @@ export function CourseSection({
       <Card
         style={[
           styles.card,
-          hasTiles && styles.belowTiles,
-          rowRaces.length === 0 && styles.aboveTiles,
+          hasTiles && styles.bottomPadding,
+          rowRaces.length === 0 && styles.topPadding,
         ]}
       >
         {rowRaces.map((race) => (
@@ -90,8 +90,8 @@ export function CourseSection({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  aboveTiles: { paddingTop: 10 },
-  belowTiles: { paddingBottom: 10 },
+  topPadding: { paddingTop: 10 },
+  bottomPadding: { paddingBottom: 10 },
   // The touch target overlaps the gaps around the header, which keeps the height of its title.
   wholeDayButton: {
     flexDirection: 'row',

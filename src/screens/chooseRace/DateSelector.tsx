@@ -17,7 +17,7 @@ interface DateSelectorProps {
   onChange: (date: IsoDate | undefined) => void;
 }
 
-/** The date field over the day strip. A future day is explained instead of selected. */
+/** The date field over the day strip. A press on a future day shows a notice and keeps date. */
 export function DateSelector({ date, onChange }: DateSelectorProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { FieldError } from '@/components/ui/FieldError';
 import { colors, spacing } from '@/constants/theme';
 import type { ChosenHorses } from '@/domain/betForm/betFormInput';
@@ -32,7 +33,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
   const { enteredStakeYen } = params;
   const unitStakeYen = unitStake.isValid ? unitStake.value : 0;
   const totalYen = count * unitStakeYen;
-  const isUsable = isComplete && unitStake.isValid;
+  const isValid = isComplete && unitStake.isValid;
 
   function getCountText(): string {
     if (isComplete) {
@@ -45,10 +46,10 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
     <>
       <Card style={styles.card}>
         <UnitStakeRow editor={editor} />
-        <View style={styles.divider} />
+        <Divider />
         <View accessible aria-live="polite" style={styles.row}>
           <AppText color={colors.secondaryText}>{getCountText()}</AppText>
-          <AppText variant="largeFigure" color={isUsable ? colors.text : colors.placeholderText}>
+          <AppText variant="largeFigure" color={isValid ? colors.text : colors.placeholderText}>
             {formatYen(totalYen)}
           </AppText>
         </View>
@@ -60,7 +61,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
             })}
           />
         )}
-        {isUsable && enteredStakeYen !== null && enteredStakeYen !== totalYen && (
+        {isValid && enteredStakeYen !== null && enteredStakeYen !== totalYen && (
           <AppText variant="caption" color={colors.warning}>
             {t('horses.replacedStake', { stake: formatYen(enteredStakeYen) })}
           </AppText>
@@ -75,7 +76,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
       ) : (
         <Button
           label={t(rules.usesBrackets ? 'horses.useBrackets' : 'horses.useHorses')}
-          isDisabled={!isUsable}
+          isDisabled={!isValid}
           onPress={() => onChoose({ selection, unitStakeYen })}
         />
       )}
@@ -84,8 +85,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.sm },
-  divider: { height: 1, marginVertical: 2, backgroundColor: colors.border },
+  card: { gap: 6, paddingVertical: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

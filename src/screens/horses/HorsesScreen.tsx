@@ -36,7 +36,7 @@ export function HorsesScreen({ navigation, route: { params } }: RootScreenProps<
   const hasSameBracketPair =
     rules.usesBrackets && firstGroup.some((number) => secondGroup.includes(number));
 
-  function returnHorses(chosenHorses: ChosenHorses) {
+  function submitHorses(chosenHorses: ChosenHorses) {
     discardGuard.disableGuard();
     navigation.popTo('BetForm', { race, chosenHorses }, { merge: true });
   }
@@ -60,7 +60,7 @@ export function HorsesScreen({ navigation, route: { params } }: RootScreenProps<
       <FormScreen
         header={header}
         footer={
-          <HorsesFooter editor={editor} params={params} rules={rules} onChoose={returnHorses} />
+          <HorsesFooter editor={editor} params={params} rules={rules} onChoose={submitHorses} />
         }
       >
         {methods.length > 1 && (

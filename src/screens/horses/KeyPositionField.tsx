@@ -14,7 +14,7 @@ interface KeyPositionFieldProps {
   onChange: (draft: SelectionDraft) => void;
 }
 
-/** Where the keys of an ordered wheel finish. Multi stands for every position. */
+/** Sets keyPositions of an ordered wheel, or the method `multi`, which covers every position. */
 export function KeyPositionField({ draft, rules, onChange }: KeyPositionFieldProps) {
   const { t } = useTranslation();
   const getFinishText = useFinishText();

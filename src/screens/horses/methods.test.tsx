@@ -114,7 +114,7 @@ it('disables a key among the partners', async () => {
   expect(screen.getByLabelText('With: 4')).toBeDisabled();
 });
 
-it('keeps the numbers of a method while another is only looked at', async () => {
+it('restores the numbers on changing the method back', async () => {
   const { user } = await renderHorses('trio', 'Box');
   await toggleNumbers(user, 'Horse numbers', [1, 4, 9, 12]);
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-/** Returns a function that words a finishing position from 1 to 3, such as "1st". */
+/** Returns a function that formats a finishing position from 1 to 3, such as "1st". */
 export function useFinishText(): (position: number) => string {
   const { t } = useTranslation();
   const finishTexts = [

@@ -37,7 +37,7 @@ export function useHorsesEditor(params: HorsesParams, rules: TicketRules) {
   const [initialUnitStakeYen] = useState(() => getInitialUnitStake(params));
   const [editedUnitStakeText, setUnitStakeText] = useState<string | null>(null);
 
-  // Another tab shows a conversion of editedDraft, so looking at it loses no number.
+  // A change of methodTab converts a copy of editedDraft, so changing back restores every number.
   const { draft, selection, count } = useMemo(() => {
     const draft =
       getBaseMethod(editedDraft.method) === methodTab
@@ -47,7 +47,7 @@ export function useHorsesEditor(params: HorsesParams, rules: TicketRules) {
     return { draft, selection, count: countCombinations(selection, betType) };
   }, [editedDraft, methodTab, rules, betType]);
 
-  // With no stake for each combination yet, a stake from the form is shared out where it can be.
+  // Without initialUnitStakeYen, the default is enteredStakeYen / count, if that is a valid stake.
   const defaultUnitStakeYen =
     initialUnitStakeYen ??
     calculateUnitStake(enteredStakeYen ?? 0, Math.max(count, 1)) ??

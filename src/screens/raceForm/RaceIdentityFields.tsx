@@ -15,7 +15,7 @@ import { CourseField } from './CourseField';
 const TRAILING_DIGIT_PATTERN = /[0-9０-９]\s*$/;
 
 interface RaceIdentityFieldsProps {
-  /** The race that the form describes at present. Its name is the placeholder. */
+  /** The race that the form's current values describe. Its name is the placeholder. */
   details: RaceDetails;
   suggestedCourseIds: string[];
 }

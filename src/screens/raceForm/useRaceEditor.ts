@@ -77,7 +77,7 @@ export function useRaceEditor(defaultValues: RaceFormInput, race: Race | undefin
     saveStatus,
     gradedQuestion,
     mergeTarget,
-    // The condition fields are hidden while sameRace is shown, so they cannot block it.
+    // The condition fields are hidden while sameRace is shown, so they are not validated.
     submitForm: () => (entry.sameRace ? submitEntry() : void form.handleSubmit(submitEntry)()),
     saveEntry,
     cancelMerge: () => setMergeTarget(null),

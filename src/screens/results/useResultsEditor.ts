@@ -22,7 +22,7 @@ export function useResultsEditor() {
     await form.trigger(betIds, { shouldFocus: true });
     const draft = draftSettlements(bets, form.getValues());
     if (draft) {
-      // A toast would cover the outcome, and a deletion's Undo would pass for that of the settlement.
+      // A toast would cover SettlementStatus, and its Undo could be mistaken for the settlement's.
       hideToast();
       await runSave(async () => {
         await settleBets.mutateAsync(draft.settlements);

@@ -11,7 +11,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 type BetFormProps = RootScreenProps<'BetForm'>;
 
-/** Sets or changes the number of a master race, and hands the result to the bet form. */
+/** Sets or changes the number of a master race, and updates the bet form's race param. */
 export function useRaceNumberChange(race: Race, onDone: () => void) {
   const navigation = useNavigation<BetFormProps['navigation']>();
   const { bet } = useRoute<BetFormProps['route']>().params;
@@ -34,7 +34,7 @@ export function useRaceNumberChange(race: Race, onDone: () => void) {
       { race, raceNumber: selectedNumber, shouldLeaveBets },
       {
         onSuccess: (result) => {
-          // A form that edits one of the race's bets follows that bet.
+          // When the edited bet is on race, the form takes the race that holds that bet now.
           const isEditedBetOnRace = bet?.race.id === race.id;
           navigation.setParams({
             race: isEditedBetOnRace ? result.raceOfPreviousBets : result.race,
