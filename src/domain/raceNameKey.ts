@@ -1,3 +1,4 @@
+import { getOrInsert } from './getOrInsert';
 import { indexRaceNameIds } from './masterData';
 import { foldText } from './textFolding';
 
@@ -36,10 +37,5 @@ function createRaceNameKey(name: string): string {
 
 /** Returns a key that is equal for all spellings of name, in either language. */
 export function getRaceNameKey(name: string): string {
-  let key = keysByName.get(name);
-  if (key === undefined) {
-    key = createRaceNameKey(name);
-    keysByName.set(name, key);
-  }
-  return key;
+  return getOrInsert(keysByName, name, createRaceNameKey);
 }

@@ -63,7 +63,7 @@ export async function createImportPreview(
     const { bets, ...outcomes } = applyMatches(rows, result.bets, days, getRace);
 
     result = { races, bets };
-    const questions = days.flatMap((day) => day.matches.filter(isQuestion));
+    const questions = days.flatMap((day) => day.otherMatches.filter(isQuestion));
     fileOutcomes.push({ ...outcomes, questions });
   }
 

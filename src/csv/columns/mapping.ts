@@ -23,6 +23,11 @@ export function getFieldIndexes({ fields }: ColumnMapping): FieldIndexes {
   );
 }
 
+/** Returns the column indexes of those of fields that have a column. */
+export function listColumnIndexes(indexes: FieldIndexes, fields: readonly Field[]): number[] {
+  return fields.flatMap((field) => indexes[field] ?? []);
+}
+
 /** Returns the index in table.rows of the first row below the header. */
 export function getFirstDataIndex(table: Table, { hasHeader }: ColumnMapping): number {
   return table.firstRowIndex + (hasHeader ? 1 : 0);

@@ -108,6 +108,22 @@ it('gives rows that state the same race one object', async () => {
   expect(validRows[2].race).toBe(validRows[0].race);
 });
 
+it('reads equal race cells on the next date as another race', async () => {
+  const { validRows } = await readCsv(
+    createCsv('2026-12-26,中山,9R,win,100,0,', '2026-12-27,中山,9R,win,100,0,'),
+  );
+
+  expect(validRows.map(({ race }) => race.date)).toEqual(['2026-12-26', '2026-12-27']);
+});
+
+it('rejects a blank course below a WIN5 row with equal race cells', async () => {
+  const { invalidRows } = await readCsv(
+    createCsv('2026-12-27,,,WIN5,100,0,', '2026-12-27,,,win,100,0,'),
+  );
+
+  expect(invalidRows).toMatchObject([{ rowNumber: 3, field: 'course', reason: 'required' }]);
+});
+
 it('keeps two races of one name apart when their distances differ', async () => {
   const { validRows } = await readCsv(
     '日付,場名,レース名,距離,購入額,払戻\n2026/6/6,阪神,3歳未勝利,ダ1200,100,0\n2026/6/6,阪神,3歳未勝利,芝2400,100,0',

@@ -1,137 +1,93 @@
-import {
-  type CellResult,
-  createCellError,
-  createCellReader,
-  createLenientReader,
-} from '@/csv/cells/cellReader';
-import {
-  findGrade,
-  findRaceClass,
-  parseDistanceCell,
-  readSurfaceCell,
-} from '@/csv/cells/conditionCells';
+import { type CellResult, createCellError, createCellReader } from '@/csv/cells/cellReader';
 import { parseCourse } from '@/csv/cells/courseCell';
-import { parseRaceNumberCell, readRaceName, splitRaceText } from '@/csv/cells/raceCell';
-import type { FieldIndexes } from '@/csv/columns/mapping';
+import { type FieldIndexes, listColumnIndexes } from '@/csv/columns/mapping';
 import type { Row } from '@/csv/table/table';
 import type { BetType } from '@/domain/bet';
 import type { IsoDate } from '@/domain/dates';
+import { getOrInsert } from '@/domain/getOrInsert';
 import { groupBy } from '@/domain/groupBy';
 import { listMasterRaces } from '@/domain/masterData';
 import { OTHER_COURSE_ID, type Race, type RaceDetails } from '@/domain/race';
 import { findSameRace } from '@/domain/raceIdentity';
 import { createCustomRaceName } from '@/domain/raceReference';
-import { parseRaceName } from '@/domain/validation';
+import { MAX_RACE_NAME_LENGTH, parseText } from '@/domain/validation';
 
-/** A race as the cells of one row state it. courseId is null when no cell gives the course. */
-interface StatedRace extends Omit<RaceDetails, 'courseId' | 'name' | 'nameSource'> {
-  courseId: string | null;
-  nameText: string;
-}
+import { createRaceCellsReader, RACE_CELL_FIELDS, type RaceCells } from './readRaceCells';
 
-const NO_RACE = { raceNumber: null, grade: null, raceClass: null, surface: null, distanceM: null };
+type RaceResult = CellResult<RaceDetails>;
 
-function createStatedRaceReader(indexes: FieldIndexes) {
-  const readCourse = createCellReader(indexes, 'course', parseCourse);
-  const readNumber = createCellReader(indexes, 'raceNumber', parseRaceNumberCell);
-  const readNameText = 'raceNumber' in indexes ? readRaceName : splitRaceText;
-  const readName = createCellReader(indexes, 'raceName', (text) => ({
-    isValid: true,
-    value: readNameText(text),
-  }));
-  const readDistance = createCellReader(indexes, 'distance', parseDistanceCell);
-  const readSurface = createLenientReader(indexes, 'surface', readSurfaceCell);
-  const readGrade = createLenientReader(indexes, 'grade', findGrade);
-  const readClass = createLenientReader(indexes, 'raceClass', findRaceClass);
-  const hasCourseColumn = 'course' in indexes;
+/** The race of a WIN5 row that names no course. */
+const WIN5_CELLS: RaceCells = {
+  courseId: OTHER_COURSE_ID,
+  raceNumber: null,
+  nameText: '',
+  grade: null,
+  raceClass: null,
+  surface: null,
+  distanceM: null,
+};
 
-  return (row: Row, date: IsoDate, betType: BetType): CellResult<StatedRace> => {
-    const course = readCourse(row);
-    if (!course.isValid && betType === 'win5') {
-      return {
-        isValid: true,
-        value: { ...NO_RACE, date, courseId: OTHER_COURSE_ID, nameText: '' },
-      };
-    }
-    if (!course.isValid && hasCourseColumn) {
-      return course;
-    }
-    const number = readNumber(row);
-    if (!number.isValid) {
-      return number;
-    }
-    const name = readName(row);
-    if (!name.isValid) {
-      return name;
-    }
-    const distance = readDistance(row);
-    if (!distance.isValid) {
-      return distance;
-    }
-    const surface = readSurface(row);
-    const { nameText } = name.value;
-    const foreignCourseName = course.isValid ? course.value.foreignCourseName : '';
-    return {
-      isValid: true,
-      value: {
-        date,
-        courseId: course.isValid
-          ? course.value.courseId
-          : (number.value.courseId ?? name.value.courseId),
-        raceNumber: number.value.raceNumber ?? name.value.raceNumber,
-        nameText: foreignCourseName === '' ? nameText : `${foreignCourseName} ${nameText}`,
-        grade: readGrade(row),
-        raceClass: readClass(row),
-        // A jump race is run on turf or dirt, which its surface column may name.
-        surface: distance.value.surface ?? surface.surface,
-        distanceM: distance.value.distanceM ?? surface.distanceM,
-      },
-    };
-  };
-}
-
-/** Returns the course of the element of gradedRaces that typedName names. */
-function findGradedCourseId(typedName: string, gradedRaces: Race[]): string | undefined {
-  return gradedRaces.find((race) => {
+/** Returns the course of the element of gradedRaces that typedName names, or the course `other`. */
+function inferCourseId(typedName: string, gradedRaces: Race[]): string {
+  const gradedRace = gradedRaces.find((race) => {
     const name = createCustomRaceName({ courseId: race.courseId, raceNumber: null, typedName });
     return findSameRace({ ...race, ...name, raceNumber: null }, [race]);
-  })?.courseId;
+  });
+  return gradedRace?.courseId ?? OTHER_COURSE_ID;
 }
 
-function createRace(stated: StatedRace, gradedRaces: Race[]): CellResult<RaceDetails> {
-  const { date, raceNumber, nameText, grade, raceClass, surface, distanceM } = stated;
-  const parsedName = parseRaceName(nameText);
-  if (!parsedName.isValid && parsedName.reason === 'tooLong') {
-    return createCellError('raceName', 'tooLong');
+/** Returns a function that builds each distinct race, and each distinct name, once. */
+function createRaceFactory(gradedRaces: Race[]): (date: IsoDate, cells: RaceCells) => RaceResult {
+  const gradedRacesByDate = groupBy(gradedRaces, (race) => race.date);
+  const namesByKey = new Map<string, Pick<RaceDetails, 'name' | 'nameSource'>>();
+  const racesByKey = new Map<string, RaceResult>();
+
+  function createRace(date: IsoDate, cells: RaceCells): RaceResult {
+    const { raceNumber, nameText, grade, raceClass, surface, distanceM } = cells;
+    const parsedName = parseText(nameText, MAX_RACE_NAME_LENGTH);
+    if (!parsedName.isValid) {
+      return createCellError('raceName', parsedName.reason);
+    }
+    const typedName = parsedName.value;
+    const courseId = cells.courseId ?? inferCourseId(typedName, gradedRacesByDate.get(date) ?? []);
+    const nameKey = `${courseId} ${raceNumber} ${typedName}`;
+    const { name, nameSource } = getOrInsert(namesByKey, nameKey, () =>
+      createCustomRaceName({ courseId, raceNumber, typedName }),
+    );
+    return {
+      isValid: true,
+      value: { date, courseId, raceNumber, name, nameSource, grade, raceClass, surface, distanceM },
+    };
   }
-  const typedName = parsedName.isValid ? parsedName.value : '';
-  const courseId = stated.courseId ?? findGradedCourseId(typedName, gradedRaces) ?? OTHER_COURSE_ID;
-  const { name, nameSource } = createCustomRaceName({ courseId, raceNumber, typedName });
-  return {
-    isValid: true,
-    value: { date, courseId, raceNumber, name, nameSource, grade, raceClass, surface, distanceM },
+
+  return (date, cells) => {
+    const { courseId, raceNumber, grade, raceClass, surface, distanceM, nameText } = cells;
+    const key = [date, courseId, raceNumber, grade, raceClass, surface, distanceM, nameText].join();
+    return getOrInsert(racesByKey, key, () => createRace(date, cells));
   };
 }
 
 /** Returns a reader that gives all rows which state the same race one RaceDetails object. */
 export function createRaceReader(indexes: FieldIndexes) {
-  const readStatedRace = createStatedRaceReader(indexes);
-  const gradedRaces = 'course' in indexes ? [] : listMasterRaces();
-  const gradedRacesByDate = groupBy(gradedRaces, (race) => race.date);
-  const racesByKey = new Map<string, CellResult<RaceDetails>>();
+  const readCourse = createCellReader(indexes, 'course', parseCourse);
+  const readRaceCells = createRaceCellsReader(indexes);
+  const getRace = createRaceFactory('course' in indexes ? [] : listMasterRaces());
+  const raceIndexes = listColumnIndexes(indexes, RACE_CELL_FIELDS);
+  let previous: { row: Row; date: IsoDate; race: RaceResult } | undefined;
 
-  return (row: Row, date: IsoDate, betType: BetType): CellResult<RaceDetails> => {
-    const stated = readStatedRace(row, date, betType);
-    if (!stated.isValid) {
-      return stated;
+  return (row: Row, date: IsoDate, betType: BetType): RaceResult => {
+    if (betType === 'win5' && !readCourse(row).isValid) {
+      return getRace(date, WIN5_CELLS);
     }
-    const { courseId, raceNumber, grade, raceClass, surface, distanceM, nameText } = stated.value;
-    const key = [date, courseId, raceNumber, grade, raceClass, surface, distanceM, nameText].join();
-    let race = racesByKey.get(key);
-    if (!race) {
-      race = createRace(stated.value, gradedRacesByDate.get(date) ?? []);
-      racesByKey.set(key, race);
+    // The tickets of one race are usually consecutive rows.
+    if (
+      previous?.date === date &&
+      raceIndexes.every((index) => row[index] === previous?.row[index])
+    ) {
+      return previous.race;
     }
-    return race;
+    const cells = readRaceCells(row);
+    previous = { row, date, race: cells.isValid ? getRace(date, cells.value) : cells };
+    return previous.race;
   };
 }

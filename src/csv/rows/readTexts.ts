@@ -4,6 +4,7 @@ import type { ColumnMapping, FieldIndexes } from '@/csv/columns/mapping';
 import { unescapeFormula } from '@/csv/formulaEscaping';
 import { getCell, type Row } from '@/csv/table/table';
 import type { BetType } from '@/domain/bet';
+import { getOrInsert } from '@/domain/getOrInsert';
 import { readSelection } from '@/domain/selection/parseSelection';
 import { MAX_SELECTION_TEXT_LENGTH, type Selection } from '@/domain/selection/selection';
 import { isBlank, MAX_NOTE_LENGTH, parseNote } from '@/domain/validation';
@@ -36,12 +37,7 @@ export function createSelectionReader(indexes: FieldIndexes) {
       return NO_SELECTION;
     }
     const selectionsByText = (selectionsByType[betType] ??= new Map<string, SelectionResult>());
-    let selection = selectionsByText.get(text);
-    if (!selection) {
-      selection = parseSelectionCell(text, betType);
-      selectionsByText.set(text, selection);
-    }
-    return selection;
+    return getOrInsert(selectionsByText, text, () => parseSelectionCell(text, betType));
   };
 }
 

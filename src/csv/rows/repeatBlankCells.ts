@@ -1,9 +1,9 @@
 import { parseBetType } from '@/csv/cells/betTypeCell';
 import {
   type ColumnMapping,
-  type FieldIndexes,
   getFieldIndexes,
   getFirstDataIndex,
+  listColumnIndexes,
 } from '@/csv/columns/mapping';
 import { getCell, getShortCell, type Row, type Table } from '@/csv/table/table';
 import type { Field } from '@/domain/fileRows';
@@ -13,19 +13,15 @@ import { isEmptyRow, isTotalRow } from './rowKinds';
 const RACE_FIELDS: Field[] = ['raceName', 'raceNumber'];
 const RACE_DETAIL_FIELDS: Field[] = ['surface', 'distance', 'grade', 'raceClass'];
 
-function listIndexes(indexes: FieldIndexes, fields: readonly Field[]): number[] {
-  return fields.flatMap((field) => indexes[field] ?? []);
-}
-
 /**
  * Returns a function that takes the data rows of a table in order, and gives each the date, course
  * and race that it leaves blank, as below a merged cell. A row that gains nothing is returned as is.
  */
 export function createBlankCellFiller(mapping: ColumnMapping): (row: Row) => Row {
   const indexes = getFieldIndexes(mapping);
-  const meetingIndexes = listIndexes(indexes, ['date', 'course']);
-  const raceIndexes = listIndexes(indexes, RACE_FIELDS);
-  const detailIndexes = listIndexes(indexes, RACE_DETAIL_FIELDS);
+  const meetingIndexes = listColumnIndexes(indexes, ['date', 'course']);
+  const raceIndexes = listColumnIndexes(indexes, RACE_FIELDS);
+  const detailIndexes = listColumnIndexes(indexes, RACE_DETAIL_FIELDS);
   let previousRow: Row = [];
 
   function listRepeatedIndexes(row: Row): number[] {
@@ -60,7 +56,7 @@ export function createBlankCellFiller(mapping: ColumnMapping): (row: Row) => Row
 export function countRowsWithBlankCells(table: Table, mapping: ColumnMapping): number {
   const indexes = getFieldIndexes(mapping);
   const indexGroups = [['date'] as const, ['course'] as const, RACE_FIELDS]
-    .map((fields) => listIndexes(indexes, fields))
+    .map((fields) => listColumnIndexes(indexes, fields))
     .filter((group) => group.length > 0);
   return table.rows
     .slice(getFirstDataIndex(table, mapping))

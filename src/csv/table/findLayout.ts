@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { countMainFields } from '@/csv/columns/headers';
+import { findMaxBy } from '@/domain/extremes';
 import { parseYen } from '@/domain/validation';
 
 import { listShortCells, MIN_COLUMN_COUNT, type Table } from './table';
@@ -17,12 +18,6 @@ const DELIMITERS = ['\t', ';', ','];
 const SAMPLE_TEXT_LENGTH = 50_000;
 const SAMPLE_ROW_COUNT = 100;
 
-/** Returns the first of the elements that have the highest score. */
-function findBest<Element>(elements: Element[], getScore: (element: Element) => number) {
-  const scores = elements.map(getScore);
-  return elements[scores.indexOf(Math.max(...scores))];
-}
-
 function countFilledCells(cells: string[]): number {
   return cells.filter((cell) => cell !== '').length;
 }
@@ -31,7 +26,7 @@ function findKnownHeader(samples: Sample[]): Layout | null {
   const candidates = samples.flatMap(({ delimiter, rows }) =>
     rows.map((cells, rowIndex) => ({ delimiter, rowIndex, fieldCount: countMainFields(cells) })),
   );
-  const best = findBest(candidates, ({ fieldCount }) => fieldCount);
+  const best = findMaxBy(candidates, ({ fieldCount }) => fieldCount);
   return best && best.fieldCount >= MIN_COLUMN_COUNT
     ? { delimiter: best.delimiter, firstRowIndex: best.rowIndex, hasHeader: true }
     : null;
@@ -39,7 +34,7 @@ function findKnownHeader(samples: Sample[]): Layout | null {
 
 /** Skips titles, which are much narrower than the table. A row with no amount is a header. */
 function findFirstWideRow(samples: Sample[]): Layout | null {
-  const sample = findBest(samples, ({ rows }) => countFilledCells(rows.flat()));
+  const sample = findMaxBy(samples, ({ rows }) => countFilledCells(rows.flat()));
   if (!sample) {
     return null;
   }

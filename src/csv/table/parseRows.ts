@@ -42,22 +42,20 @@ export async function parseRows(
   { delimiter, firstRowIndex }: { delimiter: string; firstRowIndex: number },
   reportProgress: ProgressReporter,
 ): Promise<FileResult<Row[]>> {
-  const chunks: Row[][] = [];
-  let rowCount = 0;
+  const rows: Row[] = [];
   let startIndex = 0;
   while (startIndex < text.length) {
     const { chunkRows, error, endIndex } = parseChunk(text, delimiter, startIndex, CHUNK_LENGTH);
     if (error) {
-      const rowNumber = rowCount + (error.row ?? 0) + 1;
+      const rowNumber = rows.length + (error.row ?? 0) + 1;
       return createErrorResult({ reason: 'unclosedQuote', rowNumber });
     }
-    chunks.push(chunkRows);
-    rowCount += chunkRows.length;
-    if (rowCount - (firstRowIndex + 1) > MAX_ROW_COUNT) {
+    chunkRows.forEach((row) => rows.push(row));
+    if (rows.length - (firstRowIndex + 1) > MAX_ROW_COUNT) {
       return createErrorResult({ reason: 'tooManyRows', maxRowCount: MAX_ROW_COUNT });
     }
     startIndex = endIndex;
     await reportProgress(startIndex / text.length);
   }
-  return { isValid: true, value: chunks.flat() };
+  return { isValid: true, value: rows };
 }

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/dates';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 
-import { isOneTicket, type Match } from './match';
+import { collectRecords, getMatchSides, isOneTicket, type Match } from './match';
 import type { ComparedDay } from './matchBets';
 import { mergeMatch } from './mergeMatch';
 import { hasSameResult } from './ticket';
@@ -26,6 +26,11 @@ interface AppliedMatches extends MatchOutcomes {
   bets: StoredBet[];
 }
 
+function listUnpairedBets({ bets, identicalMatches, otherMatches }: ComparedDay): StoredBet[] {
+  const pairedRecords = collectRecords(identicalMatches.concat(otherMatches).filter(isOneTicket));
+  return bets.filter((bet) => !pairedRecords.has(bet));
+}
+
 /** Merges the matches of days that are one ticket, and adds the other rows. */
 export function applyMatches(
   rows: readonly StoredBet[],
@@ -33,39 +38,41 @@ export function applyMatches(
   days: readonly ComparedDay[],
   getRace: RaceLookup,
 ): AppliedMatches {
-  /** What each merged row and bet becomes. Null when the other side continues it. */
-  const successors = new Map<StoredBet, StoredBet | null>();
-  const isUnpaired = (record: StoredBet) => !successors.has(record);
+  const removedRecords = new Set<StoredBet>();
+  const mergedBetsByRecord = new Map<StoredBet, StoredBet | undefined>();
   const duplicates: Match[] = [];
   const updates: Match[] = [];
   const unpairedDays: UnpairedDay[] = [];
 
-  function applyMatch(match: Match): void {
+  function applyIdenticalMatch(match: Match): void {
+    removedRecords.add(getMatchSides(match).removedRecord);
+    duplicates.push(match);
+  }
+
+  function applyOtherMatch(match: Match): void {
+    const { keptRecords, removedRecord } = getMatchSides(match);
     const mergedBets = mergeMatch(match, getRace);
-    const isStoredTotal = match.kind === 'storedTotal';
-    const continuedRecords = isStoredTotal ? match.rows : match.bets;
-    const removedRecords = isStoredTotal ? match.bets : match.rows;
-    continuedRecords.forEach((record, index) => successors.set(record, mergedBets[index] ?? null));
-    removedRecords.forEach((record) => successors.set(record, null));
+    removedRecords.add(removedRecord);
+    keptRecords.forEach((record, index) => mergedBetsByRecord.set(record, mergedBets[index]));
     const isDuplicate = match.bets.every((bet, index) => hasSameResult(bet, mergedBets[index]));
     (isDuplicate ? duplicates : updates).push(match);
   }
 
   for (const day of days) {
-    day.matches.filter(isOneTicket).forEach(applyMatch);
-    const unpairedRows = day.rows.filter(isUnpaired);
-    const unpairedBets = unpairedRows.length > 0 ? day.bets.filter(isUnpaired) : [];
+    day.identicalMatches.filter(isOneTicket).forEach(applyIdenticalMatch);
+    day.otherMatches.filter(isOneTicket).forEach(applyOtherMatch);
+    const unpairedRows = day.rows.filter(
+      (row) => !removedRecords.has(row) && !mergedBetsByRecord.has(row),
+    );
+    const unpairedBets = unpairedRows.length > 0 ? listUnpairedBets(day) : [];
     if (unpairedBets.length > 0) {
       unpairedDays.push({ date: day.date, rows: unpairedRows, bets: unpairedBets });
     }
   }
 
-  const remainingBets: StoredBet[] = [];
-  bets.concat(rows).forEach((record) => {
-    const successor = successors.get(record);
-    if (successor !== null) {
-      remainingBets.push(successor ?? record);
-    }
-  });
+  const remainingBets = bets
+    .concat(rows)
+    .filter((record) => !removedRecords.has(record))
+    .map((record) => mergedBetsByRecord.get(record) ?? record);
   return { bets: remainingBets, duplicates, updates, unpairedDays };
 }

@@ -4,7 +4,7 @@ import type { Selection } from '@/domain/selection/selection';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 import { isRowBet } from '@/import/importFile';
 
-import type { Match } from './match';
+import { getMatchSides, isTotalMatch, type Match } from './match';
 import { hasPayoutChoice, mergeMatch } from './mergeMatch';
 
 /** What the stored bet of a pair gains as one ticket. A field is null when it stays as it is. */
@@ -22,6 +22,8 @@ export interface MatchDescription {
   /** The total, or the one bet that a pair becomes. */
   subject: Bet;
   isTotal: boolean;
+  /** The number of bets that remain as one ticket: 1 for a pair. */
+  keptCount: number;
   /** True when the stored side comes from an earlier file of the same import. */
   isAgainstEarlierFile: boolean;
   hasPayoutChoice: boolean;
@@ -35,23 +37,23 @@ export interface MatchDescription {
 export function describeMatch(match: Match, getRace: RaceLookup): MatchDescription {
   const toBet = (bet: StoredBet) => ({ ...bet, race: getRace(bet.raceId) });
   const mergedBets = mergeMatch(match, getRace);
-  const [parts, [otherSide]] =
-    match.kind === 'storedTotal' ? [match.rows, match.bets] : [match.bets, match.rows];
-  const [before] = parts;
+  const { keptRecords, removedRecord } = getMatchSides(match);
+  const [before] = keptRecords;
   const [after] = mergedBets;
-  if (!before || !after || !otherSide) {
-    throw new Error(`Match "${match.id}" has an empty side: expected a row and a bet`);
+  if (!before || !after) {
+    throw new Error(`Match "${match.id}" has no keptRecords: expected at least one`);
   }
-  const isTotal = match.kind === 'storedTotal' || match.kind === 'fileTotal';
+  const isTotal = isTotalMatch(match);
   const getChange = <Field extends keyof StoredBet>(field: Field) =>
     after[field] === before[field] ? null : after[field];
-  const paidBet = mergedBets.find((bet, index) => bet.payoutYen !== parts[index]?.payoutYen);
+  const paidBet = mergedBets.find((bet, index) => bet.payoutYen !== keptRecords[index]?.payoutYen);
 
   return {
     rows: match.rows.map(toBet),
     bets: match.bets.map(toBet),
-    subject: toBet(isTotal ? otherSide : after),
+    subject: toBet(isTotal ? removedRecord : after),
     isTotal,
+    keptCount: keptRecords.length,
     isAgainstEarlierFile: match.bets.every(isRowBet),
     hasPayoutChoice: hasPayoutChoice(match),
     changes: {

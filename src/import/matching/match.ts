@@ -37,6 +37,32 @@ export function isQuestion({ kind }: Match): boolean {
   return kind !== 'certain';
 }
 
+export function isTotalMatch({ kind }: Match): boolean {
+  return kind === 'storedTotal' || kind === 'fileTotal';
+}
+
+/** Returns the rows and the bets of matches. */
+export function collectRecords(matches: readonly Match[]): Set<StoredBet> {
+  return new Set(matches.flatMap(({ rows, bets }) => rows.concat(bets)));
+}
+
+interface MatchSides {
+  /** The stored bet of a pair, or the separate tickets of a total. */
+  keptRecords: StoredBet[];
+  /** The row of a pair, or the total. */
+  removedRecord: StoredBet;
+}
+
+/** Returns the records that remain, and the one that does not, when match is one ticket. */
+export function getMatchSides({ id, kind, rows, bets }: Match): MatchSides {
+  const isStoredTotal = kind === 'storedTotal';
+  const removedRecord = isStoredTotal ? bets[0] : rows[0];
+  if (!removedRecord) {
+    throw new Error(`Match "${id}" has an empty side: expected a row and a bet`);
+  }
+  return { keptRecords: isStoredTotal ? rows : bets, removedRecord };
+}
+
 /** A row has at most one certain match, so the row's id identifies it. */
 export function createCertainMatch(row: StoredBet, bet: StoredBet, answers: MatchAnswers): Match {
   const answer = answers.byMatchId.get(row.id) ?? 'same';

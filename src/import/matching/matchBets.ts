@@ -3,7 +3,13 @@ import { groupBy } from '@/domain/groupBy';
 import type { ProgressReporter } from '@/domain/progress';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 
-import { createCertainMatch, isOneTicket, type Match, type MatchAnswers } from './match';
+import {
+  collectRecords,
+  createCertainMatch,
+  isOneTicket,
+  type Match,
+  type MatchAnswers,
+} from './match';
 import { matchPairs } from './matchPairs';
 import { matchTotals } from './matchTotals';
 import { createTicket, getSignature, type Ticket } from './ticket';
@@ -22,8 +28,21 @@ function matchIdenticalBets(rows: StoredBet[], bets: StoredBet[], answers: Match
   return matches;
 }
 
-function collectRecords(matches: Match[]): Set<StoredBet> {
-  return new Set(matches.flatMap(({ rows, bets }) => rows.concat(bets)));
+/** The rows of one file on one date, and the bets that are stored on that date before the file. */
+export interface ComparedDay {
+  date: IsoDate;
+  rows: StoredBet[];
+  bets: StoredBet[];
+  /** The pairs that are equal in every field, so that merging them changes nothing. */
+  identicalMatches: Match[];
+  otherMatches: Match[];
+}
+
+function matchTickets(rows: Ticket[], bets: Ticket[], answers: MatchAnswers): Match[] {
+  const pairMatches = matchPairs(rows, bets, answers);
+  const mergedRecords = collectRecords(pairMatches.filter(isOneTicket));
+  const isUnmerged = ({ record }: Ticket) => !mergedRecords.has(record);
+  return pairMatches.concat(matchTotals(rows.filter(isUnmerged), bets.filter(isUnmerged), answers));
 }
 
 /** Matches the rows of one file and date with the bets of that date. */
@@ -32,10 +51,10 @@ export function matchDay(
   bets: StoredBet[],
   getRace: RaceLookup,
   answers: MatchAnswers,
-): Match[] {
+): Pick<ComparedDay, 'identicalMatches' | 'otherMatches'> {
   const identicalMatches = matchIdenticalBets(rows, bets, answers);
   if (identicalMatches.length === Math.min(rows.length, bets.length)) {
-    return identicalMatches;
+    return { identicalMatches, otherMatches: [] };
   }
 
   const identicalRecords = collectRecords(identicalMatches);
@@ -43,26 +62,8 @@ export function matchDay(
     records
       .filter((record) => !identicalRecords.has(record))
       .map((record) => createTicket(record, getRace));
-  const rowTickets = createTickets(rows);
-  const betTickets = createTickets(bets);
-  const pairMatches = matchPairs(rowTickets, betTickets, answers);
-
-  const mergedRecords = collectRecords(pairMatches.filter(isOneTicket));
-  const isUnmerged = ({ record }: Ticket) => !mergedRecords.has(record);
-  const totalMatches = matchTotals(
-    rowTickets.filter(isUnmerged),
-    betTickets.filter(isUnmerged),
-    answers,
-  );
-  return [...identicalMatches, ...pairMatches, ...totalMatches];
-}
-
-/** The rows of one file on one date, and the bets that are stored on that date before the file. */
-export interface ComparedDay {
-  date: IsoDate;
-  rows: StoredBet[];
-  bets: StoredBet[];
-  matches: Match[];
+  const otherMatches = matchTickets(createTickets(rows), createTickets(bets), answers);
+  return { identicalMatches, otherMatches };
 }
 
 /** Matches the rows of one file with bets. It omits the dates that have no bet. */
@@ -81,7 +82,7 @@ export async function matchBets(
     const dayBets = betsByDate.get(date);
     if (dayBets) {
       const matches = matchDay(dayRows, dayBets, getRace, answers);
-      days.push({ date, rows: dayRows, bets: dayBets, matches });
+      days.push({ date, rows: dayRows, bets: dayBets, ...matches });
       await reportProgress(days.length / rowsByDate.size);
     }
   }

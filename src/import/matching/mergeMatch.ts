@@ -1,7 +1,7 @@
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
 import { parseNote } from '@/domain/validation';
 
-import type { Match } from './match';
+import { getMatchSides, isTotalMatch, type Match } from './match';
 import { findHorseSelection, hasSameResult, isFullyRefunded } from './ticket';
 
 /** Returns bet itself when mergedBet equals it, so that the plan has no operation for it. */
@@ -62,23 +62,10 @@ function mergeTotal(total: StoredBet, parts: StoredBet[]): StoredBet[] {
   });
 }
 
-/**
- * Returns the bets that remain when the two sides of match are the same tickets. Each has the id of
- * the record that it continues: a row for a stored total, and otherwise a stored bet.
- */
+/** Returns what each of the keptRecords of match becomes when its two sides are the same tickets. */
 export function mergeMatch(match: Match, getRace: RaceLookup): StoredBet[] {
-  const { kind, rows, bets } = match;
-  const row = rows[0];
-  const bet = bets[0];
-  if (!row || !bet) {
-    throw new Error(`Match "${match.id}" has an empty side: expected a row and a bet`);
-  }
-  switch (kind) {
-    case 'storedTotal':
-      return mergeTotal(bet, rows);
-    case 'fileTotal':
-      return mergeTotal(row, bets);
-    default:
-      return [mergePair(row, bet, match, getRace)];
-  }
+  const { keptRecords, removedRecord } = getMatchSides(match);
+  return isTotalMatch(match)
+    ? mergeTotal(removedRecord, keptRecords)
+    : keptRecords.map((bet) => mergePair(removedRecord, bet, match, getRace));
 }

@@ -15,14 +15,15 @@ function moveBets(
   return bets.map((bet) => (isMoved(bet) ? { ...bet, raceId } : bet));
 }
 
-/** Returns the stored bets of a master race that are the files' tickets of its former number. */
+/** Returns the stored bets of a master race that match the files' rows of its former number. */
 function findBetsOfFormerNumber(bets: StoredBet[], { race, rows }: RaceQuestion): Set<StoredBet> {
   const formerRows = rows
     .filter((row) => row.race.raceNumber === race.raceNumber)
     .map((row, index) => ({ ...row, id: String(index), raceId: race.id }));
   const raceBets = bets.filter((bet) => bet.raceId === race.id);
-  const matches = matchDay(formerRows, raceBets, () => race, NO_MATCH_ANSWERS);
-  return new Set(matches.filter(isOneTicket).flatMap((match) => match.bets));
+  const day = matchDay(formerRows, raceBets, () => race, NO_MATCH_ANSWERS);
+  const matches = day.identicalMatches.concat(day.otherMatches).filter(isOneTicket);
+  return new Set(matches.flatMap((match) => match.bets));
 }
 
 /** Gives the master race its answer, and returns the tickets of its former number to that number. */

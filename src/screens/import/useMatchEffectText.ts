@@ -34,14 +34,12 @@ export function useMatchEffectText() {
     ];
   }
 
-  function listTotalSentences({ kind, rows, bets }: Match, { takenPayoutYen }: MatchDescription) {
-    const isStoredTotal = kind === 'storedTotal';
-    const [parts, [total]] = isStoredTotal ? [rows, bets] : [bets, rows];
-    const noteKey = total?.note ? 'withNote' : 'withoutNote';
+  function listTotalSentences(match: Match, description: MatchDescription) {
+    const { subject: total, keptCount, takenPayoutYen } = description;
+    const kindKey = match.kind === 'storedTotal' ? 'storedTotal' : 'fileTotal';
+    const noteKey = total.note === '' ? 'withoutNote' : 'withNote';
     return [
-      t(`csv.effects.${isStoredTotal ? 'storedTotal' : 'fileTotal'}.${noteKey}`, {
-        count: parts.length,
-      }),
+      t(`csv.effects.${kindKey}.${noteKey}`, { count: keptCount }),
       takenPayoutYen > 0 && t('csv.effects.totalPayout', { amount: formatYen(takenPayoutYen) }),
     ];
   }
