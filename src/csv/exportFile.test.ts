@@ -1,4 +1,6 @@
 import { deleteBet } from '@/database/betWrites';
+import { addCustomRace } from '@/database/raceWrites';
+import { createNumberedRace } from '@/domain/raceCompletion';
 import { exportCsv } from '@test/csv/csvPipeline';
 import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
@@ -82,6 +84,13 @@ it.each([
     `\uFEFFdate,course,race_name,bet_type,stake,payout,note,${header}\r\n` +
       `2026-12-27,Nakayama,Arima Kinen,${cells}\r\n`,
   );
+});
+
+it('writes no class column for a race that has the class of its card', async () => {
+  const details = createNumberedRace({ date: '2026-12-27', courseId: 'nakayama', raceNumber: 1 });
+  await addTestBet(database, { raceId: (await addCustomRace(database, details)).id });
+
+  expect(await exportCsv(database)).toContain('distance_m,grade\r\n');
 });
 
 it('writes the columns of a ticket after those of its race', async () => {

@@ -53,6 +53,19 @@ it('restores the class that a file gave to a race with no name', async () => {
   expect(await listAllBets(restoredDatabase)).toMatchObject([{ race: { raceClass: 'newcomer' } }]);
 });
 
+it.each(LANGUAGES)(
+  'restores a class that contradicts the race card from an export in %s',
+  async (language) => {
+    const database = await createTestDatabase();
+    const race = await addRace(database, { raceNumber: 1, raceClass: 'open' });
+    await addTestBet(database, { raceId: race.id });
+
+    const restoredDatabase = await restoreIntoEmptyAccount(database, language);
+
+    expect(await listAllBets(restoredDatabase)).toMatchObject([{ race: { raceClass: 'open' } }]);
+  },
+);
+
 it.each([
   '=1+1',
   '-4kg',

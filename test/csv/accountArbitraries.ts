@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { BET_TYPES, type BetDetails, type BetType } from '@/domain/bet';
-import { GRADES, SURFACES } from '@/domain/race';
+import { GRADES, RACE_CLASSES, SURFACES } from '@/domain/race';
 import { countCombinations } from '@/domain/selection/expandSelection';
 import { readSelection } from '@/domain/selection/parseSelection';
 import {
@@ -118,6 +118,7 @@ export const raceOptionsArbitrary = fc.record({
   raceNumber: fc.constantFrom(null, 1, 4, 11),
   name: raceNameArbitrary,
   grade: fc.option(fc.constantFrom(...GRADES), { freq: 2 }),
+  raceClass: fc.option(fc.constantFrom(...RACE_CLASSES), { freq: 2 }),
   surface: fc.constantFrom(null, ...SURFACES),
   distanceM: fc.option(fc.integer({ min: 200, max: 5000 }), { freq: 2 }),
 });
