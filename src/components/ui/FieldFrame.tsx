@@ -6,11 +6,22 @@ import { Card } from './Card';
 
 interface FieldFrameProps extends ViewProps {
   isCompact?: boolean;
+  isInvalid?: boolean;
 }
 
 /** The bordered row around a form control. */
-export function FieldFrame({ isCompact = false, style, ...viewProps }: FieldFrameProps) {
-  return <Card style={[styles.frame, isCompact && styles.compact, style]} {...viewProps} />;
+export function FieldFrame({
+  isCompact = false,
+  isInvalid = false,
+  style,
+  ...viewProps
+}: FieldFrameProps) {
+  return (
+    <Card
+      style={[styles.frame, isCompact && styles.compact, style, isInvalid && styles.invalid]}
+      {...viewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -25,4 +36,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   compact: { minHeight: sizes.compactField },
+  invalid: { borderColor: colors.loss },
 });

@@ -48,7 +48,8 @@ export function TextField({
     >
       <FieldFrame
         isCompact={isCompact}
-        style={[isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}
+        isInvalid={errorMessage !== undefined}
+        style={isFocused && styles.focused}
       >
         {isCompact && <InlineLabel label={label} />}
         {leading}
@@ -75,5 +76,4 @@ export function TextField({
 
 const styles = StyleSheet.create({
   focused: { borderColor: colors.secondaryText },
-  invalid: { borderColor: colors.loss },
 });

@@ -34,7 +34,6 @@ export const horses = {
   removeCombination: 'Remove {{combination}}',
   unitStake: 'Each combination',
   shortUnitStake: 'Each',
-  unitStakeError: 'Each combination: {{error}}',
   decreaseUnitStake: '¥100 less',
   increaseUnitStake: '¥100 more',
   replacedStake: 'Replaces the stake of {{stake}}',

@@ -37,7 +37,6 @@ export const horses: Translation<typeof english> = {
   removeCombination: '{{combination}}を削除',
   unitStake: '1点あたり',
   shortUnitStake: '単価',
-  unitStakeError: '1点あたり：{{error}}',
   decreaseUnitStake: '100円減らす',
   increaseUnitStake: '100円増やす',
   replacedStake: '入力済みの購入金額{{stake}}を置き換えます',

@@ -76,7 +76,7 @@ export function HorsesRow({
   }
 
   return (
-    <FieldFrame isCompact style={isInvalid && styles.invalid}>
+    <FieldFrame isCompact isInvalid={isInvalid}>
       <Touchable
         label={`${label}: ${getSelectionText(selection, betType)}, ${countText}`}
         onPress={onPress}
@@ -96,7 +96,6 @@ export function HorsesRow({
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1 },
-  invalid: { borderColor: colors.loss },
   summary: {
     flex: 1,
     flexDirection: 'row',

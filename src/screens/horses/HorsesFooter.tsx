@@ -46,6 +46,12 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
     <>
       <Card style={styles.card}>
         <UnitStakeRow editor={editor} />
+        {!unitStake.isValid && (
+          <FieldError
+            fieldLabel={t('horses.unitStake')}
+            message={getErrorText(unitStake.reason, unitStakeLimits)}
+          />
+        )}
         <Divider />
         <View accessible aria-live="polite" style={styles.row}>
           <AppText color={colors.secondaryText}>{getCountText()}</AppText>
@@ -53,14 +59,6 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
             {formatYen(totalYen)}
           </AppText>
         </View>
-        {!unitStake.isValid && (
-          <FieldError
-            fieldLabel={t('horses.unitStake')}
-            message={t('horses.unitStakeError', {
-              error: getErrorText(unitStake.reason, unitStakeLimits),
-            })}
-          />
-        )}
         {isValid && enteredStakeYen !== null && enteredStakeYen !== totalYen && (
           <AppText variant="caption" color={colors.warning}>
             {t('horses.replacedStake', { stake: formatYen(enteredStakeYen) })}

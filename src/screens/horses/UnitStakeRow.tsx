@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AmountInput } from '@/components/AmountInput';
 import { AppText } from '@/components/ui/AppText';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { formatInteger } from '@/domain/numberFormat';
 import { stepUnitStake } from '@/domain/selection/unitStake';
 import { parseYen } from '@/domain/validation';
@@ -37,19 +38,18 @@ export function UnitStakeRow({ editor }: { editor: HorsesEditor }) {
         isDisabled={unitStakeYen <= unitStakeLimits.min}
         onPress={() => changeStake(-1)}
       />
-      <View style={styles.amount}>
+      <FieldFrame isCompact isInvalid={!editor.unitStake.isValid} style={styles.amount}>
         <AppText aria-hidden variant="heading" color={colors.secondaryText}>
           ¥
         </AppText>
         <AmountInput
           aria-label={label}
           variant="figure"
-          color={editor.unitStake.isValid ? colors.text : colors.loss}
           value={unitStakeText}
           onChangeText={setUnitStakeText}
           isReplacedByTyping={editor.isUnitStakeDefault}
         />
-      </View>
+      </FieldFrame>
       <IconButton
         icon={IconPlus}
         label={t('horses.increaseUnitStake')}
@@ -63,12 +63,5 @@ export function UnitStakeRow({ editor }: { editor: HorsesEditor }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
-  amount: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    width: 88,
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.sm,
-  },
+  amount: { gap: spacing.xs, width: 104, paddingLeft: 10, paddingRight: spacing.xs },
 });

@@ -70,13 +70,17 @@ export function PendingTicketRow({ bet, raceName }: { bet: Bet; raceName: string
           )}
         </Touchable>
         <FieldFrame
+          isCompact
+          isInvalid={errorReason !== undefined}
           style={[
             styles.field,
             payoutText.length > MAX_INLINE_PAYOUT_LENGTH && styles.wideField,
             payoutText !== '' && styles.filledField,
-            errorReason && styles.invalidField,
           ]}
         >
+          <AppText aria-hidden variant="heading" color={colors.secondaryText}>
+            ¥
+          </AppText>
           <AmountInput
             ref={ref}
             aria-label={payoutLabel}
@@ -102,8 +106,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   description: { flex: 1, justifyContent: 'center', gap: 2, minHeight: sizes.touchTarget },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  field: { width: 116, minHeight: sizes.touchTarget + 2, paddingHorizontal: spacing.gap },
+  field: { gap: 0, width: 116, paddingHorizontal: spacing.gap },
   wideField: { width: '100%' },
   filledField: { borderColor: colors.profit },
-  invalidField: { borderColor: colors.loss },
 });
