@@ -46,12 +46,13 @@ export function EmptyState({
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: spacing.lg },
-  summary: { alignItems: 'center', gap: 6, marginBottom: spacing.gap },
+  card: { gap: 22, padding: spacing.lg },
+  summary: { alignItems: 'center', gap: 6 },
+  actions: { gap: 10 },
 });
