@@ -25,13 +25,12 @@ export const entry = {
     otherCourse: 'Other course',
     latestRaceDay: 'Latest race day: {{date}}',
     noRaces: {
-      title: 'No bundled race on this day',
+      title: 'No races listed',
       message: 'Choose another day, or add the course or the race below.',
     },
     outOfRange: {
       title: 'Outside the calendar',
-      message:
-        'Races are bundled for {{firstYear}}–{{lastYear}}. Add the course or the race below.',
+      message: 'Races are listed for {{firstYear}}–{{lastYear}}. Add the course or the race below.',
     },
   },
   courseGroups: { central: 'JRA', local: 'NAR', elsewhere: 'Elsewhere' },

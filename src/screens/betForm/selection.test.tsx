@@ -67,7 +67,7 @@ describe('changing the bet type', () => {
     await pressButton(user, 'Save');
 
     expect(
-      await screen.findByRole('alert', { name: 'Add the missing numbers, or clear them' }),
+      await screen.findByRole('alert', { name: 'Add more numbers, or clear them' }),
     ).toBeOnTheScreen();
   });
 });

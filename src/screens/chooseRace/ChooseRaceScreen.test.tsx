@@ -67,10 +67,10 @@ describe('pressing a future day', () => {
   });
 });
 
-it('says "no bundled race" on the day of the 2017 Tokyo Daishoten', async () => {
+it('says "No races listed" on the day of the 2017 Tokyo Daishoten', async () => {
   await renderRaceDay('2017-12-29');
 
-  expect(await screen.findByText('No bundled race on this day')).toBeOnTheScreen();
+  expect(await screen.findByText('No races listed')).toBeOnTheScreen();
 });
 
 it('goes to the latest race day with one tap on a day with no race', async () => {
@@ -84,7 +84,7 @@ it('goes to the latest race day with one tap on a day with no race', async () =>
 it('states the bundled years for a date before them', async () => {
   await renderRaceDay('2005-12-25');
 
-  expect(await screen.findByText(/^Races are bundled for 2006–2027/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Races are listed for 2006–2027/)).toBeOnTheScreen();
 });
 
 it('returns to today on "Today"', async () => {
