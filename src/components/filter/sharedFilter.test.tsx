@@ -58,6 +58,16 @@ it('clears every criterion from the sheet', async () => {
   expect(await screen.findByLabelText('Bets 3')).toBeOnTheScreen();
 });
 
+it('is kept during a visit to another tab', async () => {
+  const { user } = await renderBets(seedDatabase);
+  await selectCriterion(user, 'Bet type', 'Trio');
+
+  await openTab(user, 'Home');
+  await openTab(user, 'Bets');
+
+  expect(screen.getByRole('button', { name: 'Remove filter: Trio' })).toBeOnTheScreen();
+});
+
 it('shows its criteria in Analysis too', async () => {
   const { user } = await renderBets(seedDatabase);
   await selectCriterion(user, 'Bet type', 'Trio');
@@ -67,7 +77,7 @@ it('shows its criteria in Analysis too', async () => {
   expect(await screen.findByRole('button', { name: 'Remove filter: Trio' })).toBeOnTheScreen();
 });
 
-it('leaves the totals of Home whole', async () => {
+it('does not apply to the totals of Home', async () => {
   const { user } = await renderBets(seedDatabase);
   await selectCriterion(user, 'Bet type', 'Trio');
 

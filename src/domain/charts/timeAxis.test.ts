@@ -24,7 +24,7 @@ const anyAxis = fc
   });
 
 function assertForAnyAxis(checkAxis) {
-  fc.assert(fc.property(anyAxis, checkAxis), { seed: 1, numRuns: 500 });
+  fc.assert(fc.property(anyAxis, checkAxis), { seed: 1, numRuns: 1000 });
 }
 
 it.each([

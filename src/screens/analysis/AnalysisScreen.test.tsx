@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCsv } from '@test/csv/csvPipeline';
 import { findChartHeader, renderAnalysis } from '@test/screens/analysisActions';
+import { selectCriterion } from '@test/screens/betListActions';
 import { openImport } from '@test/screens/importActions';
 import {
   openBetForm,
@@ -60,24 +61,17 @@ it('counts neither a refunded bet nor the refunded part of a stake', async () =>
 describe('with the shared filter', () => {
   const bets = [WINNING_BET, { betType: 'trio', stakeYen: 400 }];
 
-  async function setCriterion(user, fieldName, valueName) {
-    await pressButton(user, 'Filter');
-    await pressButton(user, `${fieldName}: Any`);
-    await selectOption(user, valueName);
-    await pressButton(user, 'Done');
-  }
-
   it('reports only the matching bets', async () => {
     const { user } = await renderAnalysis('Profit', bets);
 
-    await setCriterion(user, 'Bet type', 'Trio');
+    await selectCriterion(user, 'Bet type', 'Trio');
 
     expect(await findChartHeader()).toHaveTextContent(/−400All time.*1 bet$/);
   });
 
   it('offers to clear a filter that matches nothing', async () => {
     const { user } = await renderAnalysis('Profit', bets);
-    await setCriterion(user, 'Bet type', 'Exacta');
+    await selectCriterion(user, 'Bet type', 'Exacta');
 
     await pressButton(user, 'Clear filters');
 
@@ -87,7 +81,7 @@ describe('with the shared filter', () => {
   it('explains why refunded bets have no chart', async () => {
     const { user } = await renderAnalysis('Profit', [{ stakeYen: 0, refundYen: 500 }]);
 
-    await setCriterion(user, 'Result', 'Refunded');
+    await selectCriterion(user, 'Result', 'Refunded');
 
     expect(await screen.findByText('Refunded bets count in no figure.')).toBeOnTheScreen();
   });

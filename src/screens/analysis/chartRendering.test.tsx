@@ -42,7 +42,10 @@ describe.each([
     async (viewTitle) => {
       await renderAnalysis(viewTitle, [{ stakeYen: 100, payoutYen }]);
 
-      expect(listNativeSvgValues(await drawChart()).join(' ')).not.toMatch(/NaN|Infinity/);
+      const values = listNativeSvgValues(await drawChart());
+
+      expect(values).not.toHaveLength(0);
+      expect(values.join(' ')).not.toMatch(/NaN|Infinity/);
     },
   );
 });

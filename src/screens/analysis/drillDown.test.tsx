@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { findChartHeader, renderAnalysis, stepChart } from '@test/screens/analysisActions';
-import { fillField, pickDate, pressButton, selectOption } from '@test/screens/userActions';
+import { searchBets } from '@test/screens/betListActions';
+import { fillField, openTab, pickDate, pressButton, selectOption } from '@test/screens/userActions';
 
 // The two bets differ in every grouping: month, bet type, stake band, course, distance and surface.
 const BETS = [
@@ -70,6 +71,29 @@ it('keeps its filter after a bet is edited', async () => {
   await pressButton(user, 'Save');
 
   await expectOnlyRace('February Stakes');
+});
+
+it('ignores the search of the Bets tab', async () => {
+  const { user } = await renderAnalysis('Courses', BETS);
+  await openTab(user, 'Bets');
+  await searchBets(user, 'Arima');
+  await screen.findByLabelText('Bets 1');
+  await openTab(user, 'Analysis');
+
+  await pressButton(user, /^Tokyo,/);
+
+  await expectOnlyRace('February Stakes');
+});
+
+it('says so when an edit leaves it with no bets', async () => {
+  const { user } = await renderAnalysis('Bet types', BETS);
+  await pressButton(user, /^Trio,/);
+  await pressButton(user, /^February Stakes,/);
+
+  await selectOption(user, 'Win');
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText('These bets were changed or deleted.')).toBeOnTheScreen();
 });
 
 it('opens the bets from the peak to the trough of the maximum drawdown', async () => {

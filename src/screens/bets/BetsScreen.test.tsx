@@ -65,7 +65,7 @@ it('loads the bets on retry after a failed read', async () => {
 });
 
 describe('search', () => {
-  it.each(['ホープフルS', '中山 trio', 'slow START'])('finds a bet by "%s"', async (searchText) => {
+  it.each(['ホープフル', '中山 trio', 'slow START'])('finds a bet by "%s"', async (searchText) => {
     const { user } = await renderBets();
 
     await searchBets(user, searchText);

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addTestBet } from '@test/database/testDatabase';
+import { addLaterBets } from '@test/screens/betListActions';
 import { renderApp } from '@test/screens/renderApp';
 import { pressButton, selectPeriod } from '@test/screens/userActions';
 
@@ -58,4 +59,20 @@ it('loads the totals on retry after a failed read', async () => {
   await pressButton(user, 'Try again');
 
   expect(await screen.findByLabelText('Profit +800, 1 bet')).toBeOnTheScreen();
+});
+
+it('leads from an empty account to About importing', async () => {
+  const { user } = await renderApp();
+
+  await pressButton(user, 'About importing');
+
+  expect(await screen.findByRole('heading', { name: 'About importing' })).toBeOnTheScreen();
+});
+
+it.each(['Export now', 'Later'])('hides the backup reminder after "%s"', async (buttonName) => {
+  const { user } = await renderApp({ seedDatabase: (database) => addLaterBets(database, 100) });
+
+  await pressButton(user, buttonName);
+
+  await waitFor(() => expect(screen.queryByText('Back up your bets')).toBeNull());
 });

@@ -1,8 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addTestBet, addTestRace } from '@test/database/testDatabase';
 import { renderApp } from '@test/screens/renderApp';
-import { pressButton } from '@test/screens/userActions';
 
 function renderWithBets(...bets) {
   return renderApp({
@@ -52,20 +51,4 @@ it('shows the horses of a bet in its row', async () => {
   await renderWithBets({ betType: 'trifecta', selection });
 
   expect(await screen.findByLabelText('Wheel 1,8→4→1,8')).toBeOnTheScreen();
-});
-
-it('leads from an empty account to About importing', async () => {
-  const { user } = await renderApp();
-
-  await pressButton(user, 'About importing');
-
-  expect(await screen.findByRole('heading', { name: 'About importing' })).toBeOnTheScreen();
-});
-
-it.each(['Export now', 'Later'])('hides the backup reminder after "%s"', async (buttonName) => {
-  const { user } = await renderWithBets(...Array(100).fill({}));
-
-  await pressButton(user, buttonName);
-
-  await waitFor(() => expect(screen.queryByText('Back up your bets')).toBeNull());
 });
