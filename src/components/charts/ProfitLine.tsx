@@ -10,12 +10,20 @@ const MAX_AREA_OPACITY = 0.34;
 const MIN_AREA_OPACITY = 0.03;
 const VERTICAL_GRADIENT = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0 } as const;
 
+/** Returns where the line changes colour. A line that is on one side of zero has one colour. */
+function getColorBoundaryY({ topY, zeroY, bottomY }: ProfitShape): number {
+  const gainOffset = topY < zeroY ? LINE_WIDTH : 0;
+  const lossOffset = bottomY > zeroY ? LINE_WIDTH : 0;
+  return zeroY + gainOffset - lossOffset;
+}
+
 /** The cumulative profit as one line over one area, green above zero and red below. */
 export function ProfitLine({ shape }: { shape: ProfitShape }) {
   const { linePath, areaPath, topY, zeroY, bottomY } = shape;
   const lineGradientId = useId();
   const areaGradientId = useId();
   const zeroOffset = scaleLinear([topY, bottomY], [0, 1])(zeroY);
+  const boundaryY = getColorBoundaryY(shape);
 
   return (
     <>
@@ -23,8 +31,8 @@ export function ProfitLine({ shape }: { shape: ProfitShape }) {
         <LinearGradient
           id={lineGradientId}
           {...VERTICAL_GRADIENT}
-          y1={zeroY - 0.5}
-          y2={zeroY + 0.5}
+          y1={boundaryY - 0.5}
+          y2={boundaryY + 0.5}
         >
           <Stop offset={0} stopColor={colors.profit} />
           <Stop offset={1} stopColor={colors.loss} />

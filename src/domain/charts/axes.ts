@@ -25,6 +25,7 @@ export type Scale = (value: number) => number;
 const APPROXIMATE_TICK_COUNT = 4;
 const MIN_AMOUNT_SPAN_YEN = 100;
 const MIN_LABEL_GAP = 8;
+const MAX_EMPTY_STEP_FRACTION = 0.8;
 
 /** Formats a round amount for an axis: `−20k` or `1.5M`; `−2万` or `150万`. */
 function formatTickAmount(amountYen: number, language: Language): string {
@@ -52,8 +53,12 @@ export function createAxis(tickValues: number[], formatLabel: (value: number) =>
   };
 }
 
-export function createAmountAxis([minYen, maxYen]: Interval, language: Language): Axis {
-  const values = listRoundValues([minYen, Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN)]);
+function widenToMinSpan([minYen, maxYen]: Interval): Interval {
+  return [minYen, Math.max(maxYen, minYen + MIN_AMOUNT_SPAN_YEN)];
+}
+
+export function createAmountAxis(interval: Interval, language: Language): Axis {
+  const values = listRoundValues(widenToMinSpan(interval));
   return createAxis(values, (value) => formatTickAmount(value, language));
 }
 
@@ -78,6 +83,22 @@ export function createColumnAxis(columnCount: number): Axis {
 /** Returns the least distance between centres at which no two of labels touch. */
 export function getMinLabelSpacing(labels: readonly string[]): number {
   return Math.max(...labels.map(estimateLabelWidth)) + MIN_LABEL_GAP;
+}
+
+/** Like createAmountAxis, but a first or last step that would be almost empty ends at interval. */
+export function createTrimmedAmountAxis(interval: Interval, language: Language): Axis {
+  const axis = createAmountAxis(interval, language);
+  const [minValue, maxValue] = widenToMinSpan(interval);
+  const [start, end] = axis.domain;
+  const step = (end - start) / (axis.ticks.length - 1);
+  const maxEmptyLength = MAX_EMPTY_STEP_FRACTION * step;
+  const trimmedStart = minValue - start > maxEmptyLength ? minValue : start;
+  const trimmedEnd = end - maxValue > maxEmptyLength ? maxValue : end;
+  return {
+    ...axis,
+    domain: [trimmedStart, trimmedEnd],
+    ticks: axis.ticks.filter(({ value }) => value >= trimmedStart && value <= trimmedEnd),
+  };
 }
 
 /** Drops every second tick of an evenly spaced axis whose labels do not fit in axisWidth. */

@@ -1,5 +1,7 @@
 import { createBubbleLayout } from './bubbleLayout';
+import { LABEL_HEIGHT } from './labelMetrics';
 import { findTappedColumn } from './plot';
+import { getPlottedRate } from './rateAxis';
 
 const COURSES = [
   { stakeYen: 900_000, payoutYen: 0 },
@@ -21,6 +23,24 @@ it('keeps the largest bubble narrower than the distance between columns', () => 
 
 it('keeps a bubble at 0% above the labels', () => {
   expect(plot.scaleY(0) + scaleRadius(900_000)).toBeLessThan(labelsTop);
+});
+
+it('keeps the largest bubble inside the chart at the top of the rate axis', () => {
+  expect(plot.box.top - scaleRadius(900_000)).toBeGreaterThan(0);
+});
+
+it('centres a bubble on its return rate', () => {
+  expect(getPlottedRate(COURSES[1], plot.yAxis)).toBe(80);
+});
+
+it('puts a course above 300% on the top edge', () => {
+  expect(plot.scaleY(getPlottedRate(COURSES[2], plot.yAxis))).toBe(plot.box.top);
+});
+
+it('keeps the rate labels of a short chart with one column apart', () => {
+  const shortPlot = createBubbleLayout(COURSES, 1, { width: 246, height: 187 }).plot;
+
+  expect(shortPlot.scaleY(0) - shortPlot.scaleY(20)).toBeGreaterThan(LABEL_HEIGHT);
 });
 
 it('selects the course of the tapped column, however small its bubble', () => {

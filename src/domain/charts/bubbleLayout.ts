@@ -18,7 +18,8 @@ export interface BubbleLayout {
 /** The most columns on one page of the chart. */
 export const MAX_BUBBLE_COLUMN_COUNTS = { narrow: 5, regular: 7 };
 
-const MAX_RADIUS = 30;
+/** A fraction of the chart's height. The rate axis is shorter than the chart by two radii. */
+const MAX_RADIUS_FRACTION = 0.12;
 /** Fits the outline of a bubble. */
 const BUBBLE_MARGIN = 2;
 /** Long labels alternate between two lines. */
@@ -35,7 +36,7 @@ export function createBubbleLayout(
 ): BubbleLayout {
   const yAxis = createRateAxis(groups, RATE_CAPS.bubble);
   const columnWidth = (size.width - calculateYAxisWidth(yAxis)) / columnCount;
-  const maxRadius = Math.min(MAX_RADIUS, columnWidth / 2 - BUBBLE_MARGIN);
+  const maxRadius = Math.min(size.height * MAX_RADIUS_FRACTION, columnWidth / 2 - BUBBLE_MARGIN);
   const maxStakeYen = Math.max(...groups.map(({ stakeYen }) => stakeYen));
   return {
     plot: createPlot(size, createColumnAxis(columnCount), yAxis, {

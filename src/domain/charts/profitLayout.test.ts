@@ -77,3 +77,9 @@ it('fits the profit axis to the period before too', () => {
 
   expect(createProfitPlot(series, previousSeries, SIZE, 'en').yAxis.domain).toEqual([-6000, 2000]);
 });
+
+it('ends the profit axis at a loss that barely passes a tick, instead of at the next tick', () => {
+  const series = createProfitSeries(createDailyTotals([-50_000, 5_000_000]));
+
+  expect(createProfitPlot(series, null, SIZE, 'en').yAxis.domain).toEqual([-50_000, 6_000_000]);
+});

@@ -4,7 +4,7 @@ import type { ProfitDay, ProfitSeries } from '@/domain/analysis/profitSeries';
 import { findMinBy } from '@/domain/extremes';
 import type { Language } from '@/domain/language';
 
-import { createAmountAxis } from './axes';
+import { createTrimmedAmountAxis } from './axes';
 import type { Point, Size } from './geometry';
 import { calculateYAxisWidth, createPlot, type Plot } from './plot';
 import { createAreaPath, createLinePath, downsampleLine } from './svgPaths';
@@ -98,7 +98,7 @@ export function createProfitPlot(
   size: Size,
   language: Language,
 ): Plot {
-  const yAxis = createAmountAxis(
+  const yAxis = createTrimmedAmountAxis(
     [
       Math.min(series.minProfitYen, previousSeries?.minProfitYen ?? 0),
       Math.max(series.maxProfitYen, previousSeries?.maxProfitYen ?? 0),

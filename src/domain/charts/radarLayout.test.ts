@@ -50,6 +50,12 @@ it('puts the label of the 300% ring on the outer edge of eight spokes', () => {
   expect(calculateDistance(outerRing, rings[2].labelPoint) / outerRing.radius).toBeCloseTo(0.924);
 });
 
+it('moves the label of an inner ring clear of the bar on a single spoke', () => {
+  const { outerRing, rings } = createPayoutLayout([3000]);
+
+  expect(rings[0].labelPoint.x - outerRing.x).toBe(25);
+});
+
 it('omits the label of an inner ring that a dot would cover', () => {
   const layout = createPayoutLayout([...Array(10).fill(1000), 3000]);
 

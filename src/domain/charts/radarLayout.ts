@@ -52,6 +52,8 @@ const MIN_POLYGON_SPOKE_COUNT = 5;
 /** Half the size of a ring's label, plus the radius of a dot. */
 const RING_LABEL_CLEARANCE = { x: 16, y: 8 };
 const CIRCLE_LABEL_ANGLE = Math.PI / 6;
+/** Half the width of a ring's label, plus half the width of a bar on the first spoke. */
+const MIN_CIRCLE_LABEL_OFFSET = 25;
 
 /** Returns the smallest return-rate scale that holds every group, or else the largest. */
 export function findRadarScale(groups: readonly Amounts[]) {
@@ -95,6 +97,17 @@ function fitOuterRing(labels: readonly string[], size: Size): Circle {
   };
 }
 
+/** Returns the middle of the polygon's first edge, which is nearer to the centre than its corners. */
+function getPolygonLabelPoint(outerRing: Circle, fraction: number, spokeCount: number): Point {
+  const angle = Math.PI / spokeCount;
+  return getPolarPoint(outerRing, angle, fraction * Math.cos(angle));
+}
+
+function getCircleLabelPoint(outerRing: Circle, fraction: number): Point {
+  const { x, y } = getPolarPoint(outerRing, CIRCLE_LABEL_ANGLE, fraction);
+  return { x: Math.max(x, outerRing.x + MIN_CIRCLE_LABEL_OFFSET), y };
+}
+
 export function createRadarLayout<Group extends BetTotals>(
   groups: readonly Group[],
   size: Size,
@@ -122,13 +135,12 @@ export function createRadarLayout<Group extends BetTotals>(
     };
   });
 
-  // The middle of a polygon's edge is nearer to the centre than its corners.
-  const labelAngle = hasPolygonRings ? Math.PI / groups.length : CIRCLE_LABEL_ANGLE;
-  const labelFactor = hasPolygonRings ? Math.cos(labelAngle) : 1;
   const rings = ringRates.map((rate) => ({
     rate,
     fraction: rate / maxRate,
-    labelPoint: getPolarPoint(outerRing, labelAngle, (labelFactor * rate) / maxRate),
+    labelPoint: hasPolygonRings
+      ? getPolygonLabelPoint(outerRing, rate / maxRate, groups.length)
+      : getCircleLabelPoint(outerRing, rate / maxRate),
   }));
   return { size, outerRing, spokes, rings, hasPolygonRings };
 }
