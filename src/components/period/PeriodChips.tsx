@@ -4,16 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { sizes, spacing } from '@/constants/theme';
 import { isCalendarPeriod, PERIOD_KINDS, type PeriodKind } from '@/domain/period';
+import { useToday } from '@/hooks/app/useToday';
 import { usePeriod } from '@/hooks/bets/usePeriod';
 import { usePeriodLabel } from '@/hooks/bets/usePeriodLabel';
 
 import { CustomRangeForm } from './CustomRangeForm';
 import { PeriodStepper } from './PeriodStepper';
 
+const STEPPER_LABEL_WIDTHS = { month: 68, year: sizes.touchTarget };
+
 /** Selects the shared period from a row of chips. The caller shows the dates of a custom range. */
 export function PeriodChips() {
   const { t } = useTranslation();
+  const today = useToday();
   const { period, setPeriod } = usePeriod();
   const getPeriodLabel = usePeriodLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -35,6 +40,9 @@ export function PeriodChips() {
             <PeriodStepper
               key={kind}
               period={period}
+              // The name of the current month or year is shorter than "This month" or "This year".
+              label={getPeriodLabel({ ...period, startDate: period.startDate ?? today })}
+              minLabelWidth={STEPPER_LABEL_WIDTHS[period.kind]}
               isSelected
               onLabelPress={() => selectKind(kind)}
             />
@@ -57,6 +65,6 @@ export function PeriodChips() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  chip: { flexGrow: 1, paddingHorizontal: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

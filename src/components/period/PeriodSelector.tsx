@@ -14,6 +14,8 @@ import { usePeriodLabel } from '@/hooks/bets/usePeriodLabel';
 import { CustomRangeForm } from './CustomRangeForm';
 import { PeriodStepper } from './PeriodStepper';
 
+const STEPPER_LABEL_WIDTH = 80;
+
 /** A chip that shows the shared period and opens a sheet to change it. A month or year steps. */
 export function PeriodSelector({ icon }: { icon?: Icon }) {
   const { t } = useTranslation();
@@ -43,7 +45,12 @@ export function PeriodSelector({ icon }: { icon?: Icon }) {
   return (
     <>
       {isCalendarPeriod(period) ? (
-        <PeriodStepper period={period} onLabelPress={openSheet} />
+        <PeriodStepper
+          period={period}
+          label={label}
+          minLabelWidth={STEPPER_LABEL_WIDTH}
+          onLabelPress={openSheet}
+        />
       ) : (
         <Chip
           label={label}

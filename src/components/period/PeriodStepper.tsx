@@ -10,25 +10,31 @@ import { colors, radii, sizes } from '@/constants/theme';
 import { type CalendarPeriod, stepPeriod } from '@/domain/period';
 import { useToday } from '@/hooks/app/useToday';
 import { usePeriod } from '@/hooks/bets/usePeriod';
-import { usePeriodLabel } from '@/hooks/bets/usePeriodLabel';
 
 /** How far each arrow's touch target extends over the label. */
 const ARROW_OVERLAP = 17;
 
 interface PeriodStepperProps {
   period: CalendarPeriod;
+  label: string;
+  /** Fits every label, so that the arrows stay in one position between steps. */
+  minLabelWidth: number;
   /** When true, the label is the checked radio button of a row of chips. */
   isSelected?: boolean;
   onLabelPress: () => void;
 }
 
 /** A chip that names the shared month or year, between arrows that step it back and forward. */
-export function PeriodStepper({ period, isSelected, onLabelPress }: PeriodStepperProps) {
+export function PeriodStepper({
+  period,
+  label,
+  minLabelWidth,
+  isSelected,
+  onLabelPress,
+}: PeriodStepperProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { setPeriod } = usePeriod();
-  const getPeriodLabel = usePeriodLabel();
-  const label = getPeriodLabel(period);
   const color = isSelected ? colors.inverseText : colors.text;
 
   function applyStep(step: -1 | 1) {
@@ -50,7 +56,7 @@ export function PeriodStepper({ period, isSelected, onLabelPress }: PeriodSteppe
         aria-checked={isSelected}
         label={isSelected ? label : `${t('common.period.title')}: ${label}`}
         onPress={onLabelPress}
-        style={styles.label}
+        style={[styles.label, { minWidth: minLabelWidth }]}
       >
         <AppText variant="control" color={color} align="center">
           {label}
@@ -77,8 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   selected: { backgroundColor: colors.selected },
-  // A minimum width that fits every month keeps the arrows in one position between steps.
-  label: { flexShrink: 1, minWidth: 80, justifyContent: 'center' },
+  label: { flexShrink: 1, justifyContent: 'center' },
   arrow: { zIndex: 1, width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   previous: { marginRight: -ARROW_OVERLAP, paddingRight: ARROW_OVERLAP - 4 },
   next: { marginLeft: -ARROW_OVERLAP, paddingLeft: ARROW_OVERLAP - 4 },
