@@ -70,8 +70,7 @@ test('repeated taps reach every race that shares a dot in two-years', async ({ a
   for (const [index, date] of winningDates.toReversed().entries()) {
     await tapAtLabels(chart, '1k', '300%');
 
-    await expect(getChartHeader(page)).toContainText(
-      new RegExp(`${formatDate(date, 'yearMonthDay', 'en')}.*${index + 1} of 8 races here`),
-    );
+    await expect(getChartHeader(page)).toContainText(formatDate(date, 'yearMonthDay', 'en'));
+    await expect(getChartHeader(page)).toContainText(`${index + 1} of 8 · tap again`);
   }
 });

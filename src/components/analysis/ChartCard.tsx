@@ -38,6 +38,7 @@ export function ChartCard({
   footer,
   children,
 }: ChartCardProps) {
+  const { title, figure, details, amounts } = values;
   const maxHeight = Math.floor(useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
 
   return (
@@ -49,7 +50,7 @@ export function ChartCard({
         // Unlike this role, role="slider" does not make a view adjustable on iOS.
         accessibilityRole="adjustable"
         aria-label={summary}
-        aria-valuetext={`${values.title}, ${values.figure}, ${values.details}`}
+        aria-valuetext={[title, figure, details, amounts].filter(Boolean).join(', ')}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           onStep(nativeEvent.actionName === 'increment' ? 1 : -1)

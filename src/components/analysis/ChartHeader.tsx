@@ -25,7 +25,7 @@ export function ChartHeader({ values }: { values: PointValues }) {
     <Touchable
       label={t('analysis.showBets', { bets, title: values.scope.label })}
       onPress={() => showBets(values.scope)}
-      style={styles.header}
+      style={[styles.header, isNarrow && styles.narrowHeader]}
     >
       <View style={styles.titleRow}>
         <AppText variant="heading" numberOfLines={1} style={styles.text}>
@@ -39,15 +39,24 @@ export function ChartHeader({ values }: { values: PointValues }) {
         </AppText>
       </View>
       <View style={styles.detailsRow}>
-        <AppText variant="caption" style={[styles.text, isNarrow && styles.narrowDetails]}>
+        <AppText variant="caption" style={styles.text}>
           {values.details}
         </AppText>
         <BetCountLink betCount={values.betCount} />
       </View>
-      {values.note !== undefined && (
-        <AppText variant="caption" color={colors.info} numberOfLines={1}>
-          {values.note}
-        </AppText>
+      {values.amounts !== undefined && (
+        <View style={styles.detailsRow}>
+          <AppText variant="caption">{values.amounts}</AppText>
+          <AppText
+            variant="caption"
+            color={colors.info}
+            align="right"
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {values.hint}
+          </AppText>
+        </View>
       )}
     </Touchable>
   );
@@ -55,6 +64,10 @@ export function ChartHeader({ values }: { values: PointValues }) {
 
 const styles = StyleSheet.create({
   header: { marginTop: -spacing.xs },
+  // Reserves a second line, so that details that wrap for only some points do not move the chart.
+  narrowHeader: {
+    minHeight: typography.largeFigure.lineHeight + 2 * typography.caption.lineHeight,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,6 +76,4 @@ const styles = StyleSheet.create({
   },
   detailsRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
-  // Details that wrapped for only some points would move the chart between taps.
-  narrowDetails: { minHeight: 2 * typography.caption.lineHeight },
 });

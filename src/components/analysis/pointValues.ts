@@ -8,7 +8,9 @@ export interface PointValues {
   title: string;
   details: string;
   /** A further line. A chart gives one for every point or none, so that it does not move. */
-  note?: string;
+  amounts?: string;
+  /** Shown beside amounts. */
+  hint?: string;
   figure: string;
   figureColor: string;
   betCount: number;

@@ -17,7 +17,7 @@ export type GroupValue = string | number;
 
 export interface BreakdownGroup<Value = GroupValue> extends BetTotals {
   value: Value;
-  /** The number of races on which the group has a bet. */
+  /** The number of races on which the group has a bet. A whole day counts as one. */
   raceCount: number;
 }
 
@@ -52,11 +52,4 @@ export function createBreakdown(
       .sort((first, second) => getRank(first.value) - getRank(second.value)),
     excludedGroup: excludedGroup ? { ...excludedGroup, value: null } : null,
   };
-}
-
-/** Returns the stake of groups divided by their races, rounded to whole yen. */
-export function calculateStakePerRace(groups: readonly BreakdownGroup[]): number {
-  const stakeYen = groups.reduce((sum, group) => sum + group.stakeYen, 0);
-  const raceCount = groups.reduce((sum, group) => sum + group.raceCount, 0);
-  return Math.round(stakeYen / raceCount);
 }

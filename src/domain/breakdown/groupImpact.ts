@@ -1,13 +1,14 @@
 import { type BetTotals, calculateProfit, sumTotals } from '@/domain/totals';
 
-import { type Breakdown, type BreakdownGroup, calculateStakePerRace } from './breakdown';
+import type { BreakdownGroup } from './breakdown';
+import { type BreakdownReport, calculateRaceStake, type RaceStake } from './raceStake';
 
 export interface GroupImpact {
   /** True when another group has the same profit. */
   isTied: boolean;
-  stakePerRaceYen: number;
+  raceStake: RaceStake | null;
   /** The stake per race of the other groups, apart from the excluded one. */
-  otherStakePerRaceYen: number;
+  otherRaceStake: RaceStake | null;
   /** Every bet of the breakdown, the excluded ones too, so that it equals Home's totals. */
   overallTotals: BetTotals;
   /** overallTotals without the group. */
@@ -20,14 +21,14 @@ export function selectInsightGroup(best: BreakdownGroup, worst: BreakdownGroup):
 }
 
 /** Compares group with the rest of breakdown, which must have another group. */
-export function assessGroupImpact(breakdown: Breakdown, group: BreakdownGroup): GroupImpact {
-  const { groups, excludedGroup } = breakdown;
+export function assessGroupImpact(breakdown: BreakdownReport, group: BreakdownGroup): GroupImpact {
+  const { groups, excludedGroup, wholeDays } = breakdown;
   const otherGroups = groups.filter(({ value }) => value !== group.value);
   const remainingTotals = sumTotals(excludedGroup ? [...otherGroups, excludedGroup] : otherGroups);
   return {
     isTied: otherGroups.some((other) => calculateProfit(other) === calculateProfit(group)),
-    stakePerRaceYen: calculateStakePerRace([group]),
-    otherStakePerRaceYen: calculateStakePerRace(otherGroups),
+    raceStake: calculateRaceStake([group], wholeDays),
+    otherRaceStake: calculateRaceStake(otherGroups, wholeDays),
     overallTotals: sumTotals([remainingTotals, group]),
     remainingTotals,
   };

@@ -1,5 +1,6 @@
 import {
   type ComparedRanges,
+  type EfficiencyReport,
   loadBetTypeReport,
   loadCourseReport,
   loadEfficiencyReport,
@@ -7,6 +8,7 @@ import {
   loadProfitReport,
 } from '@/database/analysisReports';
 import { getRaceByKey } from '@/database/raceQueries';
+import { countWholeDays } from '@/database/wholeDayQueries';
 import type { IsoDate } from '@/domain/dates';
 import { getPeriodRange, getPreviousRange, type Period } from '@/domain/period';
 import { useToday } from '@/hooks/app/useToday';
@@ -14,6 +16,11 @@ import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 import { useReport } from './useReport';
+
+export interface EfficiencyViewReport extends EfficiencyReport {
+  /** The number of races that are whole days. */
+  wholeDayCount: number;
+}
 
 /** Returns undefined unless period is a month or a year. */
 function getComparedRanges(period: Period, today: IsoDate): ComparedRanges | undefined {
@@ -43,7 +50,14 @@ export function useBetTypeReport(isVisible: boolean) {
 }
 
 export function useEfficiencyReport(isVisible: boolean) {
-  return useReport(['efficiency'], loadEfficiencyReport, isVisible);
+  return useReport<EfficiencyViewReport>(
+    ['efficiency'],
+    async (database, filter) => {
+      const report = await loadEfficiencyReport(database, filter);
+      return report && { ...report, wholeDayCount: await countWholeDays(database, filter) };
+    },
+    isVisible,
+  );
 }
 
 export function useCourseReport(isVisible: boolean) {

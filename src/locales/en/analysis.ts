@@ -47,7 +47,7 @@ export const analysis = {
   },
   profit: {
     title: 'Cumulative profit',
-    periodDetails: '{{period}} · return rate {{returnRate}}',
+    periodDetails: '{{period}} · return\u00a0rate\u00a0{{returnRate}}',
     dayDetails: '{{date}} · day {{profit}}',
     summary: 'Line chart of cumulative profit, {{dates}}. It ends at {{profit}} after {{bets}}.',
     bestDay: { gain: 'Best day', even: 'Best day', loss: 'Best day' },
@@ -58,6 +58,7 @@ export const analysis = {
     orders: { newest: 'Newest first', best: 'Best first' },
     changeOrder: 'Change order: {{order}}',
     previous: {
+      sameDates: { month: 'this time last month', year: 'this time last year' },
       gain: '{{amount}} better than {{previousPeriod}}',
       even: 'The same profit as {{previousPeriod}}',
       loss: '{{amount}} worse than {{previousPeriod}}',
@@ -95,9 +96,10 @@ export const analysis = {
     },
   },
   efficiency: {
-    singleDot: 'The only race at this dot',
-    sharedDot: '{{position, number}} of {{total, number}} races here · tap it for the next',
-    details: '{{date}} · {{stake}}\u00a0→\u00a0{{payout}}',
+    sharedDot: '{{position, number}} of {{total, number}} · tap again',
+    amounts: '{{stake}} → {{payout}}',
+    wholeDays_one: 'Counts {{count, number}} whole day as one race',
+    wholeDays_other: 'Counts {{count, number}} whole days as one race each',
     summary: 'Scatter plot of stake against return rate for {{races}}.',
     axis: { linear: 'Stake per race (¥)', log: 'Stake per race (¥, log scale)' },
     table: 'By stake per race',
@@ -159,7 +161,7 @@ export const analysis = {
       subject: 'cells',
       best: 'Strongest: {{cell}}',
       worst: 'Weakest: {{cell}}',
-      result: 'A return rate of {{returnRate}} over {{bets}}\u00a0({{profit}}).',
+      result: '{{returnRate}} over {{bets}} · {{profit}}',
     },
     exclusions: {
       missingDistance: {

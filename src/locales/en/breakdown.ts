@@ -1,11 +1,16 @@
 export const breakdown = {
   title: 'Breakdown',
   details: '{{stakePerRace}} a race · {{races}}',
+  wholeDayDetails_one: '{{stake}} on {{count, number}} whole day',
+  wholeDayDetails_other: '{{stake}} on {{count, number}} whole days',
   summary_one: '{{title}}: bar chart of profit, with {{count}} bar.',
   summary_other: '{{title}}: bar chart of profit, with {{count}} bars.',
   cappedBar: '▲ Beyond the scale',
   excludedTitle: 'No {{missingValue}}',
   exclusion: 'Leaves out {{bets}} with no {{missingValue}}',
+  wholeDayExclusion_one: 'Stake per race leaves out {{count, number}} whole day',
+  wholeDayExclusion_other: 'Stake per race leaves out {{count, number}} whole days',
+  noGroups: 'Nothing to break down',
   dimensions: {
     raceNumber: {
       title: 'Race number',
@@ -73,7 +78,7 @@ export const breakdown = {
     class_2: '2W',
     class_3: '3W',
     open: 'OP',
-    formation: 'Formation',
+    formation: 'Form.',
     0: 'Sun',
     1: 'Mon',
     2: 'Tue',
@@ -83,7 +88,6 @@ export const breakdown = {
     6: 'Sat',
   },
   insight: {
-    noGroups: 'Nothing to break down',
     oneGroup: {
       title: 'Only one group: {{title}}',
       message: 'It returned {{returnRate}} over {{bets}}. A comparison needs a second group.',

@@ -60,10 +60,11 @@ export const analysis: Translation<typeof english> = {
     orders: { newest: '新しい順', best: '収支順' },
     changeOrder: '並び順を変更：{{order}}',
     previous: {
+      sameDates: { month: '前月同期', year: '前年同期' },
       gain: '{{previousPeriod}}より{{amount}}改善',
       even: '{{previousPeriod}}と同じ収支',
       loss: '{{previousPeriod}}より{{amount}}悪化',
-      rates: '回収率は{{returnRate}}、前回は{{previousRate}}（{{previousBets}}）です。',
+      rates: '回収率は{{previousRate}}（{{previousBets}}）から{{returnRate}}になりました。',
       tooFewBets:
         '比較には各{{minBetCount}}件以上が必要です。この期間は{{bets}}、{{previousPeriod}}は{{previousBets}}です。',
     },
@@ -95,9 +96,9 @@ export const analysis: Translation<typeof english> = {
     },
   },
   efficiency: {
-    singleDot: 'この点は1レースのみ',
-    sharedDot: 'この点の{{total, number}}レース中{{position, number}}番目 · 再タップで次へ',
-    details: '{{date}} · {{stake}}\u00a0→\u00a0{{payout}}',
+    sharedDot: '{{position, number}}/{{total, number}} · タップで次',
+    amounts: '{{stake}} → {{payout}}',
+    wholeDays_other: 'レース指定なし（{{count, number}}日分）は1日を1レースとして集計',
     summary: '{{races}}の購入金額と回収率を示す散布図。',
     axis: { linear: '1レースの購入金額（円）', log: '1レースの購入金額（円・対数目盛）' },
     table: '1レースの購入金額別成績',

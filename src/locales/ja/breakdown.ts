@@ -4,10 +4,13 @@ import type { Translation } from '@/locales/translation';
 export const breakdown: Translation<typeof english> = {
   title: '条件別',
   details: '{{races}} · 平均購入{{stakePerRace}}',
+  wholeDayDetails_other: 'レース指定なし{{count, number}}日分 · {{stake}}',
   summary_other: '{{title}}ごとの収支を示す棒グラフ。棒は{{count}}本です。',
   cappedBar: '▲ 目盛りの上限超え',
   excludedTitle: '{{missingValue}}不明',
   exclusion: '{{missingValue}}不明の{{bets}}を除く',
+  wholeDayExclusion_other: '平均購入はレース指定なしの{{count, number}}日分を除く',
+  noGroups: '対象の馬券がありません',
   dimensions: {
     raceNumber: {
       title: 'レース番号',
@@ -76,7 +79,6 @@ export const breakdown: Translation<typeof english> = {
     6: '土',
   },
   insight: {
-    noGroups: '集計できる馬券がありません',
     oneGroup: {
       title: '対象は「{{title}}」のみ',
       message: '{{bets}}で回収率{{returnRate}}。比較する相手がありません。',

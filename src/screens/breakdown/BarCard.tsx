@@ -5,11 +5,8 @@ import { usePointSelection } from '@/components/charts/usePointSelection';
 import { AppText } from '@/components/ui/AppText';
 import { colors, getProfitColor } from '@/constants/theme';
 import { findProfitCap } from '@/domain/breakdown/barLayout';
-import {
-  type Breakdown,
-  type BreakdownGroup,
-  calculateStakePerRace,
-} from '@/domain/breakdown/breakdown';
+import type { BreakdownGroup } from '@/domain/breakdown/breakdown';
+import { type BreakdownReport, calculateRaceStake } from '@/domain/breakdown/raceStake';
 import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -20,13 +17,13 @@ import { useGroupLabels } from './useGroupLabels';
 const CHART_HEIGHT = 200;
 
 interface BarCardProps {
-  breakdown: Breakdown;
+  breakdown: BreakdownReport;
   /** The group that is selected until the user taps another. */
   defaultGroup: BreakdownGroup;
 }
 
 export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
-  const { dimension, groups, excludedGroup } = breakdown;
+  const { dimension, groups, excludedGroup, wholeDays } = breakdown;
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
@@ -36,6 +33,14 @@ export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
   const title = getTitle(group.value);
   const labels = groups.map(({ value }) => getAxisLabel(value));
   const hasCappedBar = findProfitCap(groups.map(calculateProfit)) !== null;
+  const wholeDayCount = wholeDays.reduce((sum, { dayCount }) => sum + dayCount, 0);
+  const raceStake = calculateRaceStake([group], wholeDays);
+  const details = raceStake
+    ? t('breakdown.details', {
+        stakePerRace: formatYen(raceStake.stakePerRaceYen),
+        races: t('common.raceCount', { count: raceStake.raceCount }),
+      })
+    : t('breakdown.wholeDayDetails', { count: group.raceCount, stake: formatYen(group.stakeYen) });
 
   const legend = (
     <>
@@ -49,6 +54,11 @@ export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
           {t('breakdown.exclusion', { bets: formatTotals(excludedGroup).bets, missingValue })}
         </AppText>
       )}
+      {wholeDayCount > 0 && (
+        <AppText variant="caption" align="center">
+          {t('breakdown.wholeDayExclusion', { count: wholeDayCount })}
+        </AppText>
+      )}
     </>
   );
 
@@ -56,10 +66,7 @@ export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
     <ChartCard
       values={{
         title,
-        details: t('breakdown.details', {
-          stakePerRace: formatYen(calculateStakePerRace([group])),
-          races: t('common.raceCount', { count: group.raceCount }),
-        }),
+        details,
         figure: formatTotals(group).profit,
         figureColor: getProfitColor(calculateProfit(group)),
         betCount: group.betCount,
@@ -71,7 +78,7 @@ export function BarCard({ breakdown, defaultGroup }: BarCardProps) {
       })}
       onStep={selection.selectAdjacentItem}
       chartHeight={CHART_HEIGHT}
-      legend={hasCappedBar || excludedGroup ? legend : undefined}
+      legend={hasCappedBar || excludedGroup || wholeDayCount > 0 ? legend : undefined}
     >
       {(size) => <BarChart size={size} groups={groups} labels={labels} selection={selection} />}
     </ChartCard>

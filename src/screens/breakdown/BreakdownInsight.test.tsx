@@ -10,13 +10,28 @@ function createRaceBets(raceNumber, bet, betCount = 10) {
 const SMALL_LOSS = createRaceBets(1, { stakeYen: 100, payoutYen: 90 });
 const LARGE_LOSS = createRaceBets(12, { stakeYen: 300, payoutYen: 150 });
 
-it('describes the group that cost most', async () => {
+it('names the group that cost most', async () => {
   await renderBreakdown('Race number', [...SMALL_LOSS, ...LARGE_LOSS]);
 
   expect(await screen.findByText('12R cost you most')).toBeOnTheScreen();
-  expect(screen.getByText(/^You staked/)).toHaveTextContent(
+});
+
+it('compares the group that cost most with the others', async () => {
+  await renderBreakdown('Race number', [...SMALL_LOSS, ...LARGE_LOSS]);
+
+  expect(await screen.findByText(/^You staked/)).toHaveTextContent(
     'You staked ¥3,000 a race, 3.0 times your ¥1,000 on other races. ' +
       'Without those 10 bets, your return rate is 90.0% instead of 60.0%.',
+  );
+});
+
+it('compares no stake per race when the group that cost most has only whole days', async () => {
+  const saturdayBets = repeatBet(10, { race: { date: '2026-12-26', raceNumber: null } });
+
+  await renderBreakdown('Weekday', [...SMALL_LOSS, ...saturdayBets]);
+
+  expect(await screen.findByText(/Without those/)).toHaveTextContent(
+    'Without those 10 bets, your return rate is 90.0% instead of 8.2%.',
   );
 });
 

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ComparisonInsight } from '@/components/analysis/ComparisonInsight';
 import { type Insight, InsightCard } from '@/components/analysis/InsightCard';
 import type { Comparison } from '@/domain/analysis/ranking';
-import type { Breakdown, BreakdownGroup } from '@/domain/breakdown/breakdown';
+import type { BreakdownGroup } from '@/domain/breakdown/breakdown';
 import {
   assessGroupImpact,
   type GroupImpact,
   selectInsightGroup,
 } from '@/domain/breakdown/groupImpact';
+import type { BreakdownReport } from '@/domain/breakdown/raceStake';
 import { calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -19,7 +20,7 @@ import { useGroupLabels } from './useGroupLabels';
 const MIN_STATED_STAKE_RATIO = 1.2;
 
 interface BreakdownInsightProps {
-  breakdown: Breakdown;
+  breakdown: BreakdownReport;
   comparison: Comparison<BreakdownGroup>;
 }
 
@@ -33,12 +34,15 @@ export function BreakdownInsight({ breakdown, comparison }: BreakdownInsightProp
   const subject = t(`breakdown.dimensions.${dimension}.subject`);
   const [firstGroup] = groups;
 
-  function describeStakes({ stakePerRaceYen, otherStakePerRaceYen }: GroupImpact): string {
-    const ratio = stakePerRaceYen / otherStakePerRaceYen;
+  function describeStakes({ raceStake, otherRaceStake }: GroupImpact): string | null {
+    if (!raceStake || !otherRaceStake) {
+      return null;
+    }
+    const ratio = raceStake.stakePerRaceYen / otherRaceStake.stakePerRaceYen;
     const sentence = ratio >= MIN_STATED_STAKE_RATIO ? 'stakeRatio' : 'stakes';
     return t(`breakdown.insight.${sentence}`, {
-      stakePerRace: formatYen(stakePerRaceYen),
-      otherStakePerRace: formatYen(otherStakePerRaceYen),
+      stakePerRace: formatYen(raceStake.stakePerRaceYen),
+      otherStakePerRace: formatYen(otherRaceStake.stakePerRaceYen),
       ratio: ratio.toFixed(1),
       others: t(`breakdown.dimensions.${dimension}.others`),
     });
@@ -57,17 +61,12 @@ export function BreakdownInsight({ breakdown, comparison }: BreakdownInsightProp
     return [
       {
         title: t(`breakdown.insight.${titles}.${outcome}`, { phrase: getPhrase(group.value) }),
-        message: `${describeStakes(impact)}\n${rateSentence}`,
+        message: [describeStakes(impact), rateSentence].filter(Boolean).join('\n'),
       },
     ];
   }
 
-  if (!firstGroup) {
-    const title = t('breakdown.insight.noGroups');
-    const message = t(`breakdown.dimensions.${dimension}.source`);
-    return <InsightCard insights={[{ title, message }]} />;
-  }
-  if (groups.length === 1) {
+  if (firstGroup && groups.length === 1) {
     const title = t('breakdown.insight.oneGroup.title', { title: getTitle(firstGroup.value) });
     const message = t('breakdown.insight.oneGroup.message', formatTotals(firstGroup));
     return <InsightCard insights={[{ title, message }]} />;

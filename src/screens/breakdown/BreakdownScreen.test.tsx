@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { drawChart, repeatBet, stepChart } from '@test/screens/analysisActions';
+import { selectCriterion } from '@test/screens/betListActions';
 import { renderBreakdown } from '@test/screens/breakdownActions';
-import { openTab, pressButton, selectOption, selectPeriod } from '@test/screens/userActions';
+import { openTab, pressButton, selectPeriod } from '@test/screens/userActions';
 
 const BOX = { method: 'box', numbers: [1, 4, 9] };
 
@@ -58,6 +59,32 @@ it('states how many bets the chart leaves out', async () => {
   expect(await screen.findByText('Leaves out 1 bet with no race number')).toBeOnTheScreen();
 });
 
+describe('with a whole day', () => {
+  const wholeDayBet = { race: { raceNumber: null }, stakeYen: 20_000 };
+
+  it('leaves it out of the stake per race', async () => {
+    await renderBreakdown('Weekday', [wholeDayBet, { stakeYen: 600 }]);
+
+    expect(await drawChart()).toHaveAccessibilityValue({
+      text: 'Sunday, −20,600, ¥600 a race · 1 race',
+    });
+  });
+
+  it('says that the stake per race leaves it out', async () => {
+    await renderBreakdown('Weekday', [wholeDayBet, { stakeYen: 600 }]);
+
+    expect(await screen.findByText('Stake per race leaves out 1 whole day')).toBeOnTheScreen();
+  });
+
+  it('gives no stake per race when the group has no race', async () => {
+    await renderBreakdown('Weekday', [wholeDayBet]);
+
+    expect(await drawChart()).toHaveAccessibilityValue({
+      text: 'Sunday, −20,000, ¥20,000 on 1 whole day',
+    });
+  });
+});
+
 it.each([
   ['Class', {}, 'G1'],
   ['Class', { race: { raceClass: 'maiden' } }, 'Maiden'],
@@ -103,16 +130,13 @@ it('follows the shared period', async () => {
 it('follows the shared filter', async () => {
   const { user } = await renderBreakdown('Race number', BETS);
 
-  await pressButton(user, 'Filter');
-  await pressButton(user, 'Result: Any');
-  await selectOption(user, 'Hit');
-  await pressButton(user, 'Done');
-
+  await selectCriterion(user, 'Result', 'Hit');
   await screen.findByText('Only one group: 3R');
+
   expect(listRowTitles()).toEqual(['3R']);
 });
 
-it('shows a dimension whose query failed', async () => {
+it('shows an error when the query of a dimension fails', async () => {
   const { user, faultInjector } = await renderBreakdown('Race number', BETS);
   await drawChart();
   faultInjector.failOnSql(/AS surface/);

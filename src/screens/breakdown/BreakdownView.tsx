@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReportView } from '@/components/analysis/ReportView';
 import { TotalsTable } from '@/components/analysis/TotalsTable';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
 import { compareGroups, sortByProfit } from '@/domain/analysis/ranking';
-import type { Breakdown, Dimension } from '@/domain/breakdown/breakdown';
+import type { Dimension } from '@/domain/breakdown/breakdown';
 import { selectInsightGroup } from '@/domain/breakdown/groupImpact';
+import type { BreakdownReport } from '@/domain/breakdown/raceStake';
 import { calculateProfit } from '@/domain/totals';
 import { useBreakdown } from '@/hooks/breakdown/useBreakdown';
 
@@ -17,7 +19,7 @@ import { BarCard } from './BarCard';
 import { BreakdownInsight } from './BreakdownInsight';
 import { useGroupLabels } from './useGroupLabels';
 
-const BreakdownContent = memo(function BreakdownContent({ report }: { report: Breakdown }) {
+const BreakdownContent = memo(function BreakdownContent({ report }: { report: BreakdownReport }) {
   const { dimension, groups, excludedGroup } = report;
   const { t } = useTranslation();
   const { missingValue, getTitle } = useGroupLabels(dimension);
@@ -31,8 +33,18 @@ const BreakdownContent = memo(function BreakdownContent({ report }: { report: Br
 
   return (
     <>
-      {defaultGroup && <BarCard breakdown={report} defaultGroup={defaultGroup} />}
-      <BreakdownInsight breakdown={report} comparison={comparison} />
+      {defaultGroup ? (
+        <>
+          <BarCard breakdown={report} defaultGroup={defaultGroup} />
+          <BreakdownInsight breakdown={report} comparison={comparison} />
+        </>
+      ) : (
+        <EmptyState
+          icon={IconChartBar}
+          title={t('breakdown.noGroups')}
+          message={t(`breakdown.dimensions.${dimension}.source`)}
+        />
+      )}
       <TotalsTable
         groups={sortedGroups}
         describeGroup={({ value }) => ({ title: getTitle(value), filter: { [dimension]: value } })}

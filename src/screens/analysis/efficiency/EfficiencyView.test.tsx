@@ -18,7 +18,7 @@ it('shows the total stake and return rate of the latest race', async () => {
   await renderAnalysis('Efficiency', BETS);
 
   expect(await drawChart()).toHaveAccessibilityValue({
-    text: 'Nakayama 11R Arima Kinen, 145.3%, Dec 27, 2026 · ¥8,600\u00a0→\u00a0¥12,500',
+    text: 'Arima Kinen, 145.3%, Dec\u00a027,\u00a02026\u00a0· Nakayama\u00a011R, ¥8,600 → ¥12,500',
   });
 });
 
@@ -43,7 +43,7 @@ it('names the race of a newly selected point', async () => {
 it('says when a dot holds several races', async () => {
   await renderAnalysis('Efficiency', [{ raceId: '2026-japan-cup' }, {}]);
 
-  expect(await findChartHeader()).toHaveTextContent(/1 of 2 races here/);
+  expect(await findChartHeader()).toHaveTextContent(/1 of 2 · tap again/);
 });
 
 it('truncates a long race name, and never shrinks it', async () => {
@@ -57,7 +57,13 @@ it('truncates a long race name, and never shrinks it', async () => {
 it('names a whole day with its course', async () => {
   await renderAnalysis('Efficiency', [{ race: { raceNumber: null } }]);
 
-  expect(await findChartHeader()).toHaveTextContent(/^Nakayama Whole day/);
+  expect(await findChartHeader()).toHaveTextContent(/^Whole day.*2026 · Nakayama/);
+});
+
+it('says how many whole days it counts as races', async () => {
+  await renderAnalysis('Efficiency', [...BETS, ...repeatBet(2, { race: { raceNumber: null } })]);
+
+  expect(await screen.findByText('Counts 1 whole day as one race')).toBeOnTheScreen();
 });
 
 it.each([

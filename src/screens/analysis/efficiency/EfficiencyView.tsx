@@ -6,17 +6,19 @@ import { ComparisonInsight } from '@/components/analysis/ComparisonInsight';
 import type { Insight } from '@/components/analysis/InsightCard';
 import { ReportView } from '@/components/analysis/ReportView';
 import { TotalsTable } from '@/components/analysis/TotalsTable';
-import type { EfficiencyReport } from '@/database/analysisReports';
 import type { StakeBand } from '@/domain/analysis/stakeBands';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
-import { useEfficiencyReport } from '@/hooks/analysis/useAnalysisReports';
+import {
+  type EfficiencyViewReport,
+  useEfficiencyReport,
+} from '@/hooks/analysis/useAnalysisReports';
 
 import { ScatterCard } from './ScatterCard';
 
 const EfficiencyContent = memo(function EfficiencyContent({
   report,
 }: {
-  report: EfficiencyReport;
+  report: EfficiencyViewReport;
 }) {
   const { t } = useTranslation();
   const { getStakeRangeLabel, formatTotals } = useAnalysisLabels();

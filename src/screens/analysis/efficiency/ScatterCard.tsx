@@ -6,12 +6,12 @@ import { getReturnRateValues } from '@/components/analysis/pointValues';
 import { ScatterChart } from '@/components/charts/ScatterChart';
 import { LoadFailure } from '@/components/LoadFailure';
 import { AppText } from '@/components/ui/AppText';
-import type { EfficiencyReport } from '@/database/analysisReports';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { isAboveRateCap, RATE_CAPS } from '@/domain/charts/rateAxis';
 import { createScatterAxes, type ScatterAxes } from '@/domain/charts/scatterLayout';
-import { formatRaceLabel } from '@/domain/raceLabels';
+import { formatRaceLabel, getRaceLocation } from '@/domain/raceLabels';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
-import { useRaceByKey } from '@/hooks/analysis/useAnalysisReports';
+import { type EfficiencyViewReport, useRaceByKey } from '@/hooks/analysis/useAnalysisReports';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { CappedRateLegend } from '@/screens/analysis/CappedRateLegend';
 
@@ -20,7 +20,8 @@ import { useDotSelection } from './useDotSelection';
 const ScatterLegend = memo(function ScatterLegend({
   axes,
   races,
-}: Pick<EfficiencyReport, 'races'> & { axes: ScatterAxes }) {
+  wholeDayCount,
+}: Pick<EfficiencyViewReport, 'races' | 'wholeDayCount'> & { axes: ScatterAxes }) {
   const { t } = useTranslation();
 
   return (
@@ -29,14 +30,19 @@ const ScatterLegend = memo(function ScatterLegend({
       {races.some((race) => isAboveRateCap(race, RATE_CAPS.scatter)) && (
         <CappedRateLegend rateCap={RATE_CAPS.scatter} />
       )}
+      {wholeDayCount > 0 && (
+        <AppText variant="caption" align="center">
+          {t('analysis.efficiency.wholeDays', { count: wholeDayCount })}
+        </AppText>
+      )}
     </>
   );
 });
 
 export function ScatterCard({
-  report: { races, latestTotals, latestRace },
+  report: { races, latestTotals, latestRace, wholeDayCount },
 }: {
-  report: EfficiencyReport;
+  report: EfficiencyViewReport;
 }) {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
@@ -49,7 +55,6 @@ export function ScatterCard({
   );
   const raceQuery = useRaceByKey(selectedRace.raceKey);
   const race = raceQuery.data ?? latestRace;
-  const title = formatRaceLabel(race, language);
 
   if (raceQuery.isError) {
     return <LoadFailure onRetry={() => void raceQuery.refetch()} />;
@@ -57,23 +62,24 @@ export function ScatterCard({
   return (
     <ChartCard
       values={{
-        title,
-        details: t('analysis.efficiency.details', {
-          date: formatDate(race.date, 'compactYearMonthDay'),
-          ...formatTotals(selectedRace),
-        }),
-        note:
+        title: race.name[language],
+        details: joinDetails([
+          formatDate(race.date, 'compactYearMonthDay'),
+          getRaceLocation(race, language) ?? false,
+        ]),
+        amounts: t('analysis.efficiency.amounts', formatTotals(selectedRace)),
+        hint:
           dotRaceCount > 1
             ? t('analysis.efficiency.sharedDot', { position: indexInDot + 1, total: dotRaceCount })
-            : t('analysis.efficiency.singleDot'),
-        scope: { label: title, filter: { raceId: race.id } },
+            : undefined,
+        scope: { label: formatRaceLabel(race, language), filter: { raceId: race.id } },
         ...getReturnRateValues(selectedRace),
       }}
       summary={t('analysis.efficiency.summary', {
         races: t('common.raceCount', { count: races.length }),
       })}
       onStep={selectAdjacentRace}
-      legend={<ScatterLegend axes={axes} races={races} />}
+      legend={<ScatterLegend axes={axes} races={races} wholeDayCount={wholeDayCount} />}
     >
       {(size) => (
         <ScatterChart

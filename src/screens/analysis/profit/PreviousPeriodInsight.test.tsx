@@ -50,7 +50,18 @@ it('compares the current month with the month before up to the same day', async 
 
   await selectOption(user, 'This month');
 
-  expect(await screen.findByText('¥3,000 worse than Dec 1 – Dec 9, 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('¥3,000 worse than this time last month')).toBeOnTheScreen();
+});
+
+it('names the compared dates of the month before in the legend', async () => {
+  const { user } = await renderAnalysis('Profit', [
+    ...createBets(1, '2026-12-09'),
+    ...createBets(1, '2027-01-05'),
+  ]);
+
+  await selectOption(user, 'This month');
+
+  expect(await screen.findByText('Dec 1 – Dec 9, 2026')).toBeOnTheScreen();
 });
 
 it('makes no comparison when one side has 9 bets', async () => {
@@ -70,5 +81,5 @@ it('says nothing of a month before that has no bets', async () => {
   await selectOption(user, 'This month');
   await findChartHeader();
 
-  expect(screen.queryByText(/Dec/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Dec|last month/)).not.toBeOnTheScreen();
 });

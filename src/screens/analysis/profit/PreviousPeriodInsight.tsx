@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { type Insight, InsightCard } from '@/components/analysis/InsightCard';
 import type { ProfitReport } from '@/database/analysisReports';
 import { getOutcome, MIN_COMPARISON_BET_COUNT } from '@/domain/analysis/ranking';
+import { isCalendarPeriod } from '@/domain/period';
 import { type BetTotals, calculateProfit } from '@/domain/totals';
 import { useAnalysisLabels } from '@/hooks/analysis/useAnalysisLabels';
+import { usePeriod } from '@/hooks/bets/usePeriod';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface PreviousPeriodInsightProps {
@@ -17,13 +19,16 @@ export function PreviousPeriodInsight({ totals, previous }: PreviousPeriodInsigh
   const { t } = useTranslation();
   const { formatYen, formatDateRange } = useFormatters();
   const { formatTotals } = useAnalysisLabels();
+  const { period } = usePeriod();
+  const isInProgress = isCalendarPeriod(period) && period.startDate === undefined;
   const previousFigures = formatTotals(previous.totals);
   const differenceYen = calculateProfit(totals) - calculateProfit(previous.totals);
   const placeholders = {
     ...formatTotals(totals),
     amount: formatYen(Math.abs(differenceYen)),
-    // No-break spaces keep the dates on one line.
-    previousPeriod: formatDateRange(previous.dateRange).replaceAll(' ', '\u00a0'),
+    previousPeriod: isInProgress
+      ? t(`analysis.profit.previous.sameDates.${period.kind}`)
+      : formatDateRange(previous.dateRange),
     previousBets: previousFigures.bets,
     previousRate: previousFigures.returnRate,
     minBetCount: MIN_COMPARISON_BET_COUNT,
