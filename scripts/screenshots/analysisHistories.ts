@@ -63,6 +63,15 @@ export const BETS_WITH_EXCLUSIONS: ExplicitBet[] = [
   },
 ];
 
+export const BETS_WITH_WHOLE_DAYS: ExplicitBet[] = [
+  ...['2026-11-28', '2026-11-29'].map((date) => ({
+    race: { date, raceNumber: null, surface: null, distanceM: null },
+    stakeYen: 12_000,
+    payoutYen: 8400,
+  })),
+  ...createVariedBets(24, 2),
+];
+
 /** Eight bet types that returned 45% to 73%. */
 export const LOW_RATE_BETS: ExplicitBet[] = STANDARD_BET_TYPES.flatMap((betType, index) => [
   { betType, payoutYen: 1800 + ((index * 5) % 8) * 160 },

@@ -1,5 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
+import type { BetResult } from '@/domain/bet';
+
 import type { ScenarioContext } from './defineScenario';
 
 export const VIEW_KEYS = ['profit', 'betTypes', 'efficiency', 'courses', 'heatmap'] as const;
@@ -37,4 +39,15 @@ export async function selectPeriod(
 ): Promise<void> {
   await app.tapControl(`${t('common.period.title')}: ${t('common.period.allTime')}`);
   await app.tapControl(optionLabel, 'radio');
+}
+
+/** Sets the result criterion of the shared filter, and closes its sheet. */
+export async function filterByResult(
+  { app, t }: ScenarioContext,
+  result: BetResult,
+): Promise<void> {
+  await app.tapControl(t('filter.title'));
+  await app.tapControl(`${t('filter.fields.result')}: ${t('filter.any')}`);
+  await app.tapControl(t(`common.results.${result}`), 'radio');
+  await app.tapControl(t('common.actions.done'));
 }

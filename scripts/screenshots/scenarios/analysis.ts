@@ -4,12 +4,14 @@ import { readChartSample } from '../../../e2e/support/chartSamples';
 import {
   ALL_COURSE_BETS,
   BETS_WITH_EXCLUSIONS,
+  BETS_WITH_WHOLE_DAYS,
   BETS_WITHOUT_DISTANCE,
   CHART_HISTORIES,
   LOW_RATE_BETS,
 } from '../analysisHistories';
 import {
   centerOnScreen,
+  filterByResult,
   getTableHeading,
   openView,
   selectPeriod,
@@ -107,6 +109,7 @@ defineScenario(
   async (context) => {
     await openView(context, 'courses');
     const nextButton = context.page.getByRole('button', { name: context.t('analysis.pager.next') });
+    await centerOnScreen(nextButton);
     while (await nextButton.isEnabled()) {
       await nextButton.tap();
     }
@@ -145,6 +148,30 @@ for (const [name, [periodKey, options]] of Object.entries(COMPARISONS)) {
     await openView(context, 'profit');
   });
 }
+
+defineScenario('analysis-profit-comparison', {}, async (context) => {
+  const { page, t } = context;
+  await selectPeriod(context, t('common.period.thisYear'));
+  await openView(context, 'profit');
+  await centerOnScreen(page.getByText(t('analysis.profit.previous.sameDates.year')));
+});
+
+defineScenario(
+  'analysis-efficiency-whole-days',
+  { bets: BETS_WITH_WHOLE_DAYS },
+  async (context) => {
+    const { page, t } = context;
+    await openView(context, 'efficiency');
+    await centerOnScreen(page.getByText(t('analysis.efficiency.wholeDays', { count: 2 })));
+  },
+);
+
+defineScenario('analysis-no-filter-match', { bets: [{}] }, async (context) => {
+  const { app, t } = context;
+  await openView(context, 'profit');
+  await filterByResult(context, 'hit');
+  await app.waitForText(t('analysis.empty.noMatch'));
+});
 
 defineScenario('analysis-profit-selected-day', {}, async (context) => {
   await openView(context, 'profit');

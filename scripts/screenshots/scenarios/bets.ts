@@ -1,6 +1,7 @@
 import type { CriterionField } from '@/domain/filterCriteria';
 
 import type { ExplicitBet } from '../../../e2e/support/explicitHistory';
+import { filterByResult } from '../analysisSteps';
 import { defineBetsScenario } from '../defineBetsScenario';
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
@@ -50,6 +51,13 @@ async function openCalendar({ app, t }: ScenarioContext): Promise<void> {
   await app.waitForText(t('bets.calendar.addBet'));
 }
 
+async function openTrioBets({ app, page, t }: ScenarioContext): Promise<void> {
+  await app.tapControl(t('common.tabs.Analysis'), 'tab');
+  await app.tapControl(t('analysis.views.betTypes'), 'tab');
+  await app.tapControl(new RegExp(`^${t('common.betTypes.trio')}[,、]`));
+  await page.getByRole('button', { name: t('common.actions.back') }).waitFor();
+}
+
 defineBetsScenario('bets-bet-type-sheet', HISTORY, async ({ app, t }) => {
   await app.tapControl(new RegExp(`^${t('common.figures.betType')}:`));
   await app.waitForText(t('common.betTypes.bracket_exacta'));
@@ -62,6 +70,12 @@ defineBetsScenario('bets-search', HISTORY, async (context) => {
 
 defineBetsScenario('bets-no-match', { bets: [{}] }, async (context) => {
   await searchBets(context, context.language === 'ja' ? '凱旋門賞' : 'Melbourne Cup');
+  await context.app.waitForText(context.t('bets.noMatch.title'));
+});
+
+defineBetsScenario('bets-no-filter-match', { bets: [{}] }, async (context) => {
+  await selectThisMonth(context);
+  await filterByResult(context, 'hit');
   await context.app.waitForText(context.t('bets.noMatch.title'));
 });
 
@@ -97,11 +111,15 @@ defineBetsScenario('bets-calendar-empty-month', { bets: [{}] }, async (context) 
 
 defineBetsScenario('bets-calendar-seven-digits', { bets: SEVEN_DIGIT_BETS }, openCalendar);
 
-defineScenario('bets-drill-down', HISTORY, async ({ app, page, t }) => {
-  await app.tapControl(t('common.tabs.Analysis'), 'tab');
-  await app.tapControl(t('analysis.views.betTypes'), 'tab');
-  await app.tapControl(new RegExp(`^${t('common.betTypes.trio')}[,、]`));
-  await page.getByRole('button', { name: t('common.actions.back') }).waitFor();
+defineScenario('bets-drill-down', HISTORY, openTrioBets);
+
+defineScenario('bets-drill-down-empty', { bets: [{ betType: 'trio' }] }, async (context) => {
+  const { app, page, t } = context;
+  await openTrioBets(context);
+  await page.getByRole('button', { name: /^(Arima Kinen|有馬記念)/ }).tap();
+  await app.tapControl(t('common.betTypes.win'), 'radio');
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('bets.noMatch.drillDownMessage'));
 });
 
 defineScenario('period-month-in-analysis', { bets: [{}] }, async (context) => {

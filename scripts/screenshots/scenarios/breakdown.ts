@@ -2,11 +2,25 @@ import { type Dimension, DIMENSIONS } from '@/domain/breakdown/breakdown';
 import { GRADES, RACE_CLASSES } from '@/domain/race';
 
 import type { ExplicitBet } from '../../../e2e/support/explicitHistory';
-import { CHART_HISTORIES } from '../analysisHistories';
-import { centerOnScreen } from '../analysisSteps';
+import { BETS_WITH_WHOLE_DAYS, CHART_HISTORIES } from '../analysisHistories';
+import { centerOnScreen, filterByResult } from '../analysisSteps';
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
 const WHOLE_DAY_BET: ExplicitBet = { race: { raceNumber: null, surface: null, distanceM: null } };
+
+/** It has a value in every dimension. */
+const COMPLETE_BET: ExplicitBet = {
+  betType: 'quinella',
+  selection: { method: 'box', numbers: [3, 7, 12] },
+  stakeYen: 900,
+  payoutYen: 400,
+};
+
+/** It has no value in any dimension but the weekday. */
+const WIN5_BET: ExplicitBet = {
+  race: { courseId: 'other', raceNumber: null, surface: null, distanceM: null },
+  betType: 'win5',
+};
 
 /** Returns ten bets on each of 12 races, which cover every class and grade. */
 function createMeetingBets(getPayoutYen: (raceIndex: number) => number): ExplicitBet[] {
@@ -31,8 +45,8 @@ const SCENARIOS: [name: string, dimension: Dimension, bets: ExplicitBet[]][] = [
   ['winning', 'raceNumber', createMeetingBets((index) => 11_000 + 2500 * index)],
   ['huge-payout', 'raceNumber', createMeetingBets((index) => (index === 6 ? 5_000_000 : 4000))],
   ['largest-amounts', 'surface', CHART_HISTORIES['largest-amounts']],
-  ['one-group', 'organiser', [{ payoutYen: 400 }]],
-  ['no-group', 'method', [WHOLE_DAY_BET]],
+  ['whole-days', 'weekday', BETS_WITH_WHOLE_DAYS],
+  ['only-whole-days', 'organiser', [WHOLE_DAY_BET]],
 ];
 
 async function selectDimension({ app, t }: ScenarioContext, dimension: Dimension): Promise<void> {
@@ -52,6 +66,16 @@ async function openDimension(context: ScenarioContext, dimension: Dimension): Pr
 
 for (const dimension of DIMENSIONS) {
   defineScenario(`breakdown-demo-${dimension}`, {}, (context) => openDimension(context, dimension));
+  defineScenario(`breakdown-one-group-${dimension}`, { bets: [COMPLETE_BET] }, (context) =>
+    openDimension(context, dimension),
+  );
+}
+
+// Every bet has a weekday.
+for (const dimension of DIMENSIONS.filter((value) => value !== 'weekday')) {
+  defineScenario(`breakdown-no-group-${dimension}`, { bets: [WIN5_BET] }, (context) =>
+    openDimension(context, dimension),
+  );
 }
 
 for (const [name, dimension, bets] of SCENARIOS) {
@@ -64,12 +88,13 @@ defineScenario('breakdown-table', { bets: [...LOSING_BETS, WHOLE_DAY_BET] }, asy
 });
 
 defineScenario('breakdown-filtered', { bets: LOSING_BETS }, async (context) => {
-  const { app, t } = context;
   await openDimension(context, 'raceNumber');
-  await app.tapControl(t('filter.title'));
-  await app.tapControl(`${t('filter.fields.result')}: ${t('filter.any')}`);
-  await app.tapControl(t('common.results.lost'), 'radio');
-  await app.tapControl(t('common.actions.done'));
+  await filterByResult(context, 'lost');
+});
+
+defineScenario('breakdown-insight', { bets: LOSING_BETS }, async (context) => {
+  await openDimension(context, 'raceNumber');
+  await centerOnScreen(getRows(context).first());
 });
 
 defineScenario('breakdown-no-bets', { bets: [] }, async (context) => {
