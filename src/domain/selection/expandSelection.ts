@@ -1,11 +1,12 @@
 import type { BetType } from '@/domain/bet';
 
 import { type HorseSelection, type Selection, TICKET_RULES, type TicketRules } from './selection';
+import { sortNumbers } from './selectionNumbers';
 
 /** One set of numbers for each finishing position. */
 type PositionSets = number[][];
 
-/** Up to three numbers in one, so that thousands need no arrays or strings: 3-7-12 is 30712. */
+/** Up to three numbers packed into one integer, which avoids an allocation: 3-7-12 is 30712. */
 type Combination = number;
 
 const POSITIONS = [1, 2, 3];
@@ -34,7 +35,7 @@ function listPermutations<Element>(elements: readonly Element[]): Element[][] {
   );
 }
 
-/** Returns the products whose union is selection. */
+/** Returns the Cartesian products whose union is selection. */
 function listProducts(selection: HorseSelection, { positionCount }: TicketRules): PositionSets[] {
   switch (selection.method) {
     case 'single':
@@ -60,7 +61,7 @@ function listProducts(selection: HorseSelection, { positionCount }: TicketRules)
 /** One number of a Combination takes two decimal digits. */
 const COMBINATION_BASE = 100;
 /** Fills the positions that a bet type lacks. */
-const NO_NUMBER = [0];
+const PADDING_SET = [0];
 
 function encodeCombination(first: number, second: number, third: number): Combination {
   return (first * COMBINATION_BASE + second) * COMBINATION_BASE + third;
@@ -79,7 +80,7 @@ export function decodeCombination(combination: Combination): number[] {
 }
 
 function listCombinations(
-  [firsts = [], seconds = NO_NUMBER, thirds = NO_NUMBER]: PositionSets,
+  [firsts = [], seconds = PADDING_SET, thirds = PADDING_SET]: PositionSets,
   isOrdered: boolean,
   allowsRepeats: boolean,
 ): Combination[] {
@@ -156,5 +157,5 @@ export function countCombinations(selection: Selection, betType: BetType): numbe
  */
 export function createSelectionKey(selection: Selection | null, betType: BetType): string | null {
   const combinations = selection ? [...expandSelection(selection, betType)] : [];
-  return combinations.length === 0 ? null : combinations.sort((a, b) => a - b).join(' ');
+  return combinations.length === 0 ? null : sortNumbers(combinations).join(' ');
 }

@@ -56,6 +56,8 @@ describe('parseSelection', () => {
     ['numbers with no order', 'exacta', '3,7'],
     ['an equals sign in an ordered type', 'exacta', '3=7'],
     ['a wheel with no key position', 'exacta', 'ながし 08／03；05'],
+    ['a key in a position that the type lacks', 'exacta', '3着ながし 08／03；05'],
+    ['two keys in one position', 'trifecta', '1・1着ながし 08；03／05；11'],
     ['odds', 'quinella', '5.2'],
     ['a repeated horse', 'quinella', '3-3'],
     ['too few horses', 'trio', 'BOX 1,4'],

@@ -7,6 +7,7 @@ import {
   MAX_BRACKET_NUMBER,
   MAX_OVERSEAS_HORSE_NUMBER,
   type Selection,
+  type SelectionMethod,
   TICKET_RULES,
   type TicketRules,
 } from './selection';
@@ -17,17 +18,14 @@ const MAX_LIST_LENGTH = 4896;
 /** Fits a list of MAX_LIST_LENGTH combinations, as formatSelection writes it. */
 const MAX_NOTATION_LENGTH = 50_000;
 
-/** Its groups are the methods of METHODS in their order. The last group is a wheel's positions. */
-const METHOD_PATTERN = new RegExp(
-  [
-    '(box|ボックス)',
-    '(フォーメーション|formation)',
-    '(通常|single)',
-    '((?:軸[12]頭)?(?:ながし|流し|wheel)? ?(?:マルチ|multi))',
-    '((?:軸[12]頭|([123](?:・[123])?)着)?(?:ながし|流し|wheel))',
-  ].join('|'),
-);
-const METHODS = ['box', 'formation', 'single', 'multi', 'wheel'] as const;
+/** The first match applies, so a multi precedes a wheel. A wheel's pattern captures its positions. */
+const METHOD_PATTERNS: [SelectionMethod, RegExp][] = [
+  ['box', /box|ボックス/],
+  ['formation', /フォーメーション|formation/],
+  ['single', /通常|single/],
+  ['multi', /(?:軸[12]頭)?(?:ながし|流し|wheel)? ?(?:マルチ|multi)/],
+  ['wheel', /(?:軸[12]頭|([123](?:・[123])?)着)?(?:ながし|流し|wheel)/],
+];
 const GROUP_SEPARATORS = '-‐–—―−ー=→⇒>/';
 const NUMBER_SEPARATORS = ';,、.・ ';
 const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
@@ -43,15 +41,17 @@ function removePadding(text: string): string {
 
 function splitNotation(text: string): Notation {
   const foldedText = foldText(text).replace(IRREGULAR_SPACE_PATTERN, ' ');
-  const match = METHOD_PATTERN.exec(foldedText);
-  if (!match) {
-    return { method: null, keyPositions: null, numbersText: removePadding(foldedText.trim()) };
+  for (const [method, pattern] of METHOD_PATTERNS) {
+    const match = pattern.exec(foldedText);
+    if (match) {
+      return {
+        method,
+        keyPositions: match[1]?.split('・').map(Number) ?? null,
+        numbersText: removePadding(foldedText.replace(pattern, ' ').trim()),
+      };
+    }
   }
-  return {
-    method: METHODS.find((_, index) => match[index + 1]) ?? null,
-    keyPositions: match.at(-1)?.split('・').map(Number) ?? null,
-    numbersText: removePadding(foldedText.replace(match[0], ' ').trim()),
-  };
+  return { method: null, keyPositions: null, numbersText: removePadding(foldedText.trim()) };
 }
 
 /**
@@ -131,8 +131,8 @@ function readNotation(notation: Notation, rules: TicketRules): HorseSelection | 
 }
 
 /**
- * Reads JRA's notation, and what people type: `3-7`, `7→3`, `4-1,8,10`, `BOX 1,4,9`, `1-3, 1-5`.
- * Returns null for text with no certain reading as a selection of betType.
+ * Reads JRA's notation, and informal variants: `3-7`, `7→3`, `4-1,8,10`, `BOX 1,4,9`, `1-3, 1-5`.
+ * Returns null when text is not exactly one valid selection of betType.
  */
 export function parseSelection(text: string, betType: BetType): HorseSelection | null {
   const rules = TICKET_RULES[betType];
@@ -140,9 +140,9 @@ export function parseSelection(text: string, betType: BetType): HorseSelection |
     return null;
   }
   const notation = splitNotation(text);
-  // For an ordered type, some write `3=7` for one order and some for both.
-  const hasUnclearOrder = rules.isOrdered && notation.numbersText.includes('=');
-  if (hasUnclearOrder || (!notation.method && DECIMAL_PATTERN.test(notation.numbersText))) {
+  // For an ordered type, `3=7` can mean one order or both.
+  const isOrderAmbiguous = rules.isOrdered && notation.numbersText.includes('=');
+  if (isOrderAmbiguous || (!notation.method && DECIMAL_PATTERN.test(notation.numbersText))) {
     return null;
   }
   const selection = readNotation(notation, rules);

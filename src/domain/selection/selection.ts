@@ -18,7 +18,7 @@ export type HorseSelection =
   | { method: 'multi'; keys: number[]; partners: number[] }
   | { method: 'formation'; groups: number[][] };
 
-/** Text that has no certain reading, and any selection of the types `win5` and `other`. */
+/** Text that parseSelection rejects, and any selection of the types `win5` and `other`. */
 export interface TextSelection {
   method: 'text';
   text: string;

@@ -9,7 +9,7 @@ export interface SelectionRun {
   separator: '–' | '→' | '⇄';
 }
 
-/** Returns selection as fans write it: one run, or one for each combination of a list. */
+/** Returns the display form of selection: one run, or one for each combination of a list. */
 export function listSelectionRuns(selection: HorseSelection, betType: BetType): SelectionRun[] {
   const { isOrdered = false, positionCount = 1 } = TICKET_RULES[betType] ?? {};
   const separator = isOrdered ? '→' : '–';

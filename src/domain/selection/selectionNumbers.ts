@@ -9,7 +9,7 @@ import {
 } from './selection';
 
 export function sortNumbers(numbers: readonly number[]): number[] {
-  return [...numbers].sort((a, b) => a - b);
+  return [...numbers].sort((first, second) => first - second);
 }
 
 function listGroups(selection: HorseSelection): number[][] {

@@ -1,4 +1,5 @@
 import type { HorseSelection, SelectionMethod, TicketRules } from './selection';
+import { createDefaultKeyPositions } from './selectionNumbers';
 
 export interface Notation {
   /** Null when the text names no method. */
@@ -16,14 +17,17 @@ function createWheel(
   partners: number[],
   { positionCount, isOrdered }: TicketRules,
 ): HorseSelection | null {
-  if (keys.length >= positionCount || keys.length !== keyPositions.length) {
+  const validPositions = new Set(keyPositions.filter((position) => position <= positionCount));
+  const hasPositionForEachKey =
+    keyPositions.length === keys.length && validPositions.size === keys.length;
+  if (keys.length >= positionCount || !hasPositionForEachKey) {
     return null;
   }
   if (method === 'multi') {
     return { method, keys, partners };
   }
-  const firstPositions = keys.map((_, index) => index + 1);
-  return { method, keys, keyPositions: isOrdered ? keyPositions : firstPositions, partners };
+  const positions = isOrdered ? keyPositions : createDefaultKeyPositions(keys.length);
+  return { method, keys, keyPositions: positions, partners };
 }
 
 /** Reads one group for each finishing position, of which all but one hold a single key. */
@@ -44,7 +48,7 @@ function readPositionalWheel(
     : null;
 }
 
-/** Returns the wheel or multi that groups describe, or null when its keys are uncertain. */
+/** Returns the wheel or multi that groups describe, or null when its keys are ambiguous. */
 export function readWheel(
   method: 'wheel' | 'multi',
   groups: number[][],
@@ -55,9 +59,9 @@ export function readWheel(
   // JRA writes `keys／partners` whatever the keys' positions. Dashes and arrows give the order.
   const hasKeysFirst = numbersText.includes('/');
   if (keys && partners && groups.length === 2 && (hasKeysFirst || rules.positionCount === 3)) {
-    const lacksPositions = method === 'wheel' && rules.isOrdered && hasKeysFirst && !keyPositions;
-    const positions = keyPositions ?? keys.map((_, index) => index + 1);
-    return lacksPositions ? null : createWheel(method, keys, positions, partners, rules);
+    const isOrderAmbiguous = method === 'wheel' && rules.isOrdered && hasKeysFirst && !keyPositions;
+    const positions = keyPositions ?? createDefaultKeyPositions(keys.length);
+    return isOrderAmbiguous ? null : createWheel(method, keys, positions, partners, rules);
   }
   return groups.length === rules.positionCount
     ? readPositionalWheel(method, groups, keyPositions, rules)
