@@ -10,7 +10,7 @@ import {
 } from '@test/database/testDatabase';
 
 import { deleteBet, restoreBet } from './betWrites';
-import { storeRace, updateCustomRace } from './raceWrites';
+import { setRaceConditions, storeRace, updateCustomRace } from './raceWrites';
 import { groupTotals } from './totalsQueries';
 
 let database;
@@ -189,5 +189,26 @@ describe('storeRace', () => {
     await updateCustomRace(database, 'new', createTestRaceDetails({ raceNumber: 8 }));
 
     expect(await storeNewRace()).toMatchObject({ id: 'new', raceNumber: 8 });
+  });
+});
+
+describe('setRaceConditions', () => {
+  it('stores the surface and distance of a custom race', async () => {
+    const race = await addTestRace(database, { surface: null, distanceM: null });
+
+    await setRaceConditions(database, { ...race, surface: 'turf', distanceM: 1600 });
+
+    expect(await getRace(database, race.id)).toMatchObject({ surface: 'turf', distanceM: 1600 });
+  });
+
+  it('never changes the master race that an unstored race describes', async () => {
+    const race = createCustomRace('new', createTestRaceDetails({ raceNumber: 11 }));
+
+    await setRaceConditions(database, race);
+
+    expect(await getRace(database, '2026-arima-kinen')).toMatchObject({
+      surface: 'turf',
+      distanceM: 2500,
+    });
   });
 });

@@ -95,7 +95,7 @@ async function saveCustomRace(
     : saveCustomRace(connection, sameRace.id, completeRaceDetails(sameRace, details));
 }
 
-/** Returns the stored race that race is, and stores it first when there is none. */
+/** Returns the stored race with the id or the identity of race. Inserts race when there is none. */
 export async function storeRace(connection: SqlConnection, race: Race): Promise<Race> {
   const [storedRace] = await selectRaces(connection, 'id = ?', [race.id]);
   return storedRace ?? saveCustomRace(connection, race.id, race);
@@ -126,10 +126,16 @@ export function updateCustomRace(
   });
 }
 
-/** Stores the surface and distanceM of a custom race. It merges nothing, so it can be undone. */
+/**
+ * Stores the surface and distanceM of a custom race, and returns the stored race. It merges no
+ * races, so it can be undone. When race resolves to a master race, that race is returned unchanged.
+ */
 export function setRaceConditions(database: Database, race: Race): Promise<Race> {
   return database.runTransaction(async (connection) => {
     const storedRace = await storeRace(connection, race);
+    if (storedRace.source === 'master') {
+      return storedRace;
+    }
     const updatedRace = { ...storedRace, surface: race.surface, distanceM: race.distanceM };
     await upsertRaces(connection, [updatedRace]);
     return updatedRace;
