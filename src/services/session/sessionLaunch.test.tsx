@@ -2,7 +2,7 @@ import { DAY_MS } from '@/domain/dates';
 import { createTestServices } from '@test/services/testServices';
 import { createSignedInServices, launchStore, shiftClock } from '@test/services/testSessions';
 
-import { readSession } from './sessionStorage';
+import { addPendingWipe, readSession } from './sessionStorage';
 
 it('starts signed out on a fresh install', async () => {
   const store = await launchStore(createTestServices());
@@ -85,7 +85,20 @@ it('opens the session when a cached file cannot be removed', async () => {
   expect(store.getState().status).toBe('signedIn');
 });
 
-describe('what version 1.0.0 stored', () => {
+it('reports a failed wipe although a later one succeeds', async () => {
+  const services = createTestServices();
+  await addPendingWipe(services.secureStorage, 'user-1');
+  await addPendingWipe(services.secureStorage, 'user-2');
+  jest
+    .spyOn(services.databaseFiles, 'deleteDatabase')
+    .mockRejectedValueOnce(new Error('I/O error'));
+
+  const store = await launchStore(services);
+
+  expect(store.getState()).toEqual({ status: 'signedOut', notice: 'wipeFailed' });
+});
+
+describe('the items that version 1.0.0 stored', () => {
   const SESSION_JSON =
     '{"userId":"user-1","token":"token-1","expiresAtMs":1806537600000,"refreshedAtMs":1798761600000}';
 

@@ -21,11 +21,11 @@ async function restoreSession(store: SessionStore, notice: SessionNotice | null)
 }
 
 async function resumeWipes(services: AppServices): Promise<SessionNotice | null> {
-  let notice: SessionNotice | null = null;
+  const results: SessionNotice[] = [];
   for (const userId of await listPendingWipes(services.secureStorage)) {
-    notice = await wipeAccount(services, userId);
+    results.push(await wipeAccount(services, userId));
   }
-  return notice;
+  return results.includes('wipeFailed') ? 'wipeFailed' : (results[0] ?? null);
 }
 
 /** Resumes interrupted wipes, and chooses the first screen. */
