@@ -1,16 +1,16 @@
 import { previousSunday } from 'date-fns/previousSunday';
 
-import type { NewBet } from '@/database/betWrites';
 import { type IsoDate, toIsoDate, toLocalDate } from '@/domain/dates';
 import { createCustomRace, OTHER_COURSE_ID } from '@/domain/race';
 import { createRaceReference } from '@/domain/raceReference';
+import type { StoredBet } from '@/domain/storedRecords';
 
 import { createRandom } from './random';
 import { generateSampleHistory, type SampleHistory } from './sampleHistory';
 
 export const DEMO_BUDGET_YEN = 80_000;
 
-/** The seed gives two years with a few good months and a loss overall. */
+/** The seed gives two years with a few profitable months and a loss overall. */
 const DEMO_OPTIONS = {
   seed: 21,
   betCount: 1200,
@@ -22,7 +22,7 @@ const PENDING_BET_COUNT = 4;
 /** Counted from the latest bet, so that the refund is on the first page of Bets. */
 const REFUNDED_BET_OFFSET = 8;
 
-function adjustLatestBets(bet: NewBet, offset: number): NewBet {
+function overrideResult(bet: StoredBet, offset: number): StoredBet {
   if (offset < PENDING_BET_COUNT) {
     return { ...bet, payoutYen: 0, isPending: true };
   }
@@ -44,7 +44,7 @@ export function generateDemoHistory(today: IsoDate): SampleHistory {
       typedName: '',
     }),
   );
-  const win5Bet: NewBet = {
+  const win5Bet: StoredBet = {
     id: random.nextUuid(),
     raceId: win5Race.id,
     betType: 'win5',
@@ -57,6 +57,6 @@ export function generateDemoHistory(today: IsoDate): SampleHistory {
   };
   return {
     customRaces: [...customRaces, win5Race],
-    bets: [win5Bet, ...bets.map((bet, index) => adjustLatestBets(bet, bets.length - 1 - index))],
+    bets: [win5Bet, ...bets.map((bet, index) => overrideResult(bet, bets.length - 1 - index))],
   };
 }

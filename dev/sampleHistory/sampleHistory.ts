@@ -1,9 +1,10 @@
-import { insertBets, type NewBet } from '@/database/betWrites';
+import { insertBets } from '@/database/betWrites';
 import type { Database } from '@/database/database';
 import { upsertRaces } from '@/database/raceWrites';
 import type { IsoDate } from '@/domain/dates';
 import type { Race } from '@/domain/race';
 import { compareRunningOrder } from '@/domain/settlement';
+import type { StoredBet } from '@/domain/storedRecords';
 
 import { limitToCourses, listRaceDays } from './raceDays';
 import { createRandom } from './random';
@@ -15,9 +16,9 @@ export interface SampleHistoryOptions {
   betCount: number;
   /** The history covers the race days before this date. */
   today: IsoDate;
-  /** The length of the history. Defaults to a year, or to what betCount takes a heavy bettor. */
+  /** The length of the history. Defaults to a year for each MAX_BETS_PER_YEAR bets, and at least one. */
   dayCount?: number;
-  /** The courses that the bettor follows. Defaults to every course. */
+  /** The courses that have bets. Defaults to every course. */
   courseIds?: readonly string[];
   /** Multiplies the probability of a hit. The default, 1, returns JRA's payout rates. */
   hitRateFactor?: number;
@@ -26,13 +27,12 @@ export interface SampleHistoryOptions {
 export interface SampleHistory {
   customRaces: Race[];
   /** Oldest first. */
-  bets: NewBet[];
+  bets: StoredBet[];
 }
 
-/** The rate of a heavy bettor. A larger history spans more than one year. */
 const MAX_BETS_PER_YEAR = 2000;
 
-/** Generates a believable history. Its amounts depend on seed and betCount, and not on today. */
+/** Generates a realistic history. Its amounts depend on seed and betCount, and not on today. */
 export function generateSampleHistory({
   seed,
   betCount,

@@ -1,9 +1,13 @@
-import type { HorseSelection, TicketRules } from '@/domain/selection/selection';
+import {
+  type HorseSelection,
+  MAX_BRACKET_NUMBER,
+  type TicketRules,
+} from '@/domain/selection/selection';
+import { sortNumbers } from '@/domain/selection/selectionNumbers';
 
 import type { Random } from './random';
 
 const HORSE_COUNT = 16;
-const BRACKET_COUNT = 8;
 
 function pickNumbers(random: Random, count: number, maxNumber: number): number[] {
   const numbers = new Set<number>();
@@ -13,16 +17,12 @@ function pickNumbers(random: Random, count: number, maxNumber: number): number[]
   return [...numbers];
 }
 
-function sortNumbers(numbers: number[]): number[] {
-  return [...numbers].sort((left, right) => left - right);
-}
-
 /** Returns a selection of a few horses, by any method that rules allow. */
 export function generateSelection(random: Random, rules: TicketRules): HorseSelection {
   const { positionCount, isOrdered, usesBrackets, methods } = rules;
   const method = random.pickElement(methods);
   const numberCount = positionCount + (method === 'single' ? 0 : random.nextInteger(1, 2));
-  const numbers = pickNumbers(random, numberCount, usesBrackets ? BRACKET_COUNT : HORSE_COUNT);
+  const numbers = pickNumbers(random, numberCount, usesBrackets ? MAX_BRACKET_NUMBER : HORSE_COUNT);
   const keys = numbers.slice(0, 1);
   const partners = sortNumbers(numbers.slice(1));
   switch (method) {

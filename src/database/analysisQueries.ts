@@ -5,7 +5,7 @@ import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
 import { DISTANCE_CATEGORY_SQL, MISSING_DISTANCE_SQL } from './raceRows';
 import { selectRows } from './selectRows';
-import { buildRacesWithBetsSql, TOTALS_COLUMNS_SQL } from './totalsQueries';
+import { buildRacesWithBetsSql, getTotals, TOTALS_COLUMNS_SQL } from './totalsQueries';
 
 /** The bets that no heatmap cell holds, for one reason. */
 export interface HeatmapExclusion extends BetTotals {
@@ -32,13 +32,8 @@ export async function findBiggestWin(
 
 /** Returns the totals of the pending bets that match filter. */
 export async function getPendingTotals(database: Database, filter: BetFilter): Promise<BetTotals> {
-  const condition = buildCountedBetsSql(filter);
-  const [totals] = await selectRows<BetTotals>(
-    database,
-    `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE is_pending = 1 AND ${condition.sql} HAVING betCount > 0`,
-    condition.params,
-  );
-  return totals ?? EMPTY_TOTALS;
+  const { result = 'pending' } = filter;
+  return result === 'pending' ? getTotals(database, { ...filter, result }) : EMPTY_TOTALS;
 }
 
 export function listHeatmapExclusions(

@@ -1,5 +1,6 @@
 import { addTestBet, addTestRace, createTestDatabase } from '@test/database/testDatabase';
 
+import { getPendingTotals } from './analysisQueries';
 import {
   loadBetTypeReport,
   loadCourseReport,
@@ -78,7 +79,7 @@ describe('loadBetTypeReport', () => {
     expect(betTypes.map((group) => group.betType)).toEqual(['win', 'trifecta']);
   });
 
-  it('singles out a loss that is larger than every gain', async () => {
+  it('takes a loss that exceeds every profit as the largest result', async () => {
     const { largestResultType } = await loadBetTypeReport(database, {});
 
     expect(largestResultType.betType).toBe('trifecta');
@@ -155,5 +156,20 @@ describe('loadHeatmapReport', () => {
     await deleteBet(database, await addBetOnRace({ distanceM: null }));
 
     expect((await loadHeatmapReport(database, {})).exclusions).toEqual([]);
+  });
+});
+
+describe('getPendingTotals', () => {
+  it.each([
+    [{}, 300],
+    [{ betType: 'trio' }, 200],
+    [{ result: 'pending' }, 300],
+    [{ result: 'lost' }, 0],
+  ])('under the filter %j has a stake of %i', async (filter, stakeYen) => {
+    await addTestBet(database, { stakeYen: 100, isPending: true });
+    await addTestBet(database, { stakeYen: 200, isPending: true, betType: 'trio' });
+    await addTestBet(database, { stakeYen: 400 });
+
+    expect(await getPendingTotals(database, filter)).toMatchObject({ stakeYen });
   });
 });

@@ -1,6 +1,7 @@
 import type { BetDetails, BetType } from '@/domain/bet';
 import { formatSelection } from '@/domain/selection/formatSelection';
 import { type Selection, TICKET_RULES } from '@/domain/selection/selection';
+import { sortNumbers } from '@/domain/selection/selectionNumbers';
 import { foldText } from '@/domain/textFolding';
 
 import type { SqlValue } from './database';
@@ -32,15 +33,13 @@ export const WRITTEN_DETAIL_COLUMNS_SQL = `
   bet_type, stake_yen, refund_yen, payout_yen, is_pending,
   selection_method, selection, folded_selection, note, folded_note`;
 
-/** Returns the text that search reads. It has an unordered combination in ascending order. */
+/** Returns the value of folded_selection, in which an unordered combination is in ascending order. */
 function foldSelection(selection: Selection, betType: BetType): string {
-  if (selection.method !== 'single' || TICKET_RULES[betType]?.isOrdered) {
-    return foldText(formatSelection(selection, betType));
-  }
-  const combinations = selection.combinations.map((numbers) =>
-    [...numbers].sort((first, second) => first - second),
-  );
-  return foldText(formatSelection({ method: 'single', combinations }, betType));
+  const normalizedSelection =
+    selection.method === 'single' && !TICKET_RULES[betType]?.isOrdered
+      ? { ...selection, combinations: selection.combinations.map(sortNumbers) }
+      : selection;
+  return foldText(formatSelection(normalizedSelection, betType));
 }
 
 export function listBetDetailValues(details: BetDetails): SqlValue[] {

@@ -1,33 +1,57 @@
 import type { Bet, BetDetails } from '@/domain/bet';
 import type { Race } from '@/domain/race';
+import type { StoredBet } from '@/domain/storedRecords';
 
 import { runInBatches } from './batchInsert';
 import { listBetDetailValues, WRITTEN_DETAIL_COLUMNS_SQL } from './betRows';
 import type { Database, SqlConnection, SqlValue } from './database';
 import { storeRace } from './raceWrites';
 
-export interface NewBet extends BetDetails {
-  id: string;
-  raceId: string;
+/** The columns that determine a bet's position in lists, and the time of its last change. */
+export interface BetMetadata {
+  /** Null for a new bet, which gets the next key. */
+  betKey: number | null;
+  createdAtMs: number;
+  updatedAtMs: number;
 }
 
-/** Inserts bets in order, all with one createdAtMs. Rejects when a raceId does not exist. */
-export function insertBets(
+export type BetRecord = StoredBet & BetMetadata;
+
+/** Inserts records in order. Rejects when a raceId does not exist. */
+export function insertBetRecords(
   connection: SqlConnection,
-  bets: readonly NewBet[],
-  createdAtMs: number,
+  records: readonly BetRecord[],
 ): Promise<void> {
-  return runInBatches(connection, bets, {
+  const columnsSql = `bet_key, created_at, updated_at, ${WRITTEN_DETAIL_COLUMNS_SQL}`;
+  return runInBatches(connection, records, {
     // With LEFT JOIN an unknown raceId violates NOT NULL. An inner join would drop the bet.
     createSql: (valuesSql) => `
-      WITH new_bets (id, race_id, created_at, ${WRITTEN_DETAIL_COLUMNS_SQL}) AS (${valuesSql})
-      INSERT INTO bets (
-        id, race_date, race_key, created_at, updated_at, ${WRITTEN_DETAIL_COLUMNS_SQL}
-      )
-      SELECT new_bets.id, date, race_key, created_at, created_at, ${WRITTEN_DETAIL_COLUMNS_SQL}
-      FROM new_bets LEFT JOIN races ON races.id = race_id`,
-    getParams: (bet) => [bet.id, bet.raceId, createdAtMs, ...listBetDetailValues(bet)],
+      WITH records (bet_id, race_id, ${columnsSql}) AS (${valuesSql})
+      INSERT INTO bets (id, race_date, race_key, ${columnsSql})
+      SELECT bet_id, date, race_key, ${columnsSql}
+      FROM records LEFT JOIN races ON races.id = race_id`,
+    getParams: (record) => [
+      record.id,
+      record.raceId,
+      record.betKey,
+      record.createdAtMs,
+      record.updatedAtMs,
+      ...listBetDetailValues(record),
+    ],
   });
+}
+
+/** Like insertBetRecords, for new bets that share one createdAtMs. */
+export function insertBets(
+  connection: SqlConnection,
+  bets: readonly StoredBet[],
+  createdAtMs: number,
+): Promise<void> {
+  const metadata: BetMetadata = { betKey: null, createdAtMs, updatedAtMs: createdAtMs };
+  return insertBetRecords(
+    connection,
+    bets.map((bet) => ({ ...bet, ...metadata })),
+  );
 }
 
 /** Adds a bet, together with race if that is not stored yet. Returns the id of the new bet. */

@@ -3,20 +3,9 @@ import { processInBatches, type ProgressReporter, scaleProgress } from '@/domain
 import type { Race } from '@/domain/race';
 import type { StoredBet } from '@/domain/storedRecords';
 
-import { runInBatches } from './batchInsert';
-import { listBetDetailValues, WRITTEN_DETAIL_COLUMNS_SQL } from './betRows';
+import { type BetMetadata, type BetRecord, insertBetRecords } from './betWrites';
 import type { Database, SqlConnection } from './database';
 import { upsertRaces } from './raceWrites';
-
-/** The columns of a bet that a plan does not hold. They fix the bet's position in lists. */
-interface BetMetadata {
-  /** Null for a new bet, which gets the next key. */
-  betKey: number | null;
-  createdAtMs: number;
-  updatedAtMs: number;
-}
-
-type BetRecord = StoredBet & BetMetadata;
 
 /** A plan whose records have their final ids and every column, so that its inverse is exact. */
 export interface ExecutablePlan {
@@ -40,6 +29,7 @@ async function selectMetadata(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+/** Replaces the provisional ids of plan, and adds the metadata of each bet. */
 export async function preparePlan(
   connection: SqlConnection,
   { createUuid, getTimeMs }: Database,
@@ -96,26 +86,7 @@ async function deleteBets(connection: SqlConnection, bets: BetRecord[]): Promise
   ]);
 }
 
-function insertBetRecords(connection: SqlConnection, bets: BetRecord[]): Promise<void> {
-  const columnsSql = `bet_key, created_at, updated_at, ${WRITTEN_DETAIL_COLUMNS_SQL}`;
-  return runInBatches(connection, bets, {
-    createSql: (valuesSql) => `
-      WITH records (bet_id, race_id, ${columnsSql}) AS (${valuesSql})
-      INSERT INTO bets (id, race_date, race_key, ${columnsSql})
-      SELECT bet_id, date, race_key, ${columnsSql}
-      FROM records LEFT JOIN races ON races.id = race_id`,
-    getParams: (bet) => [
-      bet.id,
-      bet.raceId,
-      bet.betKey,
-      bet.createdAtMs,
-      bet.updatedAtMs,
-      ...listBetDetailValues(bet),
-    ],
-  });
-}
-
-/** A deleted bet that waits for the next launch's purge would keep its race from being deleted. */
+/** Purges the soft-deleted bets of races first, because their foreign key blocks the deletion. */
 async function deleteRaces(connection: SqlConnection, races: Race[]): Promise<void> {
   const conditionSql = 'id IN (SELECT value FROM json_each(?))';
   const params = [listIdsJson(races)];
