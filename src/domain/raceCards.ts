@@ -40,8 +40,12 @@ const LOADERS_BY_YEAR: Partial<Record<string, () => Meetings>> = {
 // An import compares each unnumbered race with the whole card of its meeting.
 const racesByMeeting = new Map<string[], RaceDetails[]>();
 
+function loadMeetingsOfYear(date: IsoDate): Meetings {
+  return LOADERS_BY_YEAR[date.slice(0, 4)]?.() ?? {};
+}
+
 function findMeeting(date: IsoDate, courseId: string): string[] | undefined {
-  return LOADERS_BY_YEAR[date.slice(0, 4)]?.()[`${date} ${courseId}`];
+  return loadMeetingsOfYear(date)[`${date} ${courseId}`];
 }
 
 function parseCardRace(date: IsoDate, courseId: string, text: string): RaceDetails {
@@ -67,7 +71,8 @@ function parseCardRace(date: IsoDate, courseId: string, text: string): RaceDetai
 
 /** Returns the courses at which JRA raced on date, or is scheduled to. */
 export function listMeetingCourseIds(date: IsoDate): string[] {
-  return RACECOURSES.map(({ id }) => id).filter((courseId) => findMeeting(date, courseId));
+  const meetings = loadMeetingsOfYear(date);
+  return RACECOURSES.map(({ id }) => id).filter((courseId) => `${date} ${courseId}` in meetings);
 }
 
 /** Returns the races of a JRA meeting by number, without its master races. Empty with no card. */
