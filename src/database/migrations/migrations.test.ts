@@ -4,6 +4,7 @@ import path from 'node:path';
 import { getLastExportTimeMs } from '@/database/lastExport';
 import { readPreference } from '@/database/preferences';
 import { getTotals } from '@/database/totalsQueries';
+import { importCsv, previewCsv, readSample } from '@test/csv/csvPipeline';
 import { createDatabaseFile } from '@test/database/databaseFile';
 import { dumpDatabase } from '@test/database/faultInjection';
 import { openSqliteConnection } from '@test/database/sqliteConnection';
@@ -41,21 +42,30 @@ describe('migrateSchema', () => {
 });
 
 // Users have files like these fixtures. Every later migration must pass with them unchanged.
-let file;
+let database;
 
-function copyFixtureBeforeEach(fileName) {
-  beforeEach(() => {
+/** Opens a copy of the fixture once for the enclosing describe block, whose tests only read. */
+function openFixtureBeforeAll(fileName) {
+  let file;
+
+  beforeAll(async () => {
     file = createDatabaseFile();
     copyFileSync(path.join(__dirname, '../../../test/fixtures', fileName), file.filePath);
+    database = await createTestDatabase({ connection: openSqliteConnection(file.filePath) });
   });
-  afterEach(() => file.remove());
+
+  afterAll(async () => {
+    await database.close();
+    file.remove();
+  });
 }
 
+// Version 1.0.0 wrote this file.
 describe('a file of schema version 1', () => {
-  copyFixtureBeforeEach('schema-v1.db');
+  openFixtureBeforeAll('schema-v1.db');
 
   it('opens with the same totals', async () => {
-    expect(await file.runSession((database) => getTotals(database, {}))).toEqual({
+    expect(await getTotals(database, {})).toEqual({
       betCount: 8,
       hitCount: 4,
       stakeYen: 10_003_900,
@@ -64,7 +74,7 @@ describe('a file of schema version 1', () => {
   });
 
   it('opens with the same bets in the same order', async () => {
-    const bets = await file.runSession(listAllBets);
+    const bets = await listAllBets(database);
 
     expect(bets.map((bet) => [bet.betType, bet.stakeYen, bet.payoutYen, bet.note])).toEqual([
       ['trifecta', 100, 1_000_000_000, ''],
@@ -80,7 +90,7 @@ describe('a file of schema version 1', () => {
   });
 
   it('opens with each bet on the same race', async () => {
-    const bets = await file.runSession(listAllBets);
+    const bets = await listAllBets(database);
 
     expect(
       bets.map(({ race }) => [
@@ -104,21 +114,59 @@ describe('a file of schema version 1', () => {
   });
 
   it('keeps its notes searchable', async () => {
-    const bets = await file.runSession((database) => listAllBets(database, { searchText: 'box' }));
+    const bets = await listAllBets(database, { searchText: 'box' });
 
     expect(bets).toMatchObject([{ betType: 'quinella' }]);
   });
 
   it('keeps the time of the last export', async () => {
-    expect(await file.runSession(getLastExportTimeMs)).toBe(Date.parse('2027-01-09T03:00:00Z'));
+    expect(await getLastExportTimeMs(database)).toBe(Date.parse('2027-01-09T03:00:00Z'));
+  });
+});
+
+describe('the export that version 1.0.0 wrote from that file', () => {
+  const exportBytes = readSample('export-v1-en.csv');
+
+  openFixtureBeforeAll('schema-v1.db');
+
+  it('restores every bet in an empty account', async () => {
+    const emptyDatabase = await createTestDatabase();
+
+    await importCsv(emptyDatabase, exportBytes);
+
+    const bets = await listAllBets(emptyDatabase);
+    expect(
+      bets.map((bet) => [
+        bet.race.date,
+        bet.race.courseId,
+        bet.betType,
+        bet.stakeYen,
+        bet.payoutYen,
+      ]),
+    ).toEqual([
+      ['2026-12-27', 'nakayama', 'trifecta', 100, 1_000_000_000],
+      ['2026-12-27', 'nakayama', 'quinella', 600, 450],
+      ['2026-12-27', 'nakayama', 'win', 1000, 2500],
+      ['2026-12-13', 'overseas', 'exacta', 1200, 3120],
+      ['2026-07-01', 'oi', 'place', 10_000_000, 0],
+      ['2026-06-06', 'hanshin', 'quinella_place', 500, 0],
+      ['2006-01-05', 'nakayama', 'bracket_quinella', 200, 0],
+      ['2005-12-25', 'nakayama', 'trio', 300, 0],
+    ]);
+  });
+
+  it('changes no bet of the migrated account', async () => {
+    const { plan } = await previewCsv(database, exportBytes);
+
+    expect(plan.betOperations).toEqual([]);
   });
 });
 
 describe('a file of schema version 5', () => {
-  copyFixtureBeforeEach('schema-v5.db');
+  openFixtureBeforeAll('schema-v5.db');
 
   it('opens with the same totals', async () => {
-    expect(await file.runSession((database) => getTotals(database, {}))).toEqual({
+    expect(await getTotals(database, {})).toEqual({
       betCount: 5,
       hitCount: 2,
       stakeYen: 4100,
@@ -127,7 +175,7 @@ describe('a file of schema version 5', () => {
   });
 
   it('opens with the same bets in the same order', async () => {
-    expect(await file.runSession(listAllBets)).toMatchObject([
+    expect(await listAllBets(database)).toMatchObject([
       { betType: 'win', stakeYen: 1000, payoutYen: 2500, note: 'ﾄﾞｳﾃﾞｭｰｽ🐎' },
       { betType: 'quinella', isPending: true, selection: { method: 'box', numbers: [3, 7, 12] } },
       { betType: 'win5', stakeYen: 1600, selection: { method: 'text', text: '1,2-3-4-5-6' } },
@@ -138,7 +186,7 @@ describe('a file of schema version 5', () => {
   });
 
   it('opens with each bet on the same race', async () => {
-    const bets = await file.runSession(listAllBets);
+    const bets = await listAllBets(database);
 
     expect(bets.map((bet) => bet.race)).toMatchObject([
       { id: '2027-fairy-stakes', raceNumber: 11, isNumberConfirmed: true },
@@ -151,20 +199,18 @@ describe('a file of schema version 5', () => {
   });
 
   it('keeps the budget', async () => {
-    expect(await file.runSession((database) => readPreference(database, 'monthlyBudgetYen'))).toBe(
-      30_000,
-    );
+    expect(await readPreference(database, 'monthlyBudgetYen')).toBe(30_000);
   });
 });
 
 describe.each(['schema-v1.db', 'schema-v5.db'])('%s', (fileName) => {
-  copyFixtureBeforeEach(fileName);
+  openFixtureBeforeAll(fileName);
 
   it('ends with the schema of a new database', async () => {
     const newDatabase = await createTestDatabase();
     const expected = await newDatabase.runQuery(dumpDatabase);
 
-    const actual = await file.runSession((database) => database.runQuery(dumpDatabase));
+    const actual = await database.runQuery(dumpDatabase);
 
     expect(actual.schema).toEqual(expected.schema);
   });
