@@ -79,7 +79,7 @@ export function createDemoDatabaseFiles(services: DeviceServices): DatabaseFiles
 
     async deleteDatabase(userId) {
       await databaseFiles.deleteDatabase(userId);
-      // The server refuses a deleted account's passkey, so the next demo account needs a new one.
+      // The server rejects a deleted account's passkey, so the next demo account needs a new one.
       if (await isDemoUserId(userId)) {
         await secureStorage.deleteItem(STORAGE_KEY);
       }

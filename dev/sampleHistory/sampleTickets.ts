@@ -30,7 +30,7 @@ const PROFILES: Record<BetType, BetTypeProfile> = {
 const WEIGHTED_BET_TYPES = STANDARD_BET_TYPES.flatMap((betType) =>
   Array<BetType>(PROFILES[betType].weight).fill(betType),
 );
-/** What the bettor means to spend on a ticket. */
+/** A ticket's stake is one of these, rounded up to a whole stake for each combination. */
 const TARGET_STAKES_YEN = [300, 500, 500, 600, 1000, 1000, 1000, 1200, 1500, 2000, 3000];
 const MAX_TICKETS_PER_RACE = 4;
 const LOG_ODDS_STANDARD_DEVIATION = 0.7;

@@ -13,7 +13,7 @@ import { registerPublicRoutes } from './routes/publicRoutes';
 
 /** Several times the size of a registration with a 4,096-bit RSA key. */
 const BODY_LIMIT_BYTES = 16 * 1024;
-/** How often Node looks for timed-out requests. Its default is 30 s. */
+/** The interval at which Node checks for timed-out requests. Its default is 30 s. */
 const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 const RESPONSE_HEADERS = {

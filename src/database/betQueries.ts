@@ -89,7 +89,7 @@ interface PageOptions {
   limit: number;
 }
 
-/** Reads one row beyond limit, which tells whether another page follows. */
+/** Reads one row beyond limit, to detect whether another page follows. */
 function selectBetRows(database: Database, filter: BetFilter, { cursor, limit }: PageOptions) {
   const condition = buildFilterSql(cursor ? narrowDateRange(filter, cursor) : filter);
   const cursorSql = cursor ? 'AND (bets.race_date, bets.created_at, bets.bet_key) < (?, ?, ?)' : '';

@@ -7,7 +7,7 @@ import { getTotals, groupTotals } from './totalsQueries';
 
 const LATEST_BET_COUNT = 5;
 
-/** Reads all that Home shows, so that no card appears late and moves a button under a finger. */
+/** Reads all of Home's data in one query function, so that no card renders late and shifts the layout. */
 export async function loadHomeSummary(
   database: Database,
   dateRange: DateRange | undefined,

@@ -40,7 +40,7 @@ function keepConfirmedNumber(race: Race, confirmedRaces: readonly Race[]): Race 
   return isNumberTaken ? { ...race, raceNumber: null } : race;
 }
 
-/** Returns the bundled races with the values that only this database knows. */
+/** Returns races with the scheduled dates and the confirmed numbers of their stored rows. */
 async function addStoredValues(connection: SqlConnection, races: readonly Race[]): Promise<Race[]> {
   const storedRaces = await selectRaces(connection, "source = 'master'", []);
   const storedRacesById = new Map(storedRaces.map((race) => [race.id, race]));
@@ -54,7 +54,7 @@ async function addStoredValues(connection: SqlConnection, races: readonly Race[]
     .map((race) => keepConfirmedNumber(race, confirmedRacesByDate.get(race.date) ?? []));
 }
 
-/** Does the work of the foreign key's cascade, which is off during a launch. */
+/** Replaces ON UPDATE CASCADE, which does not run while openDatabase has foreign keys off. */
 async function copyRaceDatesToBets(connection: SqlConnection): Promise<void> {
   await connection.execAsync(
     `UPDATE bets SET race_date = races.date

@@ -15,7 +15,7 @@ const CONNECTION_PRAGMAS_SQL = `
   PRAGMA temp_store = MEMORY;
 `;
 
-/** Removes deleted bets, whose Undo ended with the last launch, and custom races with no bets. */
+/** Removes soft-deleted bets, and custom races with no bets. */
 async function purgeUnusedRows(connection: SqlConnection): Promise<void> {
   await connection.execAsync('DELETE FROM bets WHERE deleted_at IS NOT NULL');
   await connection.execAsync(

@@ -19,7 +19,7 @@ export interface RaceNumberResult {
   raceOfPreviousBets: Race;
 }
 
-async function absorbCustomRaces(connection: SqlConnection, race: Race): Promise<void> {
+async function mergeRacesWithSameNumber(connection: SqlConnection, race: Race): Promise<void> {
   const customRaces = await selectRaces(
     connection,
     "source = 'custom' AND date = ? AND course_id = ? AND race_number = ?",
@@ -37,7 +37,7 @@ export function confirmRaceNumber(
 ): Promise<RaceNumberResult> {
   const race = { ...previousRace, raceNumber, isNumberConfirmed: true };
 
-  async function leaveBets(connection: SqlConnection): Promise<Race> {
+  async function moveBetsToPreviousNumber(connection: SqlConnection): Promise<Race> {
     const details = createNumberedRace(previousRace);
     const customRace = await storeRace(
       connection,
@@ -49,8 +49,8 @@ export function confirmRaceNumber(
 
   return database.runTransaction(async (connection) => {
     await upsertRaces(connection, [race]);
-    const raceOfPreviousBets = shouldLeaveBets ? await leaveBets(connection) : race;
-    await absorbCustomRaces(connection, race);
+    const raceOfPreviousBets = shouldLeaveBets ? await moveBetsToPreviousNumber(connection) : race;
+    await mergeRacesWithSameNumber(connection, race);
     return { race, raceOfPreviousBets };
   });
 }

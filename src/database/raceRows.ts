@@ -30,7 +30,7 @@ export const DISTANCE_CATEGORY_SQL = `CASE
   WHEN races.distance_m IS NOT NULL THEN 'long'
 END`;
 
-/** True for a race that a distance would bring into the heatmap. A whole day has no distance. */
+/** True for a flat race whose distance is unknown. False for a whole day and the course `other`. */
 export const MISSING_DISTANCE_SQL = `(
   races.distance_m IS NULL AND races.surface IS NOT 'jump'
   AND races.course_id <> '${OTHER_COURSE_ID}'

@@ -25,7 +25,7 @@ export function buildDateCondition(columnSql: string, dateRange: DateRange): Sql
 
 /**
  * Turns a condition on `races` into one on `bets`, which needs no join. dateRange is that of the
- * bets, and saves reading the other races.
+ * bets, and limits the scan of `races`.
  */
 export function buildRaceCondition(
   condition: SqlFragment,

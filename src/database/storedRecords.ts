@@ -32,7 +32,7 @@ const BETS_QUERY: PagedQuery = {
 };
 
 /** Extends dateRange to the actual dates of the races that were postponed from within it. */
-async function coverPostponedRaces(
+async function extendToPostponedRaces(
   connection: SqlConnection,
   { startDate, endDate }: DateRange,
 ): Promise<DateRange> {
@@ -74,7 +74,7 @@ export function readStoredRecords(
   requestedRange = ALL_DATES,
 ): Promise<StoredRecords> {
   return database.runQuery(async (connection) => {
-    const dateRange = await coverPostponedRaces(connection, requestedRange);
+    const dateRange = await extendToPostponedRaces(connection, requestedRange);
     const reportRaces = scaleProgress(reportProgress, 0, 0.3);
     const reportBets = scaleProgress(reportProgress, 0.3, 1);
     const raceRows = await selectInPages<RaceRow>(connection, RACES_QUERY, dateRange, reportRaces);

@@ -15,7 +15,7 @@ const ROWS_BY_COURSE_ID = courseDistances as Record<string, unknown[]> as Partia
   Record<string, ConditionsRow[]>
 >;
 
-/** For the courses that stand for many: overseas and other. */
+/** For `overseas` and `other`, which course-distances.json does not list. */
 const DEFAULT_ROWS = FLAT_SURFACES.flatMap((surface) =>
   [1200, 1400, 1600, 1800, 2000, 2400].map((distanceM): ConditionsRow => [surface, distanceM]),
 );

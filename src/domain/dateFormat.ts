@@ -33,7 +33,7 @@ export function formatDate(date: IsoDate, style: DateStyle, language: Language):
   });
 }
 
-/** Returns the shortest style that identifies date: only a recent date can do without its year. */
+/** Returns the shortest style that identifies date: only a recent date omits its year. */
 export function getShortDateStyle(date: IsoDate, today: IsoDate): DateStyle {
   return date >= shiftDate(today, -RECENT_DAY_COUNT) ? 'monthDay' : 'compactYearMonthDay';
 }

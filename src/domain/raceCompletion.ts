@@ -14,10 +14,10 @@ export function completeRaceDetails<Details extends RaceDetails>(
   race: Details,
   details: RaceDetails,
 ): Details {
-  const takesName = NAME_PRIORITIES[details.nameSource] > NAME_PRIORITIES[race.nameSource];
-  const { name, nameSource } = takesName ? details : race;
+  const isNameReplaced = NAME_PRIORITIES[details.nameSource] > NAME_PRIORITIES[race.nameSource];
+  const { name, nameSource } = isNameReplaced ? details : race;
   // A typed name can state a class, so the class follows the name.
-  const classOfNewName = takesName && nameSource === 'user' ? details.raceClass : null;
+  const classOfNewName = isNameReplaced && nameSource === 'user' ? details.raceClass : null;
   return {
     ...race,
     name,

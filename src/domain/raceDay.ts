@@ -15,11 +15,11 @@ export interface RaceDay {
   courseIds: string[];
 }
 
-const HABIT_WEEK_COUNT = 4;
-/** JRA's longest break is the one at the new year. */
-const MAX_BREAK_DAY_COUNT = 10;
+const LOOKBACK_WEEK_COUNT = 4;
+/** The longest gap between two JRA meetings, which is at the new year. */
+const MAX_MEETING_GAP_DAYS = 10;
 
-/** Returns false for the courses that stand for many, where a number alone identifies no race. */
+/** Returns false for `overseas` and `other`, where a race number alone identifies no race. */
 export function hasNumberedRaces(courseId: string): boolean {
   return courseId !== OVERSEAS_COURSE_ID && courseId !== OTHER_COURSE_ID;
 }
@@ -29,9 +29,11 @@ export function addBetCount(race: Race, races: readonly RaceWithBetCount[]): Rac
   return { ...race, betCount: races.find(({ id }) => id === race.id)?.betCount ?? 0 };
 }
 
-/** Returns the dates that share the weekday of date in the HABIT_WEEK_COUNT weeks before it. */
+/** Returns the dates that share the weekday of date in the LOOKBACK_WEEK_COUNT weeks before it. */
 export function listEarlierWeekdays(date: IsoDate): IsoDate[] {
-  return Array.from({ length: HABIT_WEEK_COUNT }, (_, index) => shiftDate(date, -7 * (index + 1)));
+  return Array.from({ length: LOOKBACK_WEEK_COUNT }, (_, index) =>
+    shiftDate(date, -7 * (index + 1)),
+  );
 }
 
 /** Returns the JRA meetings of date and the courses of its stored races, in the master's order. */
@@ -68,9 +70,9 @@ export function createRaceDay(
   return { date, races, courseIds };
 }
 
-/** Returns the latest date of a JRA meeting in the MAX_BREAK_DAY_COUNT days before date, or null. */
+/** Returns the latest date of a JRA meeting in the MAX_MEETING_GAP_DAYS days before date, or null. */
 export function findPreviousMeetingDate(date: IsoDate): IsoDate | null {
-  const dates = Array.from({ length: MAX_BREAK_DAY_COUNT }, (_, index) =>
+  const dates = Array.from({ length: MAX_MEETING_GAP_DAYS }, (_, index) =>
     shiftDate(date, -index - 1),
   );
   return dates.find((earlierDate) => listMeetingCourseIds(earlierDate).length > 0) ?? null;

@@ -37,7 +37,7 @@ export const raceFormSchema = z.object({
 export type RaceFormInput = z.input<typeof raceFormSchema>;
 export type RaceFormOutput = z.output<typeof raceFormSchema>;
 
-/** The fields of Add distances. */
+/** Parses the form that completes a race's surface and distance. */
 export const raceConditionsSchema = z.object({
   surface: z.enum(SURFACES).nullable().pipe(z.enum(SURFACES)),
   distance: createTextSchema(parseDistance),
@@ -55,7 +55,7 @@ export function createEmptyRaceInput(date: IsoDate, courseId: string): RaceFormI
   };
 }
 
-/** Leaves the values of the card blank, so that another number brings the values of its own card. */
+/** Omits the values that equal the card's, so that a changed number takes those of its own card. */
 export function toRaceFormInput(race: Race): RaceFormInput {
   const { date, courseId, raceNumber, surface, distanceM, grade } = race;
   const cardRace = createNumberedRace(race);
@@ -100,12 +100,12 @@ function toEnteredDetails(output: RaceFormOutput): RaceDetails {
  * The form has no field for the class. One that neither the name nor the card of race gives came
  * from a file, and stays until details rename the race.
  */
-function getKeptClass(race: Race, details: RaceDetails): RaceClass | null {
+function getPreservedClass(race: Race, details: RaceDetails): RaceClass | null {
   const isRenamed = getTypedName(race) !== getTypedName(details);
   return !isRenamed && hasUnderivableClass(race) ? race.raceClass : null;
 }
 
-/** What saving the race form does. */
+/** The write that the race form's values resolve to. */
 export interface RaceEntry {
   details: RaceDetails;
   /** The custom race that receives details, or null for a new race. */
@@ -134,7 +134,7 @@ export function createRaceEntry(
     : enteredDetails;
   const details = completeFromRaceCard({
     ...mergedDetails,
-    raceClass: race && getKeptClass(race, mergedDetails),
+    raceClass: race && getPreservedClass(race, mergedDetails),
   });
   const otherRaces = races.filter(({ id }) => id !== race?.id);
   return {

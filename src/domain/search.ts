@@ -17,7 +17,7 @@ export type SearchTerm =
   | {
       kind: 'word';
       text: string;
-      /** What the word means, apart from its text. Each list can be empty. */
+      /** The codes that the word names. Each list can be empty. */
       courseIds: string[];
       raceNameIds: string[];
       grades: Grade[];
@@ -60,7 +60,7 @@ const METHOD_WORDS: Record<SelectionMethod, string[]> = {
 const POSITION_SEPARATORS = '\\-‐–—―−ー=→⇒>';
 const SEPARATORS = `${POSITION_SEPARATORS}/;,、.・`;
 const PADDED_SEPARATOR_PATTERN = new RegExp(`(\\d) *([${POSITION_SEPARATORS}]) *(?=\\d)`, 'g');
-/** A race number or several numbers, which people type with no space around: `大井12R`, `1.4.9ボックス`. */
+/** A race number or a list of numbers, which needs no surrounding spaces: `大井12R`, `1.4.9ボックス`. */
 const UNSPACED_TERM_PATTERN = new RegExp(
   `第?\\d+(?:r(?![a-z])|レース)|\\d+(?:[${SEPARATORS}]\\d+)+[${SEPARATORS}]?`,
   'g',

@@ -6,7 +6,7 @@ import type { SqlConnection } from '@/domain/sqlConnection';
 import type { AuthApi } from './authApi';
 import type { PasskeyClient } from './passkeyClient';
 
-/** Everything that the app needs from outside. Each entry point passes its own implementations. */
+/** The app's external dependencies. Each entry point passes its own implementations. */
 export interface AppServices {
   passkeyClient: PasskeyClient;
   authApi: AuthApi;

@@ -20,7 +20,7 @@ export interface ChosenHorses {
 
 export interface BetFormInput {
   betType: BetType;
-  /** A change of betType leaves this alone, so that changing back restores every number. */
+  /** A change of betType does not modify this, so that reverting it restores every number. */
   enteredSelection: EnteredSelection | null;
   /** The stake of each combination while stakeText follows the selection, otherwise null. */
   unitStakeYen: number | null;

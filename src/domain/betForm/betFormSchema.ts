@@ -34,7 +34,7 @@ function checkSelection(
     : { isValid: true, value: selection };
 }
 
-/** Parses a BetFormInput. The message of each issue is a reason, which its field words. */
+/** Parses a BetFormInput. The message of each issue is a reason code, which its field translates. */
 export const betFormSchema = z
   .object({
     betType: z.enum(BET_TYPES),

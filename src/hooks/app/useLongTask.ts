@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ProgressReporter } from '@/domain/progress';
 
-/** How long a task may hold the JavaScript thread before touches and rendering get a turn. */
+/** How long a task may block the JavaScript thread before it yields to input and rendering. */
 const TIME_SLICE_MS = 40;
 
 export class TaskCancelledError extends Error {

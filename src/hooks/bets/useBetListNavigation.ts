@@ -10,7 +10,10 @@ import { PAGE_SIZE } from './usePagedBets';
 import { usePeriod } from './usePeriod';
 import { useSharedFilter } from './useSharedFilter';
 
-/** Returns the ways in which other screens lead to a list of bets. */
+/** The number of rows within which a new bet is shown in the list, and not in the calendar. */
+const MAX_SCROLL_ROW_COUNT = 2 * PAGE_SIZE;
+
+/** Returns the functions that navigate from another screen to a list of bets. */
 export function useBetListNavigation() {
   const database = useDatabase();
   const navigation = useRootNavigation();
@@ -39,7 +42,7 @@ export function useBetListNavigation() {
     const isInPeriod = !dateRange || isDateInRange(date, dateRange);
     const matchingCriteria = keepMatchingCriteria(criteria, bet);
     const filter = { ...matchingCriteria, dateRange: isInPeriod ? dateRange : undefined };
-    const { bets } = await listBets(database, filter, { limit: 2 * PAGE_SIZE });
+    const { bets } = await listBets(database, filter, { limit: MAX_SCROLL_ROW_COUNT });
     const needsCalendar = calendar !== undefined || !bets.some(({ id }) => id === betId);
     return {
       isInPeriod,

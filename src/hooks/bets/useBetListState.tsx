@@ -19,7 +19,7 @@ interface BetListState {
   calendar?: CalendarPosition;
   /** The bet that was just saved. A list that holds it scrolls to it and highlights it. */
   savedBetId?: string;
-  /** A new value starts the Bets tab again at its top. */
+  /** Incrementing it resets the scroll position of the Bets tab. */
   resetCount: number;
 }
 

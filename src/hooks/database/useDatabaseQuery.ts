@@ -12,9 +12,9 @@ import { useDatabase } from './useDatabase';
 import { usePlaceholderTimeout } from './usePlaceholderTimeout';
 
 /**
- * Reads from the database while the calling screen is focused and isVisible is true, and catches up
- * when both hold again. When queryKey changes, the previous data stays for a moment, so that a fast
- * query causes no flicker. A slow query then becomes pending.
+ * Reads from the database while the calling screen is focused and isVisible is true, and refetches
+ * stale data when both hold again. When queryKey changes, the previous data stays until the timeout
+ * of usePlaceholderTimeout, so that a fast query causes no flicker.
  */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,

@@ -1,6 +1,5 @@
 import { confirmRaceNumber } from '@/database/raceNumberWrites';
 import { addCustomRace, setRaceConditions, updateCustomRace } from '@/database/raceWrites';
-import type { Race } from '@/domain/race';
 import type { RaceEntry } from '@/domain/raceForm';
 import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 
@@ -14,7 +13,7 @@ export function useSaveRaceEntry() {
 
 /** Stores the surface and distance of a custom race. */
 export function useSetRaceConditions() {
-  return useDatabaseMutation((database, race: Race) => setRaceConditions(database, race));
+  return useDatabaseMutation(setRaceConditions);
 }
 
 export function useConfirmRaceNumber() {

@@ -21,13 +21,9 @@ export function useRaceDay(date: IsoDate) {
 /** Reads the latest date before date that has a JRA meeting or a stored race. */
 export function usePreviousRaceDate(date: IsoDate) {
   return useDatabaseQuery(['previousRaceDate', date], async (database) => {
-    const dates = [await findLatestRaceDate(database, date), findPreviousMeetingDate(date)];
-    return (
-      dates
-        .filter((raceDate) => raceDate !== null)
-        .sort()
-        .at(-1) ?? null
-    );
+    const storedDate = await findLatestRaceDate(database, shiftDate(date, -1));
+    const dates = [storedDate, findPreviousMeetingDate(date)].filter((value) => value !== null);
+    return dates.sort().at(-1) ?? null;
   });
 }
 

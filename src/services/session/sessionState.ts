@@ -1,6 +1,6 @@
 import type { StoredSession } from './sessionStorage';
 
-/** What Sign-in has to tell the user about how the last session ended. */
+/** The reason why the last session ended, which Sign-in displays. */
 export type SessionNotice =
   | 'sessionExpired'
   | 'accountDeleted'

@@ -33,7 +33,7 @@ async function runLogin(
 
 async function startSession({ services, setState }: SessionStore, issuedSession: Session) {
   const session = { ...issuedSession, refreshedAtMs: services.clock.getTimeMs() };
-  // A storage failure must not lock the user out: it only costs a sign-in at the next launch.
+  // A storage failure must not lock the user out: the next launch then requires a sign-in.
   await storeSession(services.secureStorage, session).catch(() => undefined);
   setState({ status: 'signedIn', session });
 }
@@ -47,7 +47,7 @@ async function getSignInFailure(store: SessionStore, error: unknown): Promise<Si
   return error instanceof PasskeyError ? error.reason : 'failed';
 }
 
-/** The attempts of one visit to Sign-in. */
+/** Returns signIn, whose attempts share their state while the Sign-in screen stays mounted. */
 export function createSignInFlow(store: SessionStore) {
   const { authApi, networkStatus, passkeyClient } = store.services;
   let attemptCount = 0;
@@ -59,12 +59,12 @@ export function createSignInFlow(store: SessionStore) {
     return authApi.verifyRegistration(savedCredential);
   }
 
-  /** If the first request was lost, the server accepts credential. If its response was, a login. */
+  /** Resends credential, in case its request was lost. If the server rejects it, logs in with it. */
   async function resumeRegistration(credential: RegistrationCredential): Promise<Session> {
     try {
-      return await authApi.verifyRegistration(credential).catch(() => {
-        return runLogin(store, [{ type: 'public-key', id: credential.id }]);
-      });
+      return await authApi
+        .verifyRegistration(credential)
+        .catch(() => runLogin(store, [{ type: 'public-key', id: credential.id }]));
     } catch (error) {
       if (hasErrorReason(error, 'unknownCredential')) {
         savedCredential = null;
