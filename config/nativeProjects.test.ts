@@ -1,5 +1,13 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -14,6 +22,12 @@ const SETTINGS = {
   SENTRY_PROJECT: 'example-project',
 };
 const PREBUILD_TIMEOUT_MS = 300_000;
+const IMAGE_DIRECTORY = 'assets/images';
+const IMAGE_NAMES = readdirSync(path.join(REPOSITORY_DIRECTORY, IMAGE_DIRECTORY));
+const ONE_PIXEL_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'hanasa-prebuild-'));
 
@@ -39,6 +53,10 @@ beforeAll(() => {
       recursive: true,
     });
   }
+  // Prebuild decodes an image in JavaScript for each output size, and no test reads a pixel.
+  for (const imageName of IMAGE_NAMES) {
+    writeFileSync(path.join(projectDirectory, IMAGE_DIRECTORY, imageName), ONE_PIXEL_PNG);
+  }
   symlinkSync(
     path.join(REPOSITORY_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules'),
@@ -50,6 +68,16 @@ beforeAll(() => {
 }, PREBUILD_TIMEOUT_MS);
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+it.each(IMAGE_NAMES)('has %s as a PNG of 1024 by 1024 pixels', (imageName) => {
+  const bytes = readFileSync(path.join(REPOSITORY_DIRECTORY, IMAGE_DIRECTORY, imageName));
+
+  expect({
+    format: bytes.toString('ascii', 1, 4),
+    width: bytes.readUInt32BE(16),
+    height: bytes.readUInt32BE(20),
+  }).toEqual({ format: 'PNG', width: 1024, height: 1024 });
+});
 
 describe('the production build', () => {
   it('fails with the reason when API_URL in .env is not HTTPS', () => {

@@ -1,10 +1,12 @@
 import { getBetResult } from '@/domain/bet';
+import { groupBy } from '@/domain/groupBy';
+import { calculateProfit, sumTotals } from '@/domain/totals';
 import { createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { generateDemoHistory } from './demoHistory';
 import { insertSampleHistory } from './sampleHistory';
 
-describe.each(['2027-01-09', '2030-03-01'])('the demo history on %s', (today) => {
+describe.each(['2027-01-09', '2027-08-15', '2030-03-01'])('the demo history on %s', (today) => {
   let bets;
 
   beforeAll(async () => {
@@ -16,6 +18,18 @@ describe.each(['2027-01-09', '2030-03-01'])('the demo history on %s', (today) =>
 
   it('starts two years earlier', () => {
     expect(bets.at(-1).race.date.slice(0, 4)).toBe(String(today.slice(0, 4) - 2));
+  });
+
+  it('has a loss overall', () => {
+    expect(calculateProfit(sumTotals(bets))).toBeLessThan(0);
+  });
+
+  it('has enough bets at each of its racecourses to compare them', () => {
+    const courseIdsWithFewBets = [...groupBy(bets, (bet) => bet.race.courseId)]
+      .filter(([courseId, courseBets]) => courseId !== 'other' && courseBets.length < 10)
+      .map(([courseId]) => courseId);
+
+    expect(courseIdsWithFewBets).toEqual([]);
   });
 
   it.each([

@@ -1,12 +1,13 @@
-import { getTotals, groupTotals } from '@/database/totalsQueries';
+import { groupTotals } from '@/database/totalsQueries';
 import { listMasterRaces } from '@/domain/masterData';
 import { findSameRace } from '@/domain/raceIdentity';
-import { calculateReturnRate } from '@/domain/totals';
+import { calculateReturnRate, sumTotals } from '@/domain/totals';
 import { createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 import { generateSampleHistory, insertSampleHistory } from './sampleHistory';
 
 const options = { seed: 1, betCount: 1000, today: '2027-01-09' };
+const history = generateSampleHistory(options);
 
 async function createDatabaseWithHistory(overrides) {
   const database = await createTestDatabase();
@@ -16,13 +17,11 @@ async function createDatabaseWithHistory(overrides) {
 
 describe('generateSampleHistory', () => {
   it('returns the same history for the same seed', () => {
-    expect(generateSampleHistory(options)).toEqual(generateSampleHistory(options));
+    expect(generateSampleHistory(options)).toEqual(history);
   });
 
   it('returns another history for another seed', () => {
-    expect(generateSampleHistory({ ...options, seed: 2 })).not.toEqual(
-      generateSampleHistory(options),
-    );
+    expect(generateSampleHistory({ ...options, seed: 2 })).not.toEqual(history);
   });
 
   it.each([0, 1, 50, 5000])('returns exactly %i bets', (betCount) => {
@@ -45,15 +44,15 @@ describe('generateSampleHistory', () => {
   });
 
   it('creates no custom race that is the same as another race', () => {
-    const { customRaces } = generateSampleHistory(options);
+    const { customRaces } = history;
     const allRaces = [...listMasterRaces(), ...customRaces];
 
     expect(customRaces.filter((race) => findSameRace(race, allRaces) !== race)).toEqual([]);
   });
 
-  it("returns about JRA's payout rate over many bets", async () => {
-    const totals = await getTotals(await createDatabaseWithHistory({ betCount: 20_000 }), {});
+  it("returns about JRA's payout rate over many bets", () => {
+    const { bets } = generateSampleHistory({ ...options, betCount: 20_000 });
 
-    expect(Math.abs(calculateReturnRate(totals) - 77)).toBeLessThan(5);
+    expect(Math.abs(calculateReturnRate(sumTotals(bets)) - 77)).toBeLessThan(5);
   });
 });

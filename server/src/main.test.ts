@@ -26,21 +26,16 @@ describe('start-up', () => {
   });
 });
 
-describe('a running server', () => {
+describe('the log of requests that hold a token in a header, the URL or the body', () => {
   let server;
+  let token;
+  let log = '';
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     server = await startServerProcess({ DATABASE_URL: getDatabase().url });
-  });
-
-  afterEach(() => server?.stop());
-
-  /** Returns the log of one account's requests, some of which send its token in the URL or the body. */
-  async function recordAccountLog() {
-    const lines = [];
-    server.logReader.on('line', (line) => lines.push(line));
+    server.logReader.on('line', (line) => (log += `${line}\n`));
     const client = createTestClient(server.url);
-    const { token } = await client.createAccount();
+    ({ token } = await client.createAccount());
     await client.refreshSession(token);
     await client.postJson(`/auth/refresh?token=${token}`, { token });
     await client.sendRequest(`/${token}`);
@@ -48,35 +43,49 @@ describe('a running server', () => {
     await getDatabase().queryRows('DROP TABLE sessions');
     await client.deleteAccount(token);
     await server.stop();
-    return { token, log: lines.join('\n') };
-  }
+  });
 
-  it('logs the route of a request but no token', async () => {
-    const { token, log } = await recordAccountLog();
+  afterAll(() => server?.stop());
 
+  it('has the route', () => {
     expect(log).toContain('/auth/refresh');
+  });
+
+  it('has no token', () => {
     expect(log).not.toContain(token);
   });
 
-  it('logs no client address', async () => {
-    const { log } = await recordAccountLog();
-
+  it('has no client address', () => {
     expect(log).not.toContain('127.0.0.1');
   });
+});
 
-  it('finishes a request in flight on SIGTERM, then exits with code 0', async () => {
+describe('on SIGTERM with a request in flight', () => {
+  let server;
+  let response;
+  let exitCode;
+
+  beforeAll(async () => {
+    server = await startServerProcess({ DATABASE_URL: getDatabase().url });
     const request = createRequest(`${server.url}/auth/login/options`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
     });
     await once(request, 'continue');
-    const exitCode = server.stop();
+    const exitPromise = server.stop();
     await waitForLogMatch(server.logReader, /Shutting down/);
+    [response] = await once(request.end('{}'), 'response');
+    exitCode = await exitPromise;
+  });
 
-    const [response] = await once(request.end('{}'), 'response');
+  afterAll(() => server?.stop());
 
+  it('finishes the request without keep-alive', () => {
     expect(response).toMatchObject({ statusCode: 200, headers: { connection: 'close' } });
-    expect(await exitCode).toBe(0);
+  });
+
+  it('exits with code 0', () => {
+    expect(exitCode).toBe(0);
   });
 });
 

@@ -1,12 +1,12 @@
 import { openSqliteConnection } from '@test/database/sqliteConnection';
-import { createTestDatabase } from '@test/database/testDatabase';
+import { createTestDatabase, seedConnection } from '@test/database/testDatabase';
 
 import { listBets } from './betQueries';
 import { getTotals, groupTotals } from './totalsQueries';
 
 /** Returns the query plan of the last statement that readData sends. */
 async function explainQuery(readData) {
-  const connection = openSqliteConnection();
+  const connection = await seedConnection(openSqliteConnection());
   const database = await createTestDatabase({ connection });
   const readRows = jest.spyOn(connection, 'getAllAsync');
   await readData(database);

@@ -12,6 +12,7 @@ import {
   addTestRace,
   createTestDatabase,
   listAllBets,
+  seedConnection,
 } from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
@@ -31,7 +32,7 @@ const FILE_TEXT = [
 ].join('\n');
 
 async function prepareImport() {
-  const faultInjector = createFaultInjector(openSqliteConnection());
+  const faultInjector = createFaultInjector(await seedConnection(openSqliteConnection()));
   const { connection } = faultInjector;
   const database = await createTestDatabase({ connection });
   await addTestBet(database, { betType: 'win' });
@@ -65,17 +66,18 @@ it('merges a race that still holds a deleted bet', async () => {
   expect(await listAllBets(database)).toMatchObject([{ race: { id: '2027-fairy-stakes' } }]);
 });
 
+async function countImportStatements() {
+  const { faultInjector, database, request } = await prepareImport();
+  return faultInjector.countStatements(() => applyImport(database, request, ignoreProgress));
+}
+
 it('leaves the database as it was after a failure at each statement', async () => {
-  const trial = await prepareImport();
-  const statementCount = await trial.faultInjector.countStatements(() =>
-    applyImport(trial.database, trial.request, ignoreProgress),
-  );
+  const statementCount = await countImportStatements();
   expect(statementCount).toBeGreaterThan(5);
+  const { faultInjector, connection, database, request } = await prepareImport();
+  const expectedDump = await dumpDatabase(connection);
 
   for (let statementIndex = 0; statementIndex < statementCount; statementIndex += 1) {
-    const { faultInjector, connection, database, request } = await prepareImport();
-    const expectedDump = await dumpDatabase(connection);
-
     faultInjector.failAtStatement(statementIndex);
     await expect(applyImport(database, request, ignoreProgress)).rejects.toThrow(
       INJECTED_FAULT_MESSAGE,
@@ -124,36 +126,36 @@ it('accepts a preview that was made before a change to a preference', async () =
 });
 
 describe('the last import', () => {
-  let app;
+  let fixture;
 
   beforeEach(async () => {
-    app = await prepareImport();
-    await applyImport(app.database, app.request, ignoreProgress);
+    fixture = await prepareImport();
+    await applyImport(fixture.database, fixture.request, ignoreProgress);
   });
 
   it('has its files and counts', async () => {
-    expect(await getLastImport(app.database)).toMatchObject({
+    expect(await getLastImport(fixture.database)).toMatchObject({
       fileNames: ['bets.csv'],
       summary: { addedBetCount: 1201, updatedBetCount: 2 },
     });
   });
 
   it('can be undone after a preference changed and an export started', async () => {
-    await writePreference(app.database, 'period', 'allTime');
-    await recordExportStart(app.database);
+    await writePreference(fixture.database, 'period', 'allTime');
+    await recordExportStart(fixture.database);
 
-    await undoLastImport(app.database);
+    await undoLastImport(fixture.database);
 
-    expect(await getTotals(app.database, {})).toMatchObject({ betCount: 2, payoutYen: 0 });
+    expect(await getTotals(fixture.database, {})).toMatchObject({ betCount: 2, payoutYen: 0 });
   });
 
   it('can be undone after a failed undo', async () => {
-    app.faultInjector.failOnSql(/INTO bets/);
-    await expect(undoLastImport(app.database)).rejects.toThrow(INJECTED_FAULT_MESSAGE);
+    fixture.faultInjector.failOnSql(/INTO bets/);
+    await expect(undoLastImport(fixture.database)).rejects.toThrow(INJECTED_FAULT_MESSAGE);
 
-    await undoLastImport(app.database);
+    await undoLastImport(fixture.database);
 
-    expect(await listAllBets(app.database)).toHaveLength(2);
+    expect(await listAllBets(fixture.database)).toHaveLength(2);
   });
 
   it.each([
@@ -161,15 +163,15 @@ describe('the last import', () => {
     ['a race changes', (database) => addTestRace(database, { raceNumber: 2 })],
     ['it is undone', undoLastImport],
   ])('ends when %s', async (_description, changeRecords) => {
-    await changeRecords(app.database);
+    await changeRecords(fixture.database);
 
-    expect(await getLastImport(app.database)).toBeNull();
+    expect(await getLastImport(fixture.database)).toBeNull();
   });
 
   it('is not undone after a bet changed', async () => {
-    await addTestBet(app.database);
+    await addTestBet(fixture.database);
 
-    await expect(undoLastImport(app.database)).rejects.toThrow(StaleRevisionError);
+    await expect(undoLastImport(fixture.database)).rejects.toThrow(StaleRevisionError);
   });
 });
 

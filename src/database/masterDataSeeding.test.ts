@@ -40,13 +40,11 @@ describe('a master data update', () => {
   it('keeps every bet', async () => {
     const history = generateSampleHistory({ seed: 3, betCount: 500, today: '2027-01-09' });
     await insertSampleHistory(database, history);
-    const listBetsWithRaceIds = async () =>
-      (await listAllBets(database)).map((bet) => ({ ...bet, race: bet.race.id }));
-    const expectedBets = await listBetsWithRaceIds();
+    const expectedBets = await listAllBets(database);
 
     await updateMasterData([...masterRaces, newRace]);
 
-    expect(await listBetsWithRaceIds()).toEqual(expectedBets);
+    expect(await listAllBets(database)).toEqual(expectedBets);
   });
 
   it('inserts a new race', async () => {
@@ -191,7 +189,7 @@ describe('the scheduled date', () => {
     expect(await getRace(database, newRace.id)).toMatchObject({ scheduledDate: '2099-12-25' });
   });
 
-  it('brings a custom race of that date to the master race', async () => {
+  it('merges a custom race of that date into the master race', async () => {
     const betId = await addBetOnCustomRace({
       date: '2099-12-25',
       raceNumber: null,

@@ -16,12 +16,25 @@ import { deleteBet } from './betWrites';
 import { NewerSchemaError } from './migrations/migrations';
 import { selectRaces } from './raceRows';
 
+let seededBytes;
 let file;
+
+beforeAll(async () => {
+  const seededFile = createDatabaseFile();
+  await seededFile.runSession(listAllBets);
+  seededBytes = readFileSync(seededFile.filePath);
+  seededFile.remove();
+});
 
 beforeEach(() => {
   file = createDatabaseFile();
+  writeFileSync(file.filePath, seededBytes);
 });
 afterEach(() => file.remove());
+
+function createEmptyFile() {
+  writeFileSync(file.filePath, '');
+}
 
 function getRaceAfterLaunch(raceId) {
   return file.runSession((database) => getRace(database, raceId));
@@ -29,6 +42,8 @@ function getRaceAfterLaunch(raceId) {
 
 describe('seeding', () => {
   it('stores every bundled race at the first launch', async () => {
+    createEmptyFile();
+
     const races = await file.runSession((database) =>
       database.runQuery((connection) => selectRaces(connection, 'true', [])),
     );
@@ -145,10 +160,6 @@ describe.each([
 });
 
 describe('a failure at any one statement', () => {
-  function createEmptyFile() {
-    writeFileSync(file.filePath, '');
-  }
-
   /** The next launch has to postpone a race, merge a custom race into it and purge a bet. */
   async function createOutdatedFile() {
     await file.runSession(addTestBet);

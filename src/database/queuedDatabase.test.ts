@@ -5,6 +5,7 @@ import {
   createTestBetDetails,
   createTestDatabase,
   listAllBets,
+  seedConnection,
 } from '@test/database/testDatabase';
 
 import { insertBets } from './betWrites';
@@ -21,7 +22,7 @@ let injector;
 let database;
 
 beforeEach(async () => {
-  injector = createFaultInjector(openSqliteConnection());
+  injector = createFaultInjector(await seedConnection(openSqliteConnection()));
   database = await createTestDatabase({ connection: injector.connection });
 });
 afterEach(() => database.close());

@@ -140,18 +140,23 @@ describe('listRacesWithoutDistance', () => {
     ]);
   });
 
-  it.each([
+  describe.each([
     ['a whole day', { raceNumber: null }],
     ['a jump race', { surface: 'jump' }],
     ['a race with no course', { courseId: 'other' }],
-  ])('neither lists nor counts %s', async (_description, fields) => {
-    const race = await addTestRace(database, { distanceM: null, ...fields });
-    await addTestBet(database, { raceId: race.id });
+  ])('%s', (_description, fields) => {
+    beforeEach(async () => {
+      const race = await addTestRace(database, { distanceM: null, ...fields });
+      await addTestBet(database, { raceId: race.id });
+    });
 
-    expect([
-      await listRacesWithoutDistance(database, {}, firstPage),
-      await countRacesWithoutDistance(database, {}),
-    ]).toEqual([[], 0]);
+    it('is not listed', async () => {
+      expect(await listRacesWithoutDistance(database, {}, firstPage)).toEqual([]);
+    });
+
+    it('is not counted', async () => {
+      expect(await countRacesWithoutDistance(database, {})).toBe(0);
+    });
   });
 
   it('returns limit races from offset', async () => {

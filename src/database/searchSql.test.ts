@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 afterEach(() => database.close());
 
-/** The label stays outside the database, where a search could find it. */
+/** The label is not stored in the database, so that no search matches it. */
 async function addLabelledBet(label, options) {
   labelsByBetId.set(await addTestBet(database, options), label);
 }

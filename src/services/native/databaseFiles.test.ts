@@ -63,8 +63,12 @@ it('deletes the journal that a crash left', async () => {
   expect(listFileNames()).toEqual([]);
 });
 
-it('resolves when the database to delete is missing', async () => {
-  await expect(nativeDatabaseFiles.deleteDatabase('user-1')).resolves.toBeUndefined();
+it('deletes nothing when the database is missing', async () => {
+  createFiles(['hanasa-user-2.db']);
+
+  await nativeDatabaseFiles.deleteDatabase('user-1');
+
+  expect(listFileNames()).toEqual(['hanasa-user-2.db']);
 });
 
 it('rejects when expo-sqlite cannot delete the database', async () => {

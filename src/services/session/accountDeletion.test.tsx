@@ -17,12 +17,20 @@ beforeEach(async () => {
   store = await launchStore(services);
 });
 
-it('leaves no database and no token after a 204', async () => {
-  await deleteAccount(store, closeDatabase);
+describe('after a 204', () => {
+  beforeEach(() => deleteAccount(store, closeDatabase));
 
-  expect(await services.databaseFiles.listUserIds()).toEqual([]);
-  expect(await readSession(services.secureStorage)).toBeNull();
-  expect(await listPendingWipes(services.secureStorage)).toEqual([]);
+  it('leaves no database', async () => {
+    expect(await services.databaseFiles.listUserIds()).toEqual([]);
+  });
+
+  it('leaves no token', async () => {
+    expect(await readSession(services.secureStorage)).toBeNull();
+  });
+
+  it('leaves no pending wipe', async () => {
+    expect(await listPendingWipes(services.secureStorage)).toEqual([]);
+  });
 });
 
 it('removes cached CSV files', async () => {

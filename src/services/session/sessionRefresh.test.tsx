@@ -71,14 +71,25 @@ it.each(['timeout', 'unavailable'] as const)('stays signed in after reason %s', 
   expect(store.getState().status).toBe('signedIn');
 });
 
-it("locks after the server's 401, and keeps the database", async () => {
-  const { services, store } = await launchAfter(DAY_MS);
-  services.authApi.refreshSession.mockRejectedValue(createApiError('invalidSession'));
+describe("after the server's 401", () => {
+  async function refreshRevokedSession() {
+    const { services, store } = await launchAfter(DAY_MS);
+    services.authApi.refreshSession.mockRejectedValue(createApiError('invalidSession'));
+    await refreshSessionIfDue(store);
+    return { services, store };
+  }
 
-  await refreshSessionIfDue(store);
+  it('locks the app', async () => {
+    const { store } = await refreshRevokedSession();
 
-  expect(store.getState()).toEqual({ status: 'signedOut', notice: 'sessionExpired' });
-  expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+    expect(store.getState()).toEqual({ status: 'signedOut', notice: 'sessionExpired' });
+  });
+
+  it('keeps the database', async () => {
+    const { services } = await refreshRevokedSession();
+
+    expect(await services.databaseFiles.listUserIds()).toEqual(['user-1']);
+  });
 });
 
 it('discards a refreshed session that arrives after a sign-out', async () => {
