@@ -1,12 +1,10 @@
-import { createCsv, readSample } from '@test/csv/csvPipeline';
+import { createCsv } from '@test/csv/csvPipeline';
 
 import { defineScenario, type ScenarioContext } from '../defineScenario';
+import { EMPTY_ACCOUNT } from '../importSamples';
 import { type Files, pickFiles } from '../importSteps';
 
-const EMPTY_ACCOUNT = { bets: [] };
-const PHOTO = Buffer.from('ffd8ffe000104a464946', 'hex');
-
-const OWN_SHEET = {
+const COMPETING_STAKES_FILE = {
   'keiba-2026.csv': [
     '2026年 馬券ノート',
     '日付,競馬場,R,券種,金額,点数,総額,払戻,理由',
@@ -31,17 +29,12 @@ async function chooseField(context: ScenarioContext, header: string, label: stri
 }
 
 async function chooseStake(context: ScenarioContext) {
-  await openColumns(context, OWN_SHEET);
+  await openColumns(context, COMPETING_STAKES_FILE);
   await chooseField(context, '総額', context.t('csvFile.fields.stake'));
 }
 
-async function showFileErrors(context: ScenarioContext, files: Files) {
-  await pickFiles(context, files);
-  await context.app.waitForText(context.t('csvFile.fileErrors.chooseAnother'));
-}
-
 defineScenario('columns-field-missing', EMPTY_ACCOUNT, (context) =>
-  openColumns(context, OWN_SHEET),
+  openColumns(context, COMPETING_STAKES_FILE),
 );
 
 defineScenario('columns-chooser', EMPTY_ACCOUNT, async (context) => {
@@ -77,20 +70,3 @@ defineScenario('columns-date-order', EMPTY_ACCOUNT, (context) =>
     ),
   }),
 );
-
-defineScenario('file-error-photo', EMPTY_ACCOUNT, (context) =>
-  showFileErrors(context, { 'IMG_0412.jpg': PHOTO }),
-);
-
-defineScenario('file-error-several', EMPTY_ACCOUNT, (context) =>
-  showFileErrors(context, {
-    'keiba.xlsx': Buffer.from('504b03041400', 'hex'),
-    '投票内容照会.pdf': '%PDF-1.7',
-    'hanasa-2027-01-09.csv': readSample('layouts/truncated-export.csv').fill(0xff, 70, 71),
-  }),
-);
-
-defineScenario('file-invalid-rows', EMPTY_ACCOUNT, async (context) => {
-  await pickFiles(context, { 'keiba.csv': readSample('layouts/silent-misreads.csv') });
-  await context.app.waitForText(context.t('csvFile.rowNumber', { rowNumber: 2 }));
-});

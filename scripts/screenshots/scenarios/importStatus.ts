@@ -1,0 +1,33 @@
+import { defineScenario } from '../defineScenario';
+import { EMPTY_ACCOUNT, JRA_SUNDAY } from '../importSamples';
+import { confirmImport, pickFiles } from '../importSteps';
+
+defineScenario(
+  'import-reading',
+  { ...EMPTY_ACCOUNT, faults: { fileRead: 'hang' } },
+  async (context) => {
+    await pickFiles(context, JRA_SUNDAY);
+    await context.app.waitForText(context.t('csv.progress.reading.title'));
+  },
+);
+
+defineScenario('import-importing', EMPTY_ACCOUNT, async (context) => {
+  await confirmImport(context, 'hang');
+  await context.app.waitForText(context.t('csv.progress.importing.message'));
+});
+
+defineScenario('import-done', EMPTY_ACCOUNT, async (context) => {
+  await confirmImport(context);
+  await context.app.waitForText(context.t('csv.done.message'));
+});
+
+defineScenario('import-undone', EMPTY_ACCOUNT, async (context) => {
+  await confirmImport(context);
+  await context.app.tapControl(context.t('common.actions.undo'));
+  await context.app.waitForText(context.t('csv.undo.message'));
+});
+
+defineScenario('import-failed', EMPTY_ACCOUNT, async (context) => {
+  await confirmImport(context, 'fail');
+  await context.app.waitForText(context.t('csv.failed.title'));
+});
