@@ -30,6 +30,14 @@ export interface PlanSummary {
   amounts: Amounts;
 }
 
+/** Returns the bets that plan adds, fully refunded ones included. */
+export function listAddedBets({ betOperations }: ImportPlan): StoredBet[] {
+  return betOperations
+    .filter(({ before }) => before === null)
+    .map(({ after }) => after)
+    .filter((bet) => bet !== null);
+}
+
 function countOperations(operations: readonly PlanOperation<unknown>[]) {
   const addedCount = operations.filter(({ before }) => before === null).length;
   const removedCount = operations.filter(({ after }) => after === null).length;

@@ -30,7 +30,16 @@ export const aboutImporting = {
   },
   lastImport: {
     title: 'Last import',
-    counts: '{{addedCount, number}} added, {{updatedCount, number}} updated',
+    counts: {
+      addedBets_one: '{{count, number}} added',
+      addedBets_other: '{{count, number}} added',
+      changedBets_one: '{{count, number}} updated',
+      changedBets_other: '{{count, number}} updated',
+      refunds_one: '{{count, number}} refund',
+      refunds_other: '{{count, number}} refunds',
+      changedRaces_one: '{{count, number}} race updated',
+      changedRaces_other: '{{count, number}} races updated',
+    },
     question: 'Undo this import?',
     effect: 'Your bets and races go back to how they were before it.',
     confirm: 'Undo import',

@@ -33,7 +33,12 @@ export const aboutImporting: Translation<typeof english> = {
   },
   lastImport: {
     title: '前回の取り込み',
-    counts: '追加{{addedCount, number}}件・更新{{updatedCount, number}}件',
+    counts: {
+      addedBets_other: '追加{{count, number}}件',
+      changedBets_other: '更新{{count, number}}件',
+      refunds_other: '返還{{count, number}}件',
+      changedRaces_other: '{{count, number}}レースを更新',
+    },
     question: '取り込みを元に戻しますか？',
     effect: '馬券とレースが、取り込む前の状態に戻ります。',
     confirm: '取り込む前に戻す',

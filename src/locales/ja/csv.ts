@@ -108,7 +108,7 @@ export const csv: Translation<typeof english> = {
     },
     refunded: {
       label: '返還',
-      heading_other: '全額返還の{{count, number}}件は収支に含めず記録します',
+      heading_other: '全額返還の{{count, number}}件を記録します',
     },
   },
   showAll: '{{rowCount, number}}件をすべて表示',
@@ -119,7 +119,7 @@ export const csv: Translation<typeof english> = {
     title: '追加される内容',
     nothing: '新しい馬券はありません',
     masterRaceBets_other: '重賞の馬券が{{count, number}}件。',
-    customRaceBets_other: 'その他のレースの馬券が{{count, number}}件。',
+    customRaceBets_other: '重賞以外の馬券が{{count, number}}件。',
     completedRaces_other: '{{count, number}}レースの情報を補完。',
     mergedRaces_other: '登録済みの{{count, number}}レースを重賞に統合。',
     updatedBets_other: '記録済みの{{count, number}}件を更新。',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCsv } from '@test/csv/csvPipeline';
+import { createCsv, readSample } from '@test/csv/csvPipeline';
 import { addTestBet, listAllBets } from '@test/database/testDatabase';
 import { openSetting } from '@test/screens/accountActions';
 import { openImport, setPickedFiles } from '@test/screens/importActions';
@@ -34,6 +34,31 @@ it('previews the chosen files', async () => {
   await pressButton(user, 'Choose files');
 
   expect(await screen.findByRole('button', { name: 'Import 1 bet' })).toBeOnTheScreen();
+});
+
+describe('an import of 12 bets and a full refund', () => {
+  async function importJraFile() {
+    const app = await renderApp();
+    await openImport(app, readSample('jra-sunday.csv'));
+    await pressButton(app.user, 'Import 12 bets');
+    await screen.findByText('12 bets imported');
+    return app;
+  }
+
+  it('counts the refund separately on the result screen', async () => {
+    await importJraFile();
+
+    expect(screen.getByText('1 refund recorded')).toBeOnTheScreen();
+  });
+
+  it('counts the refund separately under About importing', async () => {
+    const { user } = await importJraFile();
+    await pressButton(user, 'Done');
+
+    await openSetting(user, 'About importing');
+
+    expect(await screen.findByText(/12\sadded\s·\s1\srefund$/)).toBeOnTheScreen();
+  });
 });
 
 describe('Undo', () => {

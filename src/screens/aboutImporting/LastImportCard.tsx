@@ -18,6 +18,7 @@ import { useUndoImport } from '@/hooks/import/useLastImport';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { useToast } from '@/hooks/ui/useToast';
+import { listChanges } from '@/screens/import/planChanges';
 
 export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
   const { t } = useTranslation();
@@ -28,10 +29,9 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { fileNames, timeMs, summary } = lastImport;
   const onlyFileName = fileNames.length === 1 ? fileNames[0] : undefined;
-  const counts = t('aboutImporting.lastImport.counts', {
-    addedCount: summary.addedBetCount + summary.refundedBetCount,
-    updatedCount: summary.updatedBetCount + summary.removedBetCount,
-  });
+  const counts = listChanges(summary).map(({ kind, count }) =>
+    t(`aboutImporting.lastImport.counts.${kind}`, { count }),
+  );
 
   function confirmUndo() {
     setIsConfirming(false);
@@ -44,7 +44,7 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
       <ListCard>
         <ListRow
           title={onlyFileName ?? t('csv.files.count', { count: fileNames.length })}
-          subtitle={joinDetails([formatDate(getDateInJapan(timeMs), 'monthDay'), counts])}
+          subtitle={joinDetails([formatDate(getDateInJapan(timeMs), 'monthDay'), ...counts])}
           leading={!isNarrow && <IconBadge icon={IconFileCheck} color={colors.info} />}
           trailing={
             <Button

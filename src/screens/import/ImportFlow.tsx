@@ -6,7 +6,7 @@ import { useToast } from '@/hooks/ui/useToast';
 import type { PickedFile } from '@/services/appServices';
 
 import { DraftSteps } from './DraftSteps';
-import { getMainChange } from './mainChange';
+import { getMainChange } from './planChanges';
 import { ImportDone } from './result/ImportDone';
 import { ImportFailure } from './result/ImportFailure';
 import { ImportProgress } from './result/ImportProgress';

@@ -69,6 +69,18 @@ it('gives the reason for an invalid row in Japanese', async () => {
   expect(await screen.findByText('購入金額「abc」は数値ではありません')).toBeOnTheScreen();
 });
 
+it('gives the row number of an invalid row', async () => {
+  await openImport(await renderApp(), createCsv(VALID_ROW, INVALID_ROW));
+
+  expect(await screen.findByText('Row 3')).toBeOnTheScreen();
+});
+
+it('shows the first and the last date of the file', async () => {
+  await openImport(await renderApp(), createCsv(VALID_ROW, '2026-06-01,大井,3R,trio,600,0,'));
+
+  expect(await screen.findByText(/Jun\s1\s–\sDec\s27,\s2026$/)).toBeOnTheScreen();
+});
+
 it('shows the totals to be added', async () => {
   await openImport(await renderApp(), readSample('jra-sunday.csv'));
 
@@ -112,7 +124,7 @@ it('shows the imported bets in the Bets list', async () => {
   expect(await screen.findByRole('button', { name: /^Arima Kinen/ })).toBeOnTheScreen();
 });
 
-it('accepts and keeps the date of today in Japan while it is still yesterday in UTC', async () => {
+it('imports a bet dated today in Japan while it is still yesterday in UTC', async () => {
   const app = await renderAppAt('2027-01-01T08:30:00+09:00');
   await openImport(app, createCsv('2027-01-01,川崎,1R,win,100,0,'));
 
@@ -150,7 +162,7 @@ it('states the default for a column that the file lacks', async () => {
   expect(await screen.findByText('No bet type column: bets get the type Other.')).toBeOnTheScreen();
 });
 
-it('leads from an ignored column to Columns', async () => {
+it('opens Columns from an ignored column', async () => {
   const app = await renderApp();
   await openImport(app, `${EXPORT_HEADER},jockey\n${VALID_ROW},Take`);
 

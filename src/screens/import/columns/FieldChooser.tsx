@@ -50,7 +50,7 @@ const FIELD_GROUPS = [
 ] as const;
 
 /** These are offered only for a file whose headers name them, such as JRA's or an export. */
-const RARE_FIELDS: (Field | null)[] = [
+const DETECTED_ONLY_FIELDS: (Field | null)[] = [
   'raceClass',
   'weekday',
   'refundedStake',
@@ -69,7 +69,7 @@ export function FieldChooser({
   const { t } = useTranslation();
   const title = t('csvFile.columns.chooserTitle', { column: getColumnName(column, t) });
   const isOffered = (field: Field | null) =>
-    !RARE_FIELDS.includes(field) || detectedFields.includes(field);
+    !DETECTED_ONLY_FIELDS.includes(field) || detectedFields.includes(field);
 
   function selectField(field: Field | null) {
     onSelect(field);

@@ -17,7 +17,7 @@ interface AnswersCardProps {
   onShowStep: (step: DraftStep) => void;
 }
 
-/** The choices on which the preview rests. Each row leads back to its step. */
+/** The answers and mappings that the preview was computed with. Each row opens its step. */
 export function AnswersCard({ draft, onShowStep }: AnswersCardProps) {
   const { t } = useTranslation();
   const { files, preview } = draft;

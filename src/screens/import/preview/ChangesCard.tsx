@@ -1,6 +1,6 @@
 import IconEqual from '@tabler/icons-react-native/IconEqual';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +13,7 @@ import type { ImportDraft } from '@/hooks/import/importPipeline';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ImportPreview } from '@/import/importPreview';
 import { AddedFigures } from '@/screens/import/AddedFigures';
-import { getMainChange } from '@/screens/import/mainChange';
+import { getMainChange } from '@/screens/import/planChanges';
 
 function countChanges({ summary, duplicates, masterRaceBetCount }: ImportPreview) {
   return [
@@ -28,33 +28,28 @@ function countChanges({ summary, duplicates, masterRaceBetCount }: ImportPreview
   ] as const;
 }
 
-/** The totals that the import adds, a sentence for each kind of change, and what it leaves out. */
+/** The totals that the import adds, a sentence for each kind of change, and its warnings. */
 export function ChangesCard({ draft: { files, preview } }: { draft: ImportDraft }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
-  const separator = t('csv.sentenceSeparator');
-  const description = countChanges(preview)
+  const sentences = countChanges(preview)
     .filter(({ count }) => count > 0)
-    .map(({ key, count }) => t(`csv.summary.${key}`, { count }))
-    .join(separator);
+    .map(({ key, count }) => t(`csv.summary.${key}`, { count }));
+  const defaultedFields = new Set(files.flatMap((file) => file.defaultedFields));
   const omittedStakeYen = files
     .flatMap((file) => file.invalidRows)
     .reduce((sum, row) => sum + (row.stakeYen ?? 0), 0);
-  const warnings = [
-    ...[...new Set(files.flatMap((file) => file.defaultedFields))].map((field) =>
-      t(`csv.defaults.${field}`),
-    ),
-    ...(omittedStakeYen > 0
-      ? [t('csv.summary.omittedStake', { amount: formatYen(omittedStakeYen) })]
-      : []),
-  ];
+  const warnings: string[] = [...defaultedFields].map((field) => t(`csv.defaults.${field}`));
+  if (omittedStakeYen > 0) {
+    warnings.push(t('csv.summary.omittedStake', { amount: formatYen(omittedStakeYen) }));
+  }
 
   if (getMainChange(preview.summary).count === 0) {
     return (
       <ListCard>
         <ListRow
           title={t('csv.summary.nothing')}
-          subtitle={[description, ...warnings].filter(Boolean).join('\n') || undefined}
+          subtitle={[...sentences, ...warnings].join('\n') || undefined}
           leading={<IconBadge icon={IconEqual} />}
         />
       </ListCard>
@@ -65,16 +60,23 @@ export function ChangesCard({ draft: { files, preview } }: { draft: ImportDraft 
     <Card style={styles.card}>
       <AddedFigures amounts={preview.summary.amounts} />
       <Divider />
-      <AppText variant="caption">{description}</AppText>
-      {warnings.length > 0 && (
-        <AppText variant="caption" color={colors.warning}>
-          {warnings.join('\n')}
-        </AppText>
-      )}
+      <View style={styles.lines}>
+        {sentences.map((sentence) => (
+          <AppText key={sentence} variant="caption">
+            {sentence}
+          </AppText>
+        ))}
+        {warnings.map((warning) => (
+          <AppText key={warning} variant="caption" color={colors.warning}>
+            {warning}
+          </AppText>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap },
+  lines: { gap: spacing.xs },
 });

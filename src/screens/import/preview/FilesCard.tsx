@@ -3,6 +3,7 @@ import IconFileText from '@tabler/icons-react-native/IconFileText';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/ui/IconBadge';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
@@ -29,7 +30,7 @@ export function FilesCard({ draft: { files, dateRange }, failedFiles }: FilesCar
     <ListCard>
       <ListRow
         title={onlyFile?.name ?? t('csv.files.count', { count: files.length })}
-        subtitle={dateRange ? `${rowCountText} · ${formatDateRange(dateRange)}` : rowCountText}
+        subtitle={joinDetails([rowCountText, dateRange !== null && formatDateRange(dateRange)])}
         leading={<IconBadge icon={IconFileText} color={colors.info} />}
       />
       {failedFiles.map(({ name, error }, index) => (

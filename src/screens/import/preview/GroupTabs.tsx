@@ -10,7 +10,7 @@ import { formatInteger } from '@/domain/numberFormat';
 
 import type { RowGroup, RowGroups } from './rowGroups';
 
-const PERMANENT_GROUPS: RowGroup[] = ['valid', 'duplicate', 'invalid'];
+const REQUIRED_GROUPS: RowGroup[] = ['valid', 'duplicate', 'invalid'];
 const OPTIONAL_GROUPS: RowGroup[] = ['updated', 'refunded'];
 /** In a narrower window, "Duplicates" needs more than a third of the row. */
 const MIN_WIDTH_FOR_EQUAL_TABS = 375;
@@ -43,7 +43,7 @@ export function GroupTabs({ groups, selectedGroup, onSelect }: GroupTabsProps) {
 
   return (
     <View role="tablist" style={styles.tabs}>
-      {[...PERMANENT_GROUPS, ...optionalGroups].map((group) => {
+      {[...REQUIRED_GROUPS, ...optionalGroups].map((group) => {
         const label = t(`csv.groups.${group}.label`);
         const rowCount = groups[group].length;
         const isCompact = optionalGroups.includes(group);

@@ -15,8 +15,8 @@ import type { DraftStep } from '@/hooks/import/useImportDraft';
 import { usePreviewLookups } from '@/hooks/import/usePreviewLookups';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { MatchAnswer, MatchAnswers } from '@/import/matching/match';
-import { getMainChange } from '@/screens/import/mainChange';
 import { PagedList } from '@/screens/import/PagedList';
+import { getMainChange } from '@/screens/import/planChanges';
 
 import { AnswersCard } from './AnswersCard';
 import { ChangesCard } from './ChangesCard';
@@ -26,7 +26,7 @@ import { PreviewRow } from './PreviewRow';
 import { getInitialGroup, getRowGroups } from './rowGroups';
 import { UnpairedDaysCard } from './UnpairedDaysCard';
 
-/** A longer group is cut to this many rows at first, so that the totals below it are in reach. */
+/** A longer group shows this many rows until it is expanded, to keep the totals below it visible. */
 const COLLAPSED_ROW_COUNT = 2;
 const SHOW_ALL_ITEM = 'showAll' as const;
 

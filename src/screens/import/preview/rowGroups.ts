@@ -1,4 +1,5 @@
 import type { InvalidRow } from '@/domain/fileRows';
+import { listAddedBets } from '@/domain/importPlan';
 import type { StoredBet } from '@/domain/storedRecords';
 import type { ImportDraft } from '@/hooks/import/importPipeline';
 import type { Match } from '@/import/matching/match';
@@ -7,20 +8,18 @@ export type RowGroup = 'valid' | 'duplicate' | 'invalid' | 'updated' | 'refunded
 export type GroupRow = StoredBet | Match | (InvalidRow & { fileName?: string });
 export type RowGroups = Record<RowGroup, readonly GroupRow[]>;
 
-/** The groups in the order in which they need the user's attention. */
+/** The first of these groups that has rows is selected at first. */
 const PRIORITY_ORDER: RowGroup[] = ['invalid', 'valid', 'updated', 'duplicate', 'refunded'];
 
-/** Returns true for the bet of a row that the user added although it matched for certain. */
+/** Returns true for the bet of a row that the user added despite a certain match. */
 export function isAddedAnyway({ answers }: ImportDraft, bet: StoredBet): boolean {
   return answers.matches.byMatchId.get(bet.id) === 'separate';
 }
 
 export function getRowGroups(draft: ImportDraft): RowGroups {
   const { files, preview } = draft;
-  const addedBets = preview.plan.betOperations.flatMap(({ before, after }) =>
-    before ? [] : (after ?? []),
-  );
-  // The user's overrides come first, where they are easy to take back.
+  const addedBets = listAddedBets(preview.plan);
+  // Bets that were added anyway come first, so that a collapsed list shows their "Don't add".
   const orderedBets = addedBets
     .filter((bet) => isAddedAnyway(draft, bet))
     .concat(addedBets.filter((bet) => !isAddedAnyway(draft, bet)));

@@ -14,7 +14,7 @@ import { PagedList } from '@/screens/import/PagedList';
 
 import { MatchQuestionCard } from './MatchQuestionCard';
 
-const COMMON_ANSWERS = ['same', 'separate'] as const;
+const BULK_ANSWERS = ['same', 'separate'] as const;
 
 interface MatchQuestionsStepProps {
   draft: ImportDraft;
@@ -37,7 +37,7 @@ export function MatchQuestionsStep({
   const certainCount = [...preview.duplicates, ...preview.updates].filter(
     ({ kind }) => kind === 'certain',
   ).length;
-  const commonAnswer = COMMON_ANSWERS.find((candidate) =>
+  const bulkAnswer = BULK_ANSWERS.find((candidate) =>
     questions.every(({ answer }) => answer === candidate),
   );
   useAnnouncement(t('csv.matches.title', { count: questions.length }));
@@ -73,8 +73,8 @@ export function MatchQuestionsStep({
             {questions.length > 1 && (
               <SegmentedControl
                 label={t('csv.matches.all.label')}
-                values={COMMON_ANSWERS}
-                selectedValue={commonAnswer}
+                values={BULK_ANSWERS}
+                selectedValue={bulkAnswer}
                 getLabel={(answer) => t(`csv.matches.all.${answer}`)}
                 onSelect={answerAll}
               />

@@ -28,10 +28,10 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
     ? t('csv.matches.pending')
     : formatYen(sumAmounts('payoutYen'));
   // In a list, the race or the type already gives each bet a line.
-  const isNoHorsesShown = bets.length === 1 || !(showsRace || showsBetType);
+  const showsMissingSelection = bets.length === 1 || !(showsRace || showsBetType);
   const hiddenCount = bets.length - MAX_LISTED_BET_COUNT;
 
-  function getContext({ race, betType }: Bet): string {
+  function getRaceAndTypeText({ race, betType }: Bet): string {
     const texts = [
       showsRace && formatRaceLabel(race, language),
       showsBetType && t(`common.betTypes.${betType}`),
@@ -46,11 +46,11 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
         <View key={bet.id} style={styles.bet}>
           {(showsRace || showsBetType) && (
             <AppText variant="caption" color={colors.text} numberOfLines={2}>
-              {getContext(bet)}
+              {getRaceAndTypeText(bet)}
             </AppText>
           )}
           {bet.selection && <SelectionLine selection={bet.selection} betType={bet.betType} />}
-          {!bet.selection && bet.note === '' && isNoHorsesShown && (
+          {!bet.selection && bet.note === '' && showsMissingSelection && (
             <AppText variant="caption">{t('csv.matches.noHorses')}</AppText>
           )}
           {bet.note !== '' && (

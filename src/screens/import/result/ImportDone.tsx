@@ -4,8 +4,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { playSaveHaptic } from '@/components/ui/haptics';
 import { colors, spacing } from '@/constants/theme';
 import type { PlanSummary } from '@/domain/importPlan';
@@ -17,7 +19,7 @@ import { useUndoImport } from '@/hooks/import/useLastImport';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import { AddedFigures } from '@/screens/import/AddedFigures';
 import { ImportStatus } from '@/screens/import/ImportStatus';
-import { getMainChange } from '@/screens/import/mainChange';
+import { getMainChange, listChanges } from '@/screens/import/planChanges';
 
 export function ImportDone({ summary }: { summary: PlanSummary }) {
   const { t } = useTranslation();
@@ -27,6 +29,9 @@ export function ImportDone({ summary }: { summary: PlanSummary }) {
   const pickFiles = useCsvImportPicker();
   const { undoImport, isUndoing, isUndone } = useUndoImport();
   const { kind, count } = getMainChange(summary);
+  const otherChangeTexts = listChanges(summary)
+    .slice(1)
+    .map((change) => t(`csv.done.${change.kind}`, { count: change.count }));
   const doneButton = { label: t('common.actions.done'), onPress: () => navigation.goBack() };
   useEffect(() => playSaveHaptic(), []);
 
@@ -64,8 +69,14 @@ export function ImportDone({ summary }: { summary: PlanSummary }) {
       title={t(`csv.done.${kind}`, { count })}
       message={t('csv.done.message')}
       details={
-        <Card>
+        <Card style={styles.card}>
           <AddedFigures amounts={summary.amounts} />
+          {otherChangeTexts.length > 0 && (
+            <>
+              <Divider />
+              <AppText variant="caption">{otherChangeTexts.join('\n')}</AppText>
+            </>
+          )}
         </Card>
       }
       buttons={
@@ -89,6 +100,7 @@ export function ImportDone({ summary }: { summary: PlanSummary }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.gap },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });
