@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { listMissingFields } from '@/csv/columns/mapping';
 import { getDateInJapan } from '@/domain/dates';
+import { listAddedBets } from '@/domain/importPlan';
 import { listMasterRaces } from '@/domain/masterData';
 import { ignoreProgress } from '@/domain/progress';
 import { formatSelection } from '@/domain/selection/formatSelection';
@@ -59,9 +60,9 @@ function createReport(file: ReadFile, preview: ImportPreview) {
     masterRaceBetCount: preview.masterRaceBetCount,
     ...summary.amounts,
     ignoredColumns: file.ignoredHeaders,
-    bets: plan.betOperations.flatMap(({ before, after }) =>
-      !before && after && after.stakeYen > 0 ? describeBet(after) : [],
-    ),
+    bets: listAddedBets(plan)
+      .filter((bet) => bet.stakeYen > 0)
+      .map(describeBet),
     updatedBets: plan.betOperations.flatMap(({ before, after }) =>
       before && after ? describeBet(after) : [],
     ),

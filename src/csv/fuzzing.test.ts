@@ -95,6 +95,16 @@ it('maps any header without giving one field to two columns', () => {
   expect(repeatingTexts).toEqual([]);
 });
 
+it('parses a header with stray delimiters and quotes to a table, or to a reason', async () => {
+  const headers = generateTexts([EXPORT_HEADER, JRA_HEADER], [...',;"\t\n ']).slice(0, 1000);
+
+  const results = await Promise.all(headers.map((header) => readFileError(`${header}\n1,2`)));
+
+  expect(new Set(results.map((error) => error?.reason ?? 'table'))).toEqual(
+    new Set(['table', 'damagedText', 'notATable', 'secondHeader', 'unclosedQuote']),
+  );
+});
+
 describe("JRA's download with one corrupt byte in a ticket", () => {
   const sample = readSample('jra-sunday.csv');
   const ticketsRange = { min: sample.indexOf('\n') + 1, max: sample.lastIndexOf('\n,,') - 1 };

@@ -43,7 +43,7 @@ export type RowErrorReason =
   | 'lossAboveStake'
   | 'ambiguousPayout'
   | 'extraCells'
-  | 'cutShort'
+  | 'truncated'
   | 'aboveHeader';
 
 export interface ValidRow extends BetDetails {

@@ -40,7 +40,7 @@ export function resolveRaceNumber(reference: RaceReference): number | null {
   return cardRace && !otherCardRace ? cardRace.raceNumber : null;
 }
 
-/** The actual races of the meeting come first. A race on a card is never a postponed master race. */
+/** Returns the races of the meeting, then those postponed from it, which no card's race can be. */
 function listCandidates<Candidate extends RaceReference>(
   { date, courseId, nameSource }: RaceReference,
   races: readonly Candidate[],
@@ -76,7 +76,7 @@ function findByNumber<Candidate extends RaceReference>(
   )[0];
 }
 
-/** A card's name is left out: resolveRaceNumber has already compared it, with the whole card. */
+/** Ignores races with a card's name, which resolveRaceNumber has compared with the whole card. */
 function findByTypedName<Candidate extends RaceReference>(
   reference: RaceReference,
   candidates: Candidate[],

@@ -16,7 +16,7 @@ function normalizeRaceName(name: string): string {
   const baseName = foldedName.replace(EDITION_PREFIX_PATTERN, '').replace(GRADE_SUFFIX_PATTERN, '');
   // A name that is only an edition or a grade keeps it: `G1` and `G2` are different names.
   const compactName = (baseName || foldedName).replaceAll(' ', '');
-  // Newspapers abbreviate these three.
+  // Newspapers abbreviate these three words.
   return compactName
     .replace(/ステークス$/, 's')
     .replace(/カップ$/, 'c')

@@ -14,13 +14,13 @@ const MASTER_RACES = listMasterRaces().filter(({ date }) => /^(2026-12-27|2027-0
 const RACE_ANSWERS = { ...NO_ANSWERS, races: { '2027-fairy-stakes': 11 } };
 
 /** An account in memory, whose user knows which real tickets each row and bet stands for. */
-function createPhone() {
+function createAccount() {
   let records = { races: MASTER_RACES, bets: [] };
   let fileCount = 0;
   const ticketsById = new Map();
   const listTickets = (bets) => bets.flatMap(({ id }) => ticketsById.get(id));
 
-  function answerTruthfully({ rows, bets }) {
+  function getCorrectAnswer({ rows, bets }) {
     const [rowTickets, betTickets] = [listTickets(rows), listTickets(bets)];
     const formatTickets = (tickets) =>
       tickets
@@ -33,7 +33,7 @@ function createPhone() {
       : 'separate';
   }
 
-  async function importText(text, lines, answerMatch = answerTruthfully) {
+  async function importText(text, lines, answerMatch = getCorrectAnswer) {
     if (lines.length === 0) {
       return;
     }
@@ -51,7 +51,7 @@ function createPhone() {
     getBets: () => records.bets,
     importFile: (file) => importText(formatFile(file), file.lines),
     /** Adds the lines whose tickets the account lacks, as the bet form would: with no matching. */
-    logByHand: (log) => {
+    logManually: (log) => {
       const knownTickets = listTickets(records.bets);
       const lines = log.lines.filter(({ tickets }) => !knownTickets.includes(tickets[0]));
       return importText(formatFile({ ...log, lines }), lines, () => 'separate');
@@ -66,27 +66,27 @@ function createPhone() {
 
 const stepsArbitrary = fc
   .tuple(
-    fc.shuffledSubarray(['hand', 'jra', 'restore'], { minLength: 3 }),
+    fc.shuffledSubarray(['manual', 'jra', 'restore'], { minLength: 3 }),
     fc.array(fc.constantFrom('jra', 'restore'), { maxLength: 2 }),
   )
   .map((steps) => steps.flat());
 
-it('stores each ticket exactly once, in any order of sources, with truthful answers', async () => {
+it('stores each ticket exactly once, in any order of sources, with correct answers', async () => {
   const property = fc.asyncProperty(
     bettorArbitrary,
     stepsArbitrary,
     fc.boolean(),
     fc.constantFrom('en', 'ja'),
     async (bettor, steps, hasOldPhoneImported, language) => {
-      const oldPhone = createPhone();
-      await oldPhone.logByHand(bettor.oldPhoneLog);
+      const oldPhone = createAccount();
+      await oldPhone.logManually(bettor.oldPhoneLog);
       if (hasOldPhoneImported) {
         await oldPhone.importFile(bettor.jraFile);
       }
       const backup = await oldPhone.createExport(language);
-      const phone = createPhone();
+      const phone = createAccount();
       const actions = {
-        hand: () => phone.logByHand(bettor.newPhoneLog),
+        manual: () => phone.logManually(bettor.newPhoneLog),
         jra: () => phone.importFile(bettor.jraFile),
         restore: () => phone.restore(backup),
       };

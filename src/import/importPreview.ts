@@ -1,4 +1,9 @@
-import { type ImportPlan, type PlanSummary, summarizePlan } from '@/domain/importPlan';
+import {
+  type ImportPlan,
+  listAddedBets,
+  type PlanSummary,
+  summarizePlan,
+} from '@/domain/importPlan';
 import { type ProgressReporter, scaleProgress, splitProgress } from '@/domain/progress';
 import { createRaceLookup, type StoredRecords } from '@/domain/storedRecords';
 
@@ -29,11 +34,9 @@ export interface ImportPreview extends MatchOutcomes {
 
 export const NO_ANSWERS: ImportAnswers = { races: {}, matches: NO_MATCH_ANSWERS };
 
-function countMasterRaceBets({ betOperations }: ImportPlan, { races }: StoredRecords): number {
+function countMasterRaceBets(plan: ImportPlan, { races }: StoredRecords): number {
   const raceIds = new Set(races.filter((race) => race.source === 'master').map((race) => race.id));
-  return betOperations.filter(
-    ({ before, after }) => !before && after && after.stakeYen > 0 && raceIds.has(after.raceId),
-  ).length;
+  return listAddedBets(plan).filter((bet) => bet.stakeYen > 0 && raceIds.has(bet.raceId)).length;
 }
 
 /**

@@ -27,7 +27,7 @@ interface PreviewOptions {
   answerMatch?: (match: Match, draft: ImportDraft) => MatchAnswer | undefined;
 }
 
-const TODAY = '2027-01-10';
+export const TODAY = '2027-01-10';
 
 export const EXPORT_HEADER = 'date,course,race_name,bet_type,stake,payout,note';
 export const JRA_HEADER =
@@ -58,7 +58,7 @@ export async function readContents(contents: FileContent[], today = TODAY) {
   return readFiles(files, today, ignoreProgress);
 }
 
-/** Answers the matches of draft, and then those that the answers give rise to. */
+/** Answers the matches of draft, and then any new matches that result from those answers. */
 export async function answerMatches(
   draft: ImportDraft,
   answerMatch: NonNullable<PreviewOptions['answerMatch']>,

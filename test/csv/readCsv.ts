@@ -4,9 +4,7 @@ import { readRows } from '@/csv/rows/readRows';
 import { readTable } from '@/csv/table/readTable';
 import { ignoreProgress } from '@/domain/progress';
 
-type FileContent = string | Uint8Array;
-
-const TODAY = '2027-01-10';
+import { type FileContent, TODAY } from './csvPipeline';
 
 const DEFAULT_CELLS = {
   date: '2026-12-27',

@@ -65,8 +65,8 @@ const purchaseArbitrary = fc.record({
   grossStakeYen: fc.constantFrom(300, 600, 900),
 });
 
-/** The tickets of one race and type, and how the bettor writes them down in one sitting. */
-const sittingArbitrary = fc.record({
+/** The tickets of one race and type, and the style in which the bettor logs them. */
+const ticketGroupArbitrary = fc.record({
   race: fc.constantFrom(...RACES),
   betType: fc.constantFrom('win' as const, 'quinella' as const),
   onlinePurchases: fc.array(purchaseArbitrary, { minLength: 1, maxLength: 3 }),
@@ -80,10 +80,10 @@ const sittingArbitrary = fc.record({
 });
 
 type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
-type Sitting = ValueOf<typeof sittingArbitrary>;
+type TicketGroup = ValueOf<typeof ticketGroupArbitrary>;
 
-function buyTicket(
-  { race, betType }: Sitting,
+function createTicket(
+  { race, betType }: TicketGroup,
   { purchaseIndex, grossStakeYen }: ValueOf<typeof purchaseArbitrary>,
 ): Ticket {
   const purchases = PURCHASES[betType];
@@ -119,8 +119,8 @@ function createJraLine(ticket: Ticket): Line {
   return { text: cells.join(), tickets: [ticket] };
 }
 
-function createLogLine(sitting: Sitting, tickets: Ticket[]): Line {
-  const { race, betType, style, raceStyle, isPending } = sitting;
+function createLogLine(group: TicketGroup, tickets: Ticket[]): Line {
+  const { race, betType, style, raceStyle, isPending } = group;
   const sumAmounts = (field: 'grossStakeYen' | 'refundYen' | 'payoutYen') =>
     tickets.reduce((sum, ticket) => sum + ticket[field], 0);
   const horses = tickets.map(formatHorses).join(' ');
@@ -136,35 +136,35 @@ function createLogLine(sitting: Sitting, tickets: Ticket[]): Line {
 }
 
 /**
- * Returns the tickets of sitting and their lines. Two tickets with no selection on one race never
+ * Returns the tickets of group and their lines. Two tickets with no selection on one race never
  * share a stake, because then not even the bettor could say which of them a row is.
  */
-function simulateSitting(sitting: Sitting) {
-  const { style, loggedOn } = sitting;
-  const purchases = sitting.onlinePurchases
+function simulateTicketGroup(group: TicketGroup) {
+  const { style, loggedOn } = group;
+  const purchases = group.onlinePurchases
     .filter(
       (purchase, index, all) =>
         style !== 'noSelection' ||
         all.findIndex((other) => other.grossStakeYen === purchase.grossStakeYen) === index,
     )
-    .map((purchase) => buyTicket(sitting, purchase));
-  const onlineTickets = sitting.hasEqualTickets ? purchases.concat(purchases.slice(-1)) : purchases;
+    .map((purchase) => createTicket(group, purchase));
+  const onlineTickets = group.hasEqualTickets ? purchases.concat(purchases.slice(-1)) : purchases;
   const isTotal = style === 'total';
-  const raceStyle = isTotal ? 'number' : sitting.raceStyle;
+  const raceStyle = isTotal ? 'number' : group.raceStyle;
   const onlineLines = (isTotal ? [onlineTickets] : onlineTickets.map((ticket) => [ticket])).map(
-    (tickets) => createLogLine({ ...sitting, raceStyle }, tickets),
+    (tickets) => createLogLine({ ...group, raceStyle }, tickets),
   );
 
   const hasOnlineSelections = style.startsWith('selection') && raceStyle === 'number';
   const canAddPaper = hasOnlineSelections || loggedOn.length === 0;
   const paperTickets =
-    sitting.paperPurchase && canAddPaper ? [buyTicket(sitting, sitting.paperPurchase)] : [];
+    group.paperPurchase && canAddPaper ? [createTicket(group, group.paperPurchase)] : [];
   const paperLines = paperTickets.map((ticket) =>
-    createLogLine({ ...sitting, style: 'noSelection', isPending: false }, [ticket]),
+    createLogLine({ ...group, style: 'noSelection', isPending: false }, [ticket]),
   );
 
   const listLines = (phone: string) => [
-    ...(sitting.paperLoggedOn.some((other) => other === phone) ? paperLines : []),
+    ...(group.paperLoggedOn.some((other) => other === phone) ? paperLines : []),
     ...(loggedOn.some((other) => other === phone) ? onlineLines : []),
   ];
   return { onlineTickets, paperTickets, listLines };
@@ -172,13 +172,13 @@ function simulateSitting(sitting: Sitting) {
 
 /** Two race days of one bettor: every ticket, JRA's file of the online ones, and two phones' logs. */
 export const bettorArbitrary = fc
-  .uniqueArray(sittingArbitrary, {
+  .uniqueArray(ticketGroupArbitrary, {
     minLength: 1,
     maxLength: 8,
     selector: ({ race, betType }) => `${RACES.indexOf(race)} ${betType}`,
   })
-  .map((sittings) => {
-    const results = sittings.map(simulateSitting);
+  .map((groups) => {
+    const results = groups.map(simulateTicketGroup);
     const createLog = (phone: string): SimulatedFile => ({
       header: LOG_HEADER,
       lines: results.flatMap(({ listLines }) => listLines(phone)),

@@ -46,7 +46,7 @@ export function parseCourse(text: string): ParseResult<CourseCell, 'required' | 
     courseIds.delete(OTHER_COURSE_ID);
   }
   const [courseId] = courseIds;
-  // `中山・阪神` is two courses.
+  // `中山・阪神` names two courses, and is invalid.
   if (courseId !== undefined && courseIds.size === 1) {
     return { isValid: true, value: { courseId, foreignCourseName: '' } };
   }

@@ -66,10 +66,10 @@ describe('the Columns step', () => {
     ['a missing stake', '日付,競馬場,R,券種,払戻', true],
     ['no course and an unread column', '日付,どこ,R,券種,購入額,払戻', true],
     ['two course columns', '日付,場名,競馬場,R,券種,購入額,払戻', true],
-  ])('for %s opens: %s %s', async (_description, header, opens) => {
+  ])('for %s (%s) is needed: %s', async (_description, header, isExpected) => {
     const { table, mapping } = await mapHeader(header);
 
-    expect(needsColumnsStep(table, mapping, false)).toBe(opens);
+    expect(needsColumnsStep(table, mapping, false)).toBe(isExpected);
   });
 
   it('does not open for an unread column of a remembered mapping', async () => {
@@ -82,10 +82,10 @@ describe('the Columns step', () => {
     [null, true],
     ['yearFirst', true],
     ['dayFirst', false],
-  ])('for 6/1/2025 with the date order %s opens: %s', async (dateOrder, opens) => {
+  ])('for 6/1/2025 with the date order %s is needed: %s', async (dateOrder, isExpected) => {
     const { table, mapping } = await mapHeader('date,stake,payout', '6/1/2025,100,0');
 
-    expect(needsColumnsStep(table, { ...mapping, dateOrder }, true)).toBe(opens);
+    expect(needsColumnsStep(table, { ...mapping, dateOrder }, true)).toBe(isExpected);
   });
 });
 

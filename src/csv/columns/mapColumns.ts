@@ -37,7 +37,7 @@ function mapHeaders(headers: string[]): (Field | null)[] {
   if (hasCompetingTotal(headers.filter((_, index) => fields[index] === null))) {
     competingFields.add('stake');
   }
-  // A profit must not stand in for a payout that the user has yet to choose.
+  // A mapped profit would satisfy listMissingFields, and the user would not choose the payout.
   if (competingFields.has('payout')) {
     competingFields.add('profit');
   }

@@ -33,7 +33,7 @@ export function getFirstDataIndex(table: Table, { hasHeader }: ColumnMapping): n
   return table.firstRowIndex + (hasHeader ? 1 : 0);
 }
 
-/** Returns the required fields that mapping lacks. A profit stands for the payout. */
+/** Returns the required fields that mapping lacks. A profit can replace the payout. */
 export function listMissingFields({ fields }: ColumnMapping): Field[] {
   const hasPayoutSubstitute =
     fields.includes('profit') || (fields.includes('payoutOrRefund') && fields.includes('outcome'));
@@ -42,7 +42,7 @@ export function listMissingFields({ fields }: ColumnMapping): Field[] {
   );
 }
 
-/** Returns what mapping has no column for, and rows therefore get a default value of. */
+/** Returns the optional fields that mapping has no column for. Every row gets their default value. */
 export function listDefaultedFields({ fields }: ColumnMapping): ('course' | 'race' | 'betType')[] {
   const hasColumn = {
     course: fields.includes('course'),
@@ -75,7 +75,7 @@ export function assignField(
 
 /**
  * Returns the preference key that tables with the same headers share. It is null for a table with
- * no header, and for an export, which an earlier choice must never keep from being read whole.
+ * no header, and for an export, which is always read with the mapping of its headers.
  */
 export function getMappingKey(table: Table): string | null {
   return table.hasHeader && !table.isExport

@@ -105,7 +105,7 @@ it.each([
   [{ payout: null, profit: '5' }, 'profit', 'notAMultiple'],
   [{ payout: null, profit: '▲-100' }, 'profit', 'notANumber'],
 ])('rejects %j: its %s has the reason %s', async (cells, field, reason) => {
-  expect((await readCells(cells)).invalidRows).toMatchObject([{ field, reason }]);
+  expect(await readCells(cells)).toMatchObject({ validRows: [], invalidRows: [{ field, reason }] });
 });
 
 describe("JRA's layout with one column for payout and refund", () => {

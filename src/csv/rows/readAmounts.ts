@@ -25,6 +25,7 @@ const HIT_LABEL = '的中';
 const REFUND_LABEL = '返還';
 /** A dividend is the payout for this stake. */
 const DIVIDEND_STAKE_YEN = 100;
+const NO_PAYOUT: CellResult<number> = { isValid: true, value: 0 };
 
 /** Returns the refunded part of JRA's `払戻／返還金額`, or null when row does not determine it. */
 function findRefundPart(amountYen: number, row: Row, indexes: FieldIndexes): number | null {
@@ -42,17 +43,18 @@ function findRefundPart(amountYen: number, row: Row, indexes: FieldIndexes): num
   return payoutYen > 0 && payoutYen < amountYen ? amountYen - payoutYen : null;
 }
 
-function convertProfit(
+function convertProfitToPayout(
   profit: CellResult<number>,
   netStakeYen: number,
   status: TicketStatus | null,
 ): CellResult<number> {
-  // Sheets show a pending ticket with a profit of 0, or of minus its stake.
-  if (profit.isValid ? status === 'pending' && profit.value <= 0 : status !== null) {
-    return { isValid: true, value: 0 };
-  }
+  // With a status such as `ハズレ`, the profit cell need not hold an amount.
   if (!profit.isValid) {
-    return profit;
+    return status === null ? profit : NO_PAYOUT;
+  }
+  // Sheets show a pending ticket with a profit of 0, or of minus its stake.
+  if (status === 'pending' && profit.value <= 0) {
+    return NO_PAYOUT;
   }
   const payoutYen = Math.max(netStakeYen, 0) + profit.value;
   const payout = parsePayout(String(payoutYen));
@@ -69,7 +71,9 @@ function createAmounts(
 ): Amounts {
   // A sheet with no refund column shows a returned stake as its payout, or not at all.
   if (status === 'refunded' && refundYen === 0 && payoutYen <= grossStakeYen) {
-    return createAmounts(grossStakeYen, payoutYen || grossStakeYen, 0, null);
+    const returnedYen = payoutYen === 0 ? grossStakeYen : payoutYen;
+    const stakeYen = grossStakeYen - returnedYen;
+    return { stakeYen, refundYen: returnedYen, payoutYen: 0, isPending: false };
   }
   const stakeYen = grossStakeYen - refundYen;
   const isPending = status === 'pending' && payoutYen === 0 && stakeYen > 0;
@@ -118,7 +122,7 @@ export function createAmountsReader(indexes: FieldIndexes): (row: Row) => CellRe
     const status = readStatus(row) ?? readAmountStatus(row);
     const amount =
       amountField === 'profit'
-        ? convertProfit(readAmount(row), grossStakeYen - refund.value, status)
+        ? convertProfitToPayout(readAmount(row), grossStakeYen - refund.value, status)
         : readAmount(row);
     if (!amount.isValid) {
       return amount;

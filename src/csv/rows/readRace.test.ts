@@ -97,7 +97,10 @@ it.each([
   ['race_number', '13', 'notARaceNumber'],
   ['distance_m', '16000', 'tooLarge'],
 ])('rejects the %s %j with the reason %s', async (header, value, reason) => {
-  expect((await readCells({ [header]: value })).invalidRows).toMatchObject([{ value, reason }]);
+  expect(await readCells({ [header]: value })).toMatchObject({
+    validRows: [],
+    invalidRows: [{ value, reason }],
+  });
 });
 
 it('gives rows that state the same race one object', async () => {

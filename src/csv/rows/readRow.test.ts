@@ -13,6 +13,7 @@ describe('the bet type', () => {
     ['馬連単', 'exacta'],
     ['ﾜｲﾄﾞ', 'quinella_place'],
     ['三連複', 'trio'],
+    ['三連単', 'trifecta'],
     ['三連勝複式', 'trio'],
     ['三連勝単式', 'trifecta'],
     ['３連単フォーメーション', 'trifecta'],
@@ -35,9 +36,10 @@ describe('the bet type', () => {
   );
 
   it.each(['馬練', '3連複・単', '単勝＋複勝'])('%s is unknown', async (value) => {
-    expect((await readCells({ bet_type: value })).invalidRows).toMatchObject([
-      { value, reason: 'unknownBetType' },
-    ]);
+    expect(await readCells({ bet_type: value })).toMatchObject({
+      validRows: [],
+      invalidRows: [{ value, reason: 'unknownBetType' }],
+    });
   });
 });
 
@@ -106,7 +108,10 @@ describe('the date', () => {
     ['6/1/2025', 'ambiguousDate'],
     ['', 'required'],
   ])('%j is rejected with the reason %s', async (value, reason) => {
-    expect((await readCells({ date: value })).invalidRows).toMatchObject([{ value, reason }]);
+    expect(await readCells({ date: value })).toMatchObject({
+      validRows: [],
+      invalidRows: [{ value, reason }],
+    });
   });
 
   it.each(['日', '日曜日', '(日)', 'Sun', '', '祝'])(

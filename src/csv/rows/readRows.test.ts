@@ -84,15 +84,15 @@ describe('a payout of 10 before the note 500', () => {
 describe('a last row that lacks its note cell', () => {
   const ROW = '2026-12-27,中山,9R,win,1000,10';
 
-  it('is cut short in an export, when it has no line ending', async () => {
+  it('is truncated in an export, when it has no line ending', async () => {
     expect((await readCsv(createExport(WIN_ROW, ROW))).invalidRows).toMatchObject([
-      { rowNumber: 3, reason: 'cutShort' },
+      { rowNumber: 3, reason: 'truncated' },
     ]);
   });
 
-  it('is listed even when the cut left no amount', async () => {
+  it('is listed even when it ends before its amounts', async () => {
     expect((await readCsv(createExport(WIN_ROW, '2026-1'))).invalidRows).toMatchObject([
-      { reason: 'cutShort' },
+      { reason: 'truncated' },
     ]);
   });
 

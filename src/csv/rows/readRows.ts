@@ -1,21 +1,13 @@
-import { listYenValues } from '@/csv/cells/amountCells';
-import { type CellError, createCellError } from '@/csv/cells/cellReader';
+import { createCellError } from '@/csv/cells/cellReader';
 import { isRepeatedHeader } from '@/csv/columns/headers';
 import { type ColumnMapping, getFieldIndexes, getFirstDataIndex } from '@/csv/columns/mapping';
 import { RACE_DETAIL_HEADERS } from '@/csv/exportColumns';
-import {
-  getCell,
-  getFirstRow,
-  getShortCell,
-  listShortCells,
-  MAX_CELL_LENGTH,
-  type Row,
-  type Table,
-} from '@/csv/table/table';
+import { getFirstRow, listShortCells, type Row, type Table } from '@/csv/table/table';
 import type { IsoDate } from '@/domain/dates';
 import type { FileRows, InvalidRow, ValidRow } from '@/domain/fileRows';
 import { processInBatches, type ProgressReporter } from '@/domain/progress';
 
+import { createInvalidRow, listBetsAboveHeader } from './invalidRows';
 import { createRowReader } from './readRow';
 import { createBlankCellFiller } from './repeatBlankCells';
 import { isEmptyRow, isTotalRow } from './rowKinds';
@@ -40,28 +32,9 @@ export async function readRows(
   const fillBlankCells = createBlankCellFiller(mapping);
   const firstDataIndex = getFirstDataIndex(table, mapping);
   const validRows: ValidRow[] = [];
-  const invalidRows: InvalidRow[] = [];
+  const invalidRows = listBetsAboveHeader(table, indexes, readDate);
 
-  function describeRow(row: Row, rowNumber: number, error: CellError): InvalidRow {
-    const { field, reason, value = getCell(row, indexes[field]) } = error;
-    const date = readDate(row);
-    const stakeYen = listYenValues(getShortCell(row, indexes.stake)).at(-1) ?? 0;
-    const raceIndexes = [indexes.course, indexes.raceNumber, indexes.raceName];
-    return {
-      rowNumber,
-      field,
-      reason,
-      value: value.slice(0, MAX_CELL_LENGTH),
-      raceText: raceIndexes
-        .map((index) => getShortCell(row, index))
-        .filter(Boolean)
-        .join(' '),
-      date: date.isValid ? date.value : null,
-      stakeYen: stakeYen > 0 ? stakeYen : null,
-    };
-  }
-
-  function holdsNoBet(row: Row, { date }: InvalidRow): boolean {
+  function isNonBetRow(row: Row, { date }: InvalidRow): boolean {
     return (
       isEmptyRow(row, indexes) ||
       isTotalRow(row, indexes) ||
@@ -70,11 +43,11 @@ export async function readRows(
   }
 
   function addRow(row: Row, rowNumber: number) {
-    const isCutShort = table.isCutShort && rowNumber === table.rows.length;
-    const result = isCutShort ? createCellError('payout', 'cutShort') : readRow(row, rowNumber);
+    const isTruncated = table.isTruncated && rowNumber === table.rows.length;
+    const result = isTruncated ? createCellError('payout', 'truncated') : readRow(row, rowNumber);
     if ('reason' in result) {
-      const invalidRow = describeRow(row, rowNumber, result);
-      if (!holdsNoBet(row, invalidRow)) {
+      const invalidRow = createInvalidRow(row, rowNumber, result, indexes, readDate(row));
+      if (!isNonBetRow(row, invalidRow)) {
         invalidRows.push(invalidRow);
       }
     } else if (indexes.betType !== undefined || !isTotalRow(row, indexes)) {
@@ -83,14 +56,6 @@ export async function readRows(
     }
   }
 
-  table.rows.slice(0, table.firstRowIndex).forEach((row, index) => {
-    const invalidRow = describeRow(row, index + 1, createCellError('date', 'aboveHeader'));
-    const date = readDate(row);
-    const hasDate = date.isValid || date.reason === 'ambiguousDate';
-    if (hasDate && invalidRow.stakeYen !== null && !isTotalRow(row, indexes)) {
-      invalidRows.push(invalidRow);
-    }
-  });
   let rowNumber = firstDataIndex;
   await processInBatches(table.rows.slice(firstDataIndex), reportProgress, (batch) => {
     for (const row of batch) {

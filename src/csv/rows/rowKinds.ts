@@ -1,4 +1,4 @@
-/** Tells the rows that hold no bet from those that do. */
+/** Detects the rows that hold no bet. */
 
 import type { FieldIndexes } from '@/csv/columns/mapping';
 import { getCell, getShortCell, listShortCells, type Row } from '@/csv/table/table';
@@ -26,8 +26,8 @@ export function isEmptyRow(row: Row, indexes: FieldIndexes): boolean {
 }
 
 /**
- * A row that has a bet type is a ticket, even when its race name or note is `合計`. So is one that
- * only stands beside a summary box, whose labels are to the right of the stake.
+ * Returns true for a row with a label such as `合計`. When the row has a bet type, only that cell can
+ * be the label. Cells to the right of the stake, other than the note, may belong to another table.
  */
 export function isTotalRow(row: Row, indexes: FieldIndexes): boolean {
   const { date, course, raceName, raceNumber, betType, stake, note } = indexes;

@@ -185,10 +185,10 @@ describe('a file that cannot be read', () => {
 });
 
 describe('the row limit', () => {
-  const createRows = (rowCount) => createCsv('1,2,3\n'.repeat(rowCount));
+  const createRows = (rowCount) => createCsv(`${TRIO_ROW}\n`.repeat(rowCount));
 
   it('accepts 200,000 rows', async () => {
-    expect(await readFileError(createRows(200_000))).toBeNull();
+    expect((await readCsv(createRows(200_000))).validRows.length).toBe(200_000);
   });
 
   it('rejects 200,001 rows', async () => {

@@ -70,8 +70,8 @@ export async function parseTable(
   const rows = parsedRows.value;
   const isExport = EXPORT_START_PATTERN.test(text);
   const lacksLastCells = (rows.at(-1)?.length ?? 0) < getFirstRow({ ...layout, rows }).length;
-  const isCutShort = isExport && lacksLastCells && !text.endsWith('\n');
-  return checkTable({ ...layout, rows, isExport, isCutShort });
+  const isTruncated = isExport && lacksLastCells && !text.endsWith('\n');
+  return checkTable({ ...layout, rows, isExport, isTruncated });
 }
 
 export async function readTable(

@@ -10,7 +10,7 @@ export interface Table {
   /** True for a file that the app wrote, and that nothing has saved again since. */
   isExport: boolean;
   /** True for an export whose last row lacks cells and a line ending. */
-  isCutShort: boolean;
+  isTruncated: boolean;
 }
 
 /** A date, a stake and a payout. */

@@ -46,14 +46,14 @@ function getMatchStep(draft: ImportDraft): DraftStep {
 }
 
 function getFirstStep(draft: ImportDraft): DraftStep {
-  // A number that was confirmed earlier is not asked for again. The preview leads back to it.
-  const hasOpenQuestion = draft.preview.raceQuestions.some(
+  // A confirmed number does not open this step. The user can open it from the preview.
+  const hasUnansweredQuestion = draft.preview.raceQuestions.some(
     ({ race }) => race.raceNumber === null && !(race.id in draft.answers.races),
   );
-  return hasOpenQuestion ? { name: 'races', draft } : getMatchStep(draft);
+  return hasUnansweredQuestion ? { name: 'races', draft } : getMatchStep(draft);
 }
 
-/** Reads pickedFiles on mount, and leads through their questions to a preview. */
+/** Reads pickedFiles on mount, and holds the current step: a question, the preview or a failure. */
 export function useImportDraft(pickedFiles: readonly PickedFile[]) {
   const { fileExchange } = useServices();
   const database = useDatabase();

@@ -83,5 +83,5 @@ it('ends with the settled tickets after any sequence of downloads that includes 
       expect(sortAmounts(await listAllBets(database))).toEqual(sortAmounts(expectedBets));
     },
   );
-  await fc.assert(property, { seed: 20270109, numRuns: 30 });
+  await fc.assert(property, { seed: 20270109, numRuns: 60 });
 });

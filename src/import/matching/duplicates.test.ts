@@ -1,5 +1,5 @@
 import { deleteBet } from '@/database/betWrites';
-import { createCsv, importCsv, previewCsv } from '@test/csv/csvPipeline';
+import { createCsv, EXPORT_HEADER, importCsv, previewCsv } from '@test/csv/csvPipeline';
 import { addTestBet, createTestDatabase, listAllBets } from '@test/database/testDatabase';
 
 const LOSING_ROW = '2026-12-27,中山,有馬記念,win,500,0,';
@@ -66,6 +66,28 @@ it('compares each file with the stored bets and with the files before it', async
   ]);
 
   expect(await listAllBets(database)).toHaveLength(3);
+});
+
+describe('a full refund of one of two equal bets', () => {
+  const REFUND_FILE = `${EXPORT_HEADER},refund\n${LOSING_ROW},500`;
+
+  beforeEach(async () => {
+    await addTestBet(database, { stakeYen: 500 });
+    await addTestBet(database, { stakeYen: 500 });
+  });
+
+  it('applies once when its file is picked twice', async () => {
+    await importCsv(database, [REFUND_FILE, REFUND_FILE]);
+
+    expect(await listAllBets(database)).toMatchObject([{ stakeYen: 500 }, { stakeYen: 0 }]);
+  });
+
+  it('applies once when its file is imported twice', async () => {
+    await importCsv(database, REFUND_FILE);
+    await importCsv(database, REFUND_FILE);
+
+    expect(await listAllBets(database)).toMatchObject([{ stakeYen: 500 }, { stakeYen: 0 }]);
+  });
 });
 
 it('adds a duplicate anyway', async () => {

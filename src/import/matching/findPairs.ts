@@ -10,9 +10,8 @@ export interface Pair {
 }
 
 /**
- * The ways in which two tickets have one stake, from the strongest evidence to the weakest. Null
- * excludes a ticket. The net stake is last, or a partly refunded ticket would take the bet of a
- * cheaper ticket.
+ * The keys by which tickets of one stake pair, from the most specific to the least. Null excludes a
+ * ticket. The net stake is last, so that a partly refunded row does not pair with a cheaper bet.
  */
 const STAKE_KEY_GETTERS: readonly ((ticket: Ticket) => string | null)[] = [
   (ticket) => (ticket.note === '' ? null : `${getGrossStake(ticket)} ${ticket.note}`),
@@ -37,15 +36,17 @@ function pairByKey(
 ): Pair[] {
   const betsByKey = groupBy(bets, (bet) => getKey(bet, false));
   betsByKey.delete(null);
-  // accepts reads no note, so thousands of rows that differ only in their notes cost one search.
-  const failedKeys = new Set<string>();
+  // A failed search is not repeated: searchKey holds the fields that accepts reads, and signature
+  // those that isRejected reads.
+  const unacceptedSearchKeys = new Set<string>();
+  const rejectedSignatures = new Set<string>();
   const pairs: Pair[] = [];
   for (const row of rows) {
     const key = getKey(row, true);
     const candidates = betsByKey.get(key);
     const { raceId, selectionKey, stakeYen, payoutYen, isPending, signature } = row;
     const searchKey = [key, raceId, selectionKey, stakeYen, payoutYen, isPending].join();
-    if (!candidates || failedKeys.has(searchKey) || failedKeys.has(signature)) {
+    if (!candidates || unacceptedSearchKeys.has(searchKey) || rejectedSignatures.has(signature)) {
       continue;
     }
     const isAccepted = (candidate: Ticket) => accepts(row, candidate);
@@ -53,8 +54,10 @@ function pairByKey(
     if (bet) {
       pairs.push({ row, bet });
       candidates.splice(candidates.indexOf(bet), 1);
+    } else if (candidates.some(isAccepted)) {
+      rejectedSignatures.add(signature);
     } else {
-      failedKeys.add(candidates.some(isAccepted) ? signature : searchKey);
+      unacceptedSearchKeys.add(searchKey);
     }
   }
   return pairs;

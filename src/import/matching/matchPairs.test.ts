@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@test/database/testDatabase';
-import { matchTickets, PENDING } from '@test/import/matchFiles';
+import { matchTickets, PENDING } from '@test/import/matchTickets';
 
 const HORSE_5 = { selection: '5' };
 
@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 describe('a row and a bet', () => {
-  it.each([
+  describe.each([
     ['on different horses', HORSE_5, { selection: '9' }],
     ['on different horses, one in a note', { note: '5' }, { selection: '9' }],
     ['on different horses, the row refunded', HORSE_5, { selection: '13', refund: 1000 }],
@@ -18,10 +18,14 @@ describe('a row and a bet', () => {
     ['of which the bet is fully refunded and the row paid', { refund: 1000 }, { payout: 2500 }],
     ['on two named races', { race_name: '特別A' }, { race_name: '特別B' }],
     ['on an unnumbered race and at another course', { race_name: '特別' }, { course: '阪神' }],
-  ])('%s are two tickets, with no question', async (_description, stored, row) => {
-    const { bets, matchQuestions } = await matchTickets(database, [stored], [row]);
+  ])('%s', (_description, stored, row) => {
+    it('are two tickets', async () => {
+      expect((await matchTickets(database, [stored], [row])).bets).toHaveLength(2);
+    });
 
-    expect([bets.length, matchQuestions.length]).toEqual([2, 0]);
+    it('raise no question', async () => {
+      expect((await matchTickets(database, [stored], [row])).matchQuestions).toEqual([]);
+    });
   });
 
   it.each([
@@ -87,7 +91,21 @@ describe('as one ticket, the bet', () => {
   });
 });
 
-describe('among several partners', () => {
+it("adds only the difference of an update to the preview's totals", async () => {
+  const { summary } = await matchTickets(database, [{}], [{ payout: 900, refund: 400 }]);
+
+  expect(summary.amounts).toEqual({ stakeYen: -400, payoutYen: 900 });
+});
+
+describe('among several candidates', () => {
+  it('a bet takes its duplicate before a row with another payout', async () => {
+    const rows = [{ payout: 2500 }, { note: 'from the file' }];
+
+    const { matchQuestions } = await matchTickets(database, [{}], rows);
+
+    expect(matchQuestions).toEqual([]);
+  });
+
   it('the payout goes to the bet on the horses that hit', async () => {
     const createTickets = (...selections) =>
       selections.map((selection) => ({ bet_type: 'quinella', selection }));
@@ -140,21 +158,21 @@ describe('among several partners', () => {
 });
 
 describe('questions', () => {
-  const keepPaperTicket = ({ bets }) => (bets[0].note === 'paper' ? 'separate' : 'same');
+  const separatePaperTicket = ({ bets }) => (bets[0].note === 'paper' ? 'separate' : 'same');
 
   it('are answered one by one', async () => {
     const stored = [PENDING, { race_name: '2R', note: 'paper' }];
     const rows = [{ payout: 2500 }, { race_name: '2R', payout: 3000 }];
 
-    const { bets } = await matchTickets(database, stored, rows, keepPaperTicket);
+    const { bets } = await matchTickets(database, stored, rows, separatePaperTicket);
 
     expect(bets.map((bet) => bet.payoutYen)).toEqual([2500, 0, 3000]);
   });
 
-  it('propose the next partner when the user keeps both', async () => {
+  it('propose the next candidate when the user keeps both', async () => {
     const stored = [{ note: 'paper' }, { note: 'online' }];
 
-    const { bets } = await matchTickets(database, stored, [{ payout: 2500 }], keepPaperTicket);
+    const { bets } = await matchTickets(database, stored, [{ payout: 2500 }], separatePaperTicket);
 
     expect(bets.map((bet) => bet.payoutYen)).toEqual([0, 2500]);
   });
@@ -166,7 +184,7 @@ describe('questions', () => {
       database,
       stored,
       [{ payout: 2500 }],
-      keepPaperTicket,
+      separatePaperTicket,
     );
 
     expect(matchQuestions).toHaveLength(1);
@@ -192,13 +210,16 @@ describe('with a race that has no number', () => {
     expect(bets.map((bet) => bet.race.raceNumber)).toEqual([1, null]);
   });
 
-  it('a row leaves its bet on the numbered race, and creates no race', async () => {
-    const { matchQuestions, plan } = await matchTickets(database, [HORSE_5], [NAMED]);
+  it('a row and a bet on a numbered race are a question', async () => {
+    const { matchQuestions } = await matchTickets(database, [HORSE_5], [NAMED]);
 
-    expect([matchQuestions[0].kind, plan]).toEqual([
-      'unnumbered',
-      { raceOperations: [], betOperations: [] },
-    ]);
+    expect(matchQuestions).toMatchObject([{ kind: 'unnumbered' }]);
+  });
+
+  it('a row that is a bet on a numbered race changes no record', async () => {
+    const { plan } = await matchTickets(database, [HORSE_5], [NAMED]);
+
+    expect(plan).toEqual({ raceOperations: [], betOperations: [] });
   });
 
   it('a bet takes the row with its payout', async () => {

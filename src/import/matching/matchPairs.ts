@@ -21,12 +21,12 @@ function createMatch(rule: PairingRule, { row, bet }: Pair, answers: MatchAnswer
 }
 
 /**
- * Pairs the rows and bets of one date, rule by rule. The two sides of a question that keeps both
- * can still pair with other tickets, but not with tickets equal to each other's.
+ * Pairs the rows and bets of one date, rule by rule. After the answer `separate`, the row and the
+ * bet can pair with other tickets, but no pair with the same two signatures is proposed again.
  */
 export function matchPairs(rows: Ticket[], bets: Ticket[], answers: MatchAnswers): Match[] {
   const matches: Match[] = [];
-  // A row with no selection fits any bet, so it chooses last.
+  // A row with no selection can pair with any bet, so those rows are ordered last.
   const unpairedRows = new Set([...rows.filter((row) => row.selectionKey !== null), ...rows]);
   const unpairedBets = new Set(bets);
   const rejectedKeys = new Set<string>();
@@ -37,7 +37,7 @@ export function matchPairs(rows: Ticket[], bets: Ticket[], answers: MatchAnswers
     if (unpairedRows.size === 0 || unpairedBets.size === 0) {
       return;
     }
-    let isOverruled = false;
+    let hasRejectedPair = false;
     for (const pair of findPairs(rule, [...unpairedRows], [...unpairedBets], isRejected)) {
       const match = createMatch(rule, pair, answers);
       matches.push(match);
@@ -46,11 +46,12 @@ export function matchPairs(rows: Ticket[], bets: Ticket[], answers: MatchAnswers
         unpairedBets.delete(pair.bet);
       } else {
         rejectedKeys.add(getPairKey(pair.row, pair.bet));
-        isOverruled ||= answers.byMatchId.has(match.id) && rule.preselectedAnswer !== 'separate';
+        hasRejectedPair ||=
+          answers.byMatchId.has(match.id) && rule.preselectedAnswer !== 'separate';
       }
     }
-    // The rule may have proposed the wrong one of several partners, so it proposes the next.
-    if (isOverruled) {
+    // After the user rejects a pair, the same rule searches for other candidates.
+    if (hasRejectedPair) {
       applyRule(rule);
     }
   }

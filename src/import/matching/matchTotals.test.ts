@@ -1,5 +1,5 @@
 import { createTestDatabase } from '@test/database/testDatabase';
-import { matchTickets, PENDING } from '@test/import/matchFiles';
+import { matchTickets, PENDING } from '@test/import/matchTickets';
 
 const TICKETS = [
   { stake: 500, selection: '1' },
@@ -23,7 +23,7 @@ describe.each([
   ['stored', (total, tickets, answer) => matchTickets(database, [total], tickets, answer)],
   ['in the file', (total, tickets, answer) => matchTickets(database, tickets, [total], answer)],
 ])('a total that is %s', (_side, matchTotal) => {
-  it('gives way to its tickets', async () => {
+  it('is replaced by its tickets', async () => {
     const { bets } = await matchTotal({}, TICKETS);
 
     expect(bets.map((bet) => bet.stakeYen)).toEqual([500, 300, 200]);

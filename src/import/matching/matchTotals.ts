@@ -3,15 +3,15 @@ import { groupBy } from '@/domain/groupBy';
 import { createQuestion, isOneTicket, type Match, type MatchAnswers } from './match';
 import type { Ticket } from './ticket';
 import {
-  countOpenFields,
+  countWildcardFields,
   coversOneRace,
   coversTicket,
   findConsecutiveParts,
-  findWholeParts,
+  findCompleteParts,
   isLikelyTotal,
 } from './totalParts';
 
-/** A ticket with no selection, which may stand for several tickets of the other side. */
+/** A ticket with no selection, which may be the sum of several tickets of the other side. */
 interface Total {
   ticket: Ticket;
   isStored: boolean;
@@ -50,8 +50,8 @@ export function matchTotals(rows: Ticket[], bets: Ticket[], answers: MatchAnswer
     );
   }
 
-  /** Proposes further parts only while the user rejects likely ones. Returns true on a proposal. */
-  function matchTotal(total: Total, findParts: typeof findWholeParts): boolean {
+  /** Creates a question, and another after each likely one that the user rejects. False with none. */
+  function matchTotal(total: Total, findParts: typeof findCompleteParts): boolean {
     const coveredTickets = listCoveredTickets(total);
     let hasQuestion = false;
     for (const parts of findParts(total.ticket, coveredTickets)) {
@@ -75,10 +75,12 @@ export function matchTotals(rows: Ticket[], bets: Ticket[], answers: MatchAnswer
       ...rows.map((ticket) => ({ ticket, isStored: false })),
     ]
       .filter(({ ticket }) => ticket.selectionKey === null)
-      .sort((first, second) => countOpenFields(first.ticket) - countOpenFields(second.ticket)),
+      .sort(
+        (first, second) => countWildcardFields(first.ticket) - countWildcardFields(second.ticket),
+      ),
   );
-  for (const findParts of [findWholeParts, findConsecutiveParts]) {
-    // Equal totals fail alike, so thousands of them cost one search.
+  for (const findParts of [findCompleteParts, findConsecutiveParts]) {
+    // The search gives the same result for totals with an equal key, so a failed one is not repeated.
     const failedKeys = new Set<string>();
     for (const total of totals) {
       const { raceId, betType, stakeYen, refundYen, payoutYen } = total.ticket;

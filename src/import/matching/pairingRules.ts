@@ -25,7 +25,7 @@ function getResultKey(ticket: Ticket): string {
   return `${ticket.raceId} ${ticket.payoutYen} ${isFullyRefunded(ticket)}`;
 }
 
-/** Is equal for a row and a bet of which exactly one is on a numbered race. */
+/** Returns a key that is equal for a row and a bet of which exactly one is on a numbered race. */
 function getNumberingKey({ race }: Ticket, isRow: boolean): string {
   return String((race.raceNumber === null) === isRow);
 }
@@ -50,14 +50,14 @@ function areAtOneMeeting(row: Ticket, bet: Ticket): boolean {
   return row.race.courseId === bet.race.courseId || unnumberedRace.courseId === OTHER_COURSE_ID;
 }
 
-/** In order of priority. Where one kind has several rules, the earlier picks the likelier partner. */
+/** In order of priority. Where one kind has several rules, the earlier finds the likelier pair. */
 export const PAIRING_RULES: readonly PairingRule[] = [
   {
     kind: 'certain',
     getKey: getSelectionRaceKey,
     accepts: (row, bet) => haveEqualSelections(row, bet) && haveCompatiblePayouts(row, bet),
   },
-  // A loser takes a settled bet first, which leaves a pending bet for a winner.
+  // A lost row pairs with a settled bet first, so that a pending bet remains for a winning row.
   { kind: 'certain', getKey: getResultKey, accepts: (row, bet) => row.isPending === bet.isPending },
   { kind: 'certain', getKey: getResultKey, accepts: () => true },
 

@@ -22,8 +22,8 @@ export function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean
   return coversRace && (betType === 'other' || betType === ticket.betType);
 }
 
-/** Returns the number of type, race and course that total leaves open. */
-export function countOpenFields(total: Ticket): number {
+/** Returns how many of the type, the race and the course of total match any value. */
+export function countWildcardFields(total: Ticket): number {
   const isAnyCourse = total.race.courseId === OTHER_COURSE_ID;
   return [total.betType === 'other', !coversOneRace(total), isAnyCourse].filter(Boolean).length;
 }
@@ -39,7 +39,7 @@ function areValidParts(total: Ticket, parts: Ticket[]): boolean {
 }
 
 /** Yields tickets when all of them add up to total. */
-export function* findWholeParts(total: Ticket, tickets: Ticket[]): Generator<Ticket[]> {
+export function* findCompleteParts(total: Ticket, tickets: Ticket[]): Generator<Ticket[]> {
   const addsUp = STAKE_GETTERS.some(
     (getStake) => getStake(total) > 0 && sumAmounts(tickets, getStake) === getStake(total),
   );
@@ -66,7 +66,10 @@ export function* findConsecutiveParts(total: Ticket, tickets: Ticket[]): Generat
   }
 }
 
-/** Some tickets of a day nearly always add up to a total, so such a run needs more evidence. */
+/**
+ * Some run of a day's tickets nearly always sums to the stake of total. So unless parts are all of
+ * coveredTickets, their payouts must sum to its payout too, or it must be on one race and have none.
+ */
 export function isLikelyTotal(total: Ticket, parts: Ticket[], coveredTickets: Ticket[]): boolean {
   const payoutYen = sumAmounts(parts, (part) => part.payoutYen);
   return (

@@ -26,7 +26,7 @@ function findBetsOfFormerNumber(bets: StoredBet[], { race, rows }: RaceQuestion)
   return new Set(matches.flatMap((match) => match.bets));
 }
 
-/** Gives the master race its answer, and returns the tickets of its former number to that number. */
+/** Sets the answered number. The tickets of the former number move to a new custom race. */
 function renumberMasterRace(records: StoredRecords, question: RaceQuestion): StoredRecords {
   const { race, raceNumber } = question;
   if (race.raceNumber === raceNumber) {
@@ -47,7 +47,7 @@ function renumberMasterRace(records: StoredRecords, question: RaceQuestion): Sto
   };
 }
 
-/** A custom race with the confirmed number is the master race. */
+/** Merges the custom race that has the answered number into the master race. */
 function mergeCustomRace(records: StoredRecords, question: RaceQuestion): StoredRecords {
   const customRace = findMergedRace(question.race, question.raceNumber, records.races);
   if (!customRace) {

@@ -37,6 +37,14 @@ export function createRaceIndex(races: readonly Race[]) {
     });
   }
 
+  /** Adds race in place of previousRace, which is null for a new race. */
+  function replaceRace(previousRace: Race | null, race: Race): void {
+    if (previousRace) {
+      removeRace(previousRace);
+    }
+    addRace(race);
+  }
+
   /** Returns the races at the course of details that have its number or its name. */
   function listCandidates(details: RaceDetails): Race[] {
     const candidates = new Set<Race>();
@@ -51,5 +59,5 @@ export function createRaceIndex(races: readonly Race[]) {
   }
 
   races.forEach(addRace);
-  return { addRace, removeRace, listCandidates };
+  return { replaceRace, listCandidates };
 }

@@ -36,13 +36,13 @@ function hasNameOf(fileRace: RaceDetails, masterRace: Race): boolean {
 }
 
 /** Returns the numbered rows of one meeting that may be on a master race with an editable number. */
-function listDoubtfulRows(rows: ValidRow[], storedRaces: Race[]): ValidRow[] {
+function listAmbiguousRows(rows: ValidRow[], storedRaces: Race[]): ValidRow[] {
   const editableRaces = storedRaces.filter(hasEditableNumber);
   const unnamedRaces = editableRaces.filter(
     (race) => !rows.some((row) => hasNameOf(row.race, race)),
   );
 
-  function isDoubtful(fileRace: RaceDetails): boolean {
+  function isAmbiguous(fileRace: RaceDetails): boolean {
     if (getTypedName(fileRace) === '' || findPossibleMasterRace(fileRace, unnamedRaces)) {
       return true;
     }
@@ -52,7 +52,7 @@ function listDoubtfulRows(rows: ValidRow[], storedRaces: Race[]): ValidRow[] {
     return isNumberOfCustomRace && editableRaces.some((race) => hasNameOf(fileRace, race));
   }
 
-  return rows.filter(({ race }) => race.raceNumber !== null && isDoubtful(race));
+  return rows.filter(({ race }) => race.raceNumber !== null && isAmbiguous(race));
 }
 
 function isStoredTicket(row: ValidRow, storedBets: StoredBet[]): boolean {
@@ -67,15 +67,17 @@ function isStoredTicket(row: ValidRow, storedBets: StoredBet[]): boolean {
 }
 
 /**
- * Returns the usual number of race, unless rows give it another: by naming it, or by being stored
- * on it already, as in an account that was restored from an export with no race numbers.
+ * Returns the suggested number of race, unless rows imply another. A row implies its number when it
+ * has the name of race, or equals one of storedBets, as after a restore with no race numbers.
  */
 function preselectRaceNumber(race: Race, rows: ValidRow[], storedBets: StoredBet[]): number {
-  const usualNumber = suggestRaceNumber(race);
+  const suggestedNumber = suggestRaceNumber(race);
   const impliedNumbers = rows
     .filter((row) => hasNameOf(row.race, race) || isStoredTicket(row, storedBets))
     .flatMap((row) => row.race.raceNumber ?? []);
-  return impliedNumbers.includes(usualNumber) ? usualNumber : (impliedNumbers[0] ?? usualNumber);
+  return impliedNumbers.includes(suggestedNumber)
+    ? suggestedNumber
+    : (impliedNumbers[0] ?? suggestedNumber);
 }
 
 /** Returns the questions about one meeting. No two of them get the same raceNumber. */
@@ -84,7 +86,7 @@ function listMeetingQuestions(
   storedRaces: Race[],
   getAnswer: (race: Race) => number | null,
 ): RaceQuestion[] {
-  const rows = listDoubtfulRows(meetingRows, storedRaces);
+  const rows = listAmbiguousRows(meetingRows, storedRaces);
   const fileNumbers = new Set(rows.flatMap(({ race }) => race.raceNumber ?? []));
   const editableRaces = storedRaces.filter(hasEditableNumber);
   // A confirmed number can be corrected, but only with a file that has its tickets.

@@ -87,17 +87,16 @@ export async function resolveRaces(
       const fileRace = completeFromRaceCard(statedRace);
       const candidates = index.listCandidates(fileRace);
       const sameRace = candidates.length > 0 ? findSameRace(fileRace, candidates) : null;
-      const isKnown =
-        sameRace && !areDistinctRaces(fileRace, sameRace, numberedRaces, file.hasExactRaces);
-      const race = isKnown
-        ? completeRace(sameRace, fileRace, candidates)
+      const isDistinct =
+        sameRace !== null &&
+        areDistinctRaces(fileRace, sameRace, numberedRaces, file.hasExactRaces);
+      const knownRace = isDistinct ? null : sameRace;
+      const race = knownRace
+        ? completeRace(knownRace, fileRace, candidates)
         : createCustomRace(`race-${file.id}-${raceIds.size}`, fileRace);
       raceIds.set(statedRace, race.id);
-      if (race !== sameRace) {
-        if (isKnown) {
-          index.removeRace(sameRace);
-        }
-        index.addRace(race);
+      if (race !== knownRace) {
+        index.replaceRace(knownRace, race);
         racesById.set(race.id, race);
       }
     }

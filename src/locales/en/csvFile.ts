@@ -70,7 +70,7 @@ export const csvFile = {
     ambiguousPayout:
       '“{{value}}” could be one amount, or an amount and a note. Write it without a comma',
     extraCells: '“{{value}}” spills into another column. Put it in quotes',
-    cutShort: 'The file is cut short in this row. Export or copy it again',
+    truncated: 'The file is cut short in this row. Export or copy it again',
     aboveHeader: 'This row is above the header. Move it below',
   },
   fileErrors: {

@@ -71,7 +71,7 @@ export const csvFile: Translation<typeof english> = {
     ambiguousPayout:
       '「{{value}}」は金額だけか、金額とメモか判別できません。金額はカンマなしで書いてください',
     extraCells: '「{{value}}」が隣の列にはみ出しています。引用符（"）で囲んでください',
-    cutShort: 'ファイルがこの行の途中で切れています。エクスポートかコピーをやり直してください',
+    truncated: 'ファイルがこの行の途中で切れています。エクスポートかコピーをやり直してください',
     aboveHeader: '見出しより上の行です。見出しの下に移してください',
   },
   fileErrors: {
