@@ -30,11 +30,12 @@ export const DISTANCE_CATEGORY_SQL = `CASE
   WHEN races.distance_m IS NOT NULL THEN 'long'
 END`;
 
+export const WHOLE_DAY_SQL = `(races.race_number IS NULL AND races.name_source = 'generated')`;
+
 /** True for a flat race whose distance is unknown. False for a whole day and the course `other`. */
 export const MISSING_DISTANCE_SQL = `(
   races.distance_m IS NULL AND races.surface IS NOT 'jump'
-  AND races.course_id <> '${OTHER_COURSE_ID}'
-  AND (races.race_number IS NOT NULL OR races.name_source <> 'generated')
+  AND races.course_id <> '${OTHER_COURSE_ID}' AND NOT ${WHOLE_DAY_SQL}
 )`;
 
 /** Joins on the whole foreign key, so that SQLite can look up a race's bets in bets_by_race. */

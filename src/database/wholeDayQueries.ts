@@ -6,10 +6,9 @@ import type { WholeDayGroup } from '@/domain/breakdown/raceStake';
 
 import { BET_FIELD_SQL, RACE_FIELD_SQL } from './betFilterSql';
 import type { Database } from './database';
+import { WHOLE_DAY_SQL } from './raceRows';
 import { selectRows } from './selectRows';
 import { buildRacesWithBetsSql } from './totalsQueries';
-
-const WHOLE_DAY_SQL = `races.race_number IS NULL AND races.name_source = 'generated'`;
 
 const DIMENSION_SQL: Record<Dimension, string> = { ...BET_FIELD_SQL, ...RACE_FIELD_SQL };
 
