@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 
-const SEPARATOR_WIDTH = 12;
+const SEPARATOR_WIDTH = 8;
 
 /**
  * The details of a subtitle, omitting false. Each wraps as a unit, whereas in the string of

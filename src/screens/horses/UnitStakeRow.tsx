@@ -63,5 +63,5 @@ export function UnitStakeRow({ editor }: { editor: HorsesEditor }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
-  amount: { gap: spacing.xs, width: 104, paddingLeft: 10, paddingRight: spacing.xs },
+  amount: { gap: 2, width: 94, paddingLeft: spacing.sm, paddingRight: 2 },
 });
