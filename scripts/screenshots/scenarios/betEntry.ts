@@ -123,6 +123,25 @@ defineBetForm('bet-form-partial-refund', HOPEFUL_STAKES_DAY, async ({ app, page,
   await page.getByRole('textbox', { name: t('betForm.refund.label') }).fill('400');
 });
 
+defineBetForm('bet-form-refund-error', HOPEFUL_STAKES_DAY, async ({ app, page, t }) => {
+  await app.tapControl(t('betForm.refund.add'));
+  await page.getByRole('textbox', { name: t('betForm.refund.label') }).fill('1100');
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('betForm.refund.aboveStake'));
+});
+
+defineBetForm('bet-form-refunded-payout-error', HOPEFUL_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(t('betForm.refund.add'));
+  await app.tapControl(t('betForm.refund.wholeStake'));
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('betForm.refund.payoutError'));
+});
+
+// The sample year has a monthly budget.
+defineBetForm('bet-form-budget', { now: HOPEFUL_STAKES_DAY.now }, ({ app }) =>
+  app.waitForText('250.0%'),
+);
+
 defineEditForm('bet-form-whole-refund', ONE_BET, async ({ app, page, t }) => {
   await app.tapControl(t('betForm.refund.add'));
   await app.tapControl(t('betForm.refund.wholeStake'));

@@ -116,6 +116,12 @@ defineRaceScenario('race-form-error', HOPEFUL_STAKES_DAY, async (context) => {
   await app.waitForText(/5,?000/);
 });
 
+defineRaceScenario('race-form-grade', HOPEFUL_STAKES_DAY, async (context) => {
+  await openRaceForm(context);
+  await context.app.tapControl(new RegExp(`: ${context.t('entry.raceForm.noGrade')}$`));
+  await context.app.waitForText('Jpn3');
+});
+
 defineRaceScenario('race-form-already-listed', HOPEFUL_STAKES_DAY, async (context) => {
   await openRaceForm(context);
   await context.app.tapControl('11R', 'radio');
