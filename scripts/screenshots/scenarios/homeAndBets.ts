@@ -22,8 +22,10 @@ async function openPeriodSheet({ app, t }: ScenarioContext): Promise<void> {
   await app.tapControl(new RegExp(`^${t('common.period.title')}:`));
 }
 
-function waitForSkeleton({ page }: ScenarioContext): Promise<void> {
-  return page.getByRole('progressbar').first().waitFor();
+async function waitForSkeleton({ page, t }: ScenarioContext): Promise<void> {
+  // The splash screen has a progress bar too.
+  await page.getByRole('tab', { name: t('common.tabs.Home') }).waitFor();
+  await page.getByRole('progressbar').first().waitFor();
 }
 
 function waitForBetRows({ app }: ScenarioContext): Promise<void> {

@@ -49,8 +49,8 @@ const SCALES = [
 const LABEL_GAP = 10;
 /** A polygon with fewer corners has too little space between its edges for the ring labels. */
 const MIN_POLYGON_SPOKE_COUNT = 5;
-/** Half the size of a ring's label, plus the radius of a dot. */
-const RING_LABEL_CLEARANCE = { x: 16, y: 8 };
+/** Half the size of a ring's label, plus the radius of a selected dot. */
+const RING_LABEL_CLEARANCE = { x: 19, y: 10 };
 const CIRCLE_LABEL_ANGLE = Math.PI / 6;
 /** Half the width of a ring's label, plus half the width of a bar on the first spoke. */
 const MIN_CIRCLE_LABEL_OFFSET = 25;

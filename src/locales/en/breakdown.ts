@@ -78,7 +78,7 @@ export const breakdown = {
     class_2: '2W',
     class_3: '3W',
     open: 'OP',
-    formation: 'Form.',
+    formation: 'Formation',
     0: 'Sun',
     1: 'Mon',
     2: 'Tue',
@@ -100,6 +100,7 @@ export const breakdown = {
     stakes: 'You staked {{stakePerRace}} a race, against {{otherStakePerRace}} {{others}}.',
     stakeRatio:
       'You staked {{stakePerRace}} a race, {{ratio}} times your {{otherStakePerRace}} {{others}}.',
+    sentenceSeparator: ' ',
     withoutGroup:
       'Without those {{bets}}, your return rate is {{remainingRate}} instead of {{overallRate}}.',
   },

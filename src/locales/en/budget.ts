@@ -10,6 +10,6 @@ export const budget = {
   lastMonth: 'Last month',
   presets: 'Common budgets',
   explanation:
-    'Home and the bet form show what is left of it. Payouts do not add to it, and it never stops you from saving a bet.',
+    'Home and the bet form show how much of the budget is left. Payouts do not add to it. You can still log bets once it is spent.',
   remove: 'Remove budget',
 } as const;

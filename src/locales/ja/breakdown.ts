@@ -91,6 +91,7 @@ export const breakdown: Translation<typeof english> = {
     stakes: '1レースの平均購入は{{stakePerRace}}、{{others}}は{{otherStakePerRace}}です。',
     stakeRatio:
       '1レースの平均購入は{{stakePerRace}}で、{{others}}（{{otherStakePerRace}}）の{{ratio}}倍です。',
+    sentenceSeparator: '\n',
     withoutGroup: 'この{{bets}}を除くと、回収率は{{overallRate}}から{{remainingRate}}になります。',
   },
 };

@@ -61,7 +61,9 @@ export function BreakdownInsight({ breakdown, comparison }: BreakdownInsightProp
     return [
       {
         title: t(`breakdown.insight.${titles}.${outcome}`, { phrase: getPhrase(group.value) }),
-        message: [describeStakes(impact), rateSentence].filter(Boolean).join('\n'),
+        message: [describeStakes(impact), rateSentence]
+          .filter(Boolean)
+          .join(t('breakdown.insight.sentenceSeparator')),
       },
     ];
   }

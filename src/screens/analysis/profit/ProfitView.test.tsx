@@ -100,6 +100,21 @@ it.each([
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+it('calls the best day the smallest loss when every day lost', async () => {
+  await renderAnalysis('Profit', [{ race: { date: '2026-11-29' } }, BETS[1]]);
+
+  expect(
+    await screen.findByRole('button', { name: /^Smallest losing day −1,000/ }),
+  ).toBeOnTheScreen();
+});
+
+it('names no best day when there is only one day', async () => {
+  await renderAnalysis('Profit', [BETS[0]]);
+  await findChartHeader();
+
+  expect(screen.queryByText('Best day')).not.toBeOnTheScreen();
+});
+
 it('shows the dates of the maximum drawdown', async () => {
   await renderAnalysis('Profit', [...BETS, { race: { date: '2026-12-28' } }]);
 

@@ -14,13 +14,13 @@ import { ProfitExtremes } from './ProfitExtremes';
 
 const ProfitContent = memo(function ProfitContent({ report }: { report: ProfitReport }) {
   const { t } = useTranslation();
-  const { totals, previous, years, months } = report;
+  const { series, totals, previous, years, months } = report;
 
   return (
     <>
       <ProfitCard report={report} />
       {previous && <PreviousPeriodInsight totals={totals} previous={previous} />}
-      <ProfitExtremes report={report} />
+      {series.days.length > 1 && <ProfitExtremes report={report} />}
       <BiggestWinInsight report={report} />
       {years.length > 1 && <CalendarTable title={t('analysis.profit.yearTable')} groups={years} />}
       <CalendarTable title={t('analysis.profit.table')} groups={months} />
