@@ -78,6 +78,7 @@ export const breakdown = {
     class_2: '2W',
     class_3: '3W',
     open: 'OP',
+    box: 'Box',
     formation: 'Formation',
     0: 'Sun',
     1: 'Mon',

@@ -12,8 +12,8 @@ export const analysis: Translation<typeof english> = {
   empty: {
     title: 'データが足りません',
     message: 'この期間の馬券はありません。',
-    noMatch: 'この期間に条件に合う馬券はありません。',
-    refunded: '返還された馬券は集計に含まれません。',
+    noMatch: 'この期間には、\n条件に合う馬券がありません。',
+    refunded: '返還された馬券は\n集計に含まれません。',
   },
   pending_other: '結果待ち{{count, number}}件（{{stake}}）を払戻0円で集計',
   pager: {
@@ -31,19 +31,19 @@ export const analysis: Translation<typeof english> = {
     showMore: 'もっと見る',
   },
   comparison: {
-    qualifier: '{{minBetCount}}件以上の{{subject}}で比較',
+    qualifier: '馬券{{minBetCount}}件以上の{{subject}}で比較',
     tooFewBets: {
       title: 'まだ比較できません',
-      message: '{{minBetCount}}件以上の{{subject}}が2つ必要です。',
+      message: '馬券が{{minBetCount}}件以上ある{{subject}}が\n2つ必要です。',
     },
     equal: {
       profit: {
         title: '収支に差はありません',
-        message: '{{minBetCount}}件以上の{{subject}}は、収支がどれも{{profit}}円です。',
+        message: '馬券{{minBetCount}}件以上の{{subject}}は、収支がどれも{{profit}}円です。',
       },
       returnRate: {
         title: '回収率に差はありません',
-        message: '{{minBetCount}}件以上の{{subject}}は、回収率がどれも{{returnRate}}です。',
+        message: '馬券{{minBetCount}}件以上の{{subject}}は、回収率がどれも{{returnRate}}です。',
       },
     },
   },
@@ -98,7 +98,7 @@ export const analysis: Translation<typeof english> = {
   efficiency: {
     sharedDot: '{{position, number}}/{{total, number}} · タップで次',
     amounts: '{{stake}} → {{payout}}',
-    wholeDays_other: 'レース指定なし（{{count, number}}日分）は1日を1レースとして集計',
+    wholeDays_other: 'レース指定なし{{count, number}}日分を各1レースで集計',
     summary: '{{races}}の購入金額と回収率を示す散布図。',
     axis: { linear: '1レースの購入金額（円）', log: '1レースの購入金額（円・対数目盛）' },
     table: '1レースの購入金額別成績',
@@ -108,8 +108,8 @@ export const analysis: Translation<typeof english> = {
     scope: '1レース{{range}}',
     insight: {
       subject: '購入金額帯',
-      smaller: '少額のレースのほうが高回収率',
-      larger: '高額のレースのほうが高回収率',
+      smaller: '少額のほうが高回収率',
+      larger: '高額のほうが高回収率',
       side: '{{range}}：{{returnRate}}（{{bets}}）',
     },
   },
@@ -130,7 +130,7 @@ export const analysis: Translation<typeof english> = {
         even: '{{course}}の収支は±0',
         loss: '一番負けているのは{{course}}',
       },
-      result: '{{bets}}で{{profit}}円（回収率{{returnRate}}）',
+      result: '{{bets}} · 回収率{{returnRate}} · {{profit}}',
       allOfProfit: '{{bets}}で{{profit}}円。ただし最大の的中を除くと回収率{{remainingRate}}です。',
       partOfProfit: '{{bets}}で{{profit}}円。最大の的中を除いても回収率{{remainingRate}}です。',
     },
@@ -148,7 +148,7 @@ export const analysis: Translation<typeof english> = {
     noBets: '購入なし',
     profitable: 'プラス収支',
     breakEven: '100%（収支±0）',
-    noCells: '距離が分かる平地競走の馬券がありません。',
+    noCells: '距離がわかる平地競走の\n馬券がありません。',
     noSurface: '芝・ダート不明',
     distanceTable: '距離別成績',
     surfaceTable: '芝・ダート・障害別成績',
@@ -160,16 +160,16 @@ export const analysis: Translation<typeof english> = {
     },
     exclusions: {
       missingDistance: {
-        title_other: '距離が未入力のレース：{{count, number}}件',
+        title_other: '距離未入力：{{count, number}}レース',
         message_other: '馬券{{bets}}が未集計です。',
       },
       jump: {
         title: '障害レースの馬券：{{bets}}',
-        message: '収支{{profit}}円。対象は平地競走のみです。',
+        message: '収支{{profit}}円（集計対象外）',
       },
       noSingleRace: {
         title: 'レース指定なし：{{bets}}',
-        message: '収支{{profit}}円。距離がないため対象外です。',
+        message: '収支{{profit}}円（集計対象外）',
       },
     },
   },

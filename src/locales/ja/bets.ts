@@ -26,7 +26,7 @@ export const bets: Translation<typeof english> = {
     title: '該当する馬券なし',
     filterMessage: '条件を減らすか、\n期間を広げてみてください。',
     searchMessage: 'レース名や競馬場、買い目でも\n探せます（例：大井 12R、3-7）',
-    drillDownMessage: '馬券が変更または削除されました。',
+    drillDownMessage: '馬券が変更または\n削除されました。',
     goBack: '分析に戻る',
   },
 };

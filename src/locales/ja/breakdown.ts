@@ -10,7 +10,7 @@ export const breakdown: Translation<typeof english> = {
   excludedTitle: '{{missingValue}}不明',
   exclusion: '{{missingValue}}不明の{{bets}}を除く',
   wholeDayExclusion_other: '平均購入はレース指定なしの{{count, number}}日分を除く',
-  noGroups: '対象の馬券がありません',
+  noGroups: '対象の馬券なし',
   dimensions: {
     raceNumber: {
       title: 'レース番号',
@@ -18,7 +18,7 @@ export const breakdown: Translation<typeof english> = {
       phrase: '{{title}}',
       others: '他のレース',
       missingValue: 'レース番号',
-      source: 'レース番号のある馬券がありません。',
+      source: 'レース番号のある\n馬券がありません。',
     },
     raceClass: {
       title: 'クラス',
@@ -26,7 +26,7 @@ export const breakdown: Translation<typeof english> = {
       phrase: '{{title}}',
       others: '他のクラス',
       missingValue: 'クラス',
-      source: 'クラスがわかるのは、重賞とJRAの番組表にあるレースです。',
+      source: 'クラスがわかるのは、重賞と\nJRAの番組表にあるレースです。',
     },
     surface: {
       title: '芝・ダート',
@@ -34,7 +34,7 @@ export const breakdown: Translation<typeof english> = {
       phrase: '{{title}}',
       others: 'それ以外',
       missingValue: '芝・ダート',
-      source: '芝・ダートのわかる馬券がありません。',
+      source: '芝・ダートのわかる\n馬券がありません。',
     },
     method: {
       title: '買い方',
@@ -42,7 +42,7 @@ export const breakdown: Translation<typeof english> = {
       phrase: '{{title}}',
       others: '他の買い方',
       missingValue: '買い方',
-      source: '買い目を入力した馬券や、買い目付きで取り込んだ馬券が対象です。',
+      source: '買い目を入力するか取り込むと、\n買い方別に集計できます。',
     },
     organiser: {
       title: '中央・地方',
@@ -50,7 +50,7 @@ export const breakdown: Translation<typeof english> = {
       phrase: '{{title}}競馬',
       others: 'もう一方',
       missingValue: '競馬場',
-      source: '競馬場のある馬券がありません。',
+      source: '競馬場のわかる\n馬券がありません。',
     },
     weekday: {
       title: '曜日',
@@ -69,6 +69,7 @@ export const breakdown: Translation<typeof english> = {
     class_2: '2勝',
     class_3: '3勝',
     open: 'OP',
+    box: 'BOX',
     formation: 'フォメ',
     0: '日',
     1: '月',
