@@ -78,7 +78,7 @@ export function FormScreen({ header, footer, children }: FormScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.card, paddingHorizontal: spacing.screen, paddingBottom: spacing.card },
+  fields: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.card },
   footer: { flexDirection: 'row', alignItems: 'center' },
   opaqueFooter: { backgroundColor: colors.sheet },
   actions: { flex: 1, gap: spacing.sm },

@@ -1,9 +1,7 @@
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { spacing } from '@/constants/theme';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { BetFormActions } from './BetFormActions';
@@ -31,30 +29,23 @@ export function BetFormScreen({ route }: RootScreenProps<'BetForm'>) {
         header={<BetFormHeader editor={editor} />}
         footer={<BetFormActions editor={editor} />}
       >
-        <View style={styles.fields}>
-          {lastSavedBet && (
-            <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} race={race} />
-          )}
-          {editor.betType === 'win5' ? <Win5Card race={race} /> : <SelectedRaceCard race={race} />}
-          <BetTypeField />
-          <SelectionField race={race} />
-          <StakeField />
-          <FormBudgetLine
-            date={race.date}
-            editedBet={editor.editedBet}
-            isFinished={editor.isFinished}
-          />
-          <PayoutField isRaceToday={editor.isRaceToday} />
-          <RefundField />
-          <NoteField />
-        </View>
+        {lastSavedBet && (
+          <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} race={race} />
+        )}
+        {editor.betType === 'win5' ? <Win5Card race={race} /> : <SelectedRaceCard race={race} />}
+        <BetTypeField />
+        <SelectionField race={race} />
+        <StakeField />
+        <FormBudgetLine
+          date={race.date}
+          editedBet={editor.editedBet}
+          isFinished={editor.isFinished}
+        />
+        <PayoutField isRaceToday={editor.isRaceToday} />
+        <RefundField />
+        <NoteField />
       </FormScreen>
       <DiscardSheet guard={editor.discardGuard} />
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  // Less than the gap of FormScreen, so that every field fits a window of 393 × 852 pt.
-  fields: { gap: spacing.gap },
-});
