@@ -7,7 +7,7 @@ export const results = {
   payoutLabel: 'Payout: {{race}}, {{betType}}',
   payoutPlaceholder: 'Payout',
   ticketHint: 'Opens the bet, for a refund or a correction',
-  hint: 'Type each winner’s payout. Blank tickets are settled as lost. Tap a ticket for a refund.',
+  hint: 'Type each payout. A blank ticket is settled as lost.\nTap a ticket for a refund.',
   settleRace: 'Settle at {{profit}}',
   allLost: 'All lost',
   settleAll_one: 'Settle at {{profit}}',

@@ -10,7 +10,7 @@ export const results: Translation<typeof english> = {
   payoutLabel: '払戻金：{{race}}、{{betType}}',
   payoutPlaceholder: '払戻金',
   ticketHint: '馬券を開いて、返還の入力や修正ができます',
-  hint: '的中した馬券に払戻金を入力します。空欄は不的中になります。返還は馬券をタップ。',
+  hint: '払戻金が空欄の馬券は不的中になります。\n返還は馬券をタップして入力します。',
   settleRace: '収支 {{profit}} で確定',
   allLost: 'すべて不的中',
   settleAll_other: '{{count, number}}件を {{profit}} で確定',
