@@ -22,6 +22,7 @@ function openRaceForm({ app, t }: ScenarioContext): Promise<void> {
 defineRaceScenario(
   'race-step-cards',
   {
+    now: '2026-12-27T18:00:00+09:00',
     bets: [
       { race: '2026-hopeful-stakes' },
       { race: { date: '2026-12-26', raceNumber: 5, surface: 'turf', distanceM: 1600 } },
