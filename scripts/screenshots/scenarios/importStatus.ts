@@ -11,6 +11,13 @@ defineScenario(
   },
 );
 
+defineScenario('import-reading-failed', EMPTY_ACCOUNT, async (context) => {
+  await context.app.waitForText(context.t('bets.noBets.title'));
+  await context.app.setControls({ faults: { betsRead: 'fail' } });
+  await pickFiles(context, JRA_SUNDAY);
+  await context.app.waitForText(context.t('csv.failed.title'));
+});
+
 defineScenario('import-importing', EMPTY_ACCOUNT, async (context) => {
   await confirmImport(context, 'hang');
   await context.app.waitForText(context.t('csv.progress.importing.message'));

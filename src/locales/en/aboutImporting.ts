@@ -41,8 +41,8 @@ export const aboutImporting = {
       changedRaces_other: '{{count, number}} races updated',
     },
     question: 'Undo this import?',
-    effect: 'Your bets and races go back to how they were before it.',
+    effect: 'Your bets and races go back to how they were.',
     confirm: 'Undo import',
-    limit: 'You can undo it until you close Hanasa, or change a bet or a race.',
+    limit: 'Undo lasts until you close Hanasa or change a record.',
   },
 } as const;

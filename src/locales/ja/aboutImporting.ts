@@ -40,8 +40,8 @@ export const aboutImporting: Translation<typeof english> = {
       changedRaces_other: '{{count, number}}レースを更新',
     },
     question: '取り込みを元に戻しますか？',
-    effect: '馬券とレースが、取り込む前の状態に戻ります。',
+    effect: '馬券とレースを取り込む前に戻します。',
     confirm: '取り込む前に戻す',
-    limit: 'アプリを終了するか、馬券やレースを変更するまで元に戻せます。',
+    limit: 'アプリの終了や記録の変更までは戻せます。',
   },
 };

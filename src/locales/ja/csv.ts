@@ -31,7 +31,7 @@ export const csv: Translation<typeof english> = {
     certainCount_other: 'ほかの{{count, number}}件は記録と一致しました。',
     reasons: {
       alike: '式別と金額が同じ',
-      unnumbered: '同じ日で式別と金額が同じ',
+      unnumbered: '同日・同式別・同額',
       total: '合計金額が一致',
     },
     sides: {
@@ -74,8 +74,8 @@ export const csv: Translation<typeof english> = {
   },
   unpaired: {
     title: '同じ日の馬券',
-    count_other: '同じ日に別の記録が{{count, number}}件',
-    hint: '二重計上がないかご確認ください。',
+    count_other: '同じ日の記録{{count, number}}件',
+    hint: '二重計上にご注意ください',
     message:
       'どちらも収支に含まれます。同じ馬券が両方にあれば、取り込み後に片方を削除してください。',
     bets: '{{date}}・記録済み',
@@ -113,7 +113,7 @@ export const csv: Translation<typeof english> = {
   },
   showAll: '{{rowCount, number}}件をすべて表示',
   addAnyway: '別に追加',
-  addedAnyway: '記録済みとは別に追加します',
+  addedAnyway: '別に追加します',
   doNotAdd: '追加しない',
   summary: {
     title: '追加される内容',
@@ -149,7 +149,7 @@ export const csv: Translation<typeof english> = {
   },
   undo: {
     done: '元に戻しました',
-    message: '馬券とレースは取り込む前の状態です。',
+    message: '記録は取り込む前の状態です。',
     failed: '元に戻せませんでした。記録は変更されていません。',
   },
 };

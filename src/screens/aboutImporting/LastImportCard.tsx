@@ -1,7 +1,7 @@
 import IconFileCheck from '@tabler/icons-react-native/IconFileCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -38,6 +38,16 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
     undoImport(() => showToast({ message: t('csv.undo.done'), tone: 'success' }));
   }
 
+  const undoButton = (
+    <Button
+      label={t('common.actions.undo')}
+      variant="secondary"
+      size="compact"
+      isBusy={isUndoing}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
+
   return (
     <>
       <SectionHeader title={t('aboutImporting.lastImport.title')} />
@@ -45,17 +55,10 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
         <ListRow
           title={onlyFileName ?? t('csv.files.count', { count: fileNames.length })}
           subtitle={joinDetails([formatDate(getDateInJapan(timeMs), 'monthDay'), ...counts])}
-          leading={!isNarrow && <IconBadge icon={IconFileCheck} color={colors.info} />}
-          trailing={
-            <Button
-              label={t('common.actions.undo')}
-              variant="secondary"
-              size="compact"
-              isBusy={isUndoing}
-              onPress={() => setIsConfirming(true)}
-            />
-          }
+          leading={<IconBadge icon={IconFileCheck} color={colors.info} />}
+          trailing={!isNarrow && undoButton}
         />
+        {isNarrow && <View style={styles.buttonRow}>{undoButton}</View>}
       </ListCard>
       <AppText variant="caption" color={colors.text} style={styles.limit}>
         {t('aboutImporting.lastImport.limit')}
@@ -72,5 +75,6 @@ export function LastImportCard({ lastImport }: { lastImport: LastImport }) {
 }
 
 const styles = StyleSheet.create({
+  buttonRow: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
   limit: { paddingHorizontal: spacing.xs },
 });

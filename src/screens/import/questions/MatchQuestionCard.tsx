@@ -31,7 +31,8 @@ export function MatchQuestionCard({ question, description, onAnswer }: MatchQues
   const { rows, bets, subject } = description;
   const allBets = rows.concat(bets);
   const { race, betType } = subject;
-  const title = `${race.name[language]} · ${t(`common.betTypes.${betType}`)}`;
+  const betTypeName = t(`common.betTypes.${betType}`);
+  const title = `${race.name[language]} · ${betTypeName}`;
   const sideProps = {
     showsRace: allBets.some((bet) => bet.race !== race),
     showsBetType: allBets.some((bet) => bet.betType !== betType),
@@ -42,17 +43,20 @@ export function MatchQuestionCard({ question, description, onAnswer }: MatchQues
     t(`csv.matches.sides.${key}.${betCount > 1 ? 'several' : 'single'}`, { betCount });
 
   function getPayoutLabel(payoutAnswer: MatchAnswer): string {
-    const [key, [bet]] =
-      payoutAnswer === 'same' ? (['keepPayout', bets] as const) : (['takePayout', rows] as const);
-    return t(`csv.matches.${key}`, { amount: formatYen(bet?.payoutYen ?? 0) });
+    return payoutAnswer === 'same'
+      ? t('csv.matches.keepPayout', { amount: formatYen(bets[0]?.payoutYen ?? 0) })
+      : t('csv.matches.takePayout', { amount: formatYen(rows[0]?.payoutYen ?? 0) });
   }
 
   return (
     <Card style={styles.card}>
       <View>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        <View accessible role="heading" aria-label={title} style={styles.title}>
+          <AppText variant="heading" numberOfLines={1} style={styles.raceName}>
+            {race.name[language]}
+          </AppText>
+          <AppText variant="heading">{`· ${betTypeName}`}</AppText>
+        </View>
         <AppText variant="caption">
           {joinDetails([
             formatDate(race.date, 'compactYearMonthDay'),
@@ -94,5 +98,7 @@ export function MatchQuestionCard({ question, description, onAnswer }: MatchQues
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: spacing.gap },
+  title: { flexDirection: 'row', gap: spacing.xs },
+  raceName: { flexShrink: 1 },
   sides: { flexDirection: 'row', gap: spacing.sm },
 });

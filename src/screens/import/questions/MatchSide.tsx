@@ -27,8 +27,9 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
   const resultText = bets.every((bet) => bet.isPending)
     ? t('csv.matches.pending')
     : formatYen(sumAmounts('payoutYen'));
+  const showsRaceOrType = showsRace || showsBetType;
   // In a list, the race or the type already gives each bet a line.
-  const showsMissingSelection = bets.length === 1 || !(showsRace || showsBetType);
+  const showsMissingSelection = bets.length === 1 || !showsRaceOrType;
   const hiddenCount = bets.length - MAX_LISTED_BET_COUNT;
 
   function getRaceAndTypeText({ race, betType }: Bet): string {
@@ -36,7 +37,7 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
       showsRace && formatRaceLabel(race, language),
       showsBetType && t(`common.betTypes.${betType}`),
     ];
-    return texts.filter(Boolean).join(' · ');
+    return texts.filter(Boolean).join('\u00a0· ');
   }
 
   return (
@@ -44,7 +45,7 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
       <AppText variant="caption">{title}</AppText>
       {bets.slice(0, MAX_LISTED_BET_COUNT).map((bet) => (
         <View key={bet.id} style={styles.bet}>
-          {(showsRace || showsBetType) && (
+          {showsRaceOrType && (
             <AppText variant="caption" color={colors.text} numberOfLines={2}>
               {getRaceAndTypeText(bet)}
             </AppText>
@@ -65,7 +66,10 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
       )}
       <View style={styles.amounts}>
         {stakeYen > 0 && (
-          <AppText variant="label">{`${formatYen(stakeYen)} →\u00a0${resultText}`}</AppText>
+          <View style={styles.result}>
+            <AppText variant="label">{formatYen(stakeYen)}</AppText>
+            <AppText variant="label">{`→ ${resultText}`}</AppText>
+          </View>
         )}
         {refundYen > 0 && (
           <AppText variant={stakeYen > 0 ? 'caption' : 'label'}>
@@ -87,4 +91,6 @@ const styles = StyleSheet.create({
   },
   bet: { gap: 2 },
   amounts: { marginTop: 'auto' },
+  // One Japanese text would wrap inside an amount.
+  result: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });
