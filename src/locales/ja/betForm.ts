@@ -43,7 +43,7 @@ export const betForm: Translation<typeof english> = {
   savedBetCount_other: '{{count, number}}件保存しました',
   delete: {
     title: 'この馬券を削除しますか？',
-    message: '{{race}}・{{betType}}・{{stake}}。収支とグラフからも除かれます。',
+    message: '{{race}}・{{betType}}・{{stake}}\n収支とグラフからも除かれます。',
     confirm: '削除する',
     deleted: '削除しました',
     failed: '削除できませんでした。もう一度お試しください。',

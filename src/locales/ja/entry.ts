@@ -33,20 +33,20 @@ export const entry: Translation<typeof english> = {
   },
   courseGroups: { central: '中央競馬', local: '地方競馬', elsewhere: '海外・その他' },
   gradedQuestion: {
-    title: '{{location}}は{{race}}ですか？',
+    title: '{{location}}は\n{{race}}？',
     message: 'この重賞のレース番号は未収録です。番号はあとから馬券の入力画面で変更できます。',
     yes: 'はい、このレース',
     no: 'いいえ、別のレース',
   },
   raceNumber: {
     edit: 'レース番号を設定',
-    title: '{{race}}は何レースですか？',
+    title: '{{race}}は\n第何レースですか？',
     save: '番号を保存',
     merge_other: '{{number}}Rの馬券{{count, number}}件は{{race}}に移動します。',
     bets: {
       title: '馬券は{{previousNumber}}Rに残しますか？',
       message_other:
-        '{{race}}を{{previousNumber}}Rから{{number}}Rに変更します。このレースには馬券が{{count, number}}件あります。',
+        '{{race}}を{{previousNumber}}Rから{{number}}Rに変更します。記録済みの馬券は{{count, number}}件です。',
       stay: '{{previousNumber}}Rに残す',
       move: 'レースと一緒に{{number}}Rへ移す',
     },
@@ -92,7 +92,7 @@ export const entry: Translation<typeof english> = {
       message: '平地のレースはすべてヒートマップに反映されています。',
     },
     skipped: {
-      title: 'これで最後です',
+      title: '確認が終わりました',
       message: 'スキップした{{races}}は、まだヒートマップに反映されていません。',
       review: 'スキップ分を入力',
     },
