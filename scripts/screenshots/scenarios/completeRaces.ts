@@ -11,7 +11,7 @@ function defineCompleteRacesScenario(
     { bets: BETS_WITHOUT_DISTANCE },
     async (context) => {
       await selectView(context, 'heatmap');
-      await context.app.tapControl(/no distance|距離が未入力/);
+      await context.app.tapControl(/no distance|距離未入力/);
       await reachState(context);
     },
   );
