@@ -8,7 +8,7 @@ export const csv: Translation<typeof english> = {
   },
   pickerFailed: 'ファイルを開けませんでした。もう一度お試しください。',
   title: 'CSVの取り込み',
-  previewTitle: '取り込み内容の確認',
+  previewTitle: '取り込みの確認',
   progress: {
     reading: { title: 'ファイルを確認中', message: '記録はまだ追加されません。' },
     importing: { title: '取り込み中', message: 'キャンセルすると元に戻ります。' },
@@ -22,7 +22,7 @@ export const csv: Translation<typeof english> = {
     title: '重賞は何Rでしたか？',
     message: 'レース番号が未登録の重賞です。該当するレースを選んでください。',
     none: '該当なし',
-    answer: '重賞のレース番号',
+    answer: '重賞レース',
     confirmedCount: '{{questionCount, number}}レース中{{confirmedCount, number}}レースを指定',
   },
   matches: {

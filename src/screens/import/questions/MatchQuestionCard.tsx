@@ -55,7 +55,7 @@ export function MatchQuestionCard({ question, description, onAnswer }: MatchQues
           <AppText variant="heading" numberOfLines={1} style={styles.raceName}>
             {race.name[language]}
           </AppText>
-          <AppText variant="heading">{`· ${betTypeName}`}</AppText>
+          <AppText variant="heading" style={styles.betType}>{`· ${betTypeName}`}</AppText>
         </View>
         <AppText variant="caption">
           {joinDetails([
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: spacing.gap },
   title: { flexDirection: 'row', gap: spacing.xs },
   raceName: { flexShrink: 1 },
+  betType: { flexShrink: 0 },
   sides: { flexDirection: 'row', gap: spacing.sm },
 });

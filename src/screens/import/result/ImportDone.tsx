@@ -86,7 +86,6 @@ export function ImportDone({ summary }: { summary: PlanSummary }) {
             <Button
               label={t('common.actions.undo')}
               variant="secondary"
-              icon={IconArrowBackUp}
               isBusy={isUndoing}
               onPress={() => undoImport()}
               style={styles.button}
