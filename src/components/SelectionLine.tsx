@@ -45,17 +45,20 @@ export function SelectionLine({ selection, betType }: SelectionLineProps) {
       {selection.method !== 'single' && (
         <AppText variant="caption">{t(`common.methods.${selection.method}`)}</AppText>
       )}
-      {listTokens(runs).map((token, index) =>
-        typeof token === 'number' ? (
-          <AppText key={index} variant="caption" color={colors.text} style={styles.chip}>
-            {token}
-          </AppText>
-        ) : (
-          <AppText key={index} variant="caption">
-            {token}
-          </AppText>
-        ),
-      )}
+      {/* The numbers wrap to the next line together. */}
+      <View style={styles.line}>
+        {listTokens(runs).map((token, index) =>
+          typeof token === 'number' ? (
+            <AppText key={index} variant="caption" color={colors.text} style={styles.chip}>
+              {token}
+            </AppText>
+          ) : (
+            <AppText key={index} variant="caption">
+              {token}
+            </AppText>
+          ),
+        )}
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -18,7 +18,9 @@ export function ChartHeader({ values }: { values: PointValues }) {
   const { t } = useTranslation();
   const showBets = useShowBets();
   const isNarrow = useIsNarrowWindow();
-  const maxLargeFigureLength = MAX_LARGE_FIGURE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+  const { fontScale } = useWindowDimensions();
+  const maxLargeFigureLength =
+    MAX_LARGE_FIGURE_LENGTHS[isNarrow ? 'narrow' : 'regular'] / fontScale;
   const bets = t('common.betCount', { count: values.betCount });
 
   return (

@@ -24,6 +24,9 @@ interface HeatmapGridProps {
 /** Fits the longest course name of each language. */
 const COURSE_COLUMN_WIDTHS = { en: 74, ja: 48 };
 
+/** The columns cannot widen with the text size. The card's header has the scalable text. */
+const FIXED_TEXT_SIZE = { maxFontSizeMultiplier: 1 };
+
 export function HeatmapGrid({ page, metric, summary, selection }: HeatmapGridProps) {
   const { t } = useTranslation();
   const { getCourseLabel } = useAnalysisLabels();
@@ -36,10 +39,15 @@ export function HeatmapGrid({ page, metric, summary, selection }: HeatmapGridPro
         <View style={courseColumnStyle} />
         {DISTANCE_CATEGORIES.map((category) => (
           <View key={category} style={styles.columnHeading}>
-            <AppText variant="label" numberOfLines={1} style={styles.heading}>
+            <AppText {...FIXED_TEXT_SIZE} variant="label" numberOfLines={1} style={styles.heading}>
               {t(`common.distanceCategories.${category}`)}
             </AppText>
-            <AppText variant="tabLabel" color={colors.secondaryText} align="center">
+            <AppText
+              {...FIXED_TEXT_SIZE}
+              variant="tabLabel"
+              color={colors.secondaryText}
+              align="center"
+            >
               {t(`analysis.heatmap.${rangesKey}.${category}`)}
             </AppText>
           </View>
@@ -47,7 +55,12 @@ export function HeatmapGrid({ page, metric, summary, selection }: HeatmapGridPro
       </View>
       {page.items.map(({ courseId, cells }) => (
         <View key={courseId} style={styles.row}>
-          <AppText variant="label" numberOfLines={1} style={[styles.heading, courseColumnStyle]}>
+          <AppText
+            {...FIXED_TEXT_SIZE}
+            variant="label"
+            numberOfLines={1}
+            style={[styles.heading, courseColumnStyle]}
+          >
             {getCourseLabel(courseId)}
           </AppText>
           {cells.map((cell) => (

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   selected: { backgroundColor: colors.selected },
-  label: { flexShrink: 1, justifyContent: 'center' },
+  label: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: 3 },
   arrow: { zIndex: 1, width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   previous: { marginRight: -ARROW_OVERLAP, paddingRight: ARROW_OVERLAP - 4 },
   next: { marginLeft: -ARROW_OVERLAP, paddingLeft: ARROW_OVERLAP - 4 },

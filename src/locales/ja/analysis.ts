@@ -64,7 +64,7 @@ export const analysis: Translation<typeof english> = {
       gain: '{{previousPeriod}}より{{amount}}改善',
       even: '{{previousPeriod}}と同じ収支',
       loss: '{{previousPeriod}}より{{amount}}悪化',
-      rates: '回収率は{{previousRate}}（{{previousBets}}）から{{returnRate}}になりました。',
+      rates: '回収率 {{previousRate}}（{{previousBets}}）→ {{returnRate}}',
       tooFewBets:
         '比較には各{{minBetCount}}件以上が必要です。この期間は{{bets}}、{{previousPeriod}}は{{previousBets}}です。',
     },
@@ -96,9 +96,9 @@ export const analysis: Translation<typeof english> = {
     },
   },
   efficiency: {
-    sharedDot: '{{position, number}}/{{total, number}} · タップで次',
+    sharedDot: '{{position, number}}/{{total, number}} · 再タップで次へ',
     amounts: '{{stake}} → {{payout}}',
-    wholeDays_other: 'レース指定なし{{count, number}}日分を各1レースで集計',
+    wholeDays_other: 'レース指定なし{{count, number}}日分は1日1レースで集計',
     summary: '{{races}}の購入金額と回収率を示す散布図。',
     axis: { linear: '1レースの購入金額（円）', log: '1レースの購入金額（円・対数目盛）' },
     table: '1レースの購入金額別成績',

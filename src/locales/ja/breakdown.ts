@@ -82,7 +82,7 @@ export const breakdown: Translation<typeof english> = {
   insight: {
     oneGroup: {
       title: '対象は「{{title}}」のみ',
-      message: '{{bets}}で回収率{{returnRate}}。比較する相手がありません。',
+      message: '{{bets}}で回収率{{returnRate}}でした。\nほかに比較対象がありません。',
     },
     titles: { loss: '一番負けているのは{{phrase}}', gain: '一番勝っているのは{{phrase}}' },
     tiedTitles: {
@@ -92,7 +92,7 @@ export const breakdown: Translation<typeof english> = {
     stakes: '1レースの平均購入は{{stakePerRace}}、{{others}}は{{otherStakePerRace}}です。',
     stakeRatio:
       '1レースの平均購入は{{stakePerRace}}で、{{others}}（{{otherStakePerRace}}）の{{ratio}}倍です。',
-    sentenceSeparator: '\n',
+    sentenceSeparator: '',
     withoutGroup: 'この{{bets}}を除くと、回収率は{{overallRate}}から{{remainingRate}}になります。',
   },
 };

@@ -13,7 +13,7 @@ export const home: Translation<typeof english> = {
   },
   backup: {
     title: '記録をバックアップ',
-    message: '記録はこの端末にだけあります。パスキーでは新しい端末に引き継げません。',
+    message: '記録はこの端末にだけあります。\nパスキーでは引き継げません。',
     export: '今すぐ書き出す',
     dismiss: 'あとで',
   },

@@ -8,6 +8,7 @@ import { PeriodChips } from '@/components/period/PeriodChips';
 import { PeriodSelector } from '@/components/period/PeriodSelector';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
 import { usePeriod } from '@/hooks/bets/usePeriod';
@@ -16,6 +17,8 @@ import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 
 /** The window width at which the period chips fit in one row, at the default text size. */
 const MIN_CHIP_WINDOW_WIDTH = 390;
+/** The window width at which the label of Breakdown fits beside the title, at that size. */
+const MIN_LABEL_WINDOW_WIDTH = 320;
 
 /** The title, the period and the filter. A menu replaces period chips that would wrap. */
 export function AnalysisHeader() {
@@ -25,6 +28,8 @@ export function AnalysisHeader() {
   const { period } = usePeriod();
   const { width, fontScale } = useWindowDimensions();
   const hasPeriodChips = width >= MIN_CHIP_WINDOW_WIDTH * fontScale;
+  const hasBreakdownLabel = width >= MIN_LABEL_WINDOW_WIDTH * fontScale;
+  const openBreakdown = () => navigation.navigate('Breakdown');
 
   return (
     <>
@@ -32,12 +37,20 @@ export function AnalysisHeader() {
         title={t('common.tabs.Analysis')}
         trailing={
           <View style={styles.actions}>
-            <Chip
-              label={t('breakdown.title')}
-              leadingIcon={hasPeriodChips ? IconChartBar : undefined}
-              onPress={() => navigation.navigate('Breakdown')}
-              style={styles.breakdown}
-            />
+            {hasBreakdownLabel ? (
+              <Chip
+                label={t('breakdown.title')}
+                leadingIcon={hasPeriodChips ? IconChartBar : undefined}
+                onPress={openBreakdown}
+                style={styles.breakdown}
+              />
+            ) : (
+              <IconButton
+                icon={IconChartBar}
+                label={t('breakdown.title')}
+                onPress={openBreakdown}
+              />
+            )}
             <FilterButton />
           </View>
         }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createCsv } from '@test/csv/csvPipeline';
 import { findChartHeader, renderAnalysis } from '@test/screens/analysisActions';
@@ -41,6 +42,15 @@ it('leads from an empty period to all time', async () => {
   await pressButton(user, 'Show all time');
 
   expect(await findChartHeader()).toHaveTextContent(/\+1,500All time/);
+});
+
+it('opens Breakdown at a large text size', async () => {
+  const { user } = await renderAnalysis('Profit', [WINNING_BET]);
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 3 } }));
+
+  await pressButton(user, 'Breakdown');
+
+  expect(await screen.findByRole('tab', { name: 'Race number' })).toBeOnTheScreen();
 });
 
 it('says how many of its bets are pending', async () => {
