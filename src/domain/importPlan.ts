@@ -32,10 +32,13 @@ export interface PlanSummary {
 
 /** Returns the bets that plan adds, fully refunded ones included. */
 export function listAddedBets({ betOperations }: ImportPlan): StoredBet[] {
-  return betOperations
-    .filter(({ before }) => before === null)
-    .map(({ after }) => after)
-    .filter((bet) => bet !== null);
+  const addedBets: StoredBet[] = [];
+  betOperations.forEach(({ before, after }) => {
+    if (before === null && after !== null) {
+      addedBets.push(after);
+    }
+  });
+  return addedBets;
 }
 
 function countOperations(operations: readonly PlanOperation<unknown>[]) {

@@ -70,9 +70,11 @@ export function applyMatches(
     }
   }
 
-  const remainingBets = bets
-    .concat(rows)
-    .filter((record) => !removedRecords.has(record))
-    .map((record) => mergedBetsByRecord.get(record) ?? record);
+  const remainingBets: StoredBet[] = [];
+  bets.concat(rows).forEach((record) => {
+    if (!removedRecords.has(record)) {
+      remainingBets.push(mergedBetsByRecord.get(record) ?? record);
+    }
+  });
   return { bets: remainingBets, duplicates, updates, unpairedDays };
 }

@@ -23,6 +23,15 @@ it('adds neither of two equal tickets on a second import', async () => {
   expect(await listAllBets(database)).toHaveLength(2);
 });
 
+it('finds every duplicate of a file whose later rows changed their order', async () => {
+  const [first, second, third] = ['a', 'b', 'c'].map((note) => LOSING_ROW + note);
+  await importCsv(database, createCsv(first, second, third));
+
+  const { duplicates } = await previewCsv(database, createCsv(first, third, second));
+
+  expect(duplicates.map(({ bets }) => bets[0].note)).toEqual(['a', 'c', 'b']);
+});
+
 it('matches a stored bet with one row, whatever its note', async () => {
   await addTestBet(database, { stakeYen: 500, note: 'edited' });
 

@@ -12,10 +12,10 @@ import {
 } from './match';
 import { matchPairs } from './matchPairs';
 import { matchTotals } from './matchTotals';
-import { createTicket, getSignature, type Ticket } from './ticket';
+import { areIdentical, createTicket, getSignature, type Ticket } from './ticket';
 
-/** Pairs the rows and bets that are equal in every field, which needs no selection to be expanded. */
-function matchIdenticalBets(rows: StoredBet[], bets: StoredBet[], answers: MatchAnswers): Match[] {
+/** Pairs each row with the oldest unpaired bet that has its signature. */
+function matchBySignature(rows: StoredBet[], bets: StoredBet[], answers: MatchAnswers): Match[] {
   // Reversed, so that pop returns the oldest bet.
   const betsBySignature = groupBy([...bets].reverse(), getSignature);
   const matches: Match[] = [];
@@ -26,6 +26,21 @@ function matchIdenticalBets(rows: StoredBet[], bets: StoredBet[], answers: Match
     }
   }
   return matches;
+}
+
+/** Pairs the rows and bets that are equal in every field, which needs no selection to be expanded. */
+function matchIdenticalBets(rows: StoredBet[], bets: StoredBet[], answers: MatchAnswers): Match[] {
+  // A file that is imported again has the order of the stored bets, so it needs no search.
+  const matches: Match[] = [];
+  for (const row of rows) {
+    const bet = bets[matches.length];
+    if (!bet || !areIdentical(row, bet)) {
+      break;
+    }
+    matches.push(createCertainMatch(row, bet, answers));
+  }
+  const startIndex = matches.length;
+  return matches.concat(matchBySignature(rows.slice(startIndex), bets.slice(startIndex), answers));
 }
 
 /** The rows of one file on one date, and the bets that are stored on that date before the file. */

@@ -36,6 +36,21 @@ export function getSignature(bet: StoredBet): string {
   return [raceId, betType, stakeYen, refundYen, payoutYen, isPending, horses, note].join();
 }
 
+/** Like comparing the signatures of two bets, without building them. */
+export function areIdentical(first: StoredBet, second: StoredBet): boolean {
+  return (
+    first.raceId === second.raceId &&
+    first.betType === second.betType &&
+    first.stakeYen === second.stakeYen &&
+    first.refundYen === second.refundYen &&
+    first.payoutYen === second.payoutYen &&
+    first.isPending === second.isPending &&
+    first.note === second.note &&
+    (first.selection === second.selection ||
+      JSON.stringify(first.selection) === JSON.stringify(second.selection))
+  );
+}
+
 export function createTicket(record: StoredBet, getRace: RaceLookup): Ticket {
   return {
     ...record,
