@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
 import { Chip } from './Chip';
 
@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** A radio group in one pill. Each segment is as wide as its label, plus an equal share of the rest. */
+/** A radio group on one track. A segment whose label does not fit moves to a second row. */
 export function SegmentedControl<Value>({
   label,
   values,
@@ -37,7 +37,12 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.chip },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.chip,
+  },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs },
   unselectedSegment: { backgroundColor: 'transparent' },
 });

@@ -7,7 +7,7 @@ export const betForm = {
     changeDate: 'Change',
   },
   horses: {
-    placeholder: 'Numbers (optional)',
+    placeholder: 'Optional',
     clear: 'Clear horses',
     countAndStake: '{{count, number}} × {{stake}}',
     incomplete: 'Add more',

@@ -47,6 +47,6 @@ export function CommonConditionsField({ race, onSelect }: CommonConditionsFieldP
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { minWidth: '33.3%', padding: 3 },
+  cell: { flexGrow: 1, minWidth: '33.3%', maxWidth: '50%', padding: 3 },
   chip: { paddingHorizontal: spacing.xs },
 });

@@ -83,7 +83,7 @@ export function HorsesFooter({ editor, params, rules, onChoose }: HorsesFooterPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingVertical: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

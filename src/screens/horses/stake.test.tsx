@@ -83,7 +83,7 @@ it('removes the horses of the bet after Clear', async () => {
   await pressButton(user, 'Clear');
   await pressButton(user, 'Continue with no selection');
 
-  expect(await screen.findByText('Numbers (optional)')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Horses: Optional' })).toBeOnTheScreen();
 });
 
 it('asks before discarding chosen horses', async () => {

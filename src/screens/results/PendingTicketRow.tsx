@@ -1,6 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AmountInput } from '@/components/AmountInput';
 import { SelectionLine } from '@/components/SelectionLine';
@@ -17,7 +17,7 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
 import { useSelectionText } from '@/hooks/ui/useSelectionText';
 
-/** A longer payout needs a row of its own. */
+/** At a fontScale of 1. A longer payout needs a row of its own. */
 const MAX_INLINE_PAYOUT_LENGTH = '999,990'.length;
 
 function validatePayout(text = ''): IntegerErrorReason | true {
@@ -29,6 +29,7 @@ function validatePayout(text = ''): IntegerErrorReason | true {
 export function PendingTicketRow({ bet, raceName }: { bet: Bet; raceName: string }) {
   const { t } = useTranslation();
   const { formatYen } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const navigation = useRootNavigation();
   const getErrorText = useAmountErrorText();
   const getSelectionText = useSelectionText();
@@ -74,7 +75,7 @@ export function PendingTicketRow({ bet, raceName }: { bet: Bet; raceName: string
           isInvalid={errorReason !== undefined}
           style={[
             styles.field,
-            payoutText.length > MAX_INLINE_PAYOUT_LENGTH && styles.wideField,
+            payoutText.length * fontScale > MAX_INLINE_PAYOUT_LENGTH && styles.wideField,
             payoutText !== '' && styles.filledField,
           ]}
         >
