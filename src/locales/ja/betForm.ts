@@ -6,7 +6,7 @@ export const betForm: Translation<typeof english> = {
   extraBetTypes: 'WIN5・その他',
   win5: {
     title: 'WIN5・{{date}}',
-    message: 'レースを指定せず、この日付に記録します',
+    message: 'レース指定なしで記録します',
     changeDate: '変更',
   },
   horses: {
@@ -31,7 +31,7 @@ export const betForm: Translation<typeof english> = {
     partialEffect: '購入金額{{stake}}として集計します',
     wholeEffect: 'この馬券は集計に含めません',
     aboveStake: '購入金額以下で入力してください',
-    payoutError: '全額返還の馬券に払戻金は入力できません',
+    payoutError: '全額返還では払戻金を入力できません',
   },
   note: 'メモ',
   notePlaceholder: '予想の根拠など（任意）',
@@ -43,7 +43,7 @@ export const betForm: Translation<typeof english> = {
   savedBetCount_other: '{{count, number}}件保存しました',
   delete: {
     title: 'この馬券を削除しますか？',
-    message: '{{race}}・{{betType}}・{{stake}}\n収支とグラフからも除かれます。',
+    message: '{{race}}\n{{betType}}・{{stake}}\n収支とグラフからも除かれます。',
     confirm: '削除する',
     deleted: '削除しました',
     failed: '削除できませんでした。もう一度お試しください。',

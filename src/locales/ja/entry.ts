@@ -7,7 +7,7 @@ export const entry: Translation<typeof english> = {
     conditions: '{{surface}}{{distance}}',
     chipConditions: { turf: '芝{{distanceM}}', dirt: 'ダ{{distanceM}}', jump: '障{{distanceM}}' },
     surfaceInitials: { turf: '芝', dirt: 'ダ', jump: '障' },
-    saveFailed: '保存できませんでした。もう一度お試しください。',
+    saveFailed: '保存できませんでした。\nもう一度お試しください。',
     addedByUser: '手入力',
     loggedBetCount_other: '馬券{{count, number}}件',
   },
@@ -16,7 +16,7 @@ export const entry: Translation<typeof english> = {
     date: '開催日',
     today: '今日',
     meetingCount_other: '{{count}}場開催',
-    futureDay: '前売りの馬券は、レース当日の{{date}}に記録してください。',
+    futureDay: '{{date}}の前売りは\nレース当日に記録できます',
     wholeDay: 'レース指定なし',
     wholeDayAt: '{{course}}のレース指定なし',
     otherCourse: '他の競馬場',
@@ -89,7 +89,7 @@ export const entry: Translation<typeof english> = {
     saved: '{{surface}}{{distance}}で保存',
     finished: {
       title: 'すべて入力済みです',
-      message: '平地のレースはすべてヒートマップに反映されています。',
+      message: '平地のレースはすべて\nヒートマップに反映されています。',
     },
     skipped: {
       title: '確認が終わりました',

@@ -16,10 +16,10 @@ export const results: Translation<typeof english> = {
   settleAll_other: '{{count, number}}件を {{profit}} で確定',
   settleUnchecked: { race: '確定する', all: 'すべて確定する' },
   settled_other: '{{count, number}}件を確定（{{profit}}）',
-  settleFailed: '確定できませんでした。入力は残っています。空き容量を確認して再試行してください。',
+  settleFailed: '確定できませんでした。入力内容は残っています。空き容量を確認してください。',
   undoFailed: '元に戻せませんでした。空き容量を確認して再試行してください。',
   nothingPending: {
     title: '結果待ちはありません',
-    message: '当日に記録した馬券は、結果を入力するまでここに並びます。',
+    message: '当日に記録した馬券の結果を\nここで入力できます。',
   },
 };
