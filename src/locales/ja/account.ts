@@ -96,7 +96,7 @@ export const account: Translation<typeof english> = {
     warningTitle: '元に戻せません',
     warning:
       'アカウントと馬券の記録をすべて消去します。パスキーは使えなくなり、運営者も記録を復元できません。',
-    exportFirst_other: '先に{{count, number}}件を書き出す',
+    exportFirst_other: '{{count, number}}件を書き出す',
     exportFirstWithoutCount: '先に記録を書き出す',
     confirmationLabel: '確認のため「{{word}}」と入力',
     wrongCase: '大文字で入力してください',
