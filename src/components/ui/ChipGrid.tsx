@@ -21,7 +21,10 @@ const CHIP_PADDING = 2;
 /** Below 100, so that floating-point error cannot wrap a full row. */
 const ROW_WIDTH_PERCENTAGE = 99.9;
 
-/** A radio group of equal chips, spread evenly over as few rows as its widest label allows. */
+/**
+ * A radio group of equal chips, spread evenly over as few rows as its widest label allows. It
+ * measures the labels, because flexbox cannot give the chips of different rows one width.
+ */
 export function ChipGrid<Value extends string | number>({
   label,
   values,
