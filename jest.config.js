@@ -30,7 +30,7 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     // Reading a global of Jest's sandbox is slow, and React reads these for every element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
-    setupFiles: ['<rootDir>/test/setup/reactOverhead.ts', 'react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/test/setup/renderOverhead.ts', 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/nativeLibraries.ts',
       '<rootDir>/test/setup/consoleProblems.ts',
