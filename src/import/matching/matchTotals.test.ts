@@ -103,8 +103,42 @@ describe.each([
     expect(bets).toHaveLength(tickets.length);
   });
 
+  it('is replaced by one ticket for each combination of its wheel', async () => {
+    const wheel = { bet_type: 'quinella', stake: 900, selection: '3-7・9・12' };
+    const tickets = ['3-7', '1-2', '3-9', '3-12'].map((selection) => ({
+      bet_type: 'quinella',
+      stake: 300,
+      selection,
+    }));
+
+    const { bets } = await matchTotal(wheel, tickets);
+
+    expect(bets.map((bet) => bet.stakeYen)).toEqual([300, 300, 300, 300]);
+  });
+
+  it('counts the payout of its winning horse once', async () => {
+    const { bets } = await matchTotal({ selection: '3・8', payout: 3000 }, [
+      { stake: 500, selection: '3', payout: 3000 },
+      { stake: 500, selection: '8' },
+    ]);
+
+    expect(bets.map((bet) => bet.payoutYen)).toEqual([3000, 0]);
+  });
+
+  it('is replaced by two purchases of its one horse', async () => {
+    const { bets } = await matchTotal({ selection: '3' }, [
+      { stake: 600, selection: '3' },
+      { stake: 400, selection: '3' },
+    ]);
+
+    expect(bets.map((bet) => bet.stakeYen)).toEqual([600, 400]);
+  });
+
   it.each([
-    ['has a selection', { selection: '9' }, TICKETS],
+    ['is on another horse', { selection: '9' }, TICKETS],
+    ['lacks one of their horses', { selection: '1・2' }, TICKETS],
+    ['has a horse that they lack', { selection: '1・2・3・4' }, TICKETS],
+    ['has horses, and they have none', { selection: '1・2' }, [{ stake: 600 }, { stake: 400 }]],
     ['has another stake', { stake: 900 }, TICKETS],
     ['is on one race of several', {}, DAY_TICKETS],
     ['is at one course of several', { race_name: '', bet_type: 'other' }, DAY_TICKETS],
@@ -159,4 +193,10 @@ it('proposes a total whose net stake made it a duplicate that the user then over
   const { bets } = await matchTickets(database, [{ stake: 600, refund: 300 }], rows, addAnyway);
 
   expect(bets.map((bet) => bet.selection)).toEqual(['01', '09']);
+});
+
+it('gives tickets to the total with their horses before a total with none', async () => {
+  const { bets } = await matchTickets(database, [{}, { selection: '1・2・3' }], TICKETS);
+
+  expect(bets.map((bet) => bet.selection)).toEqual([null, '01', '02', '03']);
 });

@@ -5,16 +5,22 @@ import type { Ticket } from './ticket';
 import {
   countWildcardFields,
   coversOneRace,
-  coversTicket,
+  filterCoveredTickets,
   findConsecutiveParts,
   findCompleteParts,
   isLikelyTotal,
 } from './totalParts';
 
-/** A ticket with no selection, which may be the sum of several tickets of the other side. */
+/** A ticket that may be the sum of several tickets of the other side. */
 interface Total {
   ticket: Ticket;
   isStored: boolean;
+}
+
+/** The search for parts gives the same result for totals with an equal key. */
+function createSearchKey({ ticket, isStored }: Total): string {
+  const { raceId, betType, selectionKey, stakeYen, refundYen, payoutYen } = ticket;
+  return [isStored, raceId, betType, selectionKey, stakeYen, refundYen, payoutYen > 0].join();
 }
 
 function createTotalQuestion(
@@ -45,8 +51,10 @@ export function matchTotals(rows: Ticket[], bets: Ticket[], answers: MatchAnswer
 
   function listCoveredTickets({ ticket, isStored }: Total): Ticket[] {
     const [tickets, ticketsByRace] = isStored ? [rows, rowsByRace] : [bets, betsByRace];
-    return (coversOneRace(ticket) ? (ticketsByRace.get(ticket.race) ?? []) : tickets).filter(
-      (other) => !mergedTickets.has(other) && coversTicket(ticket, other),
+    const candidates = coversOneRace(ticket) ? (ticketsByRace.get(ticket.race) ?? []) : tickets;
+    return filterCoveredTickets(
+      ticket,
+      candidates.filter((candidate) => !mergedTickets.has(candidate)),
     );
   }
 
@@ -73,18 +81,14 @@ export function matchTotals(rows: Ticket[], bets: Ticket[], answers: MatchAnswer
     [
       ...bets.map((ticket) => ({ ticket, isStored: true })),
       ...rows.map((ticket) => ({ ticket, isStored: false })),
-    ]
-      .filter(({ ticket }) => ticket.selectionKey === null)
-      .sort(
-        (first, second) => countWildcardFields(first.ticket) - countWildcardFields(second.ticket),
-      ),
+    ].sort(
+      (first, second) => countWildcardFields(first.ticket) - countWildcardFields(second.ticket),
+    ),
   );
   for (const findParts of [findCompleteParts, findConsecutiveParts]) {
-    // The search gives the same result for totals with an equal key, so a failed one is not repeated.
     const failedKeys = new Set<string>();
     for (const total of totals) {
-      const { raceId, betType, stakeYen, refundYen, payoutYen } = total.ticket;
-      const key = [total.isStored, raceId, betType, stakeYen, refundYen, payoutYen > 0].join();
+      const key = createSearchKey(total);
       if (mergedTickets.has(total.ticket) || failedKeys.has(key)) {
         continue;
       }

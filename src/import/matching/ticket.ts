@@ -1,6 +1,6 @@
 import type { BetDetails } from '@/domain/bet';
 import type { Race } from '@/domain/race';
-import { createSelectionKey } from '@/domain/selection/expandSelection';
+import { createSelectionKey, expandSelection } from '@/domain/selection/expandSelection';
 import { parseSelection } from '@/domain/selection/parseSelection';
 import type { HorseSelection } from '@/domain/selection/selection';
 import type { RaceLookup, StoredBet } from '@/domain/storedRecords';
@@ -27,6 +27,11 @@ export function findHorseSelection({
 
 export function getSelectionKey(bet: BetDetails): string | null {
   return createSelectionKey(findHorseSelection(bet), bet.betType);
+}
+
+export function listCombinations(bet: BetDetails): number[] {
+  const selection = findHorseSelection(bet);
+  return selection ? [...expandSelection(selection, bet.betType)] : [];
 }
 
 /** Returns a key that is equal for two bets exactly when they differ only in id. */

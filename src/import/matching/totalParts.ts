@@ -2,7 +2,7 @@ import { getGrossStake } from '@/domain/bet';
 import { OTHER_COURSE_ID } from '@/domain/race';
 import { isWholeDay } from '@/domain/raceReference';
 
-import { hasRefundConflict, type Ticket } from './ticket';
+import { hasRefundConflict, listCombinations, type Ticket } from './ticket';
 
 type AmountGetter = (ticket: Ticket) => number;
 
@@ -14,7 +14,7 @@ export function coversOneRace({ race }: Ticket): boolean {
 }
 
 /** The type `other`, a whole day and the course `other` cover every type, race and course. */
-export function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean {
+function coversRaceAndType({ betType, race }: Ticket, ticket: Ticket): boolean {
   const coversRace =
     race.courseId === OTHER_COURSE_ID
       ? race.raceNumber === null || race.raceNumber === ticket.race.raceNumber
@@ -22,20 +22,48 @@ export function coversTicket({ betType, race }: Ticket, ticket: Ticket): boolean
   return coversRace && (betType === 'other' || betType === ticket.betType);
 }
 
-/** Returns how many of the type, the race and the course of total match any value. */
+/** Returns the tickets that may be parts of total. A selection covers only its own combinations. */
+export function filterCoveredTickets(total: Ticket, tickets: Ticket[]): Ticket[] {
+  const candidates = tickets.filter((ticket) => coversRaceAndType(total, ticket));
+  if (total.selectionKey === null || candidates.length === 0) {
+    return candidates;
+  }
+  const combinations = new Set(listCombinations(total));
+  return candidates.filter(
+    (ticket) =>
+      ticket.selectionKey !== null &&
+      listCombinations(ticket).every((combination) => combinations.has(combination)),
+  );
+}
+
+/** Returns how many of the selection, type, race and course of total match any value. */
 export function countWildcardFields(total: Ticket): number {
   const isAnyCourse = total.race.courseId === OTHER_COURSE_ID;
-  return [total.betType === 'other', !coversOneRace(total), isAnyCourse].filter(Boolean).length;
+  return [
+    total.selectionKey === null,
+    total.betType === 'other',
+    !coversOneRace(total),
+    isAnyCourse,
+  ].filter(Boolean).length;
 }
 
 function sumAmounts(tickets: readonly Ticket[], getAmount: AmountGetter): number {
   return tickets.reduce((sum, ticket) => sum + getAmount(ticket), 0);
 }
 
+/** parts must be covered by total, so that equal counts mean equal combinations. */
+function buysEveryCombination(total: Ticket, parts: Ticket[]): boolean {
+  return new Set(parts.flatMap(listCombinations)).size === listCombinations(total).length;
+}
+
 function areValidParts(total: Ticket, parts: Ticket[]): boolean {
   const isAlike = (part: Ticket) => part.race === total.race && part.betType === total.betType;
   // A single alike ticket makes a pair, which an earlier question has covered.
-  return (parts.length > 1 || !parts.every(isAlike)) && !hasRefundConflict([total], parts);
+  const isSplit =
+    total.selectionKey === null
+      ? parts.length > 1 || !parts.every(isAlike)
+      : parts.length > 1 && buysEveryCombination(total, parts);
+  return isSplit && !hasRefundConflict([total], parts);
 }
 
 /** Yields tickets when all of them add up to total. */
