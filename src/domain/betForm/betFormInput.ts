@@ -63,8 +63,14 @@ export function toBetFormInput(details: BetDetails): BetFormInput {
   };
 }
 
-/** Returns the form that follows "Save and add another": the same ticket, with no result or note. */
+/**
+ * Returns the form that follows "Save and add another": the same ticket, with no result or note.
+ * A WIN5 is on no race, so an empty form on the chosen race follows it.
+ */
 export function createNextBetInput(savedInput: BetFormInput): BetFormInput {
+  if (savedInput.betType === 'win5') {
+    return NEW_BET_INPUT;
+  }
   return {
     ...savedInput,
     isStakeCarriedOver: true,
@@ -129,5 +135,9 @@ export function changeBetType(input: BetFormInput, betType: BetType): Partial<Be
   const combinationCount = selection ? countCombinations(selection, betType) : 0;
   return input.unitStakeYen === null || combinationCount === 0
     ? { betType }
-    : { betType, stakeText: formatInteger(combinationCount * input.unitStakeYen) };
+    : {
+        betType,
+        stakeText: formatInteger(combinationCount * input.unitStakeYen),
+        isStakeCarriedOver: false,
+      };
 }

@@ -46,6 +46,15 @@ it('finishes after a WIN5 ticket without asking', async () => {
   expect(await screen.findByLabelText('Bets 1')).toBeOnTheScreen();
 });
 
+it('shows an empty form on the chosen race after a WIN5 ticket', async () => {
+  const { user } = await renderFormOfType('WIN5');
+
+  await pressButton(user, 'Save and add another');
+
+  expect(await screen.findByText('Arima Kinen')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stake')).toHaveDisplayValue('');
+});
+
 it('stores Other on the chosen race', async () => {
   const app = await renderFormOfType('Other');
 

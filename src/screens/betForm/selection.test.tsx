@@ -40,6 +40,16 @@ describe('changing the bet type', () => {
     expect(await saveAndReadBet(app)).toMatchObject({ selection: BOX, stakeYen: 600 });
   });
 
+  it('stops describing a recalculated stake as that of the last bet', async () => {
+    const { user } = await renderFormWithTrioBox();
+    await pressButton(user, 'Save and add another');
+    await screen.findByText('Same as the last bet');
+
+    await selectOption(user, 'Trifecta');
+
+    expect(screen.queryByText('Same as the last bet')).not.toBeOnTheScreen();
+  });
+
   it('keeps a typed stake', async () => {
     const { user } = await renderFormWithTrioBox();
     await fillField(user, 'Stake', '500');

@@ -45,11 +45,7 @@ export function useBetEditor({ race, bet, chosenHorses }: RootStackParams['BetFo
   });
   const betType = useWatch({ control: form.control, name: 'betType' });
   const lastSavedBet = savedBets.at(-1);
-  const { storedRace, isRaceChanged, getRaceToStore } = useBetRace(
-    race,
-    betType,
-    (bet ?? lastSavedBet)?.id,
-  );
+  const { storedRace, isRaceChanged, getRaceToStore } = useBetRace(race, bet ?? lastSavedBet);
   const isRaceToday = race.date === useToday();
   const isSaveUnfinished = saveStatus === 'saving' || saveStatus === 'failed';
   const hasChanges = form.formState.isDirty || isRaceChanged || isSaveUnfinished;
