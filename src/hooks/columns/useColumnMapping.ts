@@ -5,6 +5,7 @@ import { countMainFields } from '@/csv/columns/headers';
 import { listColumns } from '@/csv/columns/listColumns';
 import { mapColumns } from '@/csv/columns/mapColumns';
 import { assignField, type ColumnMapping, listMissingFields } from '@/csv/columns/mapping';
+import { listUnassignedFields } from '@/csv/columns/needsColumnsStep';
 import { countRowsWithBlankCells } from '@/csv/rows/repeatBlankCells';
 import { getFirstRow, MIN_COLUMN_COUNT, type Table } from '@/csv/table/table';
 import type { Field } from '@/domain/fileRows';
@@ -16,6 +17,7 @@ function describeMapping(table: Table, mapping: ColumnMapping) {
     /** The fields that the headers name, whatever the user has chosen since. */
     detectedFields: mapColumns(table).fields,
     missingFields: listMissingFields(mapping),
+    unassignedFields: listUnassignedFields(table, mapping),
     dateOrderQuestion,
     lacksDateOrder: dateOrderQuestion !== null && !isOrderChosen(dateOrderQuestion, mapping),
     blankRowCount: countRowsWithBlankCells(table, mapping),

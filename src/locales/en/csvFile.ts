@@ -43,6 +43,7 @@ export const csvFile = {
     dateOrder: 'Which date is {{dateText}}?',
     dateOrderHint: 'Every date in the file is read the same way',
     missing: 'Choose a column for: {{fields}}',
+    unassigned: 'No column is read as: {{fields}}',
     dateOrderMissing: 'Choose how to read the dates',
     counting: 'Checking the rows',
     readable_one: '{{readableCount, number}} of {{count, number}} row can be read',

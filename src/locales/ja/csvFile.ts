@@ -45,6 +45,7 @@ export const csvFile: Translation<typeof english> = {
     dateOrder: '「{{dateText}}」はどの日付？',
     dateOrderHint: 'すべての日付を同じ順序で読み取ります',
     missing: '{{fields}}の列が未選択',
+    unassigned: '{{fields}}の列が選ばれていません',
     dateOrderMissing: '日付の読み方を選んでください',
     counting: '行を確認しています',
     readable_other: '{{count, number}}行中{{readableCount, number}}行を読み取れます',

@@ -38,9 +38,12 @@ export function describeInvalidRow({ field, value, reason }: InvalidRow, t: TFun
   });
 }
 
+export function joinFieldLabels(fields: readonly Field[], t: TFunction): string {
+  return fields.map((field) => t(`csvFile.fields.${field}`)).join(t('csvFile.listSeparator'));
+}
+
 export function describeMissingFields(fields: readonly Field[], t: TFunction): string {
-  const labels = fields.map((field) => t(`csvFile.fields.${field}`));
-  return t('csvFile.columns.missing', { fields: labels.join(t('csvFile.listSeparator')) });
+  return t('csvFile.columns.missing', { fields: joinFieldLabels(fields, t) });
 }
 
 export function describeFileError(error: FileError, t: TFunction): string {

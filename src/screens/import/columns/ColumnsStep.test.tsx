@@ -32,6 +32,12 @@ async function importBets({ user, database }) {
   return listAllBets(database);
 }
 
+it('warns that the bet type has no column while one is ignored', async () => {
+  await openColumns('日付,競馬場,R,買い方,購入金額,払戻\n2026/12/26,中山,9,馬連,1000,0');
+
+  expect(await screen.findByText('No column is read as: Bet type')).toBeOnTheScreen();
+});
+
 describe('a sheet whose stake columns compete', () => {
   it('names the row of the header', async () => {
     await openColumns(COMPETING_STAKES);

@@ -100,7 +100,11 @@ export function ColumnsStep({
         {warning ? (
           <WarningLine message={warning} />
         ) : (
-          <RowCountLine table={table} mapping={mapping} />
+          <RowCountLine
+            table={table}
+            mapping={mapping}
+            unassignedFields={details.unassignedFields}
+          />
         )}
         <Button
           label={t('csvFile.columns.preview')}

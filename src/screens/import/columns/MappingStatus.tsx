@@ -8,9 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import type { ColumnMapping } from '@/csv/columns/mapping';
 import type { Table } from '@/csv/table/table';
+import type { Field } from '@/domain/fileRows';
 import { useRowCount } from '@/hooks/columns/useRowCount';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { describeInvalidRow } from '@/screens/import/fileMessages';
+import { describeInvalidRow, joinFieldLabels } from '@/screens/import/fileMessages';
 
 const ICON_SIZE = 20;
 
@@ -46,8 +47,14 @@ export function WarningLine(props: Omit<StatusLineProps, 'icon'>) {
   );
 }
 
-/** The live count of readable rows, with the reason for the first that is not. */
-export function RowCountLine({ table, mapping }: { table: Table; mapping: ColumnMapping }) {
+interface RowCountLineProps {
+  table: Table;
+  mapping: ColumnMapping;
+  unassignedFields: Field[];
+}
+
+/** The live count of readable rows, with the first row's error or else the unassigned fields. */
+export function RowCountLine({ table, mapping, unassignedFields }: RowCountLineProps) {
   const { t } = useTranslation();
   const rowCount = useRowCount(table, mapping);
 
@@ -61,6 +68,10 @@ export function RowCountLine({ table, mapping }: { table: Table; mapping: Column
     const reason = describeInvalidRow(row, t);
     const detail = t('csvFile.columns.firstError', { rowNumber: row.rowNumber, reason });
     return <WarningLine message={message} detail={detail} />;
+  }
+  if (unassignedFields.length > 0) {
+    const fields = joinFieldLabels(unassignedFields, t);
+    return <WarningLine message={message} detail={t('csvFile.columns.unassigned', { fields })} />;
   }
   return (
     <StatusLine
