@@ -25,7 +25,7 @@ export const aboutImporting = {
       step1: 'On the old phone, open Settings and tap Export CSV.',
       step2: 'Send the file to this phone, or save it to a cloud drive.',
       step3: 'Choose it here. Bets that this phone already has are skipped.',
-      tip: 'Your bets are kept only on your phone. A passkey signs you in, but does not bring them along.',
+      tip: 'Your bets are kept only on your phone. A passkey signs you in, but does not bring them along. The file has no budget: set it again.',
     },
   },
   lastImport: {

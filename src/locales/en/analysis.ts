@@ -170,8 +170,8 @@ export const analysis = {
       missingDistance: {
         title_one: '{{count, number}} race has no distance',
         title_other: '{{count, number}} races have no distance',
-        message_one: 'Add its distance to count {{bets}} here.',
-        message_other: 'Add their distances to count {{bets}} here.',
+        message_one: '{{bets}}, profit {{profit}}. Add its distance.',
+        message_other: '{{bets}}, profit {{profit}}. Add their distances.',
       },
       jump: {
         title: '{{bets}} on jump races',

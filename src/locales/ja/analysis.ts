@@ -161,7 +161,7 @@ export const analysis: Translation<typeof english> = {
     exclusions: {
       missingDistance: {
         title_other: '距離未入力：{{count, number}}レース',
-        message_other: '馬券{{bets}}が未集計です。',
+        message_other: '{{bets}}・収支{{profit}}円が未集計',
       },
       jump: {
         title: '障害レースの馬券：{{bets}}',

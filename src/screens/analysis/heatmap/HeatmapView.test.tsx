@@ -66,7 +66,7 @@ it('counts the bets on races with no distance in a note', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: '1 race has no distance, Add its distance to count 3 bets here.',
+      name: '1 race has no distance, 3 bets, profit −3,000. Add its distance.',
     }),
   ).toBeOnTheScreen();
 });
