@@ -10,34 +10,38 @@ import { useSharedFilter } from '@/hooks/bets/useSharedFilter';
 
 import { CriterionSection } from './CriterionSection';
 
-function FilterForm({ onDone }: { onDone: () => void }) {
-  const { t } = useTranslation();
-  const { hasCriteria, setCriteria } = useSharedFilter();
+function FilterCriteria() {
   const [openField, setOpenField] = useState<CriterionField | null>(null);
 
   return (
-    <>
-      <View>
-        {CRITERION_FIELDS.map((field) => (
-          <CriterionSection
-            key={field}
-            field={field}
-            isOpen={field === openField}
-            onToggle={() => setOpenField(field === openField ? null : field)}
-          />
-        ))}
-      </View>
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t('filter.clear')}
-          isDisabled={!hasCriteria}
-          onPress={() => setCriteria({})}
-          style={styles.action}
+    <View>
+      {CRITERION_FIELDS.map((field) => (
+        <CriterionSection
+          key={field}
+          field={field}
+          isOpen={field === openField}
+          onToggle={() => setOpenField(field === openField ? null : field)}
         />
-        <Button label={t('common.actions.done')} onPress={onDone} style={styles.action} />
-      </View>
-    </>
+      ))}
+    </View>
+  );
+}
+
+function FilterActions({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const { hasCriteria, setCriteria } = useSharedFilter();
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        label={t('filter.clear')}
+        isDisabled={!hasCriteria}
+        onPress={() => setCriteria({})}
+        style={styles.action}
+      />
+      <Button label={t('common.actions.done')} onPress={onDone} style={styles.action} />
+    </View>
   );
 }
 
@@ -46,8 +50,13 @@ export function FilterSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
   const { t } = useTranslation();
 
   return (
-    <Sheet isOpen={isOpen} title={t('filter.title')} onClose={onClose}>
-      <FilterForm onDone={onClose} />
+    <Sheet
+      isOpen={isOpen}
+      title={t('filter.title')}
+      onClose={onClose}
+      footer={<FilterActions onDone={onClose} />}
+    >
+      <FilterCriteria />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,10 +15,12 @@ export interface SheetProps extends PropsWithChildren {
   title: string;
   /** Called on a backdrop press, a downward drag and Android's back button. */
   onClose: () => void;
+  /** Stays visible below the children, which scroll. */
+  footer?: ReactNode;
 }
 
 /** A modal bottom sheet. Its children are mounted only while it is open. */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
+export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const minBackdropHeight = useSafeAreaInsets().top + sizes.touchTarget;
@@ -39,7 +41,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           onPress={onClose}
           style={[styles.backdrop, { minHeight: minBackdropHeight }]}
         />
-        <SheetPanel title={title} onClose={onClose}>
+        <SheetPanel title={title} onClose={onClose} footer={footer}>
           {children}
         </SheetPanel>
       </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,10 +15,11 @@ const TIMING_CONFIG = { duration: ANIMATION_DURATION_MS };
 interface SheetPanelProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  footer: ReactNode;
 }
 
 /** The surface of a Sheet. It slides in on mount, and closes when its header is dragged down. */
-export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.card;
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -59,10 +60,11 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
         {children}
       </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.strongBorder,
   },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.gap },
 });
