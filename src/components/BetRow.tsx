@@ -10,7 +10,7 @@ import { colors, getProfitColor, spacing } from '@/constants/theme';
 import { type Bet, getBetResult } from '@/domain/bet';
 import type { DateStyle } from '@/domain/dateFormat';
 import { formatProfit } from '@/domain/numberFormat';
-import { getRaceLocation } from '@/domain/raceLabels';
+import { getBetsTitle, getRaceLocation } from '@/domain/raceLabels';
 import { calculateProfit } from '@/domain/totals';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useRootNavigation } from '@/hooks/ui/useRootNavigation';
@@ -35,6 +35,7 @@ function useBetTexts(bet: Bet, dateStyle: DateStyle) {
   const getSelectionText = useSelectionText();
   const location = getRaceLocation(bet.race, language);
   const refund = bet.refundYen > 0 && t('home.betRow.refund', { refund: formatYen(bet.refundYen) });
+  const title = getBetsTitle(bet.race, [bet], language);
   const placeholders = {
     race: bet.race.name[language],
     date: formatDate(bet.race.date, dateStyle),
@@ -53,8 +54,13 @@ function useBetTexts(bet: Bet, dateStyle: DateStyle) {
 
   return {
     ...placeholders,
+    title,
     refund,
-    details: joinDetails([placeholders.date, location ?? false, placeholders.betType]),
+    details: joinDetails([
+      placeholders.date,
+      location ?? false,
+      placeholders.betType !== title && placeholders.betType,
+    ]),
     label: labelParts.filter(Boolean).join(t('home.betRow.separator')),
   };
 }
@@ -72,7 +78,7 @@ function BetRowContent({ bet, texts }: { bet: Bet; texts: ReturnType<typeof useB
       <View style={[rowStyles.text, styles.lines]}>
         <View style={styles.title}>
           <AppText variant="label" numberOfLines={1} style={styles.name}>
-            {texts.race}
+            {texts.title}
           </AppText>
           {result === 'refunded' ? (
             <ResultTag result={result} />

@@ -1,6 +1,8 @@
+import type { BetDetails } from './bet';
 import type { Language } from './language';
 import { getRacecourse } from './masterData';
 import { OTHER_COURSE_ID, type RaceDetails } from './race';
+import { isWholeDay } from './raceReference';
 
 type NamedRace = Pick<RaceDetails, 'courseId' | 'raceNumber' | 'name'>;
 
@@ -24,4 +26,14 @@ export function getRaceLocation(race: NamedRace, language: Language): string | n
 /** Names race in one text: `Nakayama 11R Arima Kinen`, `中山3R 2歳未勝利` or `Nakayama 9R`. */
 export function formatRaceLabel(race: NamedRace, language: Language): string {
   return [getRaceLocation(race, language), race.name[language]].filter(Boolean).join(' ');
+}
+
+/** Returns the heading for bets on race: its name, or `WIN5`, which is stored on a whole day. */
+export function getBetsTitle(
+  race: RaceDetails,
+  bets: readonly Pick<BetDetails, 'betType'>[],
+  language: Language,
+): string {
+  const isWin5 = isWholeDay(race) && bets.every((bet) => bet.betType === 'win5');
+  return isWin5 ? 'WIN5' : race.name[language];
 }

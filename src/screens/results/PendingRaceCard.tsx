@@ -9,7 +9,7 @@ import { DetailList } from '@/components/ui/DetailList';
 import { Divider } from '@/components/ui/Divider';
 import { spacing } from '@/constants/theme';
 import { getShortDateStyle } from '@/domain/dateFormat';
-import { formatRaceLabel, getRaceLocation } from '@/domain/raceLabels';
+import { formatRaceLabel, getBetsTitle, getRaceLocation } from '@/domain/raceLabels';
 import type { RaceBets } from '@/domain/settlement';
 import { useToday } from '@/hooks/app/useToday';
 import { useRaceConditions } from '@/hooks/races/useRaceConditions';
@@ -37,7 +37,7 @@ export function PendingRaceCard({ race, bets, children }: PropsWithChildren<Race
         <RaceBadge race={race} />
         <View style={styles.titles}>
           <AppText role="heading" variant="heading" numberOfLines={1}>
-            {race.name[language]}
+            {getBetsTitle(race, bets, language)}
           </AppText>
           <DetailList details={details} />
         </View>
