@@ -44,6 +44,11 @@
         outline: none;
       }
 
+      /* On a phone, a multiline field is as high as its text. */
+      textarea {
+        field-sizing: content;
+      }
+
       @media (min-width: 500px) {
         html {
           display: flex;
