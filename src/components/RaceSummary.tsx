@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { joinDetails } from '@/components/ui/joinDetails';
+import { AppText } from '@/components/ui/AppText';
+import { DetailList } from '@/components/ui/DetailList';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { rowStyles } from '@/components/ui/rowStyles';
 import type { Race } from '@/domain/race';
 import { getRaceLocation } from '@/domain/raceLabels';
 import { useRaceConditions } from '@/hooks/races/useRaceConditions';
@@ -14,20 +16,24 @@ import { RaceBadge } from './RaceBadge';
 export function RaceSummary({ race, betCount }: { race: Race; betCount?: number }) {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
-  const subtitle = joinDetails([
+  const details: (string | false)[] = [
     formatDate(race.date, 'yearMonthDay'),
     getRaceLocation(race, language) ?? false,
     useRaceConditions(race),
     betCount !== undefined && t('common.betCount', { count: betCount }),
-  ]);
+  ];
 
   return (
     <ListCard>
-      <ListRow
-        title={race.name[language]}
-        subtitle={subtitle}
-        leading={<RaceBadge race={race} />}
-      />
+      <View style={rowStyles.row}>
+        <RaceBadge race={race} />
+        <View style={rowStyles.text}>
+          <AppText variant="heading" numberOfLines={2}>
+            {race.name[language]}
+          </AppText>
+          <DetailList details={details} />
+        </View>
+      </View>
     </ListCard>
   );
 }
