@@ -12,7 +12,7 @@ import { parseBuildSettings, type RuntimeSettings } from './config/settings';
 import { withAndroidBackupRules } from './config/withAndroidBackupRules';
 
 /** Both stores require a higher number for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** Expo's template and libraries request these, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
