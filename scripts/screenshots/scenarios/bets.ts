@@ -83,6 +83,14 @@ defineBetsScenario('bets-only-refunds', { bets: [REFUNDED_BET] }, ({ app, t }) =
   app.waitForText(t('common.figures.hitRate')),
 );
 
+defineBetsScenario(
+  'bets-win5',
+  {
+    bets: [{}, { betType: 'win5', race: { courseId: 'other', raceNumber: null }, stakeYen: 2400 }],
+  },
+  ({ app }) => app.waitForText('WIN5'),
+);
+
 defineBetsScenario('bets-filter-sheet', { bets: [{}] }, selectCriteria);
 
 defineBetsScenario('bets-filter-courses', { bets: [{}] }, async (context) => {

@@ -58,6 +58,14 @@ defineScenario('columns-complete', EMPTY_ACCOUNT, async (context) => {
   await app.waitForText(t('csvFile.columns.readable', { readableCount: 3, count: 3 }));
 });
 
+defineScenario('columns-unassigned-field', EMPTY_ACCOUNT, async (context) => {
+  const { app, t } = context;
+  await openColumns(context, {
+    'bets.csv': '日付,競馬場,R,買い方,購入金額,払戻\n2026/12/26,中山,9,馬連,1000,0',
+  });
+  await app.waitForText(t('csvFile.columns.unassigned', { fields: t('csvFile.fields.betType') }));
+});
+
 defineScenario('columns-no-header', EMPTY_ACCOUNT, (context) =>
   openColumns(context, { 'bets.csv': '2026/12/26,中山,12000,4300\n2026/12/29,大井,20000,35000' }),
 );

@@ -74,3 +74,27 @@ defineScenario(
 defineScenario('import-match-file-total', LOGGED_BETS, (context) =>
   openQuestions(context, { 'totals.csv': '日付,購入額,払戻額\n2026/12/27,2600,900' }, 1),
 );
+
+defineScenario(
+  'import-match-combinations',
+  {
+    bets: [
+      {
+        betType: 'quinella',
+        stakeYen: 900,
+        isPending: true,
+        selection: { method: 'wheel', keys: [3], keyPositions: [1], partners: [7, 9, 12] },
+      },
+    ],
+  },
+  (context) =>
+    openQuestions(
+      context,
+      createJraFile(
+        '11,馬連,03―07,300,的中03―07,1240,3720,0',
+        '11,馬連,03―09,300,―,―,0,0',
+        '11,馬連,03―12,300,―,―,0,0',
+      ),
+      1,
+    ),
+);
