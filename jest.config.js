@@ -5,6 +5,9 @@ const moduleNameMapper = {
   '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
 };
 
+// Reading a global of Jest's sandbox is slow, so each module receives these as arguments.
+const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Math', 'Object', 'String'];
+
 const NATIVE_ADAPTER_DIRECTORY = '<rootDir>/src/services/native';
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@?react-native',
@@ -28,9 +31,11 @@ function createPlatformProject(platform) {
     },
     testMatch: ['<rootDir>/(src|dev)/**/*.test.tsx', `${NATIVE_ADAPTER_DIRECTORY}/**/*.test.ts`],
     testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
-    // Reading a global of Jest's sandbox is slow, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
-    setupFiles: ['<rootDir>/test/setup/renderOverhead.ts', 'react-native-gesture-handler/jestSetup'],
+    sandboxInjectedGlobals,
+    setupFiles: [
+      '<rootDir>/test/setup/renderOverhead.ts',
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/nativeLibraries.ts',
       '<rootDir>/test/setup/consoleProblems.ts',
@@ -38,6 +43,7 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
       '/node_modules/victory-(?!native)[^/]+/lib',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
@@ -46,14 +52,16 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/test/setup/globalSetup.ts',
   // With an empty cache, a worker's first screen test also compiles the app and its libraries.
   testTimeout: 240_000,
   // A worker's heap grows with each test file, and Node's limit is 2 GB on a small machine.
   maxWorkers: Math.min(availableParallelism(), 4),
-  workerIdleMemoryLimit: '1GB',
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       displayName: 'node',
+      sandboxInjectedGlobals,
       moduleNameMapper,
       testMatch: ['<rootDir>/(src|dev|scripts|config)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],

@@ -1,33 +1,10 @@
-/** Migrates and seeds one database for each test file, and copies it for each test. */
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+/** Copies the database that Jest's global setup has migrated and seeded. */
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { env } from 'node:process';
 
-import type { DatabaseDependencies, SqlConnection } from '@/database/database';
-import { openDatabase } from '@/database/openDatabase';
-
-import { openSqliteConnection } from './sqliteConnection';
-
-let snapshotBytes: Promise<Uint8Array> | undefined;
-
-async function runWithTemporaryFile<Result>(
-  operation: (filePath: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = mkdtempSync(path.join(tmpdir(), 'hanasa-'));
-  try {
-    return await operation(path.join(directory, 'snapshot.db'));
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
-}
-
-function createSnapshot(dependencies: DatabaseDependencies): Promise<Uint8Array> {
-  return runWithTemporaryFile(async (filePath) => {
-    const database = await openDatabase(openSqliteConnection(filePath), dependencies);
-    await database.close();
-    return readFileSync(filePath);
-  });
-}
+import type { SqlConnection } from '@/database/database';
 
 /** Copies the database attached as `snapshot`. node-sqlite3-wasm lacks SQLite's backup API. */
 async function copyAttachedSnapshot(connection: SqlConnection): Promise<void> {
@@ -53,15 +30,20 @@ async function copyAttachedSnapshot(connection: SqlConnection): Promise<void> {
 }
 
 /** Fills the empty database of connection as a first launch would. */
-export function restoreSeededSnapshot(
-  connection: SqlConnection,
-  dependencies: DatabaseDependencies,
-): Promise<void> {
-  return runWithTemporaryFile(async (filePath) => {
-    snapshotBytes ??= createSnapshot(dependencies);
-    writeFileSync(filePath, await snapshotBytes);
+export async function restoreSeededSnapshot(connection: SqlConnection): Promise<void> {
+  const { SEEDED_SNAPSHOT_PATH }: NodeJS.Dict<string> = env;
+  if (!SEEDED_SNAPSHOT_PATH) {
+    throw new Error('SEEDED_SNAPSHOT_PATH is unset: outside Jest, pass a connection of your own');
+  }
+  // node-sqlite3-wasm locks a file even to read it, so workers cannot attach the same one.
+  const directory = mkdtempSync(path.join(tmpdir(), 'hanasa-'));
+  try {
+    const filePath = path.join(directory, 'snapshot.db');
+    copyFileSync(SEEDED_SNAPSHOT_PATH, filePath);
     await connection.runAsync('ATTACH ? AS snapshot', [filePath]);
     await copyAttachedSnapshot(connection);
     await connection.execAsync('DETACH snapshot');
-  });
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
 }

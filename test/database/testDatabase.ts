@@ -26,7 +26,7 @@ const DEFAULT_DEPENDENCIES = { createUuid: randomUUID, getTimeMs: () => TEST_TIM
 
 /** Gives the empty database of connection its schema and master data, faster than a launch. */
 export async function seedConnection(connection: SqlConnection): Promise<SqlConnection> {
-  await restoreSeededSnapshot(connection, DEFAULT_DEPENDENCIES);
+  await restoreSeededSnapshot(connection);
   return connection;
 }
 
