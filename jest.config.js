@@ -8,6 +8,7 @@ const moduleNameMapper = {
 // Reading a global of Jest's sandbox is slow, so each module receives these as arguments.
 const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Math', 'Object', 'String'];
 
+const SEEDED_COPIES_SETUP = '<rootDir>/test/setup/seededCopies.ts';
 const NATIVE_ADAPTER_DIRECTORY = '<rootDir>/src/services/native';
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@?react-native',
@@ -37,6 +38,7 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup',
     ],
     setupFilesAfterEnv: [
+      SEEDED_COPIES_SETUP,
       '<rootDir>/test/setup/nativeLibraries.ts',
       '<rootDir>/test/setup/consoleProblems.ts',
     ],
@@ -61,8 +63,9 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      sandboxInjectedGlobals,
       moduleNameMapper,
+      sandboxInjectedGlobals,
+      setupFilesAfterEnv: [SEEDED_COPIES_SETUP],
       testMatch: ['<rootDir>/(src|dev|scripts|config)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
     },

@@ -17,8 +17,6 @@ beforeAll(async () => {
   database = await createTestDatabase();
 });
 
-afterAll(() => database.close());
-
 it.each([
   ['days', loadProfitReport, (report) => report.series.days],
   ['years', loadProfitReport, (report) => report.years],

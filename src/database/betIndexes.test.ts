@@ -1,12 +1,12 @@
-import { openSqliteConnection } from '@test/database/sqliteConnection';
-import { createTestDatabase, seedConnection } from '@test/database/testDatabase';
+import { openSeededConnection } from '@test/database/seededSnapshot';
+import { createTestDatabase } from '@test/database/testDatabase';
 
 import { listBets } from './betQueries';
 import { getTotals, groupTotals } from './totalsQueries';
 
 /** Returns the query plan of the last statement that readData sends. */
 async function explainQuery(readData) {
-  const connection = await seedConnection(openSqliteConnection());
+  const connection = openSeededConnection();
   const database = await createTestDatabase({ connection });
   const readRows = jest.spyOn(connection, 'getAllAsync');
   await readData(database);

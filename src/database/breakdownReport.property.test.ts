@@ -23,8 +23,6 @@ beforeAll(async () => {
   database = await createTestDatabase();
 });
 
-afterAll(() => database.close());
-
 describe.each(DIMENSIONS)('the breakdown by %s', (dimension) => {
   async function listRows(filter) {
     const breakdown = await loadBreakdown(database, dimension, filter);

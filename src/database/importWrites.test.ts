@@ -6,13 +6,12 @@ import {
   INJECTED_FAULT_MESSAGE,
   simulateFullDisk,
 } from '@test/database/faultInjection';
-import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { openSeededConnection } from '@test/database/seededSnapshot';
 import {
   addTestBet,
   addTestRace,
   createTestDatabase,
   listAllBets,
-  seedConnection,
 } from '@test/database/testDatabase';
 
 import { deleteBet } from './betWrites';
@@ -32,7 +31,7 @@ const FILE_TEXT = [
 ].join('\n');
 
 async function prepareImport() {
-  const faultInjector = createFaultInjector(await seedConnection(openSqliteConnection()));
+  const faultInjector = createFaultInjector(openSeededConnection());
   const { connection } = faultInjector;
   const database = await createTestDatabase({ connection });
   await addTestBet(database, { betType: 'win' });

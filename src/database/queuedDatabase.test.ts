@@ -1,11 +1,10 @@
 import { createFaultInjector, simulateFullDisk } from '@test/database/faultInjection';
-import { openSqliteConnection } from '@test/database/sqliteConnection';
+import { openSeededConnection } from '@test/database/seededSnapshot';
 import {
   addTestBet,
   createTestBetDetails,
   createTestDatabase,
   listAllBets,
-  seedConnection,
 } from '@test/database/testDatabase';
 
 import { insertBets } from './betWrites';
@@ -22,7 +21,7 @@ let injector;
 let database;
 
 beforeEach(async () => {
-  injector = createFaultInjector(await seedConnection(openSqliteConnection()));
+  injector = createFaultInjector(openSeededConnection());
   database = await createTestDatabase({ connection: injector.connection });
 });
 afterEach(() => database.close());

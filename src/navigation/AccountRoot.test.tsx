@@ -5,8 +5,6 @@ import { advanceTime, launchApp, relaunchApp, renderAppWithBet } from '@test/scr
 import { openTab, pressButton } from '@test/screens/userActions';
 import { createSignedInServices } from '@test/services/testSessions';
 
-jest.mock('expo-splash-screen');
-
 describe('the splash screen', () => {
   beforeEach(() => jest.mocked(SplashScreen.hide).mockClear());
 

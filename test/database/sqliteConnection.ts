@@ -7,9 +7,7 @@ function callAsync<Result>(call: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(call()));
 }
 
-/** Opens real SQLite in Node: the file at filePath, or an in-memory database without one. */
-export function openSqliteConnection(filePath?: string): SqlConnection {
-  const sqlite = new SqliteDatabase(filePath);
+export function createSqlConnection(sqlite: SqliteDatabase): SqlConnection {
   return {
     execAsync: (sql) => callAsync(() => sqlite.exec(sql)),
     runAsync: (sql, params) => callAsync(() => sqlite.run(sql, params)),
@@ -17,4 +15,9 @@ export function openSqliteConnection(filePath?: string): SqlConnection {
       callAsync(() => sqlite.all(sql, params) as Row[]),
     closeAsync: () => callAsync(() => sqlite.close()),
   };
+}
+
+/** Opens real SQLite in Node: the file at filePath, or an in-memory database without one. */
+export function openSqliteConnection(filePath?: string): SqlConnection {
+  return createSqlConnection(new SqliteDatabase(filePath));
 }

@@ -10,8 +10,7 @@ import type { Bet, BetDetails, BetFilter } from '@/domain/bet';
 import type { Race, RaceDetails } from '@/domain/race';
 import { createRaceReference } from '@/domain/raceReference';
 
-import { restoreSeededSnapshot } from './seededSnapshot';
-import { openSqliteConnection } from './sqliteConnection';
+import { openSeededConnection } from './seededSnapshot';
 
 type TestDatabaseOptions = Partial<DatabaseDependencies> & { connection?: SqlConnection };
 export type TestBetOptions = Partial<BetDetails> & { raceId?: string };
@@ -24,18 +23,12 @@ export const TEST_TIME_MS = Date.parse('2027-01-09T12:00:00+09:00');
 
 const DEFAULT_DEPENDENCIES = { createUuid: randomUUID, getTimeMs: () => TEST_TIME_MS };
 
-/** Gives the empty database of connection its schema and master data, faster than a launch. */
-export async function seedConnection(connection: SqlConnection): Promise<SqlConnection> {
-  await restoreSeededSnapshot(connection);
-  return connection;
-}
-
-/** Opens a migrated and seeded database: by default in memory, at TEST_TIME_MS. */
+/** Opens a migrated and seeded database: by default a copy of the snapshot, at TEST_TIME_MS. */
 export async function createTestDatabase({
-  connection,
+  connection = openSeededConnection(),
   ...dependencies
 }: TestDatabaseOptions = {}): Promise<Database> {
-  return openDatabase(connection ?? (await seedConnection(openSqliteConnection())), {
+  return openDatabase(connection, {
     ...DEFAULT_DEPENDENCIES,
     ...dependencies,
   });

@@ -4,7 +4,7 @@ import { type Locale, useLocales } from 'expo-localization';
 import { App } from '@/App';
 import type { Database } from '@/database/database';
 import type { Language } from '@/domain/language';
-import { addTestBet, createTestDatabase, seedConnection } from '@test/database/testDatabase';
+import { addTestBet, createTestDatabase } from '@test/database/testDatabase';
 import { createTestServices, TEST_USER_ID, type TestServices } from '@test/services/testServices';
 import { storeTestSession } from '@test/services/testSessions';
 
@@ -44,7 +44,8 @@ export async function renderApp({
   seedDatabase,
 }: RenderOptions = {}) {
   const { clock, databaseFiles } = services;
-  const connection = await seedConnection(await databaseFiles.openConnection(TEST_USER_ID));
+  databaseFiles.addSeededDatabase(TEST_USER_ID);
+  const connection = await databaseFiles.openConnection(TEST_USER_ID);
   const database = await createTestDatabase({ connection, getTimeMs: clock.getTimeMs });
   await seedDatabase?.(database);
   await storeTestSession(services);

@@ -13,6 +13,8 @@ jest.mock('react-native-keyboard-controller', () =>
 // jest-expo finds its mock of a native module by parsing a stack trace, in every test file.
 jest.mock('expo-blur', () => ({ BlurView: 'BlurView' }));
 jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 // The test renderer has no layout, so FlashList gets a fixed viewport and row height.

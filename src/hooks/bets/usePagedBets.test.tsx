@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { deleteBet } from '@/database/betWrites';
 import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
-import { openSqliteConnection } from '@test/database/sqliteConnection';
-import { createTestDatabase, seedConnection } from '@test/database/testDatabase';
+import { openSeededConnection } from '@test/database/seededSnapshot';
+import { createTestDatabase } from '@test/database/testDatabase';
 import { addLaterBets } from '@test/screens/betListActions';
 import { advanceTime } from '@test/screens/renderApp';
 import { renderDatabaseHook } from '@test/screens/renderDatabaseHook';
@@ -23,7 +23,7 @@ async function runAction(action) {
 
 /** Renders a list of 400 bets, and scrolls it to row 240. */
 async function renderScrolledList() {
-  const connection = await seedConnection(openSqliteConnection());
+  const connection = openSeededConnection();
   const database = await createTestDatabase({ connection });
   await addLaterBets(database, 400);
   const hook = await renderDatabaseHook(database, useBetIds, {});

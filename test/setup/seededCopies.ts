@@ -1,0 +1,3 @@
+import { removeSeededCopies } from '@test/database/seededSnapshot';
+
+afterAll(() => removeSeededCopies());
