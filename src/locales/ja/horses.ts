@@ -29,7 +29,7 @@ export const horses: Translation<typeof english> = {
   finishes: { first: '1着', second: '2着', third: '3着' },
   numberInGroup: '{{group}}：{{number}}',
   selectedHorseCount: '{{count, number}}頭選択中',
-  selectedBracketCount: '{{count, number}}枠を選択中',
+  selectedBracketCount: '{{count, number}}個選択中',
   keyPositions: '軸の着順',
   positionSeparator: '・',
   multiHint: 'マルチはすべての着順を購入',
