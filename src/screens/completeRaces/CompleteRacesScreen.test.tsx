@@ -30,7 +30,7 @@ it('shows the course and number of a named race', async () => {
 
   await pressButton(user, /no distance/);
 
-  expect(await screen.findByText('Dec 27, 2026 · Nakayama 3R · 1 bet')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Dec 27, 2026, Nakayama 3R, 1 bet')).toBeOnTheScreen();
 });
 
 it('counts a completed race in the heatmap', async () => {
