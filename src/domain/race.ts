@@ -28,6 +28,9 @@ export const OVERSEAS_COURSE_ID = 'overseas';
 /** The course of bets that have none, WIN5 among them. */
 export const OTHER_COURSE_ID = 'other';
 
+/** The generated name of a race with no number. */
+export const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
+
 export interface Racecourse {
   id: string;
   name: LocalizedName;

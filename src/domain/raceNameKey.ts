@@ -1,6 +1,9 @@
 import { getOrInsert } from './getOrInsert';
 import { indexRaceNameIds } from './masterData';
+import { WHOLE_DAY_NAME } from './race';
 import { foldText } from './textFolding';
+
+const WHOLE_DAY_NAME_ID = 'whole-day';
 
 const WHITESPACE_PATTERN = /\s+/g;
 const EDITION_PREFIX_PATTERN = /^(?:第 ?\d+ ?回|(?:the )?\d+(?:st|nd|rd|th) )/;
@@ -30,7 +33,11 @@ let nameIdsBySpelling: Map<string, string> | undefined;
 const keysByName = new Map<string, string>();
 
 function createRaceNameKey(name: string): string {
-  nameIdsBySpelling ??= indexRaceNameIds(normalizeRaceName);
+  nameIdsBySpelling ??= new Map([
+    ...indexRaceNameIds(normalizeRaceName),
+    [normalizeRaceName(WHOLE_DAY_NAME.en), WHOLE_DAY_NAME_ID],
+    [normalizeRaceName(WHOLE_DAY_NAME.ja), WHOLE_DAY_NAME_ID],
+  ]);
   const spelling = normalizeRaceName(name);
   return nameIdsBySpelling.get(spelling) ?? spelling;
 }

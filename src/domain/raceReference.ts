@@ -1,6 +1,5 @@
 import type { IsoDate } from './dates';
-import type { LocalizedName } from './language';
-import type { Race, RaceDetails } from './race';
+import { type Race, type RaceDetails, WHOLE_DAY_NAME } from './race';
 import { formatCourseAndNumber } from './raceLabels';
 import { parseRaceNumber } from './raceNumber';
 
@@ -14,8 +13,6 @@ interface CustomRaceNameInput {
   /** Empty for a race that is known only by its number, and for a whole day. */
   typedName: string;
 }
-
-const WHOLE_DAY_NAME: LocalizedName = { en: 'Whole day', ja: 'レース指定なし' };
 
 /** Returns the generated name when typedName adds nothing to raceNumber, else typedName. */
 export function createCustomRaceName({

@@ -1,6 +1,7 @@
 import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { EXPORT_HEADER, previewCsv } from '@test/csv/csvPipeline';
 import { createDatabaseFile } from '@test/database/databaseFile';
 import { openSqliteConnection } from '@test/database/sqliteConnection';
 import { getRace, listAllBets } from '@test/database/testDatabase';
@@ -123,6 +124,34 @@ describe('half-width kana that iOS stored decomposed', () => {
     expect(
       await file.runSession((database) => listAllBets(database, { searchText: 'ドウデュース' })),
     ).toMatchObject([{ note: 'ﾄﾞｳﾃﾞｭｰｽ' }]);
+  });
+});
+
+describe.each(['Whole day', 'レース指定なし'])('an export with a race named "%s"', (name) => {
+  const STAKES_YEN = [1000, 600, 400];
+
+  async function previewExport(storedDetails = {}) {
+    await writeVersion1({
+      races: [{ id: 'r', surface: 'dirt', ...createNames(name), ...storedDetails }],
+      bets: STAKES_YEN.map((stakeYen) => ({ id: `b${stakeYen}`, stake_yen: stakeYen })),
+    });
+    const lines = [
+      `${EXPORT_HEADER},race_number,surface,distance_m,grade`,
+      ...STAKES_YEN.map((stakeYen) => `2026-12-27,Nakayama,${name},win,${stakeYen},0,,,dirt,,`),
+    ];
+    return file.runSession((database) => previewCsv(database, `\uFEFF${lines.join('\r\n')}\r\n`));
+  }
+
+  it('adds no bet', async () => {
+    expect((await previewExport()).result.bets).toHaveLength(3);
+  });
+
+  it('raises no question', async () => {
+    expect((await previewExport()).matchQuestions).toEqual([]);
+  });
+
+  it('adds no bet when the race has since gained a distance', async () => {
+    expect((await previewExport({ distance_m: 1800 })).result.bets).toHaveLength(3);
   });
 });
 
