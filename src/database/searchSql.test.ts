@@ -49,7 +49,7 @@ describe('races', () => {
     }
   });
 
-  it.each(['mile', 'MILE CUP', 'マイル', 'ﾏｲﾙ', 'ｎｈｋ', ' nhk '])(
+  it.each(['mile', 'MILE CUP', 'マイル', 'ﾏｲﾙ', 'まいる', 'ｎｈｋ', ' nhk '])(
     'finds the NHK Mile Cup by "%s"',
     async (searchText) => {
       expect(await searchLabels(searchText)).toEqual(['nhk']);
@@ -58,6 +58,7 @@ describe('races', () => {
 
   it.each([
     ['ホープフルS', ['hopeful']],
+    ['ほーぷふるs', ['hopeful']],
     ['天皇賞秋', ['autumn']],
     ['天皇賞', ['autumn', 'spring']],
     ['JC', ['japanCup']],
@@ -72,6 +73,7 @@ describe('races', () => {
     ['重賞 中山', ['ajcc', 'hopeful']],
     ['2R', ['nakayama2']],
     ['第2レース', ['nakayama2']],
+    ['2れーす', ['nakayama2']],
     ['11R 中山', ['ajcc', 'hopeful']],
     ['大井 12R', ['oi12']],
     ['大井１２Ｒ', ['oi12']],
@@ -125,7 +127,10 @@ describe('selections', () => {
     ['BOX 1,4,9', ['box']],
     ['1.4.9ボックス', ['box']],
     ['ボックス', ['box']],
+    ['ぼっくす', ['box']],
     ['流し', ['wheel']],
+    ['ナガシ', ['wheel']],
+    ['わいど', ['list']],
     ['馬連3-7', ['quinella']],
     ['3連複', ['box']],
     ['7', ['exacta37', 'exacta73', 'list', 'quinella']],
@@ -139,15 +144,42 @@ it.each([
   ['paddock', 'Good in the Paddock'],
   ['paddock good', 'Good in the Paddock'],
   ['box', '馬連ＢＯＸ'],
+  ['どうでゅーす', 'ドウデュース'],
+  ['どうでゅーす', 'ﾄﾞｳﾃﾞｭｰｽ'],
+  ['ドウデュース', 'どうでゅーす'],
+  ['どうでゅーすから', '本命ドウデュースから'],
   ['３－７', '3-7-12'],
   ['5.2', 'odds 5.2'],
   ['%', '100% sure'],
   ['_', 'tip_sheet'],
+  ['*', '3* pick'],
+  ['?', 'why?'],
+  ['[o]', 'marked [o]'],
   ["'", "Ken's tip"],
   ['\\', '\\500'],
 ])('"%s" finds only the note "%s"', async (searchText, note) => {
   await addLabelledBet('expected', { note });
   await addLabelledBet('other', { note: 'other' });
+
+  expect(await searchLabels(searchText)).toEqual(['expected']);
+});
+
+it('does not match a kana with its voiced form', async () => {
+  await addLabelledBet('voiced', { note: 'ドウデュース' });
+
+  expect(await searchLabels('とうてゅーす')).toEqual([]);
+});
+
+it('finds the hiragana name of a custom race by katakana', async () => {
+  const race = await addTestRace(database, { name: 'ひいらぎ賞' });
+  await addLabelledBet('expected', { raceId: race.id });
+
+  expect(await searchLabels('ヒイラギ')).toEqual(['expected']);
+});
+
+it.each(['ばんえい', 'バンエイ'])('finds Obihiro by its alias "%s"', async (searchText) => {
+  const race = await addTestRace(database, { courseId: 'obihiro' });
+  await addLabelledBet('expected', { raceId: race.id });
 
   expect(await searchLabels(searchText)).toEqual(['expected']);
 });

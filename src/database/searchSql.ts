@@ -1,5 +1,6 @@
 import type { DateRange } from '@/domain/dates';
 import type { SearchTerm } from '@/domain/search';
+import { convertToHiragana } from '@/domain/textFolding';
 
 import {
   buildRaceCondition,
@@ -17,18 +18,26 @@ function buildMembership(columnSql: string, values: readonly string[]): SqlFragm
     : [createCondition(`${columnSql} IN (SELECT value FROM json_each(?))`, JSON.stringify(values))];
 }
 
+/** Returns a GLOB pattern that finds text, with each katakana in either script: `*[ドど][ウう]*`. */
+function createGlobPattern(text: string): string {
+  const pattern = text
+    .replace(/[*?[]/g, '[$&]')
+    .replace(/[ァ-ヶ]/g, (katakana) => `[${katakana}${convertToHiragana(katakana)}]`);
+  return `*${pattern}*`;
+}
+
 /** Finds text in the note, and in a selection that is only text. */
 function buildTextCondition(text: string): SqlFragment {
+  const pattern = createGlobPattern(text);
   // The first line of the condition repeats that of the partial index bets_with_text.
-  // Unlike LIKE, instr gives `%` and `_` no special meaning.
   return createCondition(
     `bets.bet_key IN (
       SELECT bet_key FROM bets
       WHERE (folded_note <> '' OR (selection_method IS NULL AND folded_selection <> ''))
-        AND (instr(folded_note, ?) OR (selection_method IS NULL AND instr(folded_selection, ?)))
+        AND (folded_note GLOB ? OR (selection_method IS NULL AND folded_selection GLOB ?))
     )`,
-    text,
-    text,
+    pattern,
+    pattern,
   );
 }
 
@@ -59,7 +68,7 @@ function buildWordConditions(term: Term<'word'>, dateRange?: DateRange): SqlFrag
   const raceConditions = [
     ...buildMembership('races.course_id', term.courseIds),
     ...buildMembership('races.grade', term.grades),
-    createCondition('instr(races.folded_names, ?)', term.text),
+    createCondition('races.folded_names GLOB ?', createGlobPattern(term.text)),
     // The id of a master race is `<year>-<nameId>`.
     ...buildMembership(`races.source = 'master' AND substr(races.id, 6)`, term.raceNameIds),
   ];

@@ -2,9 +2,9 @@ import { BET_TYPES, type BetType } from './bet';
 import { findCourseId, indexRaceNameIds, RACECOURSES } from './masterData';
 import { type Grade, GRADES } from './race';
 import { SELECTION_METHODS, type SelectionMethod } from './selection/selection';
-import { foldText } from './textFolding';
+import { convertToHiragana, convertToKatakana, foldText } from './textFolding';
 
-/** One word of a search. Its text is folded. */
+/** One word of a search. Its text is folded, with hiragana as katakana. */
 export type SearchTerm =
   | { kind: 'raceNumber'; raceNumber: number }
   | {
@@ -69,12 +69,16 @@ const RACE_NUMBER_PATTERN = /^第?(\d+)(?:r|レース)$/;
 const NUMBERS_PATTERN = new RegExp(`^(\\d{1,2}(?:[${SEPARATORS}]\\d{1,2})*)[${SEPARATORS}]?$`);
 const COMBINATION_PATTERN = new RegExp(`^\\d+(?:[${POSITION_SEPARATORS}]\\d+)+$`);
 
+function foldSearchText(text: string): string {
+  return convertToKatakana(foldText(text));
+}
+
 // Built on first use, to keep the folding of about 700 spellings out of the launch.
 let nameIdsBySpelling: Map<string, string> | undefined;
 
 /** A whole alias names only its own race: `JC` is not the `AJCC`. */
 function findRaceNameIds(word: string): string[] {
-  nameIdsBySpelling ??= indexRaceNameIds(foldText);
+  nameIdsBySpelling ??= indexRaceNameIds(foldSearchText);
   const nameId = nameIdsBySpelling.get(word);
   return nameId
     ? [nameId]
@@ -82,11 +86,11 @@ function findRaceNameIds(word: string): string[] {
 }
 
 function findCourseIds(word: string): string[] {
-  const courseId = findCourseId(word);
+  const courseId = findCourseId(word) ?? findCourseId(convertToHiragana(word));
   return courseId
     ? [courseId]
     : RACECOURSES.filter(({ name }) =>
-        [name.en, name.ja].some((spelling) => foldText(spelling).startsWith(word)),
+        [name.en, name.ja].some((spelling) => foldSearchText(spelling).startsWith(word)),
       ).map(({ id }) => id);
 }
 
@@ -97,7 +101,7 @@ function findCodes<Code extends string>(
   wordsByCode: Record<Code, string[]>,
 ): Code[] {
   return codes.filter((code) =>
-    [...foldText(code).split('_'), ...wordsByCode[code]].includes(word),
+    [...code.split('_'), ...wordsByCode[code]].map(foldSearchText).includes(word),
   );
 }
 
@@ -128,7 +132,7 @@ function parseTerm(word: string): SearchTerm {
 
 /** Splits searchText into terms, all of which a bet must match. Blank text has none. */
 export function parseSearchText(searchText: string): SearchTerm[] {
-  return foldText(searchText)
+  return foldSearchText(searchText)
     .replace(PADDED_SEPARATOR_PATTERN, '$1$2')
     .replace(UNSPACED_TERM_PATTERN, ' $& ')
     .split(/\s/)

@@ -8,3 +8,18 @@ export function normalizeWidth(text: string): string {
 export function foldText(text: string): string {
   return normalizeWidth(text).toLowerCase();
 }
+
+/** The distance in Unicode from a hiragana to its katakana. */
+const KATAKANA_OFFSET = 0x60;
+
+export function convertToKatakana(text: string): string {
+  return text.replace(/[ぁ-ゖ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET),
+  );
+}
+
+export function convertToHiragana(text: string): string {
+  return text.replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+}
