@@ -93,7 +93,9 @@ function findByTypedName<Candidate extends RaceReference>(
   const isExactMatch = ({ raceNumber, surface, distanceM }: Candidate) =>
     raceNumber === null && surface === reference.surface && distanceM === reference.distanceM;
   // A whole day with a distance comes from a file, and stands for only some of the day's bets.
-  return matches.length === 1 && !matches.some(isWholeDay) ? matches[0] : matches.find(isExactMatch);
+  return matches.length === 1 && !matches.some(isWholeDay)
+    ? matches[0]
+    : matches.find(isExactMatch);
 }
 
 /**
