@@ -16,7 +16,7 @@ export function DiscardSheet({ guard }: { guard: DiscardGuard }) {
         label: t('entry.discard.confirm'),
         onPress: guard.discardChanges,
       }}
-      cancelLabel={t('entry.discard.cancel')}
+      secondaryButton={{ label: t('entry.discard.cancel'), onPress: guard.keepEditing }}
       onClose={guard.keepEditing}
     />
   );

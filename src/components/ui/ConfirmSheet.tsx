@@ -10,16 +10,18 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   message: string;
   confirmButton: ButtonProps;
-  cancelLabel?: string;
+  /** Defaults to Cancel, which calls onClose. */
+  secondaryButton?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 export function ConfirmSheet({
   message,
   confirmButton,
-  cancelLabel,
+  secondaryButton,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  const cancelButton = { label: t('common.actions.cancel'), onPress: sheetProps.onClose };
 
   return (
     <Sheet {...sheetProps}>
@@ -27,11 +29,7 @@ export function ConfirmSheet({
         {message}
       </AppText>
       <Button {...confirmButton} />
-      <Button
-        variant="secondary"
-        label={cancelLabel ?? t('common.actions.cancel')}
-        onPress={sheetProps.onClose}
-      />
+      <Button variant="secondary" {...(secondaryButton ?? cancelButton)} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -12,7 +13,6 @@ import { useSignIn } from '@/hooks/session/useSignIn';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { SessionNotice } from '@/services/session/sessionState';
 
-import { ExistingRecordsSheet } from './ExistingRecordsSheet';
 import { Racetrack } from './Racetrack';
 import { SignInNotice } from './SignInNotice';
 
@@ -69,9 +69,19 @@ export function SignInScreen({ sessionNotice }: { sessionNotice: SessionNotice |
           onPress={requestRegistration}
         />
       </ScreenFooter>
-      <ExistingRecordsSheet
+      <ConfirmSheet
         isOpen={state.status === 'confirmingRegistration'}
-        onSelect={startCeremony}
+        title={t('account.existingRecords.title')}
+        message={t('account.existingRecords.message')}
+        confirmButton={{
+          icon: IconFingerprint,
+          label: t('account.existingRecords.login'),
+          onPress: () => startCeremony('login'),
+        }}
+        secondaryButton={{
+          label: t('account.existingRecords.registration'),
+          onPress: () => startCeremony('registration'),
+        }}
         onClose={resetState}
       />
     </Screen>
