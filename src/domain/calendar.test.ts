@@ -25,6 +25,8 @@ it.each([
   [-123_400, '−123k', '−12.3万'],
   [999_990, '+1M', '+100万'],
   [-1_234_560, '−1.2M', '−123万'],
+  [9_999_990, '+10M', '+0.1億'],
+  [88_879_000, '+88.9M', '+0.89億'],
   [999_999_900, '+1B', '+10億'],
 ])('formats a day of %i yen as %s and %s', (profitYen, english, japanese) => {
   expect([formatCompactProfit(profitYen, 'en'), formatCompactProfit(profitYen, 'ja')]).toEqual([

@@ -20,15 +20,24 @@ export function listMonthWeeks(monthDate: IsoDate): IsoDate[][] {
   );
 }
 
-/** Formats profitYen to fit a day of the calendar: `−900`, `+12.3k`, `+123k`, `+1.2万`. */
+function getFractionDigitCount(unitCount: number): number {
+  if (unitCount < 1) {
+    return 2;
+  }
+  return unitCount < 100 ? 1 : 0;
+}
+
+/** Formats profitYen to fit a day of the calendar: `−900`, `+12.3k`, `+123k`, `+1.2万`, `+0.89億`. */
 export function formatCompactProfit(profitYen: number, language: Language): string {
   // Rounding comes first, so that 999,990 becomes 1M and not 1000k.
   const amountYen = Number(Math.abs(profitYen).toPrecision(3));
-  const unit = AMOUNT_UNITS[language].find(({ size }) => amountYen >= size);
+  const unit = AMOUNT_UNITS[language].find(
+    ({ size, minCalendarYen = size }) => amountYen >= minCalendarYen,
+  );
   if (!unit) {
     return formatProfit(profitYen);
   }
   const unitCount = Math.abs(profitYen) / unit.size;
-  const digits = Number(unitCount.toFixed(unitCount < 100 ? 1 : 0));
+  const digits = Number(unitCount.toFixed(getFractionDigitCount(unitCount)));
   return `${profitYen > 0 ? '+' : MINUS_SIGN}${digits}${unit.suffix}`;
 }
