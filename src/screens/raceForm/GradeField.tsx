@@ -1,10 +1,11 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Field } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { InlineLabel } from '@/components/ui/InlineLabel';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
@@ -24,10 +25,13 @@ export function GradeField({ grade, onChange }: GradeFieldProps) {
   const getGradeLabel = (option: Grade | null) => option ?? t('entry.raceForm.noGrade');
 
   return (
-    <Field label={label}>
+    <>
       <Touchable label={`${label}: ${getGradeLabel(grade)}`} onPress={() => setIsSheetOpen(true)}>
-        <FieldFrame>
-          <AppText variant="heading">{getGradeLabel(grade)}</AppText>
+        <FieldFrame isCompact>
+          <InlineLabel label={label} />
+          <AppText variant="heading" align="right" style={styles.grade}>
+            {getGradeLabel(grade)}
+          </AppText>
           <IconChevronDown size={20} color={colors.text} />
         </FieldFrame>
       </Touchable>
@@ -40,6 +44,10 @@ export function GradeField({ grade, onChange }: GradeFieldProps) {
         onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}
       />
-    </Field>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  grade: { flex: 1 },
+});
