@@ -9,6 +9,8 @@ export interface DevControls {
   shouldSignIn?: boolean;
   /** Replaces the bets with which the demo account's database is created. */
   history?: SampleHistory | Omit<SampleHistoryOptions, 'today'>;
+  /** The text scale that layouts see in a browser. It enlarges no text. Read at launch. */
+  fontScale?: number;
   /** Fixes the clock at this ISO 8601 instant. */
   now?: string;
   faults?: Faults;

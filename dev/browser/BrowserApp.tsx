@@ -4,9 +4,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StatusScreen } from '@/components/StatusScreen';
 import { LanguageProvider } from '@/hooks/app/useLanguage';
+import { getDevControls } from '@dev/controls';
 import { DevApp } from '@dev/DevApp';
 
 import { loadBrowserFonts } from './fonts';
+import { emulateFontScale } from './fontScale';
 import { acquireTabLock } from './tabLock';
 
 /** In a browser, expo-sqlite opens its files only in a secure context, and only in one tab. */
@@ -30,6 +32,7 @@ export function BrowserApp() {
 
   useEffect(() => {
     async function prepareTab(): Promise<TabStatus> {
+      emulateFontScale(getDevControls().fontScale ?? 1);
       await loadBrowserFonts();
       if (!isSecureContext) {
         return 'insecureContext';

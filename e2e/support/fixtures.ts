@@ -38,7 +38,9 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     // Under a dev server, these sockets would reload the page whenever a file is saved.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
 
-    await provide(createAppDriver(page));
+    const app = createAppDriver(page);
+    await app.setControls({ fontScale: textSizePercentage / 100 });
+    await provide(app);
 
     const unexpectedProblems = problems.filter((problem) => !expectedConsoleError?.test(problem));
     expect(unexpectedProblems, 'console errors and warnings').toEqual([]);
