@@ -142,6 +142,13 @@ describe('with a surface and distance', () => {
     expect(findSameRace(createReference(null, '3歳未勝利'), [dirtRace])).toBe(dirtRace);
   });
 
+  it('matches the whole day to a race that has its English name as a typed name', () => {
+    const wholeDay = createReference(null, '');
+    const race = { ...wholeDay, name: { en: 'Whole day', ja: 'Whole day' }, nameSource: 'user' };
+
+    expect(findSameRace(wholeDay, [race])).toBe(race);
+  });
+
   it('does not match the whole day to one that has a distance', () => {
     const wholeDay = createReference(null, '');
 
