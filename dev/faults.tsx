@@ -3,6 +3,7 @@ import type { AppServices, DatePickerProps } from '@/services/appServices';
 
 const POLL_INTERVAL_MS = 100;
 const NEWER_SCHEMA_SQL = 'SELECT 999 AS user_version';
+const NEWER_REVISION_SQL = 'SELECT revision + 1 AS revision FROM record_revision';
 
 type FaultPoint =
   | 'databaseOpen'
@@ -10,6 +11,7 @@ type FaultPoint =
   /** Every SELECT that names the bets table, so that the database still opens. */
   | 'betsRead'
   | 'databaseWrite'
+  | 'filePick'
   | 'fileRead'
   | 'share';
 
@@ -19,6 +21,8 @@ export interface Faults extends Partial<Record<FaultPoint, 'fail' | 'hang'>> {
   datePickerRender?: 'fail';
   /** The database reports the schema version of a later release. */
   databaseSchema?: 'newer';
+  /** The database reports one more change to the records, which makes an open preview stale. */
+  recordRevision?: 'newer';
   network?: 'offline';
   passkeys?: 'unsupported';
 }
@@ -47,6 +51,9 @@ export function injectFaults(services: AppServices, getFaults: () => Faults): Ap
         if (sql === 'PRAGMA user_version' && getFaults().databaseSchema === 'newer') {
           return connection.getAllAsync<Row>(NEWER_SCHEMA_SQL, []);
         }
+        if (sql.endsWith('FROM record_revision') && getFaults().recordRevision === 'newer') {
+          return connection.getAllAsync<Row>(NEWER_REVISION_SQL, []);
+        }
         const readRows = () => connection.getAllAsync<Row>(sql, params);
         return /\bbets\b/.test(sql) ? runWithFault('betsRead', readRows) : readRows();
       },
@@ -73,6 +80,7 @@ export function injectFaults(services: AppServices, getFaults: () => Faults): Ap
     },
     fileExchange: {
       ...fileExchange,
+      pickFiles: () => runWithFault('filePick', () => fileExchange.pickFiles()),
       readBytes: (file) => runWithFault('fileRead', () => fileExchange.readBytes(file)),
       shareCsv: (fileName, text) =>
         runWithFault('share', () => fileExchange.shareCsv(fileName, text)),

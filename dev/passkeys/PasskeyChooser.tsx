@@ -55,6 +55,7 @@ export function PasskeyChooser({ ceremony, passkeys, onResult }: PasskeyChooserP
       <AppText variant="caption">Or simulate a failure</AppText>
       <View style={styles.failures}>
         <Chip label="Unsupported" onPress={() => onResult('unsupported')} />
+        <Chip label="Other error" onPress={() => onResult('failed')} />
         {ceremony === 'get' && (
           <Chip label="No passkey found" onPress={() => onResult('noCredentials')} />
         )}

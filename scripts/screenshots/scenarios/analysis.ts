@@ -173,6 +173,12 @@ defineScenario('analysis-no-filter-match', { bets: [{}] }, async (context) => {
   await app.waitForText(t('analysis.empty.noMatch'));
 });
 
+defineScenario('analysis-only-refunds', { bets: [{}] }, async (context) => {
+  await openView(context, 'profit');
+  await filterByResult(context, 'refunded');
+  await context.app.waitForText(context.t('analysis.empty.refunded'));
+});
+
 defineScenario('analysis-profit-selected-day', {}, async (context) => {
   await openView(context, 'profit');
   await context.page.getByRole('slider').locator('svg').first().waitFor();

@@ -3,6 +3,7 @@ import { defineScenario, type ScenarioContext } from '../defineScenario';
 const HOPEFUL_STAKES_DAY = { now: '2026-12-26T18:00:00+09:00', bets: [] };
 const HOPEFUL_STAKES = /^(Hopeful Stakes|ホープフルステークス), G1/;
 const ONE_BET = { bets: [{ race: '2026-keisei-hai-autumn-handicap', note: '4-8-10' }] };
+const TWO_BETS = { bets: [{}, { payoutYen: 2500 }] };
 
 function openRaceStep({ app, t }: ScenarioContext): Promise<void> {
   return app.tapControl(t('common.tabs.newBet'));
@@ -24,6 +25,12 @@ async function fillBetForm(
 async function openLatestBet({ app, page, t }: ScenarioContext): Promise<void> {
   await page.getByText('→').first().tap();
   await app.waitForText(t('betForm.editTitle'));
+}
+
+async function deleteBet({ app, t }: ScenarioContext): Promise<void> {
+  await app.tapControl(t('common.actions.delete'));
+  await app.tapControl(t('betForm.delete.confirm'));
+  await app.waitForText(t('common.actions.undo'));
 }
 
 /** Defines a scenario that runs openScreen before reachState. */
@@ -97,15 +104,41 @@ defineEditForm('race-form-edit', { bets: [{ race: {} }] }, async ({ app, t }) =>
   await app.waitForText(t('entry.raceForm.editHint'));
 });
 
+defineEditForm('race-form-save-failed', { bets: [{ race: {} }] }, async ({ app, t }) => {
+  await app.tapControl(t('entry.raceForm.editTitle'));
+  await app.tapControl('8R', 'radio');
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('entry.raceForm.save'));
+  await app.waitForText(t('entry.errors.saveFailed'));
+});
+
 defineEditForm('bet-form-delete', ONE_BET, async ({ app, t }) => {
   await app.tapControl(t('common.actions.delete'));
   await app.waitForText(t('betForm.delete.title'));
 });
 
-defineEditForm('home-undo-toast', { bets: [{}, { payoutYen: 2500 }] }, async ({ app, t }) => {
+defineEditForm('bet-form-delete-failed', ONE_BET, async ({ app, t }) => {
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
   await app.tapControl(t('common.actions.delete'));
   await app.tapControl(t('betForm.delete.confirm'));
-  await app.waitForText(t('common.actions.undo'));
+  await app.waitForText(t('betForm.delete.failed'));
+});
+
+defineEditForm('home-undo-toast', TWO_BETS, deleteBet);
+
+defineEditForm('home-bet-restored', TWO_BETS, async (context) => {
+  const { app, t } = context;
+  await deleteBet(context);
+  await app.tapControl(t('common.actions.undo'));
+  await app.waitForText(t('betForm.delete.restored'));
+});
+
+defineEditForm('home-restore-failed', TWO_BETS, async (context) => {
+  const { app, t } = context;
+  await deleteBet(context);
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('common.actions.undo'));
+  await app.waitForText(t('betForm.delete.restoreFailed'));
 });
 
 defineScenario('bet-form-pending', HOPEFUL_STAKES_DAY, (context) =>

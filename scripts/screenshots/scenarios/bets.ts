@@ -1,7 +1,7 @@
 import type { CriterionField } from '@/domain/filterCriteria';
 
 import type { ExplicitBet } from '../../../e2e/support/explicitHistory';
-import { filterByResult } from '../analysisSteps';
+import { centerOnScreen, filterByResult } from '../analysisSteps';
 import { defineBetsScenario } from '../defineBetsScenario';
 import { defineScenario, type ScenarioContext } from '../defineScenario';
 
@@ -115,6 +115,12 @@ defineBetsScenario('bets-calendar-empty-month', { bets: [{}] }, async (context) 
   await openCalendar(context);
   await app.tapControl(t('filter.previous.month'));
   await app.waitForText(t('bets.calendar.noBets'));
+});
+
+defineBetsScenario('bets-calendar-no-match', { bets: [{}] }, async (context) => {
+  await filterByResult(context, 'hit');
+  await openCalendar(context);
+  await centerOnScreen(context.page.getByText(context.t('bets.calendar.noMatch')));
 });
 
 defineBetsScenario('bets-calendar-seven-digits', { bets: SEVEN_DIGIT_BETS }, openCalendar);

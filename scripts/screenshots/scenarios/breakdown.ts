@@ -101,3 +101,8 @@ defineScenario('breakdown-no-bets', { bets: [] }, async (context) => {
   await selectDimension(context, 'raceNumber');
   await context.app.waitForText(context.t('analysis.empty.title'));
 });
+
+defineScenario('breakdown-load-failed', { faults: { betsRead: 'fail' } }, async (context) => {
+  await selectDimension(context, 'raceNumber');
+  await context.app.waitForText(context.t('common.loadFailed.title'));
+});

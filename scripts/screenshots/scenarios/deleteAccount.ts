@@ -68,6 +68,20 @@ defineScenario('deletion-failed', { ...ONE_BET, expectedConsoleError: /503/ }, a
 });
 
 defineScenario(
+  'deletion-offline',
+  { ...ONE_BET, faults: { network: 'offline' }, expectedConsoleError: /net::ERR_/ },
+  async (context) => {
+    await submitDeletion(context, { shouldDropReply: true });
+    await context.app.waitForText(context.t('account.deletion.failures.offline'));
+  },
+);
+
+defineScenario('deletion-timeout', ONE_BET, async (context) => {
+  await submitDeletion(context, { delayMs: 20_000 });
+  await context.app.waitForText(context.t('account.deletion.failures.timeout'));
+});
+
+defineScenario(
   'deletion-unauthorized',
   { ...ONE_BET, expectedConsoleError: /401/ },
   async (context) => {
@@ -90,7 +104,27 @@ defineScenario('deletion-done', ONE_BET, async (context) => {
   await context.app.waitForText(context.t('account.signIn.notices.accountDeleted'));
 });
 
+defineScenario(
+  'sign-in-deleted-passkey',
+  { isSignedIn: false, expectedConsoleError: /404/ },
+  async (context) => {
+    const { app, t } = context;
+    await app.tapControl(t('account.signIn.registration'));
+    await app.tapControl(/Save this passkey/);
+    await submitDeletion(context);
+    await app.tapControl(t('account.signIn.login'));
+    await app.tapControl(/Created on this device/);
+    await app.waitForText(t('account.signIn.failures.unknownCredential'));
+  },
+);
+
 defineScenario('orphaned-records', ORPHANED_RECORDS, unlockOrphanedRecords);
+
+defineScenario('orphaned-records-empty', { ...ORPHANED_RECORDS, bets: [] }, async (context) => {
+  await unlockOrphanedRecords(context);
+  await context.app.tapControl(context.t('account.settings.exportCsv'));
+  await context.app.waitForText(context.t('account.orphanedRecords.empty'));
+});
 
 defineScenario('orphaned-records-export-failed', ORPHANED_RECORDS, async (context) => {
   const { app, t } = context;

@@ -10,10 +10,8 @@ const TRIO_WHEEL: ExplicitBet = {
   selection: { method: 'wheel', keys: [4], keyPositions: [1], partners: [1, 8, 10, 15] },
 };
 
-async function openBet({ page }: ScenarioContext): Promise<void> {
-  await page
-    .getByRole('button', { name: /^(Nakayama|中山|Overseas|海外).*(Dec 27|12月27日)/ })
-    .tap();
+function openBet({ app }: ScenarioContext): Promise<void> {
+  return app.tapControl(/^(Nakayama|中山|Overseas|海外).*(Dec 27|12月27日)/);
 }
 
 /** Defines a scenario that opens the Horses screen of bet before reachState. */
@@ -39,6 +37,21 @@ defineScenario('bet-form-horses', { bets: [{ race: {}, ...TRIO_WHEEL }] }, async
 defineHorses('horses-empty', { betType: 'exacta', stakeYen: 100 });
 
 defineHorses('horses-wheel', TRIO_WHEEL);
+
+defineHorses('horses-cleared', TRIO_WHEEL, async ({ app, t }) => {
+  await app.tapControl(t('horses.clear'));
+  await app.waitForText(t('horses.useNone'));
+});
+
+defineHorses(
+  'horses-unfinished',
+  { betType: 'quinella', selection: { method: 'single', combinations: [[1, 3]] } },
+  async ({ app, t }) => {
+    await app.tapControl(t('horses.addCombination'));
+    await app.tapControl(/[:：] ?5$/, 'checkbox');
+    await app.waitForText(t('horses.unfinishedCombination'));
+  },
+);
 
 defineHorses('horses-singles', {
   betType: 'quinella',

@@ -98,3 +98,9 @@ defineScenario(
       1,
     ),
 );
+
+defineScenario('import-match-earlier-file', EMPTY_ACCOUNT, (context) => {
+  const rows = [3, 5, 7, 9, 11, 13].map((horse) => `11,単勝,${horse},500,―,―,0,0`);
+  const totals = { 'totals.csv': '日付,購入額,払戻額\n2026/12/27,3000,0' };
+  return openQuestions(context, { ...createJraFile(...rows), ...totals }, 1);
+});

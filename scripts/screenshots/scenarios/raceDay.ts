@@ -106,6 +106,14 @@ defineScenario('budget-invalid', RACE_DAY, async (context) => {
   await page.getByRole('alert').waitFor();
 });
 
+defineScenario('budget-save-failed', {}, async (context) => {
+  const { app, t } = context;
+  await openBudget(context);
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('common.actions.save'));
+  await app.waitForText(t('entry.errors.saveFailed'));
+});
+
 defineScenario('results-default', RACE_DAY, (context) => typeFirstPayout(context, '8620'));
 defineScenario('results-huge-payout', RACE_DAY, (context) =>
   typeFirstPayout(context, '1000000000'),
@@ -128,6 +136,24 @@ defineScenario('results-failed', RACE_DAY, async (context) => {
   await context.app.setControls({ faults: { databaseWrite: 'fail' } });
   await settleAll(context);
   await context.app.waitForText(context.t('results.settleFailed'));
+});
+
+defineScenario('results-undo-failed', RACE_DAY, async (context) => {
+  const { app, t } = context;
+  await typeFirstPayout(context, '8620');
+  await app.tapControl(t('results.settleRace', { profit: '+6,920' }));
+  await app.waitForText(t('common.actions.undo'));
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('common.actions.undo'));
+  await app.waitForText(t('results.undoFailed'));
+});
+
+defineScenario('results-load-failed', RACE_DAY, async ({ app, t }) => {
+  const pendingTitle = t('home.pending.title', { count: PENDING_BETS.length });
+  await app.waitForText(pendingTitle);
+  await app.setControls({ faults: { betsRead: 'fail' } });
+  await app.tapControl(new RegExp(`^${pendingTitle}`));
+  await app.waitForText(t('common.loadFailed.title'));
 });
 
 defineScenario('results-nothing-pending', RACE_DAY, async (context) => {

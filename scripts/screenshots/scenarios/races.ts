@@ -98,6 +98,10 @@ defineRaceScenario('race-step-graded-question', FEBRUARY_STAKES_DAY, async (cont
   await context.app.waitForText(context.t('entry.gradedQuestion.message'));
 });
 
+defineRaceScenario('race-step-load-failed', { faults: { betsRead: 'fail' } }, ({ app, t }) =>
+  app.waitForText(t('common.loadFailed.title')),
+);
+
 defineRaceScenario('race-form-empty', HOPEFUL_STAKES_DAY, async (context) => {
   await openRaceForm(context);
   await context.app.waitForText(context.t('entry.raceForm.wholeDayHint'));
@@ -115,6 +119,14 @@ defineRaceScenario('race-form-error', HOPEFUL_STAKES_DAY, async (context) => {
   await page.getByRole('textbox', { name: t('entry.raceForm.distance') }).pressSequentially('50');
   await app.tapControl(t('common.actions.continue'));
   await app.waitForText(/5,?000/);
+});
+
+defineRaceScenario('race-form-overseas', HOPEFUL_STAKES_DAY, async (context) => {
+  const { app, t } = context;
+  await openRaceForm(context);
+  await app.tapControl(t('entry.raceForm.allCourses'));
+  await app.tapControl(/^(Overseas|海外)$/, 'radio');
+  await app.waitForText(t('entry.raceForm.overseasHint'));
 });
 
 defineRaceScenario('race-form-grade', HOPEFUL_STAKES_DAY, async (context) => {
@@ -174,3 +186,25 @@ defineRaceScenario(
     await app.waitForText(t('entry.raceNumber.bets.title', { previousNumber: '11' }));
   },
 );
+
+defineRaceScenario(
+  'race-card-number-merge',
+  {
+    ...FEBRUARY_STAKES_DAY,
+    bets: [{ race: { date: '2027-02-21', courseId: 'tokyo', raceNumber: 10 } }],
+  },
+  async ({ app, t }) => {
+    await app.tapControl(FEBRUARY_STAKES);
+    await app.tapControl(t('entry.raceNumber.edit'));
+    await app.tapControl('10R', 'radio');
+    await app.waitForText(/bet on 10R|10Rの/);
+  },
+);
+
+defineRaceScenario('race-card-number-failed', FEBRUARY_STAKES_DAY, async ({ app, t }) => {
+  await app.tapControl(FEBRUARY_STAKES);
+  await app.tapControl(t('entry.raceNumber.edit'));
+  await app.setControls({ faults: { databaseWrite: 'fail' } });
+  await app.tapControl(t('entry.raceNumber.save'));
+  await app.waitForText(t('entry.race.saveFailed'));
+});

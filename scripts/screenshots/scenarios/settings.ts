@@ -1,5 +1,22 @@
+import { centerOnScreen } from '../analysisSteps';
 import { defineScenario } from '../defineScenario';
 import { openSetting } from '../settingsSteps';
+
+defineScenario('settings-default', {}, async ({ app, t }) => {
+  await app.tapControl(t('common.tabs.Settings'), 'tab');
+  await app.waitForText(t('account.settings.neverExported'));
+});
+
+defineScenario('settings-end', {}, async ({ app, page, t }) => {
+  await app.tapControl(t('common.tabs.Settings'), 'tab');
+  await centerOnScreen(page.getByText(t('account.deletion.summary')));
+});
+
+defineScenario('settings-picker-failed', { faults: { filePick: 'fail' } }, async (context) => {
+  const { app, t } = context;
+  await openSetting(context, t('account.settings.importCsv'));
+  await app.waitForText(t('csv.pickerFailed'));
+});
 
 defineScenario('settings-exported', {}, async (context) => {
   const { app, t } = context;

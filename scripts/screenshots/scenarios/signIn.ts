@@ -31,6 +31,12 @@ defineScenario('sign-in-no-passkey', SIGNED_OUT, async ({ app, t }) => {
   await app.waitForText(t('account.signIn.failures.noCredentials'));
 });
 
+defineScenario('sign-in-passkey-failed', SIGNED_OUT, async ({ app, t }) => {
+  await app.tapControl(t('account.signIn.login'));
+  await app.tapControl('Other error');
+  await app.waitForText(t('account.signIn.failures.failed'));
+});
+
 defineScenario(
   'sign-in-offline',
   { ...SIGNED_OUT, faults: { network: 'offline' } },
