@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '@/constants/theme';
 import { useShowBets } from '@/hooks/analysis/useShowBets';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
@@ -13,12 +13,15 @@ import type { PointValues } from './pointValues';
 /** A longer figure is set smaller, so that the title stays readable. */
 const MAX_LARGE_FIGURE_LENGTHS = { narrow: 7, regular: 12 };
 
+/** Reserves a second line, so that details that wrap for only some points do not move the chart. */
+const NARROW_HEIGHT = typography.largeFigure.lineHeight + 2 * typography.caption.lineHeight;
+
 /** Shows the selected point above the chart, where no finger covers it, and opens its bets. */
 export function ChartHeader({ values }: { values: PointValues }) {
   const { t } = useTranslation();
   const showBets = useShowBets();
   const isNarrow = useIsNarrowWindow();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const maxLargeFigureLength =
     MAX_LARGE_FIGURE_LENGTHS[isNarrow ? 'narrow' : 'regular'] / fontScale;
   const bets = t('common.betCount', { count: values.betCount });
@@ -27,7 +30,7 @@ export function ChartHeader({ values }: { values: PointValues }) {
     <Touchable
       label={t('analysis.showBets', { bets, title: values.scope.label })}
       onPress={() => showBets(values.scope)}
-      style={[styles.header, isNarrow && styles.narrowHeader]}
+      style={[styles.header, isNarrow && { minHeight: NARROW_HEIGHT * fontScale }]}
     >
       <View style={styles.titleRow}>
         <AppText variant="heading" numberOfLines={1} style={styles.text}>
@@ -66,10 +69,6 @@ export function ChartHeader({ values }: { values: PointValues }) {
 
 const styles = StyleSheet.create({
   header: { marginTop: -spacing.xs },
-  // Reserves a second line, so that details that wrap for only some points do not move the chart.
-  narrowHeader: {
-    minHeight: typography.largeFigure.lineHeight + 2 * typography.caption.lineHeight,
-  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,7 +27,9 @@ export function ViewTabBar({
   onSelect,
   gap = spacing.xs,
 }: ViewTabBarProps) {
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  // With large text, a small gap looks like the space inside a title.
+  const columnGap = fontScale > 1 ? Math.max(gap, spacing.sm) : gap;
   const isCompact = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
@@ -64,7 +66,7 @@ export function ViewTabBar({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" style={[styles.bar, { gap }, isCompact && styles.compactBar]}>
+      <View role="tablist" style={[styles.bar, { columnGap }, isCompact && styles.compactBar]}>
         {tabs.map(({ key, title }, index) => (
           <Touchable
             key={key}
