@@ -28,6 +28,11 @@ interface BetRowProps {
   isReadOnly?: boolean;
 }
 
+/** Inserts word joiners into Japanese text, which can otherwise break after any character. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/(.)(?=[^ -~])/g, '$1\u2060');
+}
+
 /** Returns the texts of a row, and the accessibility label that joins them. */
 function useBetTexts(bet: Bet, dateStyle: DateStyle) {
   const { t } = useTranslation();
@@ -59,7 +64,7 @@ function useBetTexts(bet: Bet, dateStyle: DateStyle) {
     details: joinDetails([
       placeholders.date,
       location ?? false,
-      placeholders.betType !== title && placeholders.betType,
+      placeholders.betType !== title && preventLineBreaks(placeholders.betType),
     ]),
     label: labelParts.filter(Boolean).join(t('home.betRow.separator')),
   };

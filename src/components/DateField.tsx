@@ -10,6 +10,7 @@ import type { IsoDate } from '@/domain/dates';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsVeryNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 interface DateFieldProps {
   label: string;
@@ -24,21 +25,22 @@ interface DateFieldProps {
 export function DateField({ label, date, onChange, trailing, isInline = false }: DateFieldProps) {
   const { DatePicker } = useServices();
   const today = useToday();
-  const dateText = useFormatters().formatDate(date, 'full');
+  const { formatDate } = useFormatters();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
       <FieldFrame style={styles.frame}>
         <Touchable
-          label={`${label}: ${dateText}`}
+          label={`${label}: ${formatDate(date, 'full')}`}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
           style={styles.button}
         >
           <IconCalendar size={20} color={colors.text} />
           <AppText variant="heading" style={styles.date}>
-            {dateText}
+            {formatDate(date, isVeryNarrow && trailing ? 'compactYearMonthDay' : 'full')}
           </AppText>
         </Touchable>
         {trailing}

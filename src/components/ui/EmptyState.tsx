@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
+import { useIsVeryNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -29,17 +30,18 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const { height } = useWindowDimensions();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const badgeSize = height > MAX_SHORT_SCREEN_HEIGHT ? BADGE_SIZE : SHORT_SCREEN_BADGE_SIZE;
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isVeryNarrow && styles.wideSummary]}>
         <Badge color={color} size={badgeSize} tintOpacity={0.06}>
           <Badge color={color} size={badgeSize * 0.79} tintOpacity={0.1}>
             <StateIcon size={badgeSize * 0.38} color={color} />
           </Badge>
         </Badge>
-        <AppText role="heading" variant="subtitle" align="center">
+        <AppText role="heading" variant={isVeryNarrow ? 'heading' : 'subtitle'} align="center">
           {title}
         </AppText>
         <AppText color={colors.secondaryText} align="center">
@@ -54,5 +56,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   card: { gap: 22, padding: spacing.lg },
   summary: { alignItems: 'center', gap: 6 },
+  // Fits the 14 characters of a Japanese line at 320 pt and 130%.
+  wideSummary: { marginHorizontal: -spacing.gap },
   actions: { gap: 10 },
 });

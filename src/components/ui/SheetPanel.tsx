@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '@/constants/theme';
+import { useIsVeryNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 
 import { AppText } from './AppText';
 
@@ -21,6 +22,7 @@ interface SheetPanelProps extends PropsWithChildren {
 /** The surface of a Sheet. It slides in on mount, and closes when its header is dragged down. */
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.card;
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -52,7 +54,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       <GestureDetector gesture={dragGesture}>
         <View style={styles.header}>
           <View style={styles.handle} />
-          <AppText role="heading" variant="subtitle">
+          <AppText role="heading" variant={isVeryNarrow ? 'heading' : 'subtitle'}>
             {title}
           </AppText>
         </View>

@@ -2,20 +2,20 @@ import type { aboutImporting as english } from '@/locales/en/aboutImporting';
 import type { Translation } from '@/locales/translation';
 
 export const aboutImporting: Translation<typeof english> = {
-  title: '取り込みについて',
+  title: '取り込みガイド',
   summary: 'ファイルの用意・元に戻す',
   chooseFiles: 'ファイルを選ぶ',
   guides: {
     jra: {
       title: 'JRAから',
-      summary: '開催日ごと、過去60日分',
+      summary: '開催日ごと、60日分',
       step1: 'ブラウザでClub JRA-Netにログインし、「投票内容照会」を開きます。',
       step2: '開催日を選び、CSVファイル（20270110_tohyo.csv など）をダウンロードします。',
       step3: 'ここでファイルを選びます。何日分でもまとめて選べます。',
       tip: '記録済みの馬券は二重に数えず、買い目と結果を反映します。紙の馬券はJRAのファイルに含まれないため、ご自身で記録してください。',
     },
     spreadsheet: {
-      title: '表計算ソフトから',
+      title: '表計算から',
       summary: '日付と金額の列があればOK',
       step1: '1行に1件ずつ、日付、購入金額、払戻金（または収支）を入力します。',
       step2: '競馬場、レース、式別、買い目、メモは任意です。あれば分析が詳しくなります。',

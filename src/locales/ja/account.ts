@@ -31,15 +31,15 @@ export const account: Translation<typeof english> = {
     title: 'この端末には記録があります',
     message:
       '保存されている記録は、以前この端末で使ったパスキーでのみ開けます。新しいアカウントには引き継がれませんが、消えることもありません。',
-    login: '以前のパスキーでログイン',
+    login: '以前のパスキーを使う',
     registration: '新しいアカウントを作成',
   },
   settings: {
     sections: { records: 'データ管理', about: 'アプリについて', account: 'アカウント' },
     exportCsv: 'CSVを書き出す',
-    lastExport: '前回の書き出し：{{date}}',
-    neverExported: 'まだ書き出していません',
-    exporting: 'ファイルを作成中… {{percent}}%',
+    lastExport: '前回：{{date}}',
+    neverExported: '書き出し履歴なし',
+    exporting: '作成中… {{percent}}%',
     importCsv: 'CSVを取り込む',
     importSources: 'Hanasa・表計算・JRAに対応',
     masterData: 'レースデータ',
@@ -60,7 +60,7 @@ export const account: Translation<typeof english> = {
   },
   privacy: {
     title: 'プライバシー',
-    summary: '馬券の記録は収集しません',
+    summary: '馬券は収集しません',
     introduction:
       'Hanasaには広告もトラッキングもありません。どの情報がどこに保存されるかをご案内します。',
     topics: {
@@ -85,7 +85,7 @@ export const account: Translation<typeof english> = {
         text: '書き出したファイルは暗号化されず、選んだ共有先にのみ渡されます。アプリ内の一時ファイルは、起動時とログアウト時に削除します。',
       },
       deletion: {
-        title: 'アカウントを削除すると',
+        title: 'アカウント削除時',
         text: 'サーバー上のアカウントと、この端末の記録を消去します。書き出したファイル、過去のバックアップ、端末に保存されたパスキーは、ご自身で削除するまで残ります。',
       },
     },
@@ -110,8 +110,8 @@ export const account: Translation<typeof english> = {
     },
   },
   orphanedRecords: {
-    title: '端末に残った記録',
-    heading: '削除済みのアカウント',
+    title: '残っている記録',
+    heading: '削除済みアカウント',
     message: '記録を書き出すと、新しいアカウントに取り込めます。消去すると元に戻せません。',
     empty: '馬券の記録はありません。',
     confirmationLabel: '消去するには「{{word}}」と入力',

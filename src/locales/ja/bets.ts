@@ -14,7 +14,7 @@ export const bets: Translation<typeof english> = {
   search: { open: '検索', close: '検索を閉じる', placeholder: 'レース・買い目・メモ' },
   noBets: {
     title: 'まだ記録がありません',
-    message: '最初の馬券を記録しましょう。\nCSVからの取り込みもできます。',
+    message: '最初の馬券を記録しましょう。\nCSVからも取り込めます。',
     import: 'CSVを取り込む',
   },
   emptyPeriod: {
@@ -25,7 +25,7 @@ export const bets: Translation<typeof english> = {
   noMatch: {
     title: '該当する馬券なし',
     filterMessage: '条件を減らすか、\n期間を広げてみてください。',
-    searchMessage: 'レース名や競馬場、買い目でも\n探せます（例：大井 12R、3-7）',
+    searchMessage: '競馬場や買い目でも探せます。\n例：有馬、大井 12R、3-7',
     drillDownMessage: '馬券が変更または\n削除されました。',
     goBack: '分析に戻る',
   },

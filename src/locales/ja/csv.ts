@@ -11,7 +11,7 @@ export const csv: Translation<typeof english> = {
   previewTitle: '取り込みの確認',
   progress: {
     reading: { title: 'ファイルを確認中', message: '記録はまだ追加されません。' },
-    importing: { title: '取り込み中', message: 'キャンセルすると元に戻ります。' },
+    importing: { title: '取り込み中', message: 'キャンセルで元に戻ります。' },
   },
   files: {
     count_other: '{{count, number}}個のファイル',
@@ -75,7 +75,7 @@ export const csv: Translation<typeof english> = {
   unpaired: {
     title: '同じ日の馬券',
     count_other: '同じ日の記録{{count, number}}件',
-    hint: '二重計上にご注意ください',
+    hint: '二重計上に注意',
     message:
       'どちらも収支に含まれます。同じ馬券が両方にあれば、取り込み後に片方を削除してください。',
     bets: '{{date}}・記録済み',
@@ -145,7 +145,7 @@ export const csv: Translation<typeof english> = {
   failed: {
     title: '取り込めませんでした',
     reading: '記録を読み込めませんでした。\n記録は変更されていません。',
-    importing: '記録は変更されていません。\n端末の空き容量をご確認ください。',
+    importing: '記録は変更されていません。\n空き容量をご確認ください。',
   },
   undo: {
     done: '元に戻しました',

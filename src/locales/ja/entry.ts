@@ -16,17 +16,17 @@ export const entry: Translation<typeof english> = {
     date: '開催日',
     today: '今日',
     meetingCount_other: '{{count}}場開催',
-    futureDay: '{{date}}の前売りは\nレース当日に記録できます',
+    futureDay: '{{date}}の前売りは、当日に記録できます',
     wholeDay: 'レース指定なし',
     wholeDayAt: '{{course}}のレース指定なし',
     otherCourse: '他の競馬場',
-    latestRaceDay: '直近の開催日 {{date}}へ',
+    latestRaceDay: '{{date}}の開催へ',
     noRaces: {
-      title: '収録レースのない日です',
+      title: '収録レースなし',
       message: '下のボタンから競馬場やレースを追加できます。',
     },
     outOfRange: {
-      title: '収録期間外の日付です',
+      title: '収録期間外です',
       message:
         '収録は{{firstYear}}〜{{lastYear}}年です。下のボタンから競馬場やレースを追加できます。',
     },
@@ -48,7 +48,7 @@ export const entry: Translation<typeof english> = {
       message_other:
         '{{race}}を{{previousNumber}}Rから{{number}}Rに変更します。記録済みの馬券は{{count, number}}件です。',
       stay: '{{previousNumber}}Rに残す',
-      move: 'レースと一緒に{{number}}Rへ移す',
+      move: '馬券も{{number}}Rへ移す',
     },
   },
   merge: {
@@ -57,7 +57,7 @@ export const entry: Translation<typeof english> = {
     confirm_other: '{{count, number}}件を移動',
   },
   raceForm: {
-    addTitle: 'その他のレース',
+    addTitle: '他のレース',
     editTitle: 'レースを編集',
     editHint: 'このレースの全馬券に反映',
     save: 'レースを保存',
@@ -65,9 +65,9 @@ export const entry: Translation<typeof english> = {
     all: 'すべて',
     allCourses: 'すべての競馬場',
     name: 'レース名',
-    namePlaceholder: '名前を入力、または番号を選択',
+    namePlaceholder: '名前か番号で指定',
     nameHint: '任意',
-    wholeDayHint: '名前と番号が空欄なら「レース指定なし」です',
+    wholeDayHint: '名前・番号なしは「レース指定なし」',
     overseasHint: '現地の競馬場名を含めて入力',
     number: 'レース番号',
     surface: 'コース',
@@ -89,7 +89,7 @@ export const entry: Translation<typeof english> = {
     saved: '{{surface}}{{distance}}で保存',
     finished: {
       title: 'すべて入力済みです',
-      message: '平地のレースはすべて\nヒートマップに反映されています。',
+      message: '平地のレースはすべて\nヒートマップに反映済みです。',
     },
     skipped: {
       title: '確認が終わりました',

@@ -13,7 +13,7 @@ export const home: Translation<typeof english> = {
   },
   backup: {
     title: '記録をバックアップ',
-    message: '記録はこの端末にだけあります。\nパスキーでは引き継げません。',
+    message: '保存先はこの端末だけです。\nパスキーでは移せません。',
     export: '今すぐ書き出す',
     dismiss: 'あとで',
   },

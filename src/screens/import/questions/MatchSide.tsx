@@ -68,7 +68,8 @@ export function MatchSide({ title, bets, showsRace, showsBetType }: MatchSidePro
         {stakeYen > 0 && (
           <View style={styles.result}>
             <AppText variant="label">{formatYen(stakeYen)}</AppText>
-            <AppText variant="label">{`→ ${resultText}`}</AppText>
+            <AppText variant="label">→</AppText>
+            <AppText variant="label">{resultText}</AppText>
           </View>
         )}
         {refundYen > 0 && (
