@@ -45,7 +45,7 @@ export const betForm: Translation<typeof english> = {
     title: 'この馬券を削除しますか？',
     message: '{{race}}\n{{betType}}・{{stake}}\n収支とグラフからも除かれます。',
     confirm: '削除する',
-    deleted: '馬券を削除',
+    deleted: '削除済み',
     failed: '削除できませんでした。もう一度お試しください。',
     restored: '馬券を元に戻しました',
     restoreFailed: '元に戻せませんでした。',
