@@ -139,7 +139,7 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@(assets|dev|test)?/' },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', 'test/setup/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

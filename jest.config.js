@@ -1,5 +1,7 @@
 const { availableParallelism } = require('node:os');
 
+const { createPlatformTransform, nodeTransform } = require('./test/setup/transform');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -42,6 +44,7 @@ function createPlatformProject(platform) {
       '<rootDir>/test/setup/nativeLibraries.ts',
       '<rootDir>/test/setup/consoleProblems.ts',
     ],
+    transform: createPlatformTransform(platform),
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$',
@@ -68,11 +71,13 @@ module.exports = {
       setupFilesAfterEnv: [SEEDED_COPIES_SETUP],
       testMatch: ['<rootDir>/(src|dev|scripts|config)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
+      transform: nodeTransform,
     },
     {
       displayName: 'server',
       moduleNameMapper,
       testMatch: ['<rootDir>/(server|e2e)/**/*.test.ts'],
+      transform: nodeTransform,
       // node-pg-migrate is published only as an ES module.
       transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/dist/)'],
     },
