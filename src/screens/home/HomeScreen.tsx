@@ -1,4 +1,4 @@
-import { type Ref, useRef } from 'react';
+import { memo, type Ref, useRef } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 
 import { NoBetsState } from '@/components/NoBetsState';
@@ -26,23 +26,13 @@ const SKELETON_CARDS = [
 /** On a shorter screen, the zero totals of an empty account would push Add bet out of view. */
 const MIN_TALL_SCREEN_HEIGHT = 740;
 
-export function HomeScreen() {
-  const summaryQuery = useHomeSummary();
-  const savedRowRef = useRef<View>(null);
-
-  return (
-    <Screen>
-      <TabHeader title={<Wordmark fontSize={15} />} trailing={<PeriodSelector />} />
-      <HomeScrollView savedRowRef={savedRowRef}>
-        <QueryContent query={summaryQuery} skeletonCards={SKELETON_CARDS}>
-          {(summary) => <HomeContent summary={summary} savedRowRef={savedRowRef} />}
-        </QueryContent>
-      </HomeScrollView>
-    </Screen>
-  );
+interface HomeContentProps {
+  summary: HomeSummary;
+  savedRowRef: Ref<View>;
 }
 
-function HomeContent({ summary, savedRowRef }: { summary: HomeSummary; savedRowRef: Ref<View> }) {
+/** Memoized, because HomeScreen renders whenever it gains or loses focus. */
+const HomeContent = memo(function HomeContent({ summary, savedRowRef }: HomeContentProps) {
   const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const { dailyTotals, budget, pendingTotals, todayTotals, latestBets } = summary;
   const periodSummary = <PeriodSummary dailyTotals={dailyTotals} budget={budget} />;
@@ -64,5 +54,21 @@ function HomeContent({ summary, savedRowRef }: { summary: HomeSummary; savedRowR
       <BackupReminder />
       <LatestBets bets={latestBets} todayTotals={todayTotals} savedRowRef={savedRowRef} />
     </>
+  );
+});
+
+export function HomeScreen() {
+  const summaryQuery = useHomeSummary();
+  const savedRowRef = useRef<View>(null);
+
+  return (
+    <Screen>
+      <TabHeader title={<Wordmark fontSize={15} />} trailing={<PeriodSelector />} />
+      <HomeScrollView savedRowRef={savedRowRef}>
+        <QueryContent query={summaryQuery} skeletonCards={SKELETON_CARDS}>
+          {(summary) => <HomeContent summary={summary} savedRowRef={savedRowRef} />}
+        </QueryContent>
+      </HomeScrollView>
+    </Screen>
   );
 }
