@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/chromium';
@@ -8,6 +10,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
+  // The default is half of the cores, which leaves the others idle while a test waits between taps.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 30_000 },
