@@ -3,7 +3,7 @@ import { type Amounts, type BetTotals, EMPTY_TOTALS } from '@/domain/totals';
 
 import { buildCountedBetsSql } from './betFilterSql';
 import type { Database } from './database';
-import { DISTANCE_CATEGORY_SQL, MISSING_DISTANCE_SQL } from './raceRows';
+import { MISSING_DISTANCE_SQL, NO_DISTANCE_CATEGORY_SQL } from './raceRows';
 import { selectRows } from './selectRows';
 import { buildRacesWithBetsSql, getTotals, TOTALS_COLUMNS_SQL } from './totalsQueries';
 
@@ -20,6 +20,7 @@ export async function findBiggestWin(
   filter: BetFilter,
 ): Promise<Amounts | null> {
   const condition = buildCountedBetsSql(filter);
+  // The first condition and the order repeat those of the partial index bets_by_profit.
   const [biggestWin] = await selectRows<Amounts>(
     database,
     `SELECT stake_yen AS stakeYen, payout_yen AS payoutYen FROM bets
@@ -48,7 +49,7 @@ export function listHeatmapExclusions(
          WHEN ${MISSING_DISTANCE_SQL} THEN 'missingDistance'
          ELSE 'noSingleRace'
        END AS reason, count(DISTINCT races.race_key) AS raceCount, ${TOTALS_COLUMNS_SQL}
-     ${source.sql} AND ${DISTANCE_CATEGORY_SQL} IS NULL GROUP BY reason ORDER BY reason`,
+     ${source.sql} AND ${NO_DISTANCE_CATEGORY_SQL} GROUP BY reason ORDER BY reason`,
     source.params,
   );
 }

@@ -89,8 +89,9 @@ export function buildFilterSql(filter: BetFilter): SqlFragment {
     const { sql, params } = joinConditions('AND', conditions);
     const raceKeysSql = `SELECT race_key FROM bets WHERE ${sql}
       GROUP BY race_date, race_key HAVING sum(stake_yen) BETWEEN ? AND ?`;
+    // buildRaceCondition explains the unary `+`.
     conditions.push(
-      createCondition(`bets.race_key IN (${raceKeysSql})`, ...params, minYen, maxYen),
+      createCondition(`+bets.race_key IN (${raceKeysSql})`, ...params, minYen, maxYen),
     );
   }
   return joinConditions('AND', conditions);

@@ -30,6 +30,10 @@ export const DISTANCE_CATEGORY_SQL = `CASE
   WHEN races.distance_m IS NOT NULL THEN 'long'
 END`;
 
+/** True where DISTANCE_CATEGORY_SQL is NULL. Repeats the condition of races_uncategorized. */
+export const NO_DISTANCE_CATEGORY_SQL = `(races.surface = 'jump' OR races.distance_m IS NULL)`;
+
+/** Repeats the condition of the partial index races_of_whole_days. */
 export const WHOLE_DAY_SQL = `(races.race_number IS NULL AND races.name_source = 'generated')`;
 
 /** True for a flat race whose distance is unknown. False for a whole day and the course `other`. */

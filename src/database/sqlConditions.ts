@@ -25,7 +25,8 @@ export function buildDateCondition(columnSql: string, dateRange: DateRange): Sql
 
 /**
  * Turns a condition on `races` into one on `bets`, which needs no join. dateRange is that of the
- * bets, and limits the scan of `races`.
+ * bets, and limits the scan of `races`. The unary `+` keeps the list from serving as an index key:
+ * in a join with `races`, SQLite would seek the whole list again for each race.
  */
 export function buildRaceCondition(
   condition: SqlFragment,
@@ -34,5 +35,5 @@ export function buildRaceCondition(
   const { sql, params } = dateRange
     ? joinConditions('AND', [buildDateCondition('races.date', dateRange), condition])
     : condition;
-  return { sql: `bets.race_key IN (SELECT race_key FROM races WHERE ${sql})`, params };
+  return { sql: `+bets.race_key IN (SELECT race_key FROM races WHERE ${sql})`, params };
 }

@@ -12,7 +12,7 @@ import {
 } from './betFilterSql';
 import type { Database } from './database';
 import { RACE_JOIN_CONDITION_SQL } from './raceRows';
-import { selectRows } from './selectRows';
+import { selectRows, selectRowsAsJson } from './selectRows';
 import type { SqlFragment } from './sqlConditions';
 
 interface RaceCount {
@@ -55,34 +55,35 @@ type RaceTotalsTuple = [
 
 const FIELD_SQL = { date: 'bets.race_date', ...BET_FIELD_SQL, ...RACE_FIELD_SQL };
 
+/** The rows that a grouping reads: bets, or their subtotals. */
+interface RowSource {
+  /** Returns the FROM and WHERE clauses. */
+  buildSql: (filter: BetFilter) => SqlFragment;
+  totalsSql: string;
+}
+
 interface Grouping {
   fields: (keyof typeof FIELD_SQL)[];
-  /** Returns the FROM clause of subtotals, so that only one row for each is sorted into groups. */
-  buildSource: (filter: BetFilter) => SqlFragment;
-  /** True when a group has one row of the source for each of its races. */
-  hasRaceCount?: boolean;
+  source: RowSource;
+  raceCountSql?: string;
 }
 
+const TOTALS_COLUMN_NAMES = ['betCount', 'hitCount', 'stakeYen', 'payoutYen'];
+
+/** Aggregates rows of `bets`. */
 export const TOTALS_COLUMNS_SQL = `
-  count(*) AS betCount, sum(payout_yen > 0) AS hitCount,
+  count(*) AS betCount, count(*) FILTER (WHERE payout_yen > 0) AS hitCount,
   sum(stake_yen) AS stakeYen, sum(payout_yen) AS payoutYen`;
 
-/** keySql starts with the leading columns of an index on bets, so that the bets need no sorting. */
-function buildBetSubtotals(keySql: string, filter: BetFilter): SqlFragment {
+/** Aggregates rows that have the columns of TOTALS_COLUMNS_SQL. */
+const SUBTOTAL_SUMS_SQL = `
+  sum(betCount) AS betCount, sum(hitCount) AS hitCount,
+  sum(stakeYen) AS stakeYen, sum(payoutYen) AS payoutYen`;
+
+/** Returns the FROM and WHERE clauses that visit each matching bet. */
+function buildBetsSql(filter: BetFilter): SqlFragment {
   const { sql, params } = buildCountedBetsSql(filter);
-  return {
-    sql: `(SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${sql} GROUP BY ${keySql}) AS bets`,
-    params,
-  };
-}
-
-function buildRaceSubtotals(filter: BetFilter): SqlFragment {
-  return buildBetSubtotals('race_date, race_key', filter);
-}
-
-function buildJoinedRaceSubtotals(filter: BetFilter): SqlFragment {
-  const { sql, params } = buildRaceSubtotals(filter);
-  return { sql: `${sql} CROSS JOIN races USING (race_key)`, params };
+  return { sql: `FROM bets WHERE ${sql}`, params };
 }
 
 /** Returns the FROM and WHERE clauses that visit each matching race, and then its bets. */
@@ -91,46 +92,59 @@ export function buildRacesWithBetsSql(filter: BetFilter): SqlFragment {
   return { sql: `FROM races CROSS JOIN bets ON ${RACE_JOIN_CONDITION_SQL} WHERE ${sql}`, params };
 }
 
-/** keySql is a prefix of races_by_conditions, so that neither the races nor the bets need sorting. */
-function buildConditionSubtotals(keySql: string, filter: BetFilter): SqlFragment {
-  const { sql, params } = buildRacesWithBetsSql(filter);
+/** keySql is a prefix of an index on the first table of source, so that no row needs sorting. */
+function buildSubtotals(keySql: string, source: SqlFragment, alias: string): SqlFragment {
   return {
-    sql: `(SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} ${sql} GROUP BY ${keySql}) AS races`,
-    params,
+    sql: `FROM (SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} ${source.sql} GROUP BY ${keySql}) AS ${alias}`,
+    params: source.params,
   };
 }
 
-const BY_RACE = { buildSource: buildJoinedRaceSubtotals, hasRaceCount: true };
+function buildConditionSubtotals(filter: BetFilter): SqlFragment {
+  return buildSubtotals('course_id, surface, distance_m', buildRacesWithBetsSql(filter), 'races');
+}
+
+function buildRaceSubtotals(filter: BetFilter): SqlFragment {
+  return buildSubtotals('race_date, race_key', buildBetsSql(filter), 'bets');
+}
+
+function buildJoinedRaceSubtotals(filter: BetFilter): SqlFragment {
+  const { sql, params } = buildRaceSubtotals(filter);
+  return { sql: `${sql} CROSS JOIN races USING (race_key)`, params };
+}
+
+const BETS = { buildSql: buildBetsSql, totalsSql: TOTALS_COLUMNS_SQL };
+const RACES_WITH_BETS = { buildSql: buildRacesWithBetsSql, totalsSql: TOTALS_COLUMNS_SQL };
+const CONDITION_SUBTOTALS = { buildSql: buildConditionSubtotals, totalsSql: SUBTOTAL_SUMS_SQL };
+const RACE_SUBTOTALS = { buildSql: buildRaceSubtotals, totalsSql: SUBTOTAL_SUMS_SQL };
+const JOINED_RACE_SUBTOTALS = { buildSql: buildJoinedRaceSubtotals, totalsSql: SUBTOTAL_SUMS_SQL };
+
+const DISTINCT_RACES_SQL = 'count(DISTINCT bets.race_key)';
 
 const GROUPINGS: Record<GroupKey, Grouping> = {
-  date: { fields: ['date'], buildSource: (filter) => buildBetSubtotals('race_date', filter) },
-  betType: { fields: ['betType'], buildSource: (filter) => buildBetSubtotals('bet_type', filter) },
-  course: {
-    fields: ['courseId'],
-    buildSource: (filter) => buildConditionSubtotals('course_id', filter),
-  },
+  // An index starts with each of these fields, so the bets arrive in the order of their groups.
+  date: { fields: ['date'], source: BETS },
+  betType: { fields: ['betType'], source: BETS },
+  method: { fields: ['method'], source: BETS, raceCountSql: DISTINCT_RACES_SQL },
+  course: { fields: ['courseId'], source: RACES_WITH_BETS },
+  raceClass: { fields: ['raceClass'], source: RACES_WITH_BETS, raceCountSql: DISTINCT_RACES_SQL },
+  // The others need a sort, so they read subtotals, which are fewer than the bets.
   raceConditions: {
     fields: ['courseId', 'distanceCategory', 'surface'],
-    buildSource: (filter) => buildConditionSubtotals('course_id, surface, distance_m', filter),
+    source: CONDITION_SUBTOTALS,
   },
-  raceNumber: { fields: ['raceNumber'], ...BY_RACE },
-  raceClass: { fields: ['raceClass'], ...BY_RACE },
-  surface: { fields: ['surface'], ...BY_RACE },
-  organiser: { fields: ['organiser'], ...BY_RACE },
-  weekday: { fields: ['weekday'], buildSource: buildRaceSubtotals, hasRaceCount: true },
-  method: {
-    fields: ['method'],
-    buildSource: (filter) => buildBetSubtotals('race_date, race_key, selection_method', filter),
-    hasRaceCount: true,
-  },
+  raceNumber: { fields: ['raceNumber'], source: JOINED_RACE_SUBTOTALS, raceCountSql: 'count(*)' },
+  surface: { fields: ['surface'], source: JOINED_RACE_SUBTOTALS, raceCountSql: 'count(*)' },
+  organiser: { fields: ['organiser'], source: JOINED_RACE_SUBTOTALS, raceCountSql: 'count(*)' },
+  weekday: { fields: ['weekday'], source: RACE_SUBTOTALS, raceCountSql: 'count(*)' },
 };
 
 export async function getTotals(database: Database, filter: BetFilter): Promise<BetTotals> {
-  const condition = buildCountedBetsSql(filter);
+  const source = buildBetsSql(filter);
   const [totals] = await selectRows<BetTotals>(
     database,
-    `SELECT ${TOTALS_COLUMNS_SQL} FROM bets WHERE ${condition.sql} HAVING betCount > 0`,
-    condition.params,
+    `SELECT ${TOTALS_COLUMNS_SQL} ${source.sql} HAVING betCount > 0`,
+    source.params,
   );
   return totals ?? EMPTY_TOTALS;
 }
@@ -141,39 +155,39 @@ export function groupTotals<Key extends GroupKey>(
   groupKey: Key,
   filter: BetFilter,
 ): Promise<GroupTotals<Key>[]> {
-  const { fields, buildSource, hasRaceCount } = GROUPINGS[groupKey];
-  const columns = fields.map((field) => `${FIELD_SQL[field]} AS ${field}`);
-  if (hasRaceCount) {
-    columns.push('count(*) AS raceCount');
+  const { fields, source, raceCountSql } = GROUPINGS[groupKey];
+  const columnsSql = fields.map((field) => `${FIELD_SQL[field]} AS ${field}`);
+  const columnNames: string[] = [...fields];
+  if (raceCountSql) {
+    columnsSql.push(`${raceCountSql} AS raceCount`);
+    columnNames.push('raceCount');
   }
-  const source = buildSource(filter);
-  return selectRows(
-    database,
-    `SELECT ${columns.join(', ')},
-       sum(betCount) AS betCount, sum(hitCount) AS hitCount,
-       sum(stakeYen) AS stakeYen, sum(payoutYen) AS payoutYen
-     FROM ${source.sql} GROUP BY ${fields.join(', ')} ORDER BY ${fields.join(', ')}`,
-    source.params,
-  );
+  const { sql, params } = source.buildSql(filter);
+  return selectRowsAsJson(database, [...columnNames, ...TOTALS_COLUMN_NAMES], {
+    sql: `SELECT ${columnsSql.join(', ')}, ${source.totalsSql} ${sql}
+      GROUP BY ${fields.join(', ')} ORDER BY ${fields.join(', ')}`,
+    params,
+  });
 }
 
 /** Returns the totals of each race that has a bet matching filter, in date order. */
 export async function listRaceTotals(database: Database, filter: BetFilter): Promise<RaceTotals[]> {
   const subtotals = buildRaceSubtotals(filter);
-  // A history has up to tens of thousands of races. One JSON text crosses from SQLite to
-  // JavaScript faster than that many rows.
+  // A history has up to tens of thousands of races. For that many, tuples are faster to write and
+  // parse than the objects of selectRowsAsJson.
   const [row] = await selectRows<{ json: string }>(
     database,
     `SELECT json_group_array(json_array(race_key, betCount, hitCount, stakeYen, payoutYen)) AS json
-     FROM ${subtotals.sql}`,
+     ${subtotals.sql}`,
     subtotals.params,
   );
   const tuples = JSON.parse(row?.json ?? '[]') as RaceTotalsTuple[];
-  return tuples.map(([raceKey, betCount, hitCount, stakeYen, payoutYen]) => ({
-    raceKey,
-    betCount,
-    hitCount,
-    stakeYen,
-    payoutYen,
+  // Babel compiles array destructuring to a helper call that copies each tuple.
+  return tuples.map((tuple) => ({
+    raceKey: tuple[0],
+    betCount: tuple[1],
+    hitCount: tuple[2],
+    stakeYen: tuple[3],
+    payoutYen: tuple[4],
   }));
 }

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/database/database';
 
+import { createAnalysisIndexes } from './createAnalysisIndexes';
 import { createPreferences } from './createPreferences';
 import { createInitialSchema } from './initialSchema';
 import { rebuildBets } from './rebuildBets';
@@ -15,6 +16,7 @@ export const MIGRATIONS: readonly Migration[] = [
   rebuildRaces,
   rebuildBets,
   createPreferences,
+  createAnalysisIndexes,
 ];
 
 /** The file was written by a later release of the app. */
