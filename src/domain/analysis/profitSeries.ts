@@ -51,7 +51,10 @@ export function createProfitSeries(
     cumulativeProfitYen += calculateProfit(totals);
     minProfitYen = Math.min(minProfitYen, cumulativeProfitYen);
     maxProfitYen = Math.max(maxProfitYen, cumulativeProfitYen);
-    days.push({ ...totals, dayNumber: toDayNumber(totals.date), cumulativeProfitYen });
+    // A spread of totals would take most of this function's time.
+    const { date, betCount, hitCount, stakeYen, payoutYen } = totals;
+    const dayNumber = toDayNumber(date);
+    days.push({ date, betCount, hitCount, stakeYen, payoutYen, dayNumber, cumulativeProfitYen });
   }
 
   const firstDay = days.at(0);
