@@ -95,7 +95,9 @@ export function buildRacesWithBetsSql(filter: BetFilter): SqlFragment {
 /** keySql is a prefix of an index on the first table of source, so that no row needs sorting. */
 function buildSubtotals(keySql: string, source: SqlFragment, alias: string): SqlFragment {
   return {
-    sql: `FROM (SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} ${source.sql} GROUP BY ${keySql}) AS ${alias}`,
+    sql: `FROM (
+      SELECT ${keySql}, ${TOTALS_COLUMNS_SQL} ${source.sql} GROUP BY ${keySql} ORDER BY ${keySql}
+    ) AS ${alias}`,
     params: source.params,
   };
 }
