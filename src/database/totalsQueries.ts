@@ -184,12 +184,11 @@ export async function listRaceTotals(database: Database, filter: BetFilter): Pro
     subtotals.params,
   );
   const tuples = JSON.parse(row?.json ?? '[]') as RaceTotalsTuple[];
-  // Babel compiles array destructuring to a helper call that copies each tuple.
-  return tuples.map((tuple) => ({
-    raceKey: tuple[0],
-    betCount: tuple[1],
-    hitCount: tuple[2],
-    stakeYen: tuple[3],
-    payoutYen: tuple[4],
+  return tuples.map(([raceKey, betCount, hitCount, stakeYen, payoutYen]) => ({
+    raceKey,
+    betCount,
+    hitCount,
+    stakeYen,
+    payoutYen,
   }));
 }
