@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/chromium';
-import { appUrl, webServer } from './e2e/support/servers';
+import { appUrl, createWebServers } from './e2e/support/servers';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,13 +15,15 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 30_000 },
-  webServer,
+  // Minifying would nearly double the time of the export.
+  webServer: createWebServers({ isMinified: false }),
   use: {
     baseURL: appUrl,
     actionTimeout: 30_000,
     isMobile: true,
     hasTouch: true,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
+    // On a machine with no GPU, Chromium would emulate one, which is slower than drawing without.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
   },
 });

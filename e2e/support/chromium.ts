@@ -2,7 +2,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { env } from 'node:process';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it starts no browser interface for each test. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** On macOS a browser is an application bundle, which is not on PATH. */
 const MACOS_EXECUTABLE_PATHS = [
