@@ -1,6 +1,6 @@
 const { availableParallelism } = require('node:os');
 
-const { createPlatformTransform, nodeTransform } = require('./test/setup/transform');
+const { createPlatformTransform, createSwcTransform } = require('./test/setup/transform');
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -71,13 +71,13 @@ module.exports = {
       setupFilesAfterEnv: [SEEDED_COPIES_SETUP],
       testMatch: ['<rootDir>/(src|dev|scripts|config)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
-      transform: nodeTransform,
+      transform: createSwcTransform(),
     },
     {
       displayName: 'server',
       moduleNameMapper,
       testMatch: ['<rootDir>/(server|e2e)/**/*.test.ts'],
-      transform: nodeTransform,
+      transform: createSwcTransform(),
       // node-pg-migrate is published only as an ES module.
       transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/dist/)'],
     },

@@ -4,26 +4,37 @@ const path = require('node:path');
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 
-function createSwcTransformer(parser) {
-  return [
-    '@swc/jest',
-    {
-      jsc: {
-        parser,
-        target: 'es2022',
-        transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
-      },
-      // A test file loads only the modules that it runs, not the 3,000 that App can reach.
-      module: { lazy: { patterns: ['.*'] } },
-    },
-  ];
-}
-
-const nodeTransform = {
-  '\\.ts$': createSwcTransformer({ syntax: 'typescript' }),
-  '\\.tsx$': createSwcTransformer({ syntax: 'typescript', tsx: true }),
-  '\\.js$': createSwcTransformer({ syntax: 'ecmascript', jsx: true }),
+/** The first pattern that matches a file selects its parser. */
+const PARSERS = {
+  '/node_modules/@?react-native/.*\\.js$': {
+    syntax: 'flow',
+    all: true,
+    jsx: true,
+    components: true,
+    enums: true,
+    patternMatching: true,
+  },
+  '\\.js$': { syntax: 'ecmascript', jsx: true },
+  '\\.ts$': { syntax: 'typescript' },
+  '\\.tsx$': { syntax: 'typescript', tsx: true },
 };
+
+/** constants maps an expression to the source code that replaces it. */
+function createSwcTransform(constants = {}) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    optimizer: { simplify: false, globals: { envs: [], vars: constants } },
+    useDefineForClassFields: false,
+  };
+  // A test file loads only the modules that it runs, not the 3,000 that App can reach.
+  const module = { lazy: { patterns: ['.*'] } };
+  return Object.fromEntries(
+    Object.entries(PARSERS).map(([pattern, parser]) => [
+      pattern,
+      ['@swc/jest', { jsc: { parser, target: 'es2022', transform }, module }],
+    ]),
+  );
+}
 
 /** Returns the paths, relative to src, of the components that can contain a worklet. */
 function listAnimatedComponents() {
@@ -36,23 +47,15 @@ function listAnimatedComponents() {
   );
 }
 
-/** The first pattern that matches a file selects its transformer. */
+/** Adds what Expo's Babel preset does for platform: it compiles worklets, and inlines EXPO_OS. */
 function createPlatformTransform(platform) {
-  const babelTransformer = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }];
   return {
-    // Expo's preset compiles worklets, and inlines the platform into Expo's packages.
-    [`/src/(${listAnimatedComponents().join('|')})$`]: babelTransformer,
-    '/node_modules/@?expo.*\\.[jt]sx?$': babelTransformer,
-    '/node_modules/@?react-native/.*\\.js$': createSwcTransformer({
-      syntax: 'flow',
-      all: true,
-      jsx: true,
-      components: true,
-      enums: true,
-      patternMatching: true,
-    }),
-    ...nodeTransform,
+    [`/src/(${listAnimatedComponents().join('|')})$`]: [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+    ...createSwcTransform({ 'process.env.EXPO_OS': JSON.stringify(platform) }),
   };
 }
 
-module.exports = { createPlatformTransform, nodeTransform };
+module.exports = { createPlatformTransform, createSwcTransform };
