@@ -12,6 +12,11 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // jest-expo finds its mock of a native module by parsing a stack trace, in every test file.
 jest.mock('expo-blur', () => ({ BlurView: 'BlurView' }));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
