@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { IsoDate } from '@/domain/dates';
 import { findPossibleMasterRace } from '@/domain/gradedNumbers';
@@ -27,27 +27,34 @@ export function useRaceChoice(date: IsoDate, onChoose: (race: Race) => void) {
   const createRace = useCreateRace();
   const [question, setQuestion] = useState<GradedQuestion | null>(null);
 
+  // The previous date stays on screen until the races of date are read.
+  const raceDay = useMemo(
+    () => raceDayQuery.data ?? { date, races: [] },
+    [raceDayQuery.data, date],
+  );
+
   /** A null raceNumber chooses the whole day. */
-  function chooseRace(courseId: string, raceNumber: number | null) {
-    // The previous date stays on screen until the races of date are read.
-    const raceDay = raceDayQuery.data ?? { date, races: [] };
-    const details = createNumberedRace({ date: raceDay.date, courseId, raceNumber });
-    const storedRace = findSameRace(details, raceDay.races);
-    const masterRace = findPossibleMasterRace(details, raceDay.races);
-    if (storedRace || !masterRace || raceNumber === null) {
-      onChoose(storedRace ?? createRace(details));
-      return;
-    }
-    setQuestion({
-      masterRace,
-      raceNumber,
-      onAnswer: (confirmedRace) => {
-        setQuestion(null);
-        onChoose(confirmedRace ?? createRace(details));
-      },
-      onCancel: () => setQuestion(null),
-    });
-  }
+  const chooseRace = useCallback(
+    (courseId: string, raceNumber: number | null) => {
+      const details = createNumberedRace({ date: raceDay.date, courseId, raceNumber });
+      const storedRace = findSameRace(details, raceDay.races);
+      const masterRace = findPossibleMasterRace(details, raceDay.races);
+      if (storedRace || !masterRace || raceNumber === null) {
+        onChoose(storedRace ?? createRace(details));
+        return;
+      }
+      setQuestion({
+        masterRace,
+        raceNumber,
+        onAnswer: (confirmedRace) => {
+          setQuestion(null);
+          onChoose(confirmedRace ?? createRace(details));
+        },
+        onCancel: () => setQuestion(null),
+      });
+    },
+    [raceDay, createRace, onChoose],
+  );
 
   return { raceDayQuery, chooseRace, question };
 }

@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
+import type { Race } from '@/domain/race';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { BetFormActions } from './BetFormActions';
@@ -18,6 +20,27 @@ import { StakeField } from './StakeField';
 import { useBetEditor } from './useBetEditor';
 import { Win5Card } from './Win5Card';
 
+// The fields are memoized, because BetFormScreen renders at each step of a save.
+const TicketFields = memo(function TicketFields({ race }: { race: Race }) {
+  return (
+    <>
+      <BetTypeField />
+      <SelectionField race={race} />
+      <StakeField />
+    </>
+  );
+});
+
+const ResultFields = memo(function ResultFields({ isRaceToday }: { isRaceToday: boolean }) {
+  return (
+    <>
+      <PayoutField isRaceToday={isRaceToday} />
+      <RefundField />
+      <NoteField />
+    </>
+  );
+});
+
 export function BetFormScreen({ route }: RootScreenProps<'BetForm'>) {
   const { race } = route.params;
   const editor = useBetEditor(route.params);
@@ -33,17 +56,13 @@ export function BetFormScreen({ route }: RootScreenProps<'BetForm'>) {
           <SavedBetNotice key={lastSavedBet.id} savedBet={lastSavedBet} race={race} />
         )}
         {editor.betType === 'win5' ? <Win5Card race={race} /> : <SelectedRaceCard race={race} />}
-        <BetTypeField />
-        <SelectionField race={race} />
-        <StakeField />
+        <TicketFields race={race} />
         <FormBudgetLine
           date={race.date}
           editedBet={editor.editedBet}
           isFinished={editor.isFinished}
         />
-        <PayoutField isRaceToday={editor.isRaceToday} />
-        <RefundField />
-        <NoteField />
+        <ResultFields isRaceToday={editor.isRaceToday} />
       </FormScreen>
       <DiscardSheet guard={editor.discardGuard} />
     </FormProvider>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -37,13 +37,13 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
   // With no selection, the date advances with today.
   const date = selectedDate ?? today;
   const [addedCourseIds, setAddedCourseIds] = useState<string[]>([]);
+  // Returns to the bet form when one is open, and opens one otherwise.
+  const selectRace = useCallback(
+    (race: Race) => navigation.navigate('BetForm', { race }, { pop: true, merge: true }),
+    [navigation],
+  );
   const { raceDayQuery, chooseRace, question } = useRaceChoice(date, selectRace);
   const scrollViewRef = useRef<ScrollView>(null);
-
-  function selectRace(race: Race) {
-    // Returns to the bet form when one is open, and opens one otherwise.
-    navigation.navigate('BetForm', { race }, { pop: true, merge: true });
-  }
 
   function selectDate(newDate: IsoDate | undefined) {
     setSelectedDate(newDate);
@@ -77,7 +77,7 @@ export function ChooseRaceScreen({ navigation, route }: RootScreenProps<'ChooseR
         courseId={courseId}
         currentRace={currentRace}
         onSelectRace={selectRace}
-        onSelectNumber={(raceNumber) => chooseRace(courseId, raceNumber)}
+        onSelectNumber={chooseRace}
       />
     ));
   }

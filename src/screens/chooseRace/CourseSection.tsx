@@ -1,5 +1,6 @@
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,12 +22,15 @@ interface CourseSectionProps {
   courseId: string;
   currentRace: Race | undefined;
   onSelectRace: (race: Race) => void;
-  /** Null selects the whole day. */
-  onSelectNumber: (raceNumber: number | null) => void;
+  /** A null raceNumber selects the whole day. */
+  onSelectNumber: (courseId: string, raceNumber: number | null) => void;
 }
 
-/** One course: a row for each graded race and each race that has no tile, then the tiles. */
-export function CourseSection({
+/**
+ * One course: a row for each graded race and each race that has no tile, then the tiles.
+ * Memoized, so that the tiles do not render again while the bet form opens.
+ */
+export const CourseSection = memo(function CourseSection({
   raceDay,
   courseId,
   currentRace,
@@ -49,7 +53,7 @@ export function CourseSection({
           hasTiles && (
             <Touchable
               label={t('entry.chooseRace.wholeDayAt', { course: courseName })}
-              onPress={() => onSelectNumber(null)}
+              onPress={() => onSelectNumber(courseId, null)}
               style={styles.wholeDayButton}
             >
               <IconPlus size={14} color={colors.secondaryText} />
@@ -80,13 +84,13 @@ export function CourseSection({
             raceDay={raceDay}
             courseId={courseId}
             currentRace={currentRace}
-            onSelect={onSelectNumber}
+            onSelect={(raceNumber) => onSelectNumber(courseId, raceNumber)}
           />
         )}
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
