@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { BlurView } from 'expo-blur';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,9 +18,12 @@ import { TabButton } from './TabButton';
 const HAS_BLUR = Platform.OS !== 'android';
 const ADD_BUTTON_SIZE = 48;
 
+type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
 /** Four tabs around the round Add bet button. Screens scroll underneath it. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const height = useTabBarHeight();
 
   function openRoute(routeName: string) {
@@ -55,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {renderTab('Settings')}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

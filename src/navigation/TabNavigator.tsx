@@ -16,7 +16,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
       screenOptions={{ headerShown: false }}
       // A deletion's Undo closes with its tab: after an import it could restore a duplicate.
       screenListeners={{ blur: hideToast }}
