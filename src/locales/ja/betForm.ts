@@ -46,7 +46,7 @@ export const betForm: Translation<typeof english> = {
     message: '{{race}}\n{{betType}}・{{stake}}\n収支とグラフからも除かれます。',
     confirm: '削除する',
     deleted: '削除済み',
-    failed: '削除できませんでした。もう一度お試しください。',
+    failed: '削除できませんでした。\nもう一度お試しください。',
     restored: '馬券を元に戻しました',
     restoreFailed: '元に戻せませんでした。',
   },

@@ -6,7 +6,7 @@ export const csv: Translation<typeof english> = {
     empty: '書き出す馬券がまだありません',
     failed: '書き出せませんでした。\n空き容量をご確認ください。',
   },
-  pickerFailed: 'ファイルを開けませんでした。もう一度お試しください。',
+  pickerFailed: 'ファイルを開けませんでした。\nもう一度お試しください。',
   title: 'CSVの取り込み',
   previewTitle: '取り込みの確認',
   progress: {
